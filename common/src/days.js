@@ -1,0 +1,19 @@
+// A "day" is a calendar date written YYYY-MM-DD. It has no zone, and sorts as text.
+import { TZDate } from '@date-fns/tz';
+import { lightFormat } from 'date-fns/lightFormat';
+
+export const DEFAULT_TIME_ZONE = 'Europe/Istanbul';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const inZone = (instant, timeZone) => new TZDate(new Date(instant), timeZone);
+
+export const dayOf = (instant, timeZone) => lightFormat(inZone(instant, timeZone), 'yyyy-MM-dd');
+
+export const addDays = (day, count) =>
+  new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** 0 for Monday to 6 for Sunday. */
+export const weekdayOf = (day) => (new Date(day).getUTCDay() + 6) % 7;

@@ -1,0 +1,36 @@
+const MEGABYTE = 1024 * 1024;
+
+export const signInLimits = {
+  codeDigits: 6,
+  codeAttempts: 5,
+  codeMinutes: 5,
+  resendSeconds: 30,
+  lockMinutes: 15,
+  sessionDays: 30,
+  adminSessionHours: 12,
+  activationDays: 7,
+  shortestPassword: 10,
+  longestPassword: 256,
+};
+
+export const mailLimits = {
+  incomingBytes: 50 * MEGABYTE,
+  signatureLength: 2000,
+};
+
+export const assistantLimits = {
+  classifierLength: 2000,
+  summaryLength: 280,
+  summarySentences: 2,
+  todoLength: 140,
+  digestMails: 50,
+  fewestBullets: 3,
+  mostBullets: 6,
+  regenerationsPerDay: 3,
+  doneTodoDays: 7,
+};
+
+export const listLimits = {
+  usualPage: 50,
+  largestPage: 200,
+};

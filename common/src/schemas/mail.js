@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { changeNo, id, instant, listOf, pageQuery } from './fields.js';
+
+export const priority = z.enum(['important', 'other', 'canWait']);
+
+const address = z.object({ name: z.string().nullable(), email: z.string() });
+
+export const folder = z.object({
+  id,
+  userId: id,
+  name: z.string(),
+  kind: z.enum(['inbox', 'sent', 'drafts', 'archive', 'trash', 'custom']),
+  unreadCount: z.int(),
+  unreadByPriority: z.record(priority, z.int()),
+});
+
+const attachment = z.object({
+  id,
+  messageId: id,
+  fileName: z.string(),
+  mimeType: z.string(),
+  sizeBytes: z.int(),
+  storageKey: z.string(),
+});
+
+/** A message as lists carry it: everything but the body. */
+export const messageRow = z.object({
+  id,
+  userId: id,
+  folderId: id,
+  changeNo,
+  threadKey: z.string(),
+  from: address,
+  to: z.array(address),
+  cc: z.array(address),
+  bcc: z.array(address),
+  subject: z.string(),
+  receivedAt: instant,
+  read: z.boolean(),
+  priority,
+  priorityManual: z.boolean(),
+  aiSummary: z.string().nullable(),
+  aiStatus: z.enum(['pending', 'done', 'failed']),
+  attachments: z.array(attachment),
+  state: z.enum(['draft', 'queued', 'sent', 'failed', 'received']),
+});
+
+export const message = messageRow.extend({
+  replyTo: z.array(address),
+  /** Sanitised; empty when the mail is plain text. */
+  bodyHtml: z.string(),
+  bodyText: z.string(),
+  remoteImageCount: z.int(),
+});
+
+export const messagesQuery = pageQuery.extend({ folderId: id, priority: priority.optional() });
+
+export const messagePage = listOf(messageRow).extend({ changeNo });
+
+export const changesQuery = z.object({ since: changeNo });
+
+export const mailChanges = z.object({
+  items: z.array(messageRow),
+  changeNo,
+  /** Too much changed to list: load the folders afresh. */
+  reload: z.boolean(),
+});
+
+export const messageChange = z.object({ read: z.boolean(), folderId: id }).partial();
+
+export const priorityChange = z.object({ priority });

@@ -1,0 +1,45 @@
+import { io } from 'socket.io-client';
+
+/** Turna's API as one user. `get`, `post` and the like give the body and throw on a refusal; `call` never throws. */
+export function createClient(url, token) {
+  async function call(method, path, body) {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(url + path, {
+      method,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(isJson && { 'Content-Type': 'application/json' }),
+      },
+      body: isJson ? JSON.stringify(body) : body,
+    });
+    const { status, headers } = response;
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const isAnswer =
+      headers.get('Content-Type')?.includes('json') && !headers.has('Content-Disposition');
+    return { status, headers, body: isAnswer ? JSON.parse(bytes) : bytes };
+  }
+
+  const expectingSuccess = (method) => async (path, body) => {
+    const answer = await call(method, path, body);
+    if (answer.status >= 400)
+      throw new Error(`${method} ${path} gave ${answer.status}: ${JSON.stringify(answer.body)}`);
+    return answer.body;
+  };
+
+  const connect = (serverUrl = url) =>
+    new Promise((resolve, reject) => {
+      const socket = io(serverUrl, {
+        auth: { token },
+        transports: ['websocket'],
+        reconnection: false,
+        forceNew: true,
+      });
+      socket.once('connect', () => resolve(socket)).once('connect_error', reject);
+    });
+
+  const verbs = ['get', 'post', 'put', 'patch', 'delete'].map((verb) => [
+    verb,
+    expectingSuccess(verb.toUpperCase()),
+  ]);
+  return { token, call, connect, ...Object.fromEntries(verbs) };
+}

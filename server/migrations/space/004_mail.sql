@@ -1,0 +1,75 @@
+-- Up Migration
+
+CREATE TABLE mailboxes (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  change_no bigint NOT NULL DEFAULT 0,
+  used_bytes bigint NOT NULL DEFAULT 0,
+  quota_bytes bigint NOT NULL DEFAULT 50::bigint * 1024 * 1024 * 1024
+);
+
+CREATE TABLE folders (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES mailboxes ON DELETE CASCADE,
+  name text NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('inbox', 'sent', 'drafts', 'archive', 'trash', 'custom'))
+);
+CREATE INDEX ON folders (user_id);
+CREATE UNIQUE INDEX ON folders (user_id, kind) WHERE kind <> 'custom';
+
+CREATE TABLE messages (
+  id uuid PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES mailboxes ON DELETE CASCADE,
+  folder_id uuid NOT NULL REFERENCES folders,
+  change_no bigint NOT NULL,
+  state text NOT NULL CHECK (state IN ('draft', 'queued', 'sent', 'failed', 'received')),
+  origin text NOT NULL CHECK (origin IN ('smtp', 'colleague', 'import')),
+  authentication text NOT NULL CHECK (authentication IN ('pass', 'fail', 'unknown')),
+  fingerprint text,
+  internet_id text,
+  thread_key text NOT NULL,
+  from_name text,
+  from_email text NOT NULL,
+  to_list jsonb NOT NULL,
+  cc_list jsonb NOT NULL,
+  bcc_list jsonb NOT NULL DEFAULT '[]',
+  subject text NOT NULL,
+  -- Milliseconds, so that a page cursor made in JavaScript names a row exactly.
+  received_at timestamptz(3) NOT NULL,
+  read boolean NOT NULL DEFAULT false,
+  priority text NOT NULL DEFAULT 'other' CHECK (priority IN ('important', 'other', 'canWait')),
+  priority_manual boolean NOT NULL DEFAULT false,
+  ai_summary text,
+  ai_status text NOT NULL DEFAULT 'pending' CHECK (ai_status IN ('pending', 'done', 'failed')),
+  size_bytes bigint NOT NULL,
+  raw_key text REFERENCES stored_files,
+  UNIQUE (user_id, fingerprint)
+);
+CREATE INDEX ON messages (folder_id, received_at DESC, id DESC);
+CREATE INDEX ON messages (folder_id, priority, received_at DESC, id DESC);
+CREATE INDEX ON messages (folder_id, priority) WHERE NOT read;
+CREATE INDEX ON messages (user_id, change_no);
+CREATE INDEX ON messages (user_id, internet_id);
+CREATE INDEX ON messages (raw_key);
+
+-- Apart from messages, so that lists and flag changes never touch the large columns.
+CREATE TABLE message_bodies (
+  message_id uuid PRIMARY KEY REFERENCES messages ON DELETE CASCADE,
+  body_html text NOT NULL,
+  body_text text NOT NULL,
+  remote_image_count integer NOT NULL,
+  reply_to jsonb NOT NULL,
+  reference_ids text[] NOT NULL,
+  headers jsonb NOT NULL
+);
+
+CREATE TABLE attachments (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  message_id uuid NOT NULL REFERENCES messages ON DELETE CASCADE,
+  position integer NOT NULL,
+  file_name text NOT NULL,
+  mime_type text NOT NULL,
+  size_bytes bigint NOT NULL,
+  storage_key text NOT NULL REFERENCES stored_files
+);
+CREATE INDEX ON attachments (message_id, position);
+CREATE INDEX ON attachments (storage_key);

@@ -1,0 +1,58 @@
+import express from 'express';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { validated } from '../core/errors.js';
+import { spendOrRefuse } from '../core/rateLimits.js';
+import { authenticate, requireAdministrator } from '../services/accounts/sessions.js';
+import { sendDownload } from './downloads.js';
+
+const WRITES_PER_MINUTE = 3000;
+const BODY_LIMITS = { public: '16kb', user: '4mb', admin: '4mb' };
+
+/**
+ * Mounts a route table. A route is:
+ *
+ *   method, path, summary
+ *   access                 'public', 'admin', or by default 'user'
+ *   params, query, body    zod schemas for what it takes
+ *   gives                  the schema of its answer, or 'download'
+ *   status                 by default 200, or 204 if it gives nothing
+ *   handle(context, { actor, params, query, body, request })
+ */
+export function createRouter(context, routes) {
+  const router = express.Router();
+  const writes = new RateLimiterMemory({ points: WRITES_PER_MINUTE, duration: 60 });
+
+  const admit = (access) => async (request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    if (access === 'public') return next();
+    const actor = await authenticate(
+      context,
+      request.get('Authorization')?.match(/^Bearer (.+)/i)?.[1],
+    );
+    if (access === 'admin') requireAdministrator(actor);
+    if (request.method !== 'GET') await spendOrRefuse(writes, `${actor.orgId}:${actor.userId}`);
+    request.actor = actor;
+    return next();
+  };
+
+  const answer = (route) => async (request, response) => {
+    const input = { actor: request.actor, request };
+    for (const part of ['params', 'query', 'body']) {
+      if (route[part]) input[part] = validated(route[part], request[part] ?? {});
+    }
+    const result = await route.handle(context, input);
+    if (route.gives === 'download') await sendDownload(response, result);
+    else if (route.gives) response.status(route.status ?? 200).json(result);
+    else response.status(204).end();
+  };
+
+  for (const { access = 'user', ...route } of routes) {
+    router[route.method](
+      route.path,
+      admit(access),
+      express.json({ limit: BODY_LIMITS[access] }),
+      answer(route),
+    );
+  }
+  return router;
+}

@@ -1,0 +1,16 @@
+import { adminRoutes } from './admin.js';
+import { authRoutes } from './auth.js';
+import { healthRoutes } from './health.js';
+import { mailRoutes } from './mail.js';
+import { profileRoutes } from './profile.js';
+import { todayRoutes } from './today.js';
+
+/** Every HTTP call that Turna answers. A fixed path must come before a `/:id` beside it. */
+export const routes = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...profileRoutes,
+  ...adminRoutes,
+  ...mailRoutes,
+  ...todayRoutes,
+];

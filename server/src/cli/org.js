@@ -1,0 +1,53 @@
+import { parseArgs } from 'node:util';
+import { createContext } from '../context.js';
+import { SetupError } from '../core/errors.js';
+import { createLog } from '../core/log.js';
+import { migrateRegistry } from '../core/migrations.js';
+import { runProgram } from '../core/program.js';
+import { readSettings } from '../core/settings.js';
+import { createGateways } from '../gateways/createGateways.js';
+import { create } from './org/create.js';
+
+// A command is `{ options: { flag: 'PLACEHOLDER' }, run(context, values) }`. Every option is required.
+const commands = { create };
+
+const usageOf = (name) =>
+  [
+    `Usage: npm run -s org -- ${name}`,
+    ...Object.entries(commands[name].options).map(([flag, value]) => `--${flag} ${value}`),
+  ].join(' ');
+
+function readOptions(name, args) {
+  const flags = Object.keys(commands[name].options);
+  try {
+    const { values } = parseArgs({
+      args,
+      options: Object.fromEntries(flags.map((flag) => [flag, { type: 'string' }])),
+    });
+    const missing = flags.find((flag) => !values[flag]);
+    if (missing) throw new Error(`--${missing} is missing`);
+    return values;
+  } catch (error) {
+    throw new SetupError(`${error.message}\n${usageOf(name)}`);
+  }
+}
+
+await runProgram(async () => {
+  const [name, ...args] = process.argv.slice(2);
+  if (!Object.hasOwn(commands, name))
+    throw new SetupError(Object.keys(commands).map(usageOf).join('\n'));
+  const values = readOptions(name, args);
+
+  const settings = readSettings(process.env);
+  const context = createContext({
+    settings,
+    gateways: createGateways(settings),
+    log: createLog('error', process.stderr),
+  });
+  try {
+    await migrateRegistry(context);
+    await commands[name].run(context, values);
+  } finally {
+    await context.close();
+  }
+});

@@ -1,0 +1,29 @@
+import { EventEmitter } from 'node:events';
+import { createAssistant } from './assistant/assistant.js';
+import { builtInEngine } from './assistant/builtIn/engine.js';
+import { openDatabase } from './core/database.js';
+import { createRateLimits } from './core/rateLimits.js';
+import { createSecrets } from './core/secrets.js';
+import { createMailParser } from './formats/mailParser.js';
+
+/** Everything that services work with. Each service function takes it as its first argument. */
+export function createContext({ settings, gateways, log }) {
+  const events = new EventEmitter();
+  const onCommitted = (event) => events.emit('committed', event);
+  const db = openDatabase({ url: settings.DATABASE_URL, log, onCommitted });
+  const secrets = createSecrets(settings.SECRET_KEY);
+  const mailParser = createMailParser(log);
+
+  return {
+    settings,
+    gateways,
+    log,
+    events,
+    db,
+    secrets,
+    mailParser,
+    rateLimits: createRateLimits({ pool: db.pool, secrets }),
+    assistant: createAssistant(builtInEngine),
+    close: () => Promise.all([mailParser.close(), db.close()]),
+  };
+}

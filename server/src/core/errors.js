@@ -1,0 +1,48 @@
+/** A refusal that the caller may read: an HTTP status, a stable code and a Turkish message. */
+export class Refusal extends Error {
+  constructor(status, code, message, details = {}) {
+    super(message);
+    this.name = 'Refusal';
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, ...this.details };
+  }
+}
+
+/** A fault in how Turna was set up. Its message, in English, tells the operator what to do. */
+export class SetupError extends Error {
+  name = 'SetupError';
+}
+
+export const invalid = (field, message) =>
+  new Refusal(400, 'invalid', message, { fields: { [field]: message } });
+
+export const notFound = (message = 'Aradığınız kayıt bulunamadı') =>
+  new Refusal(404, 'notFound', message);
+
+export const conflict = (message) => new Refusal(409, 'conflict', message);
+
+export const tooOften = (
+  waitMs,
+  message = 'Çok fazla deneme yapıldı. Biraz sonra tekrar deneyin.',
+) => new Refusal(429, 'tooOften', message, { retryAfter: Math.ceil(waitMs / 1000) });
+
+/** What the caller is told of any error. Anything but a Refusal is logged and told in general words. */
+export function toRefusal(error, log) {
+  if (error instanceof Refusal) return error;
+  log.error({ err: error }, 'request failed');
+  return new Refusal(500, 'internal', 'Bir sorun oluştu. Lütfen tekrar deneyin.');
+}
+
+/** The input as a zod schema reads it, or a 400 that names each wrong field. */
+export function validated(schema, input) {
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const issues = error.issues.slice(0, 20);
+  const fields = Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message]));
+  throw new Refusal(400, 'invalid', issues[0].message, { fields });
+}

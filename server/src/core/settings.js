@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { SetupError } from './errors.js';
+
+const text = z.string({ error: 'is missing' });
+const url = (protocol, example) =>
+  text.pipe(z.url({ protocol, error: `must be an address such as ${example}` }));
+const port = (usual) =>
+  z.coerce
+    .number({ error: 'must be a port number' })
+    .refine(
+      (value) => Number.isInteger(value) && value >= 0 && value <= 65535,
+      'must be a port number',
+    )
+    .default(usual);
+
+const schema = z.object({
+  DATABASE_URL: text.regex(
+    /^postgres(ql)?:\/\//,
+    'must be an address such as postgres://user:password@host/turna',
+  ),
+  SECRET_KEY: text.min(32, 'must be 32 characters or more'),
+  PUBLIC_URL: url(/^https?$/, 'https://turna.example.com').transform(
+    (address) => new URL(address).origin,
+  ),
+  SMTP_URL: url(/^smtps?$/, 'smtp://127.0.0.1:25'),
+  MAIL_FROM: text.includes('@', { error: 'must be a mail address' }),
+  STORAGE_DIR: text,
+  HOST: text.default('127.0.0.1'),
+  PORT: port(4000),
+  INBOUND_HOST: text.default('127.0.0.1'),
+  INBOUND_PORT: port(2525),
+  TRUSTED_PROXIES: text.optional(),
+  MAIL_GATEWAY_ID: text.optional(),
+  SMS_URL: url(/^https?$/, 'http://127.0.0.1:13013/cgi-bin/sendsms?username=u&password=p')
+    .refine(
+      (address) => /\/send(sms)?(\?|$)/.test(address),
+      "must end in Kannel's /cgi-bin/sendsms or Jasmin's /send",
+    )
+    .optional(),
+  LOG_LEVEL: z
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    )
+    .default('info'),
+});
+
+/** Checks the environment, and names every setting that is missing or wrong. */
+export function readSettings(environment) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const { data, error } = schema.safeParse(given);
+  if (error) {
+    const lines = error.issues.map(({ path, message }) => `  ${path[0]} ${message}`);
+    throw new SetupError(['Turna cannot start with these settings:', ...lines].join('\n'));
+  }
+  return Object.freeze(data);
+}

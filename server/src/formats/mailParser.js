@@ -1,0 +1,33 @@
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
+
+// At least two, so that small mail passes a large one.
+const THREADS = Math.min(4, Math.max(2, availableParallelism() - 1));
+const THREAD_MEMORY_MB = 1024;
+const PARSE_TIMEOUT_MS = 120_000;
+
+/** Parses mail on worker threads: a large one would otherwise stall every other request. */
+export function createMailParser(log) {
+  const pool = new Piscina({
+    filename: new URL('./mime.js', import.meta.url).href,
+    name: 'parseMail',
+    minThreads: 0,
+    maxThreads: THREADS,
+    idleTimeout: 10 * 60_000,
+    resourceLimits: { maxOldGenerationSizeMb: THREAD_MEMORY_MB },
+  });
+  pool.on('error', (err) => log.error({ err }, 'a mail parser thread failed'));
+
+  return {
+    async parse(raw) {
+      try {
+        return await pool.run(raw, { signal: AbortSignal.timeout(PARSE_TIMEOUT_MS) });
+      } catch (err) {
+        log.warn({ err }, 'a mail could not be parsed and is kept as a download');
+        return pool.run(raw, { name: 'wrapUnreadableMail' });
+      }
+    },
+
+    close: () => pool.destroy(),
+  };
+}

@@ -1,0 +1,113 @@
+import { createHash } from 'node:crypto';
+import { oneLine, shorten, storable } from '@turna/common/text';
+import PostalMime from 'postal-mime';
+import { describeFile } from './fileNames.js';
+import { visibleText } from './html/plainText.js';
+import { sanitiseMailHtml } from './html/sanitise.js';
+import { subjectOf } from './subject.js';
+
+const STRUCTURE_LIMITS = { maxNestingDepth: 50, maxPartCount: 1000, maxRfc822NestingDepth: 5 };
+const CALENDAR_TYPES = ['text/calendar', 'application/ics'];
+const LONGEST_HEADER = 1000;
+const LONGEST_ID = 500;
+const MOST_REFERENCES = 50;
+const HEADER_BLOCK_BYTES = 256 * 1024;
+
+// Headers that tell bulk and automatic mail from a person's.
+const KEPT_HEADERS = /^(list-id|list-unsubscribe|precedence|auto-submitted|x-autoreply)$/;
+// Headers that the author wrote. The rest differ each time the same mail travels.
+const AUTHORS_HEADERS =
+  /^(from|to|cc|reply-to|subject|date|message-id|in-reply-to|references|content-.+)$/;
+
+const UNREADABLE =
+  'Bu ileti görüntülenemiyor. Özgün hâlini ekten indirip başka bir posta uygulamasında açabilirsiniz.';
+
+const headerText = (text = '') => shorten(oneLine(text).normalize(), LONGEST_HEADER);
+const bodyOf = (text = '') => storable(text).normalize();
+
+const toAddresses = (entries = []) =>
+  entries
+    .flatMap((entry) => entry.group ?? entry)
+    .map(({ name, address }) => ({
+      name: headerText(name) || null,
+      email: headerText(address).toLowerCase(),
+    }));
+
+const idsIn = (header = '') =>
+  (storable(header).match(/<[^<>\s]+>/g) ?? []).filter((id) => id.length <= LONGEST_ID);
+
+/** The thread's root first, the mail that this one answers last. */
+function referencesOf({ references, inReplyTo }) {
+  const ids = [...new Set([...idsIn(references), ...idsIn(inReplyTo)])];
+  return ids.length > MOST_REFERENCES ? [ids[0], ...ids.slice(1 - MOST_REFERENCES)] : ids;
+}
+
+function headerBlockLength(raw) {
+  const start = Buffer.from(raw.subarray(0, HEADER_BLOCK_BYTES)).toString('latin1');
+  return start.match(/\r?\n\r?\n/)?.index ?? start.length;
+}
+
+/** Equal for two deliveries of one mail; different for two mails that merely share a Message-ID. */
+function fingerprintOf(raw, { messageId, headerLines }) {
+  const hash = createHash('sha256');
+  const lines = headerLines.filter(({ key }) => !messageId || AUTHORS_HEADERS.test(key));
+  for (const { line } of lines) hash.update(`${line}\n`);
+  return hash.update(raw.subarray(headerBlockLength(raw))).digest('base64url');
+}
+
+function envelopeOf(raw, email) {
+  const kept = email.headers.filter(({ key }) => KEPT_HEADERS.test(key));
+  return {
+    fingerprint: fingerprintOf(raw, email),
+    internetId: idsIn(email.messageId)[0] ?? null,
+    referenceIds: referencesOf(email),
+    from: toAddresses(email.from && [email.from])[0] ?? { name: null, email: '' },
+    to: toAddresses(email.to),
+    cc: toAddresses(email.cc),
+    replyTo: toAddresses(email.replyTo),
+    subject: headerText(subjectOf(email.headerLines)),
+    headers: Object.fromEntries(kept.map(({ key, value }) => [key, headerText(value)])),
+    authenticationResults: email.headers
+      .find(({ key }) => key === 'authentication-results')
+      ?.value.slice(0, 4000),
+  };
+}
+
+function toAttachment({ filename, mimeType, content }) {
+  const bytes = Buffer.from(content);
+  return {
+    ...describeFile(filename, mimeType),
+    // postal-mime takes the carriage returns out of calendar files, and iCalendar requires them.
+    content: CALENDAR_TYPES.includes(mimeType)
+      ? Buffer.from(bytes.toString().replace(/\r?\n/g, '\r\n'))
+      : bytes,
+  };
+}
+
+/** Raw bytes to everything that Turna stores of a mail. Throws on absurd structure. */
+export async function parseMail(raw) {
+  const email = await PostalMime.parse(raw, STRUCTURE_LIMITS);
+  const { html, remoteImageCount } = sanitiseMailHtml(email.html ?? '');
+  return {
+    ...envelopeOf(raw, email),
+    bodyHtml: bodyOf(html),
+    // The reader is shown the HTML part, so the assistant must not be told a different plain one.
+    bodyText: bodyOf((html && visibleText(html)) || email.text).trimEnd(),
+    remoteImageCount,
+    attachments: email.attachments.map(toAttachment),
+  };
+}
+
+/** A mail that `parseMail` gave up on: its own headers, a line that says so, and itself as a download. */
+export async function wrapUnreadableMail(raw) {
+  const headersOnly = await PostalMime.parse(raw.subarray(0, headerBlockLength(raw)), {
+    maxHeadersSize: Number.MAX_SAFE_INTEGER,
+  });
+  return {
+    ...envelopeOf(raw, headersOnly),
+    bodyHtml: '',
+    bodyText: UNREADABLE,
+    remoteImageCount: 0,
+    attachments: [{ ...describeFile(null, 'message/rfc822'), content: raw }],
+  };
+}

@@ -1,0 +1,12 @@
+import { createFolderStore } from './folderStore.js';
+import { createSmsGateway } from './sms.js';
+import { createSmtpRelay } from './smtpRelay.js';
+
+/** The real connections to the outside, as the settings name them. */
+export function createGateways(settings) {
+  return {
+    files: createFolderStore(settings.STORAGE_DIR),
+    relay: createSmtpRelay(settings),
+    sms: settings.SMS_URL ? createSmsGateway(settings.SMS_URL) : null,
+  };
+}

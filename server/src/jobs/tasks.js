@@ -1,0 +1,15 @@
+import { clearOutExpired } from '../services/housekeeping.js';
+import { assessMessage } from '../services/today/assessment.js';
+import { buildSummary } from '../services/today/dailySummary.js';
+
+/** Jobs by name. Each is called as `task(context, { orgId, ...ids })`, and may run more than once. */
+export const tasks = {
+  assessMessage,
+  buildSummary,
+  clearOutExpired,
+};
+
+/** Cron times (UTC) of the jobs that run by the clock, once across all server processes. */
+export const schedule = {
+  clearOutExpired: '17 * * * *',
+};

@@ -1,0 +1,28 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { openPool } from '../core/database.js';
+
+/** Carries events between server processes through PostgreSQL. */
+export function openClusterAdapter({ settings, log }) {
+  const pool = openPool(settings.DATABASE_URL, log, { max: 3 });
+
+  // The adapter never gives back a listening connection that was cut, which would drain the pool.
+  const held = new Set();
+  const giveBack = (client) => held.has(client) && client.release(true);
+  pool.on('acquire', (client) => held.add(client));
+  pool.on('release', (_error, client) => held.delete(client));
+  pool.on('connect', (client) => client.once('end', () => giveBack(client)));
+
+  const adapter = createAdapter(pool, {
+    tableName: 'registry.socket_io_attachments',
+    errorHandler: (err) => log.warn({ err }, 'an event did not reach the other server processes'),
+  });
+
+  async function close() {
+    // Nor does it give back one that it was still opening when it was closed.
+    const sweep = setInterval(() => held.forEach((client) => client.end()), 200);
+    await pool.end();
+    clearInterval(sweep);
+  }
+
+  return { adapter, close };
+}

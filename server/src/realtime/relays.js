@@ -1,0 +1,28 @@
+import { readNotificationCopies } from '../services/notifications.js';
+import { localSocketsIn, organisationRoom, userRoom } from './rooms.js';
+import { endSocket } from './sessionWatch.js';
+
+/**
+ * What each announced event means for this process's own sockets, by the event's type.
+ * Every process runs these. An event holds only ids, so a relay reads the rows that it sends.
+ */
+export const relays = {
+  hint(_context, io, { orgId, topic, userIds }) {
+    const rooms = userIds?.map((userId) => userRoom(orgId, userId)) ?? [organisationRoom(orgId)];
+    // To Socket.IO, no rooms means every socket.
+    if (rooms.length > 0) io.local.to(rooms).emit(`${topic}:changed`);
+  },
+
+  sessionsEnded(_context, io, { orgId, userId, sessionId, reason }) {
+    for (const socket of localSocketsIn(io, userRoom(orgId, userId))) {
+      if (!sessionId || socket.data.actor.sessionId === sessionId) endSocket(socket, reason);
+    }
+  },
+
+  async notified(context, io, event) {
+    if (!io.sockets.adapter.rooms.has(organisationRoom(event.orgId))) return;
+    for (const { userId, ...notification } of await readNotificationCopies(context, event)) {
+      io.local.to(userRoom(event.orgId, userId)).emit('notification', notification);
+    }
+  },
+};

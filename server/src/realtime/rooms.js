@@ -1,0 +1,9 @@
+// Clients choose some ids, so every room's name starts with its organisation.
+
+export const organisationRoom = (orgId) => `${orgId}:everyone`;
+
+export const userRoom = (orgId, userId) => `${orgId}:user:${userId}`;
+
+/** This process's sockets in a room. */
+export const localSocketsIn = (io, room) =>
+  [...(io.sockets.adapter.rooms.get(room) ?? [])].map((id) => io.sockets.sockets.get(id));

@@ -1,0 +1,74 @@
+import { Server } from 'socket.io';
+import { toRefusal } from '../core/errors.js';
+import { authenticate } from '../services/accounts/sessions.js';
+import { openClusterAdapter } from './clusterAdapter.js';
+import { relays } from './relays.js';
+import { organisationRoom, userRoom } from './rooms.js';
+import { dropEndedSessions } from './sessionWatch.js';
+
+const LARGEST_PAYLOAD_BYTES = 256 * 1024;
+const SESSION_CHECK_MS = 60_000;
+const SHUTDOWN_GRACE_MS = 10_000;
+
+/** The socket door. It shares `http` with the API, and closes it on stop. */
+export function startRealtime(context, http) {
+  const { log, events } = context;
+  const cluster = openClusterAdapter(context);
+  const io = new Server(http, {
+    adapter: cluster.adapter,
+    serveClient: false,
+    maxHttpBufferSize: LARGEST_PAYLOAD_BYTES,
+  });
+
+  io.use(async (socket, next) => {
+    try {
+      socket.data.actor = await authenticate(context, socket.handshake.auth.token);
+      next();
+    } catch (error) {
+      const refusal = toRefusal(error, log);
+      next(
+        Object.assign(new Error(refusal.message), {
+          data: { status: refusal.status, ...refusal.toJSON() },
+        }),
+      );
+    }
+  });
+
+  io.on('connection', (socket) => {
+    const { orgId, userId } = socket.data.actor;
+    socket.join([organisationRoom(orgId), userRoom(orgId, userId)]);
+    // A session that ended during the handshake was announced before this socket could hear it.
+    dropEndedSessions(context, [socket]);
+  });
+
+  async function relay(event) {
+    try {
+      await relays[event.type](context, io, event);
+    } catch (err) {
+      log.error({ err, type: event.type }, 'a live event could not be relayed');
+    }
+  }
+
+  function publish(event) {
+    io.serverSideEmit('committed', event);
+    relay(event);
+  }
+
+  io.on('committed', relay);
+  events.on('committed', publish);
+  const sessionCheck = setInterval(
+    () => dropEndedSessions(context, io.sockets.sockets.values()),
+    SESSION_CHECK_MS,
+  );
+
+  return {
+    async stop() {
+      clearInterval(sessionCheck);
+      events.off('committed', publish);
+      const impatience = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
+      await io.close();
+      clearTimeout(impatience);
+      await cluster.close();
+    },
+  };
+}

@@ -1,0 +1,57 @@
+const COLLEAGUE = 'id, email, display_name, title, phone, disabled';
+const PROFILE = `${COLLEAGUE}, role, time_zone, signature, notifications`;
+
+/** Resolves to nothing when the id or the address is taken. */
+export const insertUser = (space, user) =>
+  space.row(
+    `INSERT INTO users
+       (id, email, display_name, title, phone, recovery_email, role, time_zone, signature, created_by)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+     ON CONFLICT DO NOTHING RETURNING ${COLLEAGUE}`,
+    [
+      user.id,
+      user.email,
+      user.displayName,
+      user.title,
+      user.phone,
+      user.recoveryEmail,
+      user.role,
+      user.timeZone,
+      user.signature,
+      user.createdBy,
+    ],
+  );
+
+export const findUserCreatedBy = (space, { id, email, createdBy }) =>
+  space.row(`SELECT ${COLLEAGUE} FROM users WHERE id = $1 AND email = $2 AND created_by = $3`, [
+    id,
+    email,
+    createdBy,
+  ]);
+
+export const findProfile = (space, userId) =>
+  space.row(`SELECT ${PROFILE} FROM users WHERE id = $1`, [userId]);
+
+export const updateProfile = (space, userId, { signature, timeZone, notifications = {} }) =>
+  space.run(
+    `UPDATE users
+        SET signature = coalesce($2, signature),
+            time_zone = coalesce($3, time_zone),
+            notifications = notifications || $4
+      WHERE id = $1`,
+    [userId, signature, timeZone, notifications],
+  );
+
+export const listColleagues = (space) => space.rows(`SELECT ${COLLEAGUE} FROM users`);
+
+export const setUserDisabled = (space, userId, disabled) =>
+  space.row(`UPDATE users SET disabled = $2 WHERE id = $1 RETURNING ${COLLEAGUE}`, [
+    userId,
+    disabled,
+  ]);
+
+/** Locks them, so that two administrators cannot disable each other at once. */
+export const lockActiveAdministrators = (space) =>
+  space.rows(
+    `SELECT id FROM users WHERE role = 'admin' AND NOT disabled ORDER BY id FOR NO KEY UPDATE`,
+  );

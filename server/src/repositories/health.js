@@ -1,0 +1,1 @@
+export const pingDatabase = (registry) => registry.run('SELECT 1');

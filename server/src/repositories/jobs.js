@@ -1,0 +1,13 @@
+/**
+ * Adds a job in the caller's transaction, so that it exists only if that commits.
+ * The queue is shared by all organisations: `ids` must hold nothing but ids.
+ * Of waiting jobs with one `key`, only the last is kept.
+ */
+export function addJob(space, task, ids, { key } = {}) {
+  const orgId = space.organisation.id;
+  return space.run('SELECT graphile_worker.add_job($1, $2, job_key => $3)', [
+    task,
+    { orgId, ...ids },
+    key && `${orgId}:${task}:${key}`,
+  ]);
+}

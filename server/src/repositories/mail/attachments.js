@@ -1,0 +1,15 @@
+export const insertAttachments = (space, messageId, attachments) =>
+  space.run(
+    `INSERT INTO attachments (message_id, position, file_name, mime_type, size_bytes, storage_key)
+     SELECT $1, position, a ->> 'fileName', a ->> 'mimeType', (a ->> 'sizeBytes')::bigint, a ->> 'storageKey'
+       FROM jsonb_array_elements($2) WITH ORDINALITY AS given (a, position)`,
+    [messageId, JSON.stringify(attachments)],
+  );
+
+export const findAttachment = (space, userId, attachmentId) =>
+  space.row(
+    `SELECT a.file_name, a.mime_type, a.size_bytes, a.storage_key
+       FROM attachments a JOIN messages m ON m.id = a.message_id
+      WHERE m.user_id = $1 AND a.id = $2`,
+    [userId, attachmentId],
+  );

@@ -1,0 +1,14 @@
+import { Secret, TOTP } from 'otpauth';
+
+export const newAuthenticatorSecret = () => new Secret().base32;
+
+export const authenticatorUri = (secret, email) =>
+  new TOTP({ issuer: 'Turna', label: email, secret }).toString();
+
+/** The 30-second step that the code belongs to (a neighbouring one counts), or 0 for a wrong code. */
+export function stepOfCode(secret, code) {
+  const totp = new TOTP({ secret });
+  const timestamp = Date.now();
+  const drift = totp.validate({ token: code, timestamp, window: 1 });
+  return drift === null ? 0 : totp.counter({ timestamp }) + drift;
+}

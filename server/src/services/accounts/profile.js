@@ -1,0 +1,18 @@
+import { findProfile, updateProfile } from '../../repositories/accounts/users.js';
+import { hint } from '../hints.js';
+
+export async function profileOf(space, userId) {
+  const { organisation } = space;
+  const profile = await findProfile(space, userId);
+  return { ...profile, orgId: organisation.id, organisation, mfaEnabled: true, locale: 'tr' };
+}
+
+export const readProfile = ({ db }, actor) =>
+  db.inSpace(actor.orgId, (space) => profileOf(space, actor.userId));
+
+export const changeProfile = ({ db }, actor, changes) =>
+  db.inSpace(actor.orgId, async (space) => {
+    await updateProfile(space, actor.userId, changes);
+    hint(space, 'profile', [actor.userId]);
+    return profileOf(space, actor.userId);
+  });

@@ -1,0 +1,11 @@
+import { deleteExpiredChallenges } from '../repositories/accounts/challenges.js';
+import { deleteOldNotifications } from '../repositories/notifications.js';
+import { inEverySpace } from './accounts/organisations.js';
+
+const NOTIFICATION_DAYS = 30;
+
+export const clearOutExpired = (context) =>
+  inEverySpace(context, async (space) => {
+    await deleteExpiredChallenges(space);
+    await deleteOldNotifications(space, NOTIFICATION_DAYS);
+  });

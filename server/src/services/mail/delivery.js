@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { withoutTag } from '../../formats/addresses.js';
+import { gatewayVerdict } from '../../formats/authenticationResults.js';
+import { insertAttachments } from '../../repositories/mail/attachments.js';
+import { addUsedBytes, findMailboxByAddress } from '../../repositories/mail/mailboxes.js';
+import {
+  findThreadKey,
+  insertMessage,
+  insertMessageBody,
+} from '../../repositories/mail/newMessages.js';
+import { organisationOf } from '../accounts/organisations.js';
+import { withNewFiles } from '../storedFiles.js';
+import { queueAssessment } from '../today/assessment.js';
+import { beginMailboxChange } from './changes.js';
+
+class AlreadyDelivered extends Error {}
+
+/** `{ organisation, userId, full }` for an address whose mailbox is on this server. */
+export async function findRecipient(context, address) {
+  const email = withoutTag(address.toLowerCase());
+  const organisation = await organisationOf(context, email);
+  if (!organisation) return undefined;
+  const mailbox = await context.db.inSpace(organisation.id, (space) =>
+    findMailboxByAddress(space, email),
+  );
+  return mailbox && { organisation, ...mailbox };
+}
+
+async function threadKeyFor(space, userId, { id, internetId, referenceIds }) {
+  if (referenceIds.length === 0) return internetId ?? id;
+  return (await findThreadKey(space, userId, referenceIds)) ?? referenceIds[0];
+}
+
+/** Resolves to false when the mailbox already has this mail. */
+async function fileInMailbox(space, userId, mail) {
+  const message = { ...mail, id: randomUUID(), userId, folderKind: 'inbox', state: 'received' };
+  message.changeNo = await beginMailboxChange(space, userId);
+  message.threadKey = await threadKeyFor(space, userId, message);
+  if (!(await insertMessage(space, message))) return false;
+  await insertMessageBody(space, message);
+  if (mail.attachments.length > 0) await insertAttachments(space, message.id, mail.attachments);
+  await addUsedBytes(space, userId, mail.raw.sizeBytes);
+  await queueAssessment(space, message.id);
+  return true;
+}
+
+// An organisation's recipients share one copy of the files, in that organisation's own space.
+function storeForOrganisation(context, organisation, userIds, { raw, ...mail }) {
+  const contents = [raw, ...mail.attachments.map((attachment) => attachment.content)];
+  return withNewFiles(
+    context,
+    organisation,
+    contents,
+    async (space, [rawFile, ...attachedFiles]) => {
+      const attachments = mail.attachments.map(({ fileName, mimeType }, index) => ({
+        fileName,
+        mimeType,
+        ...attachedFiles[index],
+      }));
+      let filed = false;
+      for (const userId of userIds) {
+        if (await fileInMailbox(space, userId, { ...mail, attachments, raw: rawFile }))
+          filed = true;
+      }
+      if (!filed) throw new AlreadyDelivered();
+    },
+  );
+}
+
+/**
+ * The one path by which mail enters mailboxes: parse, sanitise, keep the bytes, commit.
+ * `recipients` come from `findRecipient`. Delivering the same mail again stores nothing.
+ */
+export async function deliverMail(context, { raw, recipients, origin, receivedAt = new Date() }) {
+  const parsed = await context.mailParser.parse(raw);
+  const authentication =
+    origin === 'smtp'
+      ? gatewayVerdict(parsed.authenticationResults, context.settings.MAIL_GATEWAY_ID)
+      : 'unknown';
+  const mail = { ...parsed, raw, origin, receivedAt, authentication };
+
+  const organisations = new Map(
+    recipients.map(({ organisation }) => [organisation.id, organisation]),
+  );
+  for (const organisation of organisations.values()) {
+    const inOrganisation = recipients.filter(
+      (recipient) => recipient.organisation.id === organisation.id,
+    );
+    // Mailboxes are always locked in the same order.
+    const userIds = [...new Set(inOrganisation.map((recipient) => recipient.userId))].sort();
+    await storeForOrganisation(context, organisation, userIds, mail).catch((error) => {
+      if (!(error instanceof AlreadyDelivered)) throw error;
+    });
+  }
+}
