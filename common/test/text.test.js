@@ -5,7 +5,7 @@ import { formatDay, formatListTime, formatSize } from '../src/format.js';
 import { initialsOf } from '../src/people.js';
 import { toE164 } from '../src/phone.js';
 import { shorten } from '../src/text.js';
-import { fold } from '../src/turkish.js';
+import { fold, nameFilter, nameHits, nameKey } from '../src/turkish.js';
 
 const turkishText = fc.string({ unit: fc.constantFrom(...'aâçgğıiİIöşü ÇŞ😀'), maxLength: 60 });
 
@@ -23,6 +23,18 @@ test('folding ignores letter case in either locale, accents and Unicode form', (
       expect(spellings.map(fold)).toEqual(spellings.map(() => fold(text)));
     }),
   );
+});
+
+test('a name is found by the starts of its words, however they are typed', () => {
+  const found = (typed) => nameFilter(typed)(nameKey('IŞIK Özbay isik.ozbay@ege.example'));
+  expect(['ışı', 'OZB is', 'ozbay@ege', '', 'bay'].map(found)).toEqual([
+    true,
+    true,
+    true,
+    true,
+    false,
+  ]);
+  expect(nameHits('Onur Güneş', 'gu')).toEqual([[5, 7]]);
 });
 
 test('shortening keeps to the length and never splits an emoji', () => {

@@ -17,6 +17,7 @@ import {
   listMessages,
   readAttachment,
   readMessage,
+  readMessageRow,
 } from '../../services/mail/messages.js';
 
 export const mailRoutes = [
@@ -50,6 +51,14 @@ export const mailRoutes = [
     params: byId,
     gives: message,
     handle: (context, { actor, params }) => readMessage(context, actor, params.id),
+  },
+  {
+    method: 'get',
+    path: '/messages/:id/row',
+    summary: 'One message without its body',
+    params: byId,
+    gives: messageRow,
+    handle: (context, { actor, params }) => readMessageRow(context, actor, params.id),
   },
   {
     method: 'patch',

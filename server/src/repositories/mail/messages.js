@@ -27,6 +27,12 @@ export const listMessagesChangedSince = (space, userId, { since, limit }) =>
     [userId, since, limit],
   );
 
+export const findMessageRow = (space, userId, messageId) =>
+  space.row(`SELECT ${MESSAGE_ROW} FROM messages m WHERE m.user_id = $1 AND m.id = $2`, [
+    userId,
+    messageId,
+  ]);
+
 export const findMessage = (space, userId, messageId) =>
   space.row(
     `SELECT ${MESSAGE_ROW}, b.body_html, b.body_text, b.remote_image_count, b.reply_to

@@ -6,6 +6,7 @@ import { findAttachment } from '../../repositories/mail/attachments.js';
 import { readChangeNo } from '../../repositories/mail/mailboxes.js';
 import {
   findMessage,
+  findMessageRow,
   listMessagesChangedSince,
   listMessagesInFolder,
   updateMessage,
@@ -45,6 +46,14 @@ export const listChanges = ({ db }, actor, { since }) =>
     const reload = items.length > MOST_CHANGES || since > changeNo;
     return { items: reload ? [] : items, changeNo, reload };
   });
+
+export async function readMessageRow({ db }, actor, messageId) {
+  const row = await db.inSpace(actor.orgId, (space) =>
+    findMessageRow(space, actor.userId, messageId),
+  );
+  if (!row) throw noSuchMessage();
+  return row;
+}
 
 /** Reading a message does not mark it read. It does give a failed summary another try. */
 export const readMessage = ({ db }, actor, messageId) =>

@@ -1,0 +1,28 @@
+// Libraries that ship code Jest cannot run as it is, besides those that the presets know.
+const UNCOMPILED = [
+  'nativewind',
+  'lucide-react-native',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+];
+
+function project(platform) {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const [compiledLibraries, ...otherPatterns] = transformIgnorePatterns;
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.js'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeMocks.js'],
+    moduleNameMapper: { '\\.css$': '<rootDir>/test/support/noStyles.js' },
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      compiledLibraries.replace('(?!(', `(?!(${UNCOMPILED.join('|')}|`),
+      ...otherPatterns,
+    ],
+    fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-07T09:41:00+03:00') },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

@@ -1,0 +1,53 @@
+import '../global.css';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { openAccount } from './api/session/account';
+import { AccountProvider } from './api/session/context';
+import { RootNavigator } from './navigation/RootNavigator';
+import { ServicesContext } from './services/context';
+import { openStore } from './store/store';
+import { ThemeProvider } from './theme/ThemeProvider';
+import { fontFiles } from './theme/typography';
+
+SplashScreen.preventAutoHideAsync();
+
+/** Restores what the device remembers. Null until that is done. */
+function useRestored(services) {
+  const [restored, setRestored] = useState(null);
+  useEffect(() => {
+    const opening = openStore(services.storage).then(async ({ store, persistor }) => {
+      const account = await openAccount({ services, store, persistor });
+      setRestored({ store, account });
+      return account;
+    });
+    return () => void opening.then((account) => account.close());
+  }, [services]);
+  return restored;
+}
+
+/** `services` is the device, as described in services/context.js. */
+export function App({ services }) {
+  const restored = useRestored(services);
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  if (!restored || !(fontsLoaded || fontError)) return null;
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={restored.store}>
+        <AccountProvider account={restored.account}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <ThemeProvider>
+                <RootNavigator onReady={SplashScreen.hide} />
+              </ThemeProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </AccountProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,21 @@
+import { mailWrites } from './mail/writes';
+import { followProfile, profileWrites } from './profile/sync';
+import { todayWrites } from './today/writes';
+
+/**
+ * Every kind of write that the outbox can carry. A write is:
+ *
+ *   topic                             the first word of the query keys that it changes
+ *   lane(payload)                     writes in one lane are sent in order
+ *   send(session, payload)            the call; it must be harmless to repeat
+ *   settle(session, answer, payload)  puts the result into the cache
+ *   authored                          true for the user's own words, which stay when they fail
+ */
+export const writes = {
+  ...profileWrites,
+  ...mailWrites,
+  ...todayWrites,
+};
+
+/** Each is called with a new session, to listen for socket events other than `<topic>:changed`. */
+export const followers = [followProfile];

@@ -1,0 +1,39 @@
+import axios from 'axios';
+import { connectionChanged } from '../store/connection';
+import { commonText } from '../strings/common';
+import { ApiError, unreachable } from './ApiError';
+
+const TIMEOUT_MS = 30_000;
+// What a proxy answers while the server behind it is away.
+const PROXY_STATUSES = [502, 503, 504];
+
+/** An axios client whose calls resolve to the answer's body, and reject with an ApiError. */
+export function createHttp({ services, store, serverUrl, token, onSessionEnded }) {
+  const http = axios.create({
+    baseURL: serverUrl,
+    timeout: TIMEOUT_MS,
+    adapter: services.httpAdapter,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  });
+
+  function onAnswer(response) {
+    store.dispatch(connectionChanged(true));
+    return response.data;
+  }
+
+  function onFailure(failure) {
+    if (axios.isCancel(failure)) throw failure;
+    const { status, data } = failure.response ?? {};
+    const answered = Boolean(data?.error?.code || (status && !PROXY_STATUSES.includes(status)));
+    store.dispatch(connectionChanged(answered));
+    if (!answered) throw unreachable();
+
+    const error = new ApiError({ message: commonText.wentWrong, ...data?.error, status });
+    // Without a stated reason, assume the one that keeps unsent work.
+    if (status === 401 && token) onSessionEnded(error.code ?? 'expired');
+    throw error;
+  }
+
+  http.interceptors.response.use(onAnswer, onFailure);
+  return http;
+}

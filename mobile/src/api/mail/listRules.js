@@ -1,0 +1,44 @@
+const newestFirst = (left, right) => {
+  const [a, b] = [left.receivedAt + left.id, right.receivedAt + right.id];
+  return Number(a < b) - Number(a > b);
+};
+
+const belongsIn = ({ folderId, priority }, message) =>
+  message.folderId === folderId && (!priority || message.priority === priority);
+
+/**
+ * A loaded list with changed messages put in, moved or taken out. A message older than the
+ * list's `edge` (the last row of the last page) is left for the page that will bring it.
+ */
+export function withMessages(list, filter, changed) {
+  if (changed.length === 0) return list;
+  const latest = new Map(changed.map((message) => [message.id, message]));
+  const isLoaded = (message) => !list.nextCursor || newestFirst(message, list.edge) <= 0;
+  const untouched = list.items.filter((message) => !latest.has(message.id));
+  const arriving = [...latest.values()].filter(
+    (message) => belongsIn(filter, message) && isLoaded(message),
+  );
+  return { ...list, items: [...untouched, ...arriving].sort(newestFirst) };
+}
+
+export function withPage(list, filter, { items, nextCursor }) {
+  const { id, receivedAt } = items.at(-1) ?? {};
+  return withMessages({ ...list, nextCursor, edge: { id, receivedAt } }, filter, items);
+}
+
+/** The folders' unread counts once a message has gone from `before` to `after`. */
+export function withCountsMoved(folders, before, after) {
+  const counted = (folder, message, step) => {
+    if (message.read || message.folderId !== folder.id) return folder;
+    const moved = (count) => Math.max(0, count + step);
+    return {
+      ...folder,
+      unreadCount: moved(folder.unreadCount),
+      unreadByPriority: {
+        ...folder.unreadByPriority,
+        [message.priority]: moved(folder.unreadByPriority[message.priority]),
+      },
+    };
+  };
+  return folders.map((folder) => counted(counted(folder, before, -1), after, 1));
+}

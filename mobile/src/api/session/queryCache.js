@@ -1,0 +1,68 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
+import { signInLimits } from '@turna/common/limits';
+import { removeKeys } from '../../store/removeKeys';
+import { toastShown } from '../../store/toast';
+import { isUnreachable, messageOf } from '../ApiError';
+
+const PREFIX = 'cache';
+// Raise it when a cached answer's shape changes; older copies are then fetched anew.
+const SHAPE = '1';
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const wipeCache = (storage) => removeKeys(storage, (key) => key.startsWith(PREFIX));
+
+/**
+ * React Query, with each query saved in a row of its own and read back when it is first needed.
+ * A query with `meta: { transient: true }` is not saved.
+ */
+export function openQueryCache({ services: { storage }, store }) {
+  let open = true;
+
+  const persister = createQueryPersister({
+    // A save that is late for the session's end must not outlive the wipe.
+    storage: {
+      ...storage,
+      setItem: (key, value) => open && storage.setItem(key, value).catch(() => {}),
+    },
+    prefix: PREFIX,
+    buster: SHAPE,
+    maxAge: signInLimits.sessionDays * DAY_MS,
+    refetchOnRestore: 'always',
+    filters: { predicate: (query) => !query.meta?.transient },
+  });
+
+  // With nothing cached, the screen itself shows the error.
+  function onError(error, query) {
+    if (!open || query.state.data === undefined || isUnreachable(error) || error.status === 404)
+      return;
+    store.dispatch(toastShown({ tone: 'danger', text: messageOf(error) }));
+  }
+
+  const queryCache = new QueryCache({ onError });
+  queryCache.subscribe(({ query, action }) => {
+    if (action?.manual && !query.meta?.transient) persister.persistQuery(query);
+  });
+
+  const queryClient = new QueryClient({
+    queryCache,
+    defaultOptions: {
+      // The socket says when data is stale, and the connection state is ours.
+      queries: {
+        persister: persister.persisterFn,
+        networkMode: 'always',
+        retry: false,
+        staleTime: 5 * 60_000,
+        gcTime: DAY_MS,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  function close() {
+    open = false;
+    queryClient.clear();
+  }
+
+  return { queryClient, close };
+}

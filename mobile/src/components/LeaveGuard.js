@@ -1,0 +1,23 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { commonText } from '../strings/common';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** While `unsaved`, leaving the screen asks first. */
+export function LeaveGuard({ unsaved }) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(null);
+  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+
+  return (
+    leaving && (
+      <ConfirmSheet
+        title={commonText.leaveQuestion}
+        text={commonText.leaveWarning}
+        confirmTitle={commonText.leave}
+        onConfirm={() => navigation.dispatch(leaving)}
+        onClose={() => setLeaving(null)}
+      />
+    )
+  );
+}

@@ -1,0 +1,19 @@
+import { Pressable } from 'react-native';
+
+const FEEDBACK = {
+  control:
+    'active:scale-[0.97] active:opacity-80 web:transition web:duration-100 web:hover:brightness-110',
+  row: 'hover:bg-raised active:bg-raised',
+};
+
+/** Anything tappable. A control shrinks while pressed; with `feedback="row"` it lights up instead. */
+export function Tap({ label, role = 'button', feedback = 'control', className = '', ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      className={`${FEEDBACK[feedback]} ${className}`}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { dayOf } from '@turna/common/days';
+import { useEffect, useMemo, useState } from 'react';
+import { useMe } from '../api/profile/hooks';
+
+/** The time, renewed every `everyMs`. */
+export function useNow(everyMs = 30_000) {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), everyMs);
+    return () => clearInterval(timer);
+  }, [everyMs]);
+  return now;
+}
+
+/** `{ today, timeZone }` in the user's zone, as the date formats take it. The same object all day. */
+export function useClock() {
+  const { timeZone } = useMe();
+  const today = dayOf(useNow(), timeZone);
+  return useMemo(() => ({ today, timeZone }), [today, timeZone]);
+}

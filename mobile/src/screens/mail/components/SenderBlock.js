@@ -1,0 +1,86 @@
+import { dayOf } from '@turna/common/days';
+import { formatDay, formatMoment, formatTime } from '@turna/common/format';
+import { labelOf } from '@turna/common/people';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useMe } from '../../../api/profile/hooks';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Tap } from '../../../components/Tap';
+import { Text } from '../../../components/Text';
+import { useClock } from '../../../hooks/useClock';
+import { mailText, messageText } from '../../../strings/mail';
+
+const inFull = (addresses) =>
+  addresses.map(({ name, email }) => [name, email].filter(Boolean).join(' · ')).join('\n');
+
+function Details({ message: { from, to, cc, receivedAt }, timeZone }) {
+  const rows = [
+    [messageText.from, inFull([from])],
+    [messageText.to, inFull(to)],
+    [messageText.cc, inFull(cc)],
+    [
+      messageText.date,
+      `${formatDay(dayOf(receivedAt, timeZone))} ${formatTime(receivedAt, timeZone)}`,
+    ],
+  ];
+  return (
+    <Card className="gap-1.5 p-3.5">
+      {rows
+        .filter(([, value]) => value)
+        .map(([label, value]) => (
+          <View key={label} className="flex-row gap-2">
+            <Text size="caption" tone="textMuted" className="min-w-14">
+              {label}
+            </Text>
+            <Text size="caption" tone="textSoft" selectable className="flex-1">
+              {value}
+            </Text>
+          </View>
+        ))}
+    </Card>
+  );
+}
+
+export function SenderBlock({ message }) {
+  const me = useMe();
+  const clock = useClock();
+  const [open, setOpen] = useState(false);
+  const sender = labelOf(message.from) || mailText.noSender;
+  const recipients = [...message.to, ...message.cc].map((address) =>
+    address.email === me.email ? messageText.me : labelOf(address),
+  );
+
+  return (
+    <>
+      <Tap
+        label={`${sender}, ${messageText.details}`}
+        aria-expanded={open}
+        className="min-h-11 flex-row items-center gap-3 rounded-thumb"
+        onPress={() => setOpen(!open)}
+      >
+        <Avatar {...message.from} />
+        <View className="flex-1">
+          <View className="flex-row items-center gap-2">
+            <Text weight="semibold" lines={1} className="flex-1">
+              {sender}
+            </Text>
+            <Text size="meta" tone="textMuted">
+              {formatMoment(message.receivedAt, clock)}
+            </Text>
+          </View>
+          <View className="flex-row items-center gap-1">
+            <Text size="caption" tone="textMuted" lines={1} className="shrink">
+              {messageText.to}: {recipients.join(', ') || messageText.hiddenRecipients}
+            </Text>
+            <Icon as={open ? ChevronUp : ChevronDown} size={14} tone="textMuted" />
+          </View>
+        </View>
+      </Tap>
+      {open && <Details message={message} timeZone={clock.timeZone} />}
+    </>
+  );
+}

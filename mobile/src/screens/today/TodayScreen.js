@@ -1,0 +1,60 @@
+import { useEffect } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useToday } from '../../api/today/hooks';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Bone } from '../../components/Skeleton';
+import { useClock } from '../../hooks/useClock';
+import { useLayout } from '../../hooks/useLayout';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { Greeting } from './components/Greeting';
+import { SummaryCard } from './components/SummaryCard';
+import { TodoList } from './components/TodoList';
+
+const skeleton = (
+  <View className="gap-4">
+    <Bone height={220} radius={18} />
+    <Bone width={140} height={18} />
+    <Bone height={200} radius={18} />
+  </View>
+);
+
+export function TodayScreen() {
+  const query = useToday();
+  const { today } = useClock();
+  const { wide, gutter, listEnd } = useLayout();
+  const refreshControl = usePullToRefresh('today');
+
+  const { data, refetch } = query;
+  const pastMidnight = data && data.summary.date < today;
+  useEffect(() => {
+    if (pastMidnight) refetch();
+  }, [pastMidnight, refetch]);
+
+  return (
+    <Screen glow={!wide} header={<Greeting />}>
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingTop: 4,
+          paddingHorizontal: gutter,
+          paddingBottom: listEnd,
+        }}
+      >
+        <Loaded query={query} skeleton={skeleton}>
+          {({ summary, todos }) => (
+            <View className={wide ? 'flex-row items-start gap-8' : 'gap-2'}>
+              <View className={wide ? 'flex-1' : ''}>
+                <SummaryCard summary={summary} />
+              </View>
+              <View className={wide ? 'flex-1' : ''}>
+                <TodoList todos={todos} today={today} />
+              </View>
+            </View>
+          )}
+        </Loaded>
+      </ScrollView>
+    </Screen>
+  );
+}

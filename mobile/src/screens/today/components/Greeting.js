@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { dayOf, inZone } from '@turna/common/days';
+import { formatDay } from '@turna/common/format';
+import { View } from 'react-native';
+import { useMe } from '../../../api/profile/hooks';
+import { SettingsButton } from '../../../components/SettingsButton';
+import { Text } from '../../../components/Text';
+import { useNow } from '../../../hooks/useClock';
+import { useLayout } from '../../../hooks/useLayout';
+import { todayText } from '../../../strings/today';
+
+export function Greeting() {
+  const navigation = useNavigation();
+  const { displayName, timeZone } = useMe();
+  const { wide, gutter } = useLayout();
+  const now = useNow();
+
+  return (
+    <View
+      className={`flex-row items-center gap-3 ${wide ? 'pb-4 pt-6' : 'py-3'}`}
+      style={{ paddingHorizontal: gutter }}
+    >
+      <View className="flex-1">
+        <Text size="caption" weight="medium" tone="textMuted">
+          {formatDay(dayOf(now, timeZone))}
+        </Text>
+        <Text role="heading" size="display" lines={2}>
+          {todayText.greeting(inZone(now, timeZone).getHours(), displayName.split(' ')[0])}
+        </Text>
+      </View>
+      {!wide && <SettingsButton onPress={() => navigation.navigate('Settings')} />}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { v4 as newId } from 'uuid';
+import { files } from './files';
+import { HtmlFrame } from './HtmlFrame';
+import { openStorage } from './storage';
+
+const TOKEN_KEY = 'sessionToken';
+
+export function platformServices() {
+  const storage = openStorage();
+  // A sign-in or sign-out in one tab holds for all of them.
+  storage.onChange((key) => key === TOKEN_KEY && location.reload());
+
+  return {
+    serverUrl: location.origin,
+    visitServer: (url) => location.assign(`${url}/app/`),
+    storage,
+    sessionToken: {
+      read: () => storage.getItem(TOKEN_KEY),
+      write: (token) => storage.setItem(TOKEN_KEY, token),
+      remove: () => storage.removeItem(TOKEN_KEY),
+    },
+    exclusively: (name, work) => navigator.locks.request(name, work),
+    openLink: async (url) => void window.open(url, '_blank', 'noopener,noreferrer'),
+    newId,
+    files,
+    HtmlFrame,
+  };
+}

@@ -1,0 +1,23 @@
+import { createContext, use } from 'react';
+
+/**
+ * The device, as the app sees it. The entry point hands these in.
+ *
+ *   serverUrl                the server that the build names
+ *   allowsPlainHttp          whether a server off loopback may go without HTTPS
+ *   visitServer(url)         only where the app cannot talk to another server itself
+ *   storage                  getItem, setItem, removeItem, keys(), and onChange(cb) for other tabs' writes
+ *   sessionToken             read(), write(token), remove()
+ *   exclusively(name, work)  runs work while no other tab runs work of that name
+ *   onConnectivity(cb)       the system's view of the network
+ *   connectSocket(url, options), httpAdapter    Socket.IO's client, and optionally an axios adapter
+ *   files                    open({ http, path, fileName, mimeType }), clearDownloads()
+ *   openLink(url), copyText(text), newId()
+ *   HtmlFrame                draws a mail's page: { page, title, onLink }
+ *   pushChannel              optional PushChannel: register(session), onNotification(cb)
+ *
+ * Whatever subscribes or registers returns the function that undoes it.
+ */
+export const ServicesContext = createContext(null);
+
+export const useServices = () => use(ServicesContext);

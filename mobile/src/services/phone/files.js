@@ -1,0 +1,25 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+const downloads = () => new Directory(Paths.cache, 'downloads');
+
+export const files = {
+  async open({ http, path, fileName, mimeType }) {
+    // A folder each, so that the file keeps its own name in the app that opens it.
+    const folder = new Directory(downloads(), randomUUID());
+    folder.create({ intermediates: true });
+    const headers = { Authorization: http.defaults.headers.Authorization };
+    const file = await File.downloadFileAsync(
+      http.getUri({ url: path }),
+      new File(folder, fileName),
+      { headers },
+    );
+    await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  },
+
+  clearDownloads() {
+    const folder = downloads();
+    if (folder.exists) folder.delete();
+  },
+};

@@ -1,0 +1,25 @@
+import { randomUUID } from 'expo-crypto';
+import { openURL } from 'expo-linking';
+import * as SecureStore from 'expo-secure-store';
+import { files } from './files';
+import { HtmlFrame } from './HtmlFrame';
+import { storage } from './storage';
+
+const TOKEN_KEY = 'sessionToken';
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const platformServices = () => ({
+  serverUrl: process.env.EXPO_PUBLIC_SERVER_URL,
+  storage,
+  sessionToken: {
+    read: () => SecureStore.getItemAsync(TOKEN_KEY, KEYCHAIN),
+    write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, KEYCHAIN),
+    remove: () => SecureStore.deleteItemAsync(TOKEN_KEY, KEYCHAIN),
+  },
+  // A phone runs one copy of the app.
+  exclusively: (_name, work) => work(),
+  openLink: openURL,
+  newId: randomUUID,
+  files,
+  HtmlFrame,
+});

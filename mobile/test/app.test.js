@@ -1,0 +1,55 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createFakeServer, refusal } from './support/fakeServer';
+import { aMessage, aToday } from './support/fixtures';
+import { press, renderSignedIn } from './support/renderApp';
+
+const TICK = `PATCH /todos/${aToday.todos[0].id}`;
+
+test('an autofilled code is sent once and leads to Bugün, with netinfo asking nobody', async () => {
+  const { calls } = await renderSignedIn();
+  expect(calls.filter(({ route }) => route === 'POST /auth/verify')).toMatchObject([
+    { body: { code: '482913' } },
+  ]);
+  expect(await screen.findByText('Yarın')).toBeOnTheScreen();
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+});
+
+test('HTML mail opens in a WebView that may load nothing, and its links open outside', async () => {
+  const openLink = jest.fn(async () => {});
+  await renderSignedIn(createFakeServer(), { openLink });
+  await press('İlgili e-postayı aç');
+  const { props } = await screen.findByLabelText('İleti içeriği');
+  expect(props.source.html).toContain("default-src 'none'");
+  for (const url of ['https://mavikil.example/', 'intent://baska'])
+    expect(props.onShouldStartLoadWithRequest({ url })).toBe(false);
+  expect(openLink.mock.calls).toEqual([['https://mavikil.example/']]);
+});
+
+test('a change shows at once, and is undone with a toast after three server failures', async () => {
+  const server = await renderSignedIn();
+  server.answers[TICK] = refusal(500, { code: 'internal', message: 'Kaydedilemedi' });
+  await press('Sözleşmeyi imzala', 'checkbox');
+  expect(await screen.findByRole('checkbox', { checked: true })).toBeOnTheScreen();
+  await screen.findByText('Kaydedilemedi');
+  await waitFor(() => expect(screen.getByRole('checkbox')).not.toBeChecked());
+  expect(server.calls.filter(({ route }) => route === TICK)).toHaveLength(3);
+});
+
+test('a 401 on any call returns to Sign-in', async () => {
+  const server = await renderSignedIn();
+  server.answers['GET /today'] = refusal(401, { code: 'expired', message: '' });
+  await act(async () => server.socket.receive('today:changed'));
+  expect(await screen.findByText(/Oturumunuzun süresi doldu/)).toBeOnTheScreen();
+});
+
+test("a PushChannel's notification opens its target", async () => {
+  const pushChannel = { register: () => () => {}, onNotification: jest.fn(() => () => {}) };
+  await renderSignedIn(createFakeServer(), { pushChannel });
+  const [raise] = pushChannel.onNotification.mock.lastCall;
+  await act(async () =>
+    raise({ title: 'Selin Koç', body: 'İmza', target: { type: 'message', id: aMessage.id } }),
+  );
+  await press('Aç');
+  expect(await screen.findByRole('heading', { name: aMessage.subject })).toBeOnTheScreen();
+});

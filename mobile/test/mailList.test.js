@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import { syncList } from '../src/api/mail/syncList';
+
+const PAGE = 3;
+const sortKey = (message) => message.receivedAt + message.id;
+
+/** A mailbox in memory that answers the two calls a list makes. */
+function createMailbox() {
+  const messages = new Map();
+  let changeNo = 0;
+  const inbox = () =>
+    [...messages.values()]
+      .filter(({ folderId }) => folderId === 'inbox')
+      .sort((a, b) => sortKey(b).localeCompare(sortKey(a)));
+
+  async function get(path, { params: { since, cursor } }) {
+    if (path === '/messages/changes')
+      return {
+        items: [...messages.values()].filter((message) => message.changeNo > since),
+        changeNo,
+      };
+    const rest = inbox().filter((message) => !cursor || sortKey(message) < cursor);
+    return {
+      items: rest.slice(0, PAGE),
+      nextCursor: rest.length > PAGE ? sortKey(rest[PAGE - 1]) : null,
+      changeNo,
+    };
+  }
+
+  function put({ number, folderId }) {
+    changeNo += 1;
+    messages.set(number, { id: `${number}`, receivedAt: `${number % 5}`, folderId, changeNo });
+  }
+
+  return { get, put, inbox };
+}
+
+test("after any arrivals, moves and paging, a cached list is the start of the server's", async () => {
+  const change = fc.record({
+    number: fc.integer({ min: 10, max: 30 }),
+    folderId: fc.constantFrom('inbox', 'inbox', 'archive'),
+  });
+  const rounds = fc.array(fc.record({ changes: fc.array(change), scrolls: fc.boolean() }), {
+    minLength: 1,
+  });
+
+  await fc.assert(
+    fc.asyncProperty(rounds, async (steps) => {
+      const mailbox = createMailbox();
+      let list;
+      for (const { changes, scrolls } of steps) {
+        changes.forEach(mailbox.put);
+        if (list && scrolls) list = { ...list, wanted: list.items.length + PAGE };
+        list = await syncList(mailbox, { folderId: 'inbox' }, list);
+        expect(list.items).toEqual(
+          mailbox.inbox().slice(0, list.nextCursor ? list.items.length : undefined),
+        );
+        expect(list.items.length).toBeGreaterThanOrEqual(
+          Math.min(list.wanted, mailbox.inbox().length),
+        );
+      }
+    }),
+    { seed: 1923 },
+  );
+});

@@ -1,0 +1,1 @@
+// Stands in for the style sheet. Looks are checked in the browser.
