@@ -1,0 +1,28 @@
+import '@fontsource-variable/inter';
+import './styles.css';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import logo from '@turna/common/look/logo.svg';
+import { App, ConfigProvider } from 'antd';
+import turkish from 'antd/es/locale/tr_TR';
+import { createRoot } from 'react-dom/client';
+import { RouterProvider } from 'react-router';
+import { router } from './router.jsx';
+import { theme } from './theme.js';
+
+const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { retry: false, networkMode: 'always' },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+createRoot(document.getElementById('root')).render(
+  <QueryClientProvider client={queryClient}>
+    <ConfigProvider locale={turkish} theme={theme}>
+      <App>
+        <link rel="icon" href={logo} />
+        <RouterProvider router={router} />
+      </App>
+    </ConfigProvider>
+  </QueryClientProvider>,
+);
