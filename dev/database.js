@@ -47,6 +47,8 @@ async function onServer(url, work) {
   }
 }
 
+export const checkDatabaseServer = () => onServer(devDatabaseUrl(), () => {});
+
 export const createDatabaseIfMissing = (url) =>
   onServer(url, async (client, name) => {
     const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [

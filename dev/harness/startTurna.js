@@ -15,7 +15,7 @@ import {
 import { plainLog } from '../plainLog.js';
 import { startMailCatcher } from '../standIns/mailCatcher.js';
 import { sendToTurna } from '../standIns/mailSender.js';
-import { createSmsCatcher } from '../standIns/smsCatcher.js';
+import { startSmsCatcher } from '../standIns/smsCatcher.js';
 import { createClient } from './client.js';
 import { createCompany } from './company.js';
 
@@ -34,12 +34,13 @@ export async function startTurna({
   );
   await createDatabaseIfMissing(databaseUrl);
   const catcher = await startMailCatcher();
-  const sms = createSmsCatcher();
+  const sms = await startSmsCatcher();
   const environment = {
     DATABASE_URL: databaseUrl,
     SECRET_KEY: randomBytes(24).toString('hex'),
     PUBLIC_URL: 'https://turna.example',
     SMTP_URL: catcher.url,
+    SMS_URL: sms.url,
     MAIL_FROM: 'Turna <turna@turna.example>',
     STORAGE_DIR: await mkdtemp(join(tmpdir(), 'turna-test-')),
     PORT: '0',
@@ -51,7 +52,7 @@ export async function startTurna({
 
   /** Starts a server on the shared database and folder. Call it again for a second one. */
   async function addServer() {
-    const gateways = { ...createGateways(settings), sms, ...handedIn };
+    const gateways = { ...createGateways(settings), ...handedIn };
     const server = createServer({ settings, gateways, pages: builtPages(), log });
     const { port, inboundPort } = await server.start();
     servers.push(server);
@@ -72,7 +73,7 @@ export async function startTurna({
       sendToTurna(first.inboundPort, { from: 'Selin Koç <selin@mavikil.example>', ...message }),
 
     async stop() {
-      await Promise.all([catcher, ...servers].map((part) => part.stop()));
+      await Promise.all([catcher, sms, ...servers].map((part) => part.stop()));
       await dropDatabase(databaseUrl);
       await rm(environment.STORAGE_DIR, { recursive: true, force: true });
     },

@@ -1,0 +1,1 @@
+../../../mobile/public/index.html
