@@ -78,3 +78,7 @@ export function findDueDate(words, from) {
   }
   return null;
 }
+
+/** The clock time that the words name, as HH:mm, or null. */
+export const findTime = (words) =>
+  words.match(/\b([01]?\d|2[0-3]):[0-5]\d\b/)?.[0].padStart(5, '0') ?? null;

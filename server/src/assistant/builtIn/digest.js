@@ -9,6 +9,7 @@ const LINE_LENGTH = 150;
 
 const line = (text, mails) => ({
   text: shorten(text, LINE_LENGTH),
+  lead: text.match(/^[^:]+(?=: )/)?.[0],
   sourceIds: mails.map((mail) => mail.id),
 });
 
@@ -38,7 +39,7 @@ function countLine(mails) {
 }
 
 /** A line for each leading mail and one for those that can wait; a quiet day is filled out with its facts. */
-export function digest(mails, today) {
+export function digest(mails, { today }) {
   const waiting = mails.filter((mail) => mail.priority === 'canWait');
   const senders = [...new Set(waiting.map((mail) => labelOf(mail.from)))].join(', ');
   const closing =

@@ -2,6 +2,7 @@ import { assistantLimits } from '@turna/common/limits';
 import { fold } from '@turna/common/turkish';
 import { sentencesOf } from '../sentences.js';
 import { digest } from './digest.js';
+import { drafts } from './drafts.js';
 import { readRequest } from './requests.js';
 
 const SALES_WORDS = [
@@ -28,6 +29,11 @@ const TROUBLE_WORDS = [
   'damaged',
   'delayed',
 ];
+const REASONS = {
+  important: 'Bir sorun bildiriliyor',
+  other: 'Bilgi amaçlı',
+  canWait: 'Toplu gönderim',
+};
 const COMFORTABLE_SUMMARY = 180;
 
 const countIn = (text, words) => words.filter((word) => text.includes(word)).length;
@@ -63,6 +69,9 @@ export const builtInEngine = {
     const asker = mail.from.name ? [mail.from.name] : [];
     return {
       priority,
+      reason: requests.length > 0 ? 'Sizden bir iş isteniyor' : REASONS[priority],
+      expectsReply: requests.length > 0,
+      meeting: sentences.find((sentence) => /toplanti|meeting/.test(fold(sentence))),
       summary: summarise(sentences, requests[0]?.sentence),
       todos: requests.map(({ sentence, text, people }) => ({
         text,
@@ -72,5 +81,6 @@ export const builtInEngine = {
     };
   },
 
+  drafts,
   digest,
 };

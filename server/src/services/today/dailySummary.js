@@ -30,7 +30,7 @@ async function assessedMail(context, { orgId, userId }) {
 
 async function writeSummary(context, day, cost) {
   const mails = await assessedMail(context, day);
-  const lines = await context.assistant.digest(mails, day.date);
+  const lines = await context.assistant.digest(mails, { today: day.date });
   await context.db.inSpace(day.orgId, async (space) => {
     const sourceIds = mails.map((mail) => mail.id);
     const saved = await saveSummary(space, day, {
