@@ -1,0 +1,119 @@
+import { addDays } from '@turna/common/days';
+import { formatDay } from '@turna/common/format';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import { Calendar, LocaleConfig } from 'react-native-calendars';
+import { useClock } from '../hooks/useClock';
+import { commonText } from '../strings/common';
+import { IconButton } from './Button';
+import { Sheet } from './Sheet';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+const A_MONDAY = '2024-01-01';
+const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+
+const namesOf = (count, daysApart, pattern) =>
+  Array.from({ length: count }, (_, at) => formatDay(addDays(A_MONDAY, at * daysApart), pattern));
+
+const WEEKDAYS = namesOf(7, 1, 'EEE');
+
+// The library itself tells screen readers of each new month.
+LocaleConfig.locales.tr = { ...LocaleConfig.locales[''], monthNames: namesOf(12, 31, 'MMMM') };
+LocaleConfig.defaultLocale = 'tr';
+
+function MonthHeader({ month, addMonth }) {
+  return (
+    <View className="gap-1 pb-1">
+      <View className="flex-row items-center justify-between">
+        <IconButton
+          kind="quiet"
+          icon={ChevronLeft}
+          label={commonText.previousMonth}
+          onPress={() => addMonth(-1)}
+        />
+        <Text size="heading">{month.toString('MMMM yyyy')}</Text>
+        <IconButton
+          kind="quiet"
+          icon={ChevronRight}
+          label={commonText.nextMonth}
+          onPress={() => addMonth(1)}
+        />
+      </View>
+      <View aria-hidden className="flex-row">
+        {WEEKDAYS.map((name) => (
+          <Text key={name} size="meta" tone="textMuted" className="flex-1 text-center">
+            {name}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function lookOf({ selected, today }) {
+  if (selected) return { face: 'bg-accent', tone: 'onAccent' };
+  return today ? { face: 'bg-accentSoft', tone: 'accentText' } : { face: '', tone: 'text' };
+}
+
+function DayCell({ date, state, marking = {}, onPress }) {
+  const { face, tone } = lookOf(marking);
+  const disabled = state === 'disabled';
+  return (
+    <Tap
+      label={formatDay(date.dateString)}
+      aria-current={marking.selected ? 'date' : undefined}
+      disabled={disabled}
+      className={`h-11 w-11 items-center justify-center rounded-field ${face} ${disabled ? 'opacity-40' : ''}`}
+      onPress={() => onPress(date)}
+    >
+      <Text weight="medium" tone={tone}>
+        {date.day}
+      </Text>
+    </Tap>
+  );
+}
+
+/**
+ * A month to choose a day from; choosing closes it. `value`, `earliest` and `latest` are optional
+ * days (YYYY-MM-DD). The children, such as shortcuts, stand under the month.
+ */
+export function DatePickerSheet({
+  title = commonText.chooseDay,
+  value,
+  earliest,
+  latest,
+  onChoose,
+  onClose,
+  children,
+}) {
+  const { today } = useClock();
+  const marks = { [today]: { today: true }, ...(value && { [value]: { selected: true } }) };
+
+  function choose({ dateString }) {
+    onClose();
+    onChoose(dateString);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {/* As high as six weeks, so that the arrows stay under the thumb from month to month. */}
+      <View className="min-h-[332px]">
+        <Calendar
+          hideExtraDays
+          firstDay={1}
+          current={value || earliest || today}
+          minDate={earliest}
+          maxDate={latest}
+          markedDates={marks}
+          theme={THEME}
+          customHeader={MonthHeader}
+          dayComponent={DayCell}
+          onDayPress={choose}
+        />
+      </View>
+      {children}
+    </Sheet>
+  );
+}
