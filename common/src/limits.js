@@ -18,6 +18,22 @@ export const mailLimits = {
   signatureLength: 2000,
 };
 
+export const mailboxLimits = {
+  customFolders: 500,
+  folderNameLength: 60,
+  changedAtOnce: 1000,
+  senderRules: 5000,
+  conversationRows: 200,
+  offlinePerFolder: 200,
+  bodiesAtOnce: 25,
+};
+
+export const searchLimits = {
+  queryLength: 200,
+  queryWords: 8,
+  textLength: 100_000,
+};
+
 export const assistantLimits = {
   classifierLength: 2000,
   summaryLength: 280,

@@ -1,0 +1,48 @@
+// The search that PostgreSQL runs, in JavaScript: for marking what it found, and for searching offline.
+import { searchLimits } from '../limits.js';
+import { oneLine, shorten } from '../text.js';
+import { wordsOf } from './lexemes.js';
+import { fitsForm, termsOf } from './query.js';
+
+const SNIPPET_LENGTH = 160;
+const SNIPPET_LEAD = 24;
+// A snippet's hit is looked for piece by piece, since it is usually near the top.
+const PIECE = /[^]{1,200}\S*/g;
+
+/** A test of whether a text's `lexemesOf` hold every typed word. */
+export function searchFilter(typed) {
+  const terms = termsOf(typed);
+  return (lexemes) =>
+    terms.every((forms) => lexemes.some((lexeme) => forms.some((form) => fitsForm(lexeme, form))));
+}
+
+function hitsOf(text, forms) {
+  const hits = [];
+  wordsOf(text).forEach(({ start, lexeme }, index, words) => {
+    const form = forms.find((candidate) => fitsForm(lexeme, candidate));
+    if (!form || start < hits.at(-1)?.[1]) return;
+    const wordCount = form.text.split('.').filter(Boolean).length;
+    hits.push([start, words[index + wordCount - 1].end]);
+  });
+  return hits;
+}
+
+/** The `[start, end]` ranges of the words that a search finds, in order and apart. */
+export const searchHits = (text, typed) => hitsOf(text, termsOf(typed).flat());
+
+function firstHit(text, forms) {
+  for (const piece of text.slice(0, searchLimits.textLength).matchAll(PIECE)) {
+    const [hit] = hitsOf(piece[0], forms);
+    if (hit) return piece.index + hit[0];
+  }
+  return 0;
+}
+
+/** One line of the text from just before its first hit, or its beginning if there is none. */
+export function snippetOf(text, typed) {
+  const hit = firstHit(text, termsOf(typed).flat());
+  const isCut = hit > SNIPPET_LEAD;
+  const lead = text.slice(Math.max(0, hit - SNIPPET_LEAD), hit);
+  const opening = isCut ? `…${lead.replace(/^\S*\s*/, '')}` : lead;
+  return shorten(oneLine(opening + text.slice(hit, hit + 4 * SNIPPET_LENGTH)), SNIPPET_LENGTH);
+}
