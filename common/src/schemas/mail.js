@@ -51,6 +51,10 @@ export const message = messageRow.extend({
   bodyHtml: z.string(),
   bodyText: z.string(),
   remoteImageCount: z.int(),
+  /** The images that `bodyHtml` shows as `cid:<contentId>`. Fetched like attachments. */
+  inlineImages: z.array(
+    attachment.omit({ messageId: true, storageKey: true }).extend({ contentId: z.string() }),
+  ),
 });
 
 export const messagesQuery = pageQuery.extend({ folderId: id, priority: priority.optional() });

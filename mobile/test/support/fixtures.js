@@ -78,6 +78,7 @@ export const aMessage = message.parse({
   bodyHtml: '<p>Sözleşmeyi yarın imzalar mısınız?</p>',
   bodyText: 'Sözleşmeyi yarın imzalar mısınız?',
   remoteImageCount: 0,
+  inlineImages: [],
 });
 
 export const anInbox = messagePage.parse({ items: [aMessage], nextCursor: null, changeNo: 1 });

@@ -69,7 +69,11 @@ CREATE TABLE attachments (
   file_name text NOT NULL,
   mime_type text NOT NULL,
   size_bytes bigint NOT NULL,
-  storage_key text NOT NULL REFERENCES stored_files
+  storage_key text NOT NULL REFERENCES stored_files,
+  -- Set, without angle brackets, for an image that the body shows as "cid:…".
+  content_id text,
+  -- Shown in the body only, and so not listed among the message's files.
+  inline boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ON attachments (message_id, position);
 CREATE INDEX ON attachments (storage_key);

@@ -73,10 +73,14 @@ function envelopeOf(raw, email) {
   };
 }
 
-function toAttachment({ filename, mimeType, content }) {
+function toAttachment({ filename, mimeType, content, contentId, disposition }, shownContentIds) {
   const bytes = Buffer.from(content);
+  const bareId = contentId?.replace(/^<|>$/g, '');
+  const shown = shownContentIds.has(bareId);
   return {
     ...describeFile(filename, mimeType),
+    contentId: shown ? bareId : null,
+    inline: shown && disposition !== 'attachment',
     // postal-mime takes the carriage returns out of calendar files, and iCalendar requires them.
     content: CALENDAR_TYPES.includes(mimeType)
       ? Buffer.from(bytes.toString().replace(/\r?\n/g, '\r\n'))
@@ -87,14 +91,14 @@ function toAttachment({ filename, mimeType, content }) {
 /** Raw bytes to everything that Turna stores of a mail. Throws on absurd structure. */
 export async function parseMail(raw) {
   const email = await PostalMime.parse(raw, STRUCTURE_LIMITS);
-  const { html, remoteImageCount } = sanitiseMailHtml(email.html ?? '');
+  const { html, remoteImageCount, shownContentIds } = sanitiseMailHtml(email.html ?? '');
   return {
     ...envelopeOf(raw, email),
     bodyHtml: bodyOf(html),
     // The reader is shown the HTML part, so the assistant must not be told a different plain one.
     bodyText: bodyOf((html && visibleText(html)) || email.text).trimEnd(),
     remoteImageCount,
-    attachments: email.attachments.map(toAttachment),
+    attachments: email.attachments.map((part) => toAttachment(part, shownContentIds)),
   };
 }
 

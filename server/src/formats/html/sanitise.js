@@ -38,7 +38,7 @@ const RULES = {
   allowedAttributes: {
     '*': LAYOUT_ATTRIBUTES,
     a: ['href'],
-    img: ['alt'],
+    img: ['alt', 'src'],
     font: ['color', 'face', 'size'],
     table: ['border', 'cellpadding', 'cellspacing'],
     td: ['colspan', 'rowspan', 'nowrap'],
@@ -47,6 +47,7 @@ const RULES = {
   },
   allowedStyles: { '*': Object.fromEntries(STYLE_PROPERTIES.map((name) => [name, [INERT_VALUE]])) },
   allowedSchemes: ['http', 'https', 'mailto', 'tel'],
+  allowedSchemesByTag: { img: ['cid'] },
   allowProtocolRelative: false,
   nonTextTags: ['script', 'style', 'title', 'textarea', 'option', 'template', 'svg', 'xml'],
   nestingLimit: DEEPEST_NESTING,
@@ -58,6 +59,7 @@ const RULES = {
  */
 export function sanitiseMailHtml(source) {
   const visibility = trackVisibility();
+  const shownContentIds = new Set();
   let remoteImageCount = 0;
 
   const html = sanitizeHtml(source, {
@@ -66,10 +68,17 @@ export function sanitiseMailHtml(source) {
       visibility.enter(attributes);
       if (name === 'img' && /^\s*(https?:)?\/\//i.test(attributes.src)) remoteImageCount += 1;
     },
+    transformTags: {
+      img(tagName, { src = '', ...attribs }) {
+        if (!src.startsWith('cid:')) return { tagName, attribs };
+        shownContentIds.add(src.slice('cid:'.length));
+        return { tagName, attribs: { ...attribs, src } };
+      },
+    },
     onCloseTag: visibility.leave,
     textFilter: (text) =>
       visibility.isHidden() && text.trim() ? `<span data-unseen>${text}</span>` : text,
   });
 
-  return { html: html.trim(), remoteImageCount };
+  return { html: html.trim(), remoteImageCount, shownContentIds };
 }

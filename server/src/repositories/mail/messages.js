@@ -1,3 +1,5 @@
+import { MESSAGE_BODY } from './bodies.js';
+
 /** A message without its body, from `messages m`, under the API's field names. */
 const MESSAGE_ROW = `
   m.id, m.user_id, m.folder_id, m.change_no, m.thread_key, m.state,
@@ -7,7 +9,7 @@ const MESSAGE_ROW = `
   (SELECT coalesce(json_agg(json_build_object(
             'id', a.id, 'messageId', a.message_id, 'fileName', a.file_name, 'mimeType', a.mime_type,
             'sizeBytes', a.size_bytes, 'storageKey', a.storage_key) ORDER BY a.position), '[]')
-     FROM attachments a WHERE a.message_id = m.id) AS attachments`;
+     FROM attachments a WHERE a.message_id = m.id AND NOT a.inline) AS attachments`;
 
 /** Newest first, starting below the `[receivedAt, id]` position `before`. */
 export const listMessagesInFolder = (space, { folderId, priority, before = [], limit }) =>
@@ -35,7 +37,7 @@ export const findMessageRow = (space, userId, messageId) =>
 
 export const findMessage = (space, userId, messageId) =>
   space.row(
-    `SELECT ${MESSAGE_ROW}, b.body_html, b.body_text, b.remote_image_count, b.reply_to
+    `SELECT ${MESSAGE_ROW}, ${MESSAGE_BODY}, b.reply_to
        FROM messages m JOIN message_bodies b ON b.message_id = m.id
       WHERE m.user_id = $1 AND m.id = $2`,
     [userId, messageId],

@@ -52,9 +52,8 @@ function storeForOrganisation(context, organisation, userIds, { raw, ...mail }) 
     organisation,
     contents,
     async (space, [rawFile, ...attachedFiles]) => {
-      const attachments = mail.attachments.map(({ fileName, mimeType }, index) => ({
-        fileName,
-        mimeType,
+      const attachments = mail.attachments.map(({ content: _, ...described }, index) => ({
+        ...described,
         ...attachedFiles[index],
       }));
       let filed = false;
