@@ -34,6 +34,21 @@ export const searchLimits = {
   textLength: 100_000,
 };
 
+export const uploadLimits = {
+  fileBytes: 25 * MEGABYTE,
+  unclaimedBytes: 1024 * MEGABYTE,
+  unclaimedHours: 48,
+};
+
+export const sendingLimits = {
+  attachmentBytes: 25 * MEGABYTE,
+  attachments: 200,
+  recipients: 500,
+  subjectLength: 1000,
+  bodyLength: 500_000,
+  outOfOfficeLength: 2000,
+};
+
 export const assistantLimits = {
   classifierLength: 2000,
   summaryLength: 280,

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 
 /** Turna's API as one user. `get`, `post` and the like give the body and throw on a refusal; `call` never throws. */
 export function createClient(url, token) {
   async function call(method, path, body) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(url + path, {
       method,
       headers: {
@@ -37,9 +38,15 @@ export function createClient(url, token) {
       socket.once('connect', () => resolve(socket)).once('connect_error', reject);
     });
 
+  /** Sends a file ahead of its message, and gives the answer as `call` does. */
+  function upload({ id = randomUUID(), content, ...names }) {
+    const bytes = new Blob([content], { type: 'application/octet-stream' });
+    return call('PUT', `/uploads/${id}?${new URLSearchParams(names)}`, bytes);
+  }
+
   const verbs = ['get', 'post', 'put', 'patch', 'delete'].map((verb) => [
     verb,
     expectingSuccess(verb.toUpperCase()),
   ]);
-  return { token, call, connect, ...Object.fromEntries(verbs) };
+  return { token, call, connect, upload, ...Object.fromEntries(verbs) };
 }

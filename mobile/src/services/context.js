@@ -14,6 +14,9 @@ import { createContext, use } from 'react';
  *   files                    open({ http, path, fileName, mimeType }), clearDownloads()
  *   openLink(url), copyText(text), newId()
  *   HtmlFrame                draws a mail's page: { page, title, onLink }
+ *   pickFiles(kind)          the system's picker of 'files' or 'photos'
+ *   keptFiles                picked files until they are sent: keep(id, picked), bodyOf(id), remove(id), ids()
+ *   onFileDrop({ onHover, onDrop })    only where files can be dragged in
  *   pushChannel              optional PushChannel: register(session), onNotification(cb)
  *
  * Whatever subscribes or registers returns the function that undoes it.

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { setStringAsync } from 'expo-clipboard';
 import { Platform } from 'react-native';
 import { io } from 'socket.io-client';
+import { pickFiles } from './pickers';
 
 /** The real services of the phone or the browser that the app runs on. */
 export function deviceServices() {
@@ -18,6 +19,7 @@ export function deviceServices() {
     copyText: setStringAsync,
     onConnectivity: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    pickFiles,
     ...platformServices(),
   };
 }

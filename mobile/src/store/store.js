@@ -5,6 +5,7 @@ import { connectionSlice } from './connection';
 import { outboxSlice } from './outbox';
 import { preferencesSlice } from './preferences';
 import { toastSlice } from './toast';
+import { uploadsSlice } from './uploads';
 
 /** Resolves once the persisted slices are back. The outbox is saved write by write instead: see outboxShelf.js. */
 export function openStore(storage) {
@@ -19,6 +20,7 @@ export function openStore(storage) {
       outbox: outboxSlice.reducer,
       connection: connectionSlice.reducer,
       toast: toastSlice.reducer,
+      uploads: uploadsSlice.reducer,
     },
     // redux-persist's actions and a toast's button carry functions.
     middleware: (usual) => usual({ serializableCheck: false }),

@@ -15,6 +15,7 @@ export const commonText = {
   unreachable: 'Sunucuya ulaşılamıyor. Bağlantınızı kontrol edin.',
   wentWrong: 'Bir sorun oluştu. Lütfen tekrar deneyin.',
   deviceFull: 'Cihazda yer kalmadığı için kaydedilemedi',
+  fileNotAdded: 'Dosya eklenemedi. Okunamıyor ya da cihazda yer kalmamış olabilir.',
   clearSearch: 'Aramayı temizle',
   noResults: 'Sonuç bulunamadı',
   copied: 'Kopyalandı',

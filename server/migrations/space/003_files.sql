@@ -7,3 +7,16 @@ CREATE TABLE stored_files (
   size_bytes bigint NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now()
 );
+
+-- A file that a device has sent ahead of the mail or chat message that will claim it.
+CREATE TABLE uploads (
+  id uuid PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  file_name text NOT NULL,
+  mime_type text NOT NULL,
+  size_bytes bigint NOT NULL,
+  storage_key text NOT NULL REFERENCES stored_files,
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON uploads (user_id);
+CREATE INDEX ON uploads (storage_key);

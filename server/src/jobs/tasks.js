@@ -1,4 +1,6 @@
 import { clearOutExpired } from '../services/housekeeping.js';
+import { sendOutgoing } from '../services/mail/outgoing/attempts.js';
+import { removeUnusedFiles } from '../services/storedFiles.js';
 import { assessMessage } from '../services/today/assessment.js';
 import { buildSummary } from '../services/today/dailySummary.js';
 
@@ -7,6 +9,8 @@ export const tasks = {
   assessMessage,
   buildSummary,
   clearOutExpired,
+  removeUnusedFiles,
+  sendOutgoing,
 };
 
 /** Cron times (UTC) of the jobs that run by the clock, once across all server processes. */

@@ -3,11 +3,12 @@
  * The queue is shared by all organisations: `ids` must hold nothing but ids.
  * Of waiting jobs with one `key`, only the last is kept.
  */
-export function addJob(space, task, ids, { key } = {}) {
+export function addJob(space, task, ids, { key, runAt } = {}) {
   const orgId = space.organisation.id;
-  return space.run('SELECT graphile_worker.add_job($1, $2, job_key => $3)', [
+  return space.run('SELECT graphile_worker.add_job($1, $2, job_key => $3, run_at => $4)', [
     task,
     { orgId, ...ids },
     key && `${orgId}:${task}:${key}`,
+    runAt,
   ]);
 }

@@ -1,6 +1,7 @@
 import { deleteExpiredChallenges } from '../repositories/accounts/challenges.js';
 import { deleteOldNotifications } from '../repositories/notifications.js';
 import { inEverySpace } from './accounts/organisations.js';
+import { sweepUploads } from './uploads.js';
 
 const NOTIFICATION_DAYS = 30;
 
@@ -8,4 +9,5 @@ export const clearOutExpired = (context) =>
   inEverySpace(context, async (space) => {
     await deleteExpiredChallenges(space);
     await deleteOldNotifications(space, NOTIFICATION_DAYS);
+    await sweepUploads(space);
   });

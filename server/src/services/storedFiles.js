@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { insertStoredFiles } from '../repositories/storedFiles.js';
+import { addJob } from '../repositories/jobs.js';
+import { deleteStoredFileIfUnused, insertStoredFiles } from '../repositories/storedFiles.js';
+
+const KEYS_PER_JOB = 50;
 
 function newStorageKey({ storageSpaceId }) {
   const id = randomUUID();
@@ -7,8 +10,8 @@ function newStorageKey({ storageSpaceId }) {
 }
 
 /**
- * Writes `contents` (byte arrays) to the organisation's folder, then runs `work(space, files)` in
- * the transaction that records them. If that fails, the files are removed again.
+ * Writes `contents` (byte arrays, or streams with a `byteLength`) to the organisation's folder, then
+ * runs `work(space, files)` in the transaction that records them. If that fails, they are removed.
  */
 export async function withNewFiles({ db, gateways }, organisation, contents, work) {
   const files = contents.map((content) => ({
@@ -31,4 +34,20 @@ export async function withNewFiles({ db, gateways }, organisation, contents, wor
     if (!mayBeCommitted) await Promise.allSettled(keys.map(gateways.files.remove));
     throw error;
   }
+}
+
+/** Call after deleting rows that referred to these files. Those that nothing else uses are removed. */
+export async function releaseFiles(space, storageKeys) {
+  const keys = [...new Set(storageKeys)].filter(Boolean);
+  for (let start = 0; start < keys.length; start += KEYS_PER_JOB)
+    await addJob(space, 'removeUnusedFiles', { keys: keys.slice(start, start + KEYS_PER_JOB) });
+}
+
+export async function removeUnusedFiles({ db, gateways }, { orgId, keys }) {
+  const unused = await db.inSpace(orgId, async (space) => {
+    const deleted = [];
+    for (const key of keys) if (await deleteStoredFileIfUnused(space, key)) deleted.push(key);
+    return deleted;
+  });
+  await Promise.all(unused.map((key) => gateways.files.remove(key)));
 }

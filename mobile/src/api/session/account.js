@@ -2,6 +2,7 @@ import { signedIn, signedOut } from '../../store/account';
 import { outboxShelf } from '../../store/outboxShelf';
 import { toastHidden } from '../../store/toast';
 import { createHttp } from '../http';
+import { keepOnlyFilesOf } from '../uploads/uploads';
 import { watchConnection } from './connection';
 import { wipeCache } from './queryCache';
 import { openSession } from './session';
@@ -15,6 +16,8 @@ export async function openAccount({ services, store, persistor }) {
   const serverUrl = () => store.getState().preferences.serverUrl ?? services.serverUrl;
   const guestHttp = (url = serverUrl()) => createHttp({ services, store, serverUrl: url });
   const shelfOf = (user) => outboxShelf(services.storage, { serverUrl: serverUrl(), user });
+  const dropUnneededFiles = async (user) =>
+    keepOnlyFilesOf(services, await shelfOf(user).readAll());
 
   function setSession(next) {
     session?.close();
@@ -35,6 +38,7 @@ export async function openAccount({ services, store, persistor }) {
     const { user } = store.getState().account;
     // After mere expiry, unsent work waits for the same user's next sign-in.
     if (user && reason !== 'expired') await shelfOf(user).wipe();
+    if (user) await dropUnneededFiles(user);
     store.dispatch(signedOut(reason));
     await Promise.all([
       persistor.flush(),
@@ -78,6 +82,7 @@ export async function openAccount({ services, store, persistor }) {
     async signIn({ token, user, expiresAt }) {
       await ending;
       await shelfOf(user).wipeOtherUsers();
+      await dropUnneededFiles(user);
       store.dispatch(signedIn({ user, expiresAt }));
       await persistor.flush();
       await services.sessionToken.write(token);

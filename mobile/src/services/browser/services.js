@@ -1,6 +1,8 @@
 import { v4 as newId } from 'uuid';
+import { onFileDrop } from './fileDrop';
 import { files } from './files';
 import { HtmlFrame } from './HtmlFrame';
+import { openKeptFiles } from './keptFiles';
 import { openStorage } from './storage';
 
 const TOKEN_KEY = 'sessionToken';
@@ -23,6 +25,8 @@ export function platformServices() {
     openLink: async (url) => void window.open(url, '_blank', 'noopener,noreferrer'),
     newId,
     files,
+    keptFiles: openKeptFiles(),
+    onFileDrop,
     HtmlFrame,
   };
 }

@@ -3,6 +3,7 @@ import { openURL } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { files } from './files';
 import { HtmlFrame } from './HtmlFrame';
+import { keptFiles } from './keptFiles';
 import { storage } from './storage';
 
 const TOKEN_KEY = 'sessionToken';
@@ -21,5 +22,6 @@ export const platformServices = () => ({
   openLink: openURL,
   newId: randomUUID,
   files,
+  keptFiles,
   HtmlFrame,
 });

@@ -4,6 +4,7 @@ import { healthRoutes } from './health.js';
 import { mailRoutes } from './mail.js';
 import { profileRoutes } from './profile.js';
 import { todayRoutes } from './today.js';
+import { uploadRoutes } from './uploads.js';
 
 /** Every HTTP call that Turna answers. A fixed path must come before a `/:id` beside it. */
 export const routes = [
@@ -11,6 +12,7 @@ export const routes = [
   ...authRoutes,
   ...profileRoutes,
   ...adminRoutes,
+  ...uploadRoutes,
   ...mailRoutes,
   ...todayRoutes,
 ];

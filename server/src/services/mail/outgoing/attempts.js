@@ -1,0 +1,60 @@
+import { writeMail } from '../../../formats/outgoingMime.js';
+import { addJob } from '../../../repositories/jobs.js';
+import {
+  countTry,
+  findOutgoing,
+  listOutcomes,
+  saveOutcomes,
+} from '../../../repositories/mail/outgoing.js';
+import { concludeSending } from './conclusion.js';
+import { handToColleagues, handToRelay } from './handOver.js';
+
+// Three tries in ten minutes.
+const MINUTES_AFTER_TRY = [2, 8];
+
+async function bytesOf({ gateways }, { id, from, createdAt, content }) {
+  const { internetId, automatic: _automatic, attachments: files = [], ...fields } = content;
+  const attachments = await Promise.all(
+    files.map(async (file) => ({
+      filename: file.fileName,
+      contentType: file.mimeType,
+      cid: file.contentId ?? undefined,
+      contentDisposition: file.contentId ? 'inline' : 'attachment',
+      // Any other encoding would change a file's line ends.
+      contentTransferEncoding: 'base64',
+      content: await gateways.files.read(file.storageKey),
+    })),
+  );
+  const identity = { from, messageId: internetId, date: createdAt, baseBoundary: id };
+  return writeMail({ ...fields, ...identity, attachments });
+}
+
+/** One try at everyone who does not have the mail yet. */
+export async function sendOutgoing(context, { orgId, outgoingId }) {
+  const inSpace = (work) => context.db.inSpace(orgId, work);
+  const [outgoing, organisation] = await inSpace(async (space) => [
+    await findOutgoing(space, outgoingId),
+    space.organisation,
+  ]);
+  if (!outgoing) return;
+  const record = (outcomes) => inSpace((space) => saveOutcomes(space, outgoingId, outcomes));
+
+  const raw = await bytesOf(context, outgoing);
+  const mail = { raw, returnPath: outgoing.content.automatic ? '' : outgoing.from.email };
+  const atHome = await handToColleagues(context, orgId, { ...mail, emails: outgoing.waiting });
+  if (atHome.length > 0) await record(atHome);
+  const emails = outgoing.waiting.filter((email) => !atHome.some((one) => one.email === email));
+  if (emails.length > 0) await record(await handToRelay(context, { ...mail, emails }));
+
+  const outcomes = await inSpace((space) => listOutcomes(space, outgoingId));
+  const minutes = MINUTES_AFTER_TRY[outgoing.tries];
+  if (minutes && outcomes.some(({ state }) => state === 'waiting')) {
+    const runAt = new Date(Date.now() + minutes * 60_000);
+    await inSpace(async (space) => {
+      await countTry(space, outgoingId);
+      await addJob(space, 'sendOutgoing', { outgoingId }, { key: outgoingId, runAt });
+    });
+  } else {
+    await concludeSending(context, organisation, { ...outgoing, raw, outcomes });
+  }
+}
