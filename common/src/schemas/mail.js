@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { meeting, warning } from './assistant.js';
 import { changeNo, id, instant, listOf, pageQuery } from './fields.js';
 
 export const priority = z.enum(['important', 'other', 'canWait']);
@@ -39,6 +40,9 @@ export const messageRow = z.object({
   read: z.boolean(),
   priority,
   priorityManual: z.boolean(),
+  priorityReason: z.string().nullable().default(null),
+  warnings: z.array(warning).default([]),
+  meeting: meeting.nullable().default(null),
   aiSummary: z.string().nullable(),
   aiStatus: z.enum(['pending', 'done', 'failed']),
   attachments: z.array(attachment),

@@ -25,3 +25,12 @@ CREATE TABLE daily_summaries (
   built_at timestamptz,
   UNIQUE (user_id, date)
 );
+
+CREATE TABLE reply_drafts (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  message_id uuid NOT NULL REFERENCES messages ON DELETE CASCADE,
+  tone text NOT NULL CHECK (tone IN ('short', 'detailed', 'decline')),
+  body text NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  UNIQUE (message_id, tone)
+);

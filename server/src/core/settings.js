@@ -12,6 +12,10 @@ const port = (usual) =>
       'must be a port number',
     )
     .default(usual);
+const countUpTo = (most) => {
+  const error = `must be a whole number from 1 to ${most}`;
+  return z.coerce.number({ error }).int({ error }).min(1, { error }).max(most, { error });
+};
 
 const schema = z.object({
   DATABASE_URL: text.regex(
@@ -37,6 +41,14 @@ const schema = z.object({
       "must end in Kannel's /cgi-bin/sendsms or Jasmin's /send",
     )
     .optional(),
+  AI_URL: url(/^https?$/, 'http://127.0.0.1:8080/v1')
+    .transform((address) => address.replace(/\/$/, ''))
+    .refine((address) => address.endsWith('/v1'), 'must end in /v1')
+    .optional(),
+  AI_MODEL: text.optional(),
+  AI_KEY: text.optional(),
+  AI_CONCURRENCY: countUpTo(64).default(2),
+  AI_TIMEOUT_SECONDS: countUpTo(300).default(60),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],

@@ -1,5 +1,7 @@
+import { replyDrafts } from '@turna/common/schemas/assistant';
 import { byId } from '@turna/common/schemas/fields';
 import { today, todo, todoChange } from '@turna/common/schemas/today';
+import { suggestReplies } from '../../services/today/replyDrafts.js';
 import { changeTodo, readToday, regenerateToday } from '../../services/today/today.js';
 
 export const todayRoutes = [
@@ -25,5 +27,13 @@ export const todayRoutes = [
     body: todoChange,
     gives: todo,
     handle: (context, { actor, params, body }) => changeTodo(context, actor, params.id, body),
+  },
+  {
+    method: 'post',
+    path: '/messages/:id/reply-drafts',
+    summary: 'Up to three drafts of a reply: short, detailed and declining',
+    params: byId,
+    gives: replyDrafts,
+    handle: (context, { actor, params }) => suggestReplies(context, actor, params.id),
   },
 ];

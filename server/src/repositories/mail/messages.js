@@ -5,7 +5,7 @@ const MESSAGE_ROW = `
   m.id, m.user_id, m.folder_id, m.change_no, m.thread_key, m.state,
   json_build_object('name', m.from_name, 'email', m.from_email) AS "from",
   m.to_list AS "to", m.cc_list AS cc, m.bcc_list AS bcc, m.subject, m.received_at, m.read,
-  m.priority, m.priority_manual, m.ai_summary, m.ai_status,
+  m.priority, m.priority_manual, m.priority_reason, m.ai_summary, m.ai_status, m.warnings, m.meeting,
   (SELECT coalesce(json_agg(json_build_object(
             'id', a.id, 'messageId', a.message_id, 'fileName', a.file_name, 'mimeType', a.mime_type,
             'sizeBytes', a.size_bytes, 'storageKey', a.storage_key) ORDER BY a.position), '[]')

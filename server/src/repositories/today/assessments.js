@@ -1,14 +1,15 @@
-/** What the assistant may know of a mail that still waits for it. */
-export const findMailToAssess = (space, messageId) =>
+/** What the assistant may know of a mail. */
+export const findMailForAssistant = (space, messageId) =>
   space.row(
-    `SELECT m.id, m.user_id, m.origin, m.subject, m.received_at, b.body_text AS text, b.headers,
+    `SELECT m.id, m.user_id, m.state, m.origin, m.ai_status, m.subject, m.received_at,
+            b.body_text AS text, b.headers,
             json_build_object('name', m.from_name, 'email', m.from_email) AS "from",
             m.to_list AS "to", m.cc_list AS cc, u.time_zone,
             json_build_object('name', u.display_name, 'email', u.email) AS owner
        FROM messages m
        JOIN message_bodies b ON b.message_id = m.id
        JOIN users u ON u.id = m.user_id
-      WHERE m.id = $1 AND m.ai_status = 'pending'`,
+      WHERE m.id = $1`,
     [messageId],
   );
 

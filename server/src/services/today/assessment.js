@@ -1,7 +1,7 @@
 import { labelOf } from '@turna/common/people';
 import { addJob } from '../../repositories/jobs.js';
 import {
-  findMailToAssess,
+  findMailForAssistant,
   markAssessmentPending,
   saveAssessment,
 } from '../../repositories/today/assessments.js';
@@ -31,8 +31,8 @@ async function askAssistant({ assistant, log }, mail) {
 
 /** Gives a waiting mail its priority, summary and to-dos. Running it twice changes nothing. */
 export async function assessMessage(context, { orgId, messageId }) {
-  const mail = await context.db.inSpace(orgId, (space) => findMailToAssess(space, messageId));
-  if (!mail) return;
+  const mail = await context.db.inSpace(orgId, (space) => findMailForAssistant(space, messageId));
+  if (mail?.aiStatus !== 'pending') return;
   const { userId } = mail;
   const { todos, ...assessment } = await askAssistant(context, mail);
 
