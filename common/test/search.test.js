@@ -47,10 +47,10 @@ test('each word of a text finds it, in either letter case, and shows marked in t
   );
 });
 
-test('a hit covers whole words, and as much of an address as was typed', () => {
+test('a hit covers as much of a word or an address as was typed', () => {
   expect(marked('Sözleşmesini selin@mavikil.example yolladı', 'sozlesme selin@mavi')).toEqual([
-    'Sözleşmesini',
-    'selin@mavikil',
+    'Sözleşme',
+    'selin@mavi',
   ]);
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { meeting, warning } from './assistant.js';
-import { changeNo, id, instant, listOf, pageQuery } from './fields.js';
+import { changeNo, id, instant, line, listOf, pageQuery } from './fields.js';
 
 export const priority = z.enum(['important', 'other', 'canWait']);
 
@@ -10,7 +10,8 @@ export const folder = z.object({
   id,
   userId: id,
   name: z.string(),
-  kind: z.enum(['inbox', 'sent', 'drafts', 'archive', 'trash', 'custom']),
+  kind: z.enum(['inbox', 'sent', 'drafts', 'archive', 'junk', 'trash', 'custom']),
+  totalCount: z.int(),
   unreadCount: z.int(),
   unreadByPriority: z.record(priority, z.int()),
 });
@@ -38,6 +39,7 @@ export const messageRow = z.object({
   subject: z.string(),
   receivedAt: instant,
   read: z.boolean(),
+  flagged: z.boolean(),
   priority,
   priorityManual: z.boolean(),
   priorityReason: z.string().nullable().default(null),
@@ -69,6 +71,8 @@ export const changesQuery = z.object({ since: changeNo });
 
 export const mailChanges = z.object({
   items: z.array(messageRow),
+  /** Deleted for good. */
+  removedIds: z.array(id),
   changeNo,
   /** Too much changed to list: load the folders afresh. */
   reload: z.boolean(),
@@ -77,3 +81,12 @@ export const mailChanges = z.object({
 export const messageChange = z.object({ read: z.boolean(), folderId: id }).partial();
 
 export const priorityChange = z.object({ priority });
+
+/** What becomes of new mail from an address: it goes to Gereksiz, or always gets one priority. */
+export const senderRule = z.object({
+  // Not checked as an address: junk often comes from malformed ones.
+  email: line(320).toLowerCase().min(1),
+  rule: z.enum(['blocked', ...priority.options]),
+});
+
+export const senderRuleChange = senderRule.extend({ rule: senderRule.shape.rule.nullable() });

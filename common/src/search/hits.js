@@ -16,19 +16,25 @@ export function searchFilter(typed) {
     terms.every((forms) => lexemes.some((lexeme) => forms.some((form) => fitsForm(lexeme, form))));
 }
 
+const longestFormsFirst = (typed) =>
+  termsOf(typed)
+    .flat()
+    .sort((left, right) => right.text.length - left.text.length);
+
 function hitsOf(text, forms) {
   const hits = [];
   wordsOf(text).forEach(({ start, lexeme }, index, words) => {
     const form = forms.find((candidate) => fitsForm(lexeme, candidate));
     if (!form || start < hits.at(-1)?.[1]) return;
-    const wordCount = form.text.split('.').filter(Boolean).length;
-    hits.push([start, words[index + wordCount - 1].end]);
+    const parts = form.text.split('.').filter(Boolean);
+    const last = words[index + parts.length - 1];
+    hits.push([start, Math.min(last.end, last.start + parts.at(-1).length)]);
   });
   return hits;
 }
 
-/** The `[start, end]` ranges of the words that a search finds, in order and apart. */
-export const searchHits = (text, typed) => hitsOf(text, termsOf(typed).flat());
+/** The `[start, end]` ranges that a search finds, in order and apart. */
+export const searchHits = (text, typed) => hitsOf(text, longestFormsFirst(typed));
 
 function firstHit(text, forms) {
   for (const piece of text.slice(0, searchLimits.textLength).matchAll(PIECE)) {
@@ -40,7 +46,7 @@ function firstHit(text, forms) {
 
 /** One line of the text from just before its first hit, or its beginning if there is none. */
 export function snippetOf(text, typed) {
-  const hit = firstHit(text, termsOf(typed).flat());
+  const hit = firstHit(text, longestFormsFirst(typed));
   const isCut = hit > SNIPPET_LEAD;
   const lead = text.slice(Math.max(0, hit - SNIPPET_LEAD), hit);
   const opening = isCut ? `…${lead.replace(/^\S*\s*/, '')}` : lead;

@@ -59,12 +59,13 @@ export function termsOf(typed) {
   return wordsOf(typed.replace(SUFFIX_AFTER_APOSTROPHE, '$1'))
     .filter((_, index, words) => !words[index - 1]?.joined)
     .slice(0, searchLimits.queryWords)
-    .map(({ lexeme }) => withoutCovered(formsOf(lexeme)));
+    .map(({ lexeme }) => formsOf(lexeme));
 }
 
 /** Bind it as `$1::tsquery`; `to_tsquery` would parse the words again. Empty when no word was typed. */
 export const tsqueryOf = (typed) =>
   termsOf(typed)
+    .map(withoutCovered)
     .map((forms) => forms.map(({ text, prefix }) => `'${text}'${prefix ? ':*' : ''}`).join('|'))
     .map((term) => `(${term})`)
     .join('&');

@@ -1,3 +1,4 @@
+import { senderRuleWrites } from './mail/senderRules';
 import { mailWrites } from './mail/writes';
 import { followProfile, profileWrites } from './profile/sync';
 import { todayWrites } from './today/writes';
@@ -14,6 +15,7 @@ import { todayWrites } from './today/writes';
 export const writes = {
   ...profileWrites,
   ...mailWrites,
+  ...senderRuleWrites,
   ...todayWrites,
 };
 

@@ -43,6 +43,7 @@ export const folders = Object.entries({
   sent: 'Gönderilenler',
   drafts: 'Taslaklar',
   archive: 'Arşiv',
+  junk: 'Gereksiz',
   trash: 'Çöp Kutusu',
 }).map(([kind, name]) =>
   folder.parse({
@@ -50,6 +51,7 @@ export const folders = Object.entries({
     userId,
     name,
     kind,
+    totalCount: 0,
     unreadCount: 0,
     unreadByPriority: { important: 0, other: 0, canWait: 0 },
   }),
@@ -69,6 +71,7 @@ export const aMessage = message.parse({
   subject: 'Taşıma sözleşmesi',
   receivedAt: '2027-01-07T06:12:00.000Z',
   read: true,
+  flagged: false,
   priority: 'important',
   priorityManual: false,
   aiSummary: 'İmza yarın bekleniyor.',

@@ -13,8 +13,9 @@ const LONGEST_ID = 500;
 const MOST_REFERENCES = 50;
 const HEADER_BLOCK_BYTES = 256 * 1024;
 
-// Headers that tell bulk and automatic mail from a person's.
-const KEPT_HEADERS = /^(list-id|list-unsubscribe|precedence|auto-submitted|x-autoreply)$/;
+// Headers that tell junk, bulk and automatic mail from a person's.
+const KEPT_HEADERS =
+  /^(list-id|list-unsubscribe|precedence|auto-submitted|x-autoreply|x-spam(-flag|-status)?)$/;
 // Headers that the author wrote. The rest differ each time the same mail travels.
 const AUTHORS_HEADERS =
   /^(from|to|cc|reply-to|subject|date|message-id|in-reply-to|references|content-.+)$/;

@@ -3,6 +3,7 @@ import { authRoutes } from './auth.js';
 import { healthRoutes } from './health.js';
 import { mailRoutes } from './mail.js';
 import { profileRoutes } from './profile.js';
+import { senderRuleRoutes } from './senderRules.js';
 import { todayRoutes } from './today.js';
 import { uploadRoutes } from './uploads.js';
 
@@ -14,5 +15,6 @@ export const routes = [
   ...adminRoutes,
   ...uploadRoutes,
   ...mailRoutes,
+  ...senderRuleRoutes,
   ...todayRoutes,
 ];

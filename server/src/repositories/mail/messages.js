@@ -1,10 +1,10 @@
 import { MESSAGE_BODY } from './bodies.js';
 
 /** A message without its body, from `messages m`, under the API's field names. */
-const MESSAGE_ROW = `
+export const MESSAGE_ROW = `
   m.id, m.user_id, m.folder_id, m.change_no, m.thread_key, m.state,
   json_build_object('name', m.from_name, 'email', m.from_email) AS "from",
-  m.to_list AS "to", m.cc_list AS cc, m.bcc_list AS bcc, m.subject, m.received_at, m.read,
+  m.to_list AS "to", m.cc_list AS cc, m.bcc_list AS bcc, m.subject, m.received_at, m.read, m.flagged,
   m.priority, m.priority_manual, m.priority_reason, m.ai_summary, m.ai_status, m.warnings, m.meeting,
   (SELECT coalesce(json_agg(json_build_object(
             'id', a.id, 'messageId', a.message_id, 'fileName', a.file_name, 'mimeType', a.mime_type,

@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { withoutTag } from '../../formats/addresses.js';
 import { gatewayVerdict } from '../../formats/authenticationResults.js';
-import { insertAttachments } from '../../repositories/mail/attachments.js';
-import { addUsedBytes, findMailboxByAddress } from '../../repositories/mail/mailboxes.js';
-import {
-  findThreadKey,
-  insertMessage,
-  insertMessageBody,
-} from '../../repositories/mail/newMessages.js';
+import { findMailboxByAddress } from '../../repositories/mail/mailboxes.js';
 import { organisationOf } from '../accounts/organisations.js';
 import { withNewFiles } from '../storedFiles.js';
 import { queueAssessment } from '../today/assessment.js';
-import { beginMailboxChange } from './changes.js';
+import { placementOf } from './senderRules.js';
+import { storeMessage } from './store.js';
 
 class AlreadyDelivered extends Error {}
 
@@ -26,20 +21,13 @@ export async function findRecipient(context, address) {
   return mailbox && { organisation, ...mailbox };
 }
 
-async function threadKeyFor(space, userId, { id, internetId, referenceIds }) {
-  if (referenceIds.length === 0) return internetId ?? id;
-  return (await findThreadKey(space, userId, referenceIds)) ?? referenceIds[0];
-}
-
 /** Resolves to false when the mailbox already has this mail. */
 async function fileInMailbox(space, userId, mail) {
-  const message = { ...mail, id: randomUUID(), userId, folderKind: 'inbox', state: 'received' };
-  message.changeNo = await beginMailboxChange(space, userId);
-  message.threadKey = await threadKeyFor(space, userId, message);
-  if (!(await insertMessage(space, message))) return false;
-  await insertMessageBody(space, message);
-  if (mail.attachments.length > 0) await insertAttachments(space, message.id, mail.attachments);
-  await addUsedBytes(space, userId, mail.raw.sizeBytes);
+  const placement = await placementOf(space, userId, mail);
+  const message = { ...mail, ...placement, id: randomUUID(), userId, state: 'received' };
+  if (!(await storeMessage(space, message))) return false;
+  // Junk sets nothing off: no to-do, alert, event or automatic reply.
+  if (message.folderKind === 'junk') return true;
   await queueAssessment(space, message.id);
   return true;
 }

@@ -13,6 +13,7 @@ const STANDARD_FOLDERS = {
   sent: 'Gönderilenler',
   drafts: 'Taslaklar',
   archive: 'Arşiv',
+  junk: 'Gereksiz',
   trash: 'Çöp Kutusu',
 };
 const KIND_ORDER = [...Object.keys(STANDARD_FOLDERS), 'custom'];

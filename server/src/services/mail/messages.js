@@ -11,6 +11,7 @@ import {
   listMessagesInFolder,
   updateMessage,
 } from '../../repositories/mail/messages.js';
+import { listIdsRemovedSince } from '../../repositories/mail/removals.js';
 import { assessAgain } from '../today/assessment.js';
 import { beginMailboxChange } from './changes.js';
 import { requireFolder } from './folders.js';
@@ -38,13 +39,14 @@ export const listMessages = ({ db }, actor, { folderId, priority, limit, cursor 
 export const listChanges = ({ db }, actor, { since }) =>
   db.inSpace(actor.orgId, async (space) => {
     const changeNo = await readChangeNo(space, actor.userId);
-    const items = await listMessagesChangedSince(space, actor.userId, {
-      since,
-      limit: MOST_CHANGES + 1,
-    });
+    const range = { since, limit: MOST_CHANGES + 1 };
+    const items = await listMessagesChangedSince(space, actor.userId, range);
+    const removedIds = await listIdsRemovedSince(space, actor.userId, range);
     // A device can be ahead of the server after a backup was restored.
-    const reload = items.length > MOST_CHANGES || since > changeNo;
-    return { items: reload ? [] : items, changeNo, reload };
+    const reload = items.length + removedIds.length > MOST_CHANGES || since > changeNo;
+    return reload
+      ? { items: [], removedIds: [], changeNo, reload }
+      : { items, removedIds, changeNo, reload };
   });
 
 export async function readMessageRow({ db }, actor, messageId) {

@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useWaiting, useWrite } from '../outbox/hooks';
+import { useSession } from '../session/context';
+
+const queryKey = ['senderRules'];
+
+const withRule = (rules, changed) =>
+  [...rules.filter(({ email }) => email !== changed.email), changed]
+    .filter(({ rule }) => rule)
+    .sort((left, right) => left.email.localeCompare(right.email));
+
+/** A query of `[{ email, rule }]`. */
+export function useSenderRules() {
+  const { http } = useSession();
+  const waiting = useWaiting('setSenderRule');
+  return useQuery({
+    queryKey,
+    queryFn: async () => (await http.get('/sender-rules')).items,
+    select: useCallback(
+      (rules) => waiting.reduce((shown, { payload }) => withRule(shown, payload), rules),
+      [waiting],
+    ),
+  });
+}
+
+/** Takes `{ email, rule }`: 'blocked', a priority for all of that sender's new mail, or null for neither. */
+export const useSetSenderRule = () => useWrite('setSenderRule');
+
+export const senderRuleWrites = {
+  setSenderRule: {
+    topic: 'senderRules',
+    lane: () => 'sender rules',
+    send: ({ http }, change) => http.put('/sender-rules', change),
+    settle: ({ queryClient }, _, change) =>
+      queryClient.setQueryData(queryKey, (rules) => rules && withRule(rules, change)),
+  },
+};

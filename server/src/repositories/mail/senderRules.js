@@ -1,0 +1,24 @@
+export const listRules = (space, userId) =>
+  space.rows('SELECT email, rule FROM sender_rules WHERE user_id = $1 ORDER BY email', [userId]);
+
+export const countRules = async (space, userId) =>
+  (await space.row('SELECT count(*) FROM sender_rules WHERE user_id = $1', [userId])).count;
+
+/** 'blocked', a priority, or nothing. */
+export const findSenderRule = async (space, userId, email) =>
+  (
+    await space.row('SELECT rule FROM sender_rules WHERE user_id = $1 AND email = $2', [
+      userId,
+      email,
+    ])
+  )?.rule;
+
+export const upsertRule = (space, userId, { email, rule }) =>
+  space.run(
+    `INSERT INTO sender_rules (user_id, email, rule) VALUES ($1, $2, $3)
+     ON CONFLICT (user_id, email) DO UPDATE SET rule = $3`,
+    [userId, email, rule],
+  );
+
+export const deleteRule = (space, userId, email) =>
+  space.run('DELETE FROM sender_rules WHERE user_id = $1 AND email = $2', [userId, email]);
