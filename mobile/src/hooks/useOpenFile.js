@@ -1,16 +1,28 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useSession } from '../api/session/context';
 import { useServices } from '../services/context';
+import { fileText } from '../strings/files';
 import { useToast } from './useToast';
 
-/** Downloads the file at an API `path`, and hands it to the phone's share sheet or the browser's downloads. */
-export function useOpenFile(path, { fileName, mimeType }) {
+/**
+ * Downloads the file at an API `path`, and hands it to the phone's share sheet or the browser's downloads.
+ * Meanwhile `status` says how far it has come.
+ */
+export function useOpenFile(path, { fileName, mimeType, sizeBytes }) {
   const { http } = useSession();
   const { files } = useServices();
   const { showError } = useToast();
+  const [percent, setPercent] = useState(0);
+  const onProgress = (bytes) => setPercent(sizeBytes ? Math.floor((100 * bytes) / sizeBytes) : 0);
   const { mutate, isPending } = useMutation({
-    mutationFn: () => files.open({ http, path, fileName, mimeType }),
+    mutationFn: () => files.open({ http, path, fileName, mimeType, onProgress }),
+    onMutate: () => setPercent(0),
     onError: showError,
   });
-  return { open: () => isPending || mutate(), opening: isPending };
+  return {
+    open: () => isPending || mutate(),
+    opening: isPending,
+    status: isPending && fileText.downloading(percent),
+  };
 }

@@ -11,7 +11,8 @@ import { createContext, use } from 'react';
  *   exclusively(name, work)  runs work while no other tab runs work of that name
  *   onConnectivity(cb)       the system's view of the network
  *   connectSocket(url, options), httpAdapter    Socket.IO's client, and optionally an axios adapter
- *   files                    open({ http, path, fileName, mimeType }), clearDownloads()
+ *   files                    open({ http, path, fileName, mimeType, onProgress(bytes) }), clearDownloads(),
+ *                            readAsset(asset) for a bundled file as a data: address
  *   openLink(url), copyText(text), newId()
  *   HtmlFrame                draws a mail's page: { page, title, onLink }
  *   pickFiles(kind)          the system's picker of 'files' or 'photos'

@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -5,7 +6,7 @@ import { shareAsync } from 'expo-sharing';
 const downloads = () => new Directory(Paths.cache, 'downloads');
 
 export const files = {
-  async open({ http, path, fileName, mimeType }) {
+  async open({ http, path, fileName, mimeType, onProgress }) {
     // A folder each, so that the file keeps its own name in the app that opens it.
     const folder = new Directory(downloads(), randomUUID());
     folder.create({ intermediates: true });
@@ -13,9 +14,14 @@ export const files = {
     const file = await File.downloadFileAsync(
       http.getUri({ url: path }),
       new File(folder, fileName),
-      { headers },
+      { headers, onProgress: ({ bytesWritten }) => onProgress(bytesWritten) },
     );
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  },
+
+  async readAsset(asset) {
+    const { localUri } = await Asset.fromModule(asset).downloadAsync();
+    return `data:application/octet-stream;base64,${await new File(localUri).base64()}`;
   },
 
   clearDownloads() {
