@@ -3,9 +3,14 @@ import { oneLine } from './text.js';
 
 // One entry of a list: separators count only outside quotes and angle brackets.
 const ENTRY = /(?:"[^"]*"|<[^<>]*>|[^,;\n\t])+/g;
-const NAMED = /([^<>]*)<([^<>]*)>/g;
+const WORD = /"[^"]*"|<[^<>]*>|\S[^\s<]*/g;
+// No Bcc: a link must not add a reader whom the writer could overlook.
+const MAILTO_FIELDS = ['to', 'cc', 'subject', 'body'];
 
 export const isEmail = (text) => emailField.safeParse(text).success;
+
+/** name+anything@domain is name@domain's mail. */
+export const withoutTag = (email) => email.replace(/\+[^@]*(?=@)/, '');
 
 function toAddress(name, text) {
   const email = oneLine(text).replace(/^mailto:|^'(?=.*'$)|(?<=^'.*)'$/gi, '');
@@ -15,12 +20,22 @@ function toAddress(name, text) {
   };
 }
 
+// A one-line field turns pasted line breaks into spaces, so an entry can still hold several.
 function addressesIn(entry) {
-  const named = [...entry.matchAll(NAMED)].map(([, name, email]) => toAddress(name, email));
-  const rest = entry.replace(NAMED, '').trim();
-  const words = rest.split(/\s+/);
-  const bare = words.every((word) => word.includes('@')) ? words : [rest];
-  return [...named, ...bare.map((email) => toAddress('', email))];
+  const addresses = [];
+  let words = [];
+  for (const word of entry.match(WORD) ?? []) {
+    const before = words.join(' ');
+    if (/^<.*>$/.test(word)) addresses.push(toAddress(before, word.slice(1, -1)));
+    // "selin koc@a.example" is a slip, not Selin at another address.
+    else if (/^(?!").*@/.test(word)) addresses.push(toAddress('', `${before} ${word}`));
+    else {
+      words.push(word);
+      continue;
+    }
+    words = [];
+  }
+  return [...addresses, toAddress('', words.join(' '))];
 }
 
 /** The first of each address, whatever its letter case. */
@@ -37,3 +52,17 @@ export function withoutRepeats(addresses) {
  */
 export const parseAddresses = (text) =>
   withoutRepeats((text.match(ENTRY) ?? []).flatMap(addressesIn).filter(({ email }) => email));
+
+/** The `to`, `cc`, `subject` and `body` that a mailto: link gives (RFC 6068). */
+export function readMailto(link) {
+  const [, path, query] = link.match(/^mailto:([^?]*)\??(.*)$/is);
+  // Here a plus is a plus, not a space.
+  const pairs = new URLSearchParams(`to=${path}&${query}`.replaceAll('+', '%2B'));
+  const fields = {};
+  for (const [key, value] of pairs) {
+    const name = key.toLowerCase();
+    if (value && MAILTO_FIELDS.includes(name))
+      fields[name] = name in fields ? `${fields[name]},${value}` : value;
+  }
+  return fields;
+}

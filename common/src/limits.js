@@ -46,6 +46,7 @@ export const sendingLimits = {
   recipients: 500,
   subjectLength: 1000,
   bodyLength: 500_000,
+  excerptLength: 5000,
   outOfOfficeLength: 2000,
 };
 

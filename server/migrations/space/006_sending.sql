@@ -19,3 +19,37 @@ CREATE TABLE outgoing_recipients (
   reason text,
   PRIMARY KEY (outgoing_id, email)
 );
+
+-- What a draft has beyond its message, until it has been sent.
+CREATE TABLE drafts (
+  message_id uuid PRIMARY KEY REFERENCES messages ON DELETE CASCADE,
+  own_text text NOT NULL,
+  signature text NOT NULL,
+  -- A copy of the mail that is answered or forwarded, which may be deleted meanwhile.
+  original jsonb,
+  -- The draft's own id for each attachment that it copied from another message.
+  copied_ids jsonb NOT NULL,
+  undelivered jsonb NOT NULL
+);
+
+-- Outlives the message, so that no late save or repeat brings a sent mail back.
+CREATE TABLE sent_ids (
+  user_id uuid NOT NULL REFERENCES mailboxes ON DELETE CASCADE,
+  message_id uuid NOT NULL,
+  PRIMARY KEY (user_id, message_id)
+);
+
+CREATE TABLE out_of_office (
+  user_id uuid PRIMARY KEY REFERENCES mailboxes ON DELETE CASCADE,
+  enabled boolean NOT NULL,
+  text text NOT NULL,
+  first_day date,
+  last_day date
+);
+
+CREATE TABLE automatic_replies (
+  user_id uuid NOT NULL REFERENCES mailboxes ON DELETE CASCADE,
+  email text NOT NULL,
+  sent_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (user_id, email)
+);

@@ -28,6 +28,12 @@ export function createMailParser(log) {
       }
     },
 
+    cleanOutgoingHtml: (task) =>
+      pool.run(task, {
+        filename: new URL('./html/outgoing.js', import.meta.url).href,
+        name: 'cleanOutgoingHtml',
+      }),
+
     close: () => pool.destroy(),
   };
 }

@@ -15,7 +15,7 @@ const HEADER_BLOCK_BYTES = 256 * 1024;
 
 // Headers that tell junk, bulk and automatic mail from a person's.
 const KEPT_HEADERS =
-  /^(list-id|list-unsubscribe|precedence|auto-submitted|x-autoreply|x-spam(-flag|-status)?)$/;
+  /^(list-id|list-unsubscribe|precedence|auto-submitted|x-autoreply|x-auto-response-suppress|x-spam(-flag|-status)?)$/;
 // Headers that the author wrote. The rest differ each time the same mail travels.
 const AUTHORS_HEADERS =
   /^(from|to|cc|reply-to|subject|date|message-id|in-reply-to|references|content-.+)$/;

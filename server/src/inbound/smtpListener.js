@@ -59,7 +59,8 @@ export async function startInbound(context) {
     onData: step(async (stream, { envelope }) => {
       const recipients = envelope.rcptTo.map((recipient) => mailboxes.get(recipient));
       const raw = await readMail(stream);
-      await deliverMail(context, { raw, recipients, origin: 'smtp' });
+      const returnPath = envelope.mailFrom.address;
+      await deliverMail(context, { raw, recipients, returnPath, origin: 'smtp' });
       log.info({ bytes: raw.length, recipients: recipients.length }, 'mail stored');
       return 'Stored';
     }),

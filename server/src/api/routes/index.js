@@ -4,6 +4,7 @@ import { healthRoutes } from './health.js';
 import { mailRoutes } from './mail.js';
 import { profileRoutes } from './profile.js';
 import { senderRuleRoutes } from './senderRules.js';
+import { sendingRoutes } from './sending.js';
 import { todayRoutes } from './today.js';
 import { uploadRoutes } from './uploads.js';
 
@@ -14,6 +15,7 @@ export const routes = [
   ...profileRoutes,
   ...adminRoutes,
   ...uploadRoutes,
+  ...sendingRoutes,
   ...mailRoutes,
   ...senderRuleRoutes,
   ...todayRoutes,

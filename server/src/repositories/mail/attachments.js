@@ -1,8 +1,9 @@
 export const insertAttachments = (space, messageId, attachments) =>
   space.run(
     `INSERT INTO attachments
-       (message_id, position, file_name, mime_type, size_bytes, storage_key, content_id, inline)
-     SELECT $1, position, a ->> 'fileName', a ->> 'mimeType', (a ->> 'sizeBytes')::bigint,
+       (id, message_id, position, file_name, mime_type, size_bytes, storage_key, content_id, inline)
+     SELECT coalesce((a ->> 'id')::uuid, gen_random_uuid()),
+            $1, position, a ->> 'fileName', a ->> 'mimeType', (a ->> 'sizeBytes')::bigint,
             a ->> 'storageKey', a ->> 'contentId', (a ->> 'inline')::boolean IS TRUE
        FROM jsonb_array_elements($2) WITH ORDINALITY AS given (a, position)`,
     [messageId, JSON.stringify(attachments)],

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { withoutTag } from '../../formats/addresses.js';
+import { withoutTag } from '@turna/common/addresses';
 import { gatewayVerdict } from '../../formats/authenticationResults.js';
 import { findMailboxByAddress } from '../../repositories/mail/mailboxes.js';
 import { organisationOf } from '../accounts/organisations.js';
 import { withNewFiles } from '../storedFiles.js';
 import { queueAssessment } from '../today/assessment.js';
+import { answerIfAway } from './outgoing/outOfOffice.js';
 import { placementOf } from './senderRules.js';
 import { storeMessage } from './store.js';
 
@@ -29,6 +30,7 @@ async function fileInMailbox(space, userId, mail) {
   // Junk sets nothing off: no to-do, alert, event or automatic reply.
   if (message.folderKind === 'junk') return true;
   await queueAssessment(space, message.id);
+  await answerIfAway(space, userId, mail);
   return true;
 }
 
@@ -58,13 +60,16 @@ function storeForOrganisation(context, organisation, userIds, { raw, ...mail }) 
  * The one path by which mail enters mailboxes: parse, sanitise, keep the bytes, commit.
  * `recipients` come from `findRecipient`. Delivering the same mail again stores nothing.
  */
-export async function deliverMail(context, { raw, recipients, origin, receivedAt = new Date() }) {
+export async function deliverMail(
+  context,
+  { raw, recipients, returnPath, origin, receivedAt = new Date() },
+) {
   const parsed = await context.mailParser.parse(raw);
   const authentication =
     origin === 'smtp'
       ? gatewayVerdict(parsed.authenticationResults, context.settings.MAIL_GATEWAY_ID)
       : 'unknown';
-  const mail = { ...parsed, raw, origin, receivedAt, authentication };
+  const mail = { ...parsed, raw, returnPath, origin, receivedAt, authentication };
 
   const organisations = new Map(
     recipients.map(({ organisation }) => [organisation.id, organisation]),

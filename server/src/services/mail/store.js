@@ -68,7 +68,8 @@ export async function storeMessage(space, given) {
   await insertWords(space, message, lexemesOf(searchableText(message)));
   if (attachments.length > 0) await insertAttachments(space, id, attachments);
   await addUsedBytes(space, userId, message.sizeBytes - (former?.sizeBytes ?? 0));
-  if (former) await releaseFiles(space, formerKeys);
+  const isDropped = (key) => !attachments.some((file) => file.storageKey === key);
+  if (former) await releaseFiles(space, formerKeys.filter(isDropped));
   return true;
 }
 

@@ -12,21 +12,19 @@ import { handToColleagues, handToRelay } from './handOver.js';
 // Three tries in ten minutes.
 const MINUTES_AFTER_TRY = [2, 8];
 
-async function bytesOf({ gateways }, { id, from, createdAt, content }) {
-  const { internetId, automatic: _automatic, attachments: files = [], ...fields } = content;
-  const attachments = await Promise.all(
-    files.map(async (file) => ({
-      filename: file.fileName,
-      contentType: file.mimeType,
-      cid: file.contentId ?? undefined,
-      contentDisposition: file.contentId ? 'inline' : 'attachment',
-      // Any other encoding would change a file's line ends.
-      contentTransferEncoding: 'base64',
+async function bytesOf({ gateways, mailParser }, { id, from, createdAt, content }) {
+  const { internetId, automatic, attachments = [], ...fields } = content;
+  const contentIds = attachments.flatMap((file) => file.contentId ?? []);
+  const html =
+    fields.html && (await mailParser.cleanOutgoingHtml({ html: fields.html, contentIds }));
+  const files = await Promise.all(
+    attachments.map(async (file) => ({
+      ...file,
       content: await gateways.files.read(file.storageKey),
     })),
   );
   const identity = { from, messageId: internetId, date: createdAt, baseBoundary: id };
-  return writeMail({ ...fields, ...identity, attachments });
+  return writeMail({ ...fields, ...identity, html, files });
 }
 
 /** One try at everyone who does not have the mail yet. */

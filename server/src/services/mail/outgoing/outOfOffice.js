@@ -1,0 +1,64 @@
+import { isEmail, withoutTag } from '@turna/common/addresses';
+import { dayOf } from '@turna/common/days';
+import { threadingOf } from '../../../formats/quoting.js';
+import { findProfile } from '../../../repositories/accounts/users.js';
+import {
+  deleteAutomaticReplies,
+  findOutOfOffice,
+  recordAutomaticReply,
+  upsertOutOfOffice,
+} from '../../../repositories/mail/outOfOffice.js';
+import { hint } from '../../hints.js';
+import { queueMail } from './queue.js';
+
+const DAYS_BETWEEN_REPLIES = 7;
+const NEVER_SET = { enabled: false, text: '', firstDay: null, lastDay: null };
+const MACHINES =
+  /^(mailer-daemon|postmaster|listserv|majordomo|owner-|bounce)|no[-_.]?t?[-_.]?reply.*@|-(request|bounces)\b.*@/;
+
+const isAutomatic = (headers) =>
+  !/^no\b/i.test(headers['auto-submitted'] ?? 'no') ||
+  /bulk|list|junk|auto/i.test(headers.precedence ?? '') ||
+  /all|oof|autoreply/i.test(headers['x-auto-response-suppress'] ?? '') ||
+  ['list-id', 'list-unsubscribe', 'x-autoreply'].some((name) => name in headers);
+
+// RFC 3834: only mail that a person addressed to this user, and only to its return path.
+function deservesReply({ returnPath, to, cc, headers, authentication }, ownEmail) {
+  const isOwn = (email) => withoutTag(email) === ownEmail;
+  const fromPerson = isEmail(returnPath) && !MACHINES.test(returnPath) && !isAutomatic(headers);
+  const addressed = [...to, ...cc].some(({ email }) => isOwn(email));
+  return fromPerson && addressed && !isOwn(returnPath) && authentication !== 'fail';
+}
+
+/** Answers a mail that has just arrived, if its reader is away. */
+export async function answerIfAway(space, userId, mail) {
+  const setting = mail.returnPath && (await findOutOfOffice(space, userId));
+  if (!setting?.enabled) return;
+  const { email, timeZone } = await findProfile(space, userId);
+  const today = dayOf(Date.now(), timeZone);
+  if ((setting.firstDay ?? today) > today || (setting.lastDay ?? today) < today) return;
+
+  const returnPath = mail.returnPath.toLowerCase();
+  if (!deservesReply({ ...mail, returnPath }, email)) return;
+  if (!(await recordAutomaticReply(space, userId, returnPath, DAYS_BETWEEN_REPLIES))) return;
+  await queueMail(space, userId, {
+    automatic: true,
+    to: [{ email: returnPath }],
+    subject: `Otomatik yanıt: ${mail.subject}`,
+    text: setting.text,
+    headers: { 'Auto-Submitted': 'auto-replied', 'X-Auto-Response-Suppress': 'All' },
+    ...threadingOf(mail),
+  });
+}
+
+export const readOutOfOffice = async ({ db }, { orgId, userId }) =>
+  (await db.inSpace(orgId, (space) => findOutOfOffice(space, userId))) ?? NEVER_SET;
+
+export const setOutOfOffice = ({ db }, { orgId, userId }, setting) =>
+  db.inSpace(orgId, async (space) => {
+    await upsertOutOfOffice(space, userId, setting);
+    // The next absence is news to everyone again.
+    if (!setting.enabled) await deleteAutomaticReplies(space, userId);
+    hint(space, 'outOfOffice', [userId]);
+    return setting;
+  });
