@@ -15,6 +15,9 @@ export const signInLimits = {
 
 export const mailLimits = {
   incomingBytes: 50 * MEGABYTE,
+  bodyLength: 2_000_000,
+  remoteImages: 200,
+  remoteImageBytes: 10 * MEGABYTE,
   signatureLength: 2000,
 };
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { meeting, warning } from './assistant.js';
 import { changeNo, id, instant, line, listOf, pageQuery } from './fields.js';
+import { trackers } from './privacy.js';
 
 export const priority = z.enum(['important', 'other', 'canWait']);
 
@@ -57,6 +58,7 @@ export const message = messageRow.extend({
   bodyHtml: z.string(),
   bodyText: z.string(),
   remoteImageCount: z.int(),
+  trackers,
   /** The images that `bodyHtml` shows as `cid:<contentId>`. Fetched like attachments. */
   inlineImages: z.array(
     attachment.omit({ messageId: true, storageKey: true }).extend({ contentId: z.string() }),

@@ -2,11 +2,7 @@ import { useQueries, useQuery } from '@tanstack/react-query';
 import { toDataUrl } from '../services/dataUrl';
 import { useSession } from './session/context';
 
-const RASTER_TYPES = /^image\/(png|p?jpe?g|gif|webp|bmp|avif)$/;
 const IN_MEMORY_MS = 5 * 60_000;
-
-/** Only these are drawn in the app: an SVG is a document that can hold scripts and addresses. */
-export const isRasterImage = ({ mimeType }) => RASTER_TYPES.test(mimeType);
 
 const imageQuery = (http, path, options) => ({
   queryKey: ['image', path],

@@ -1,3 +1,4 @@
+import { withoutTracking } from '@turna/common/links';
 import { useCallback } from 'react';
 import { useServices } from '../services/context';
 import { useToast } from './useToast';
@@ -9,7 +10,7 @@ export function useOpenLink() {
   const { openLink } = useServices();
   const toast = useToast();
   return useCallback(
-    (url) => OPENABLE.test(url) && openLink(url).catch(toast.showError),
+    (url) => OPENABLE.test(url) && openLink(withoutTracking(url)).catch(toast.showError),
     [openLink, toast],
   );
 }

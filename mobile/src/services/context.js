@@ -14,7 +14,8 @@ import { createContext, use } from 'react';
  *   files                    open({ http, path, fileName, mimeType, onProgress(bytes) }), clearDownloads(),
  *                            readAsset(asset) for a bundled file as a data: address
  *   openLink(url), copyText(text), newId()
- *   HtmlFrame                draws a mail's page: { page, title, onLink }
+ *   HtmlFrame                draws a mail's page: { page, styles, title, onTap }. `styles` are CSS texts
+ *                            by name, added without a reload. `onTap` gets the attributes of a link or image
  *   pickFiles(kind)          the system's picker of 'files' or 'photos'
  *   keptFiles                picked files until they are sent: keep(id, picked), bodyOf(id), remove(id), ids()
  *   onFileDrop({ onHover, onDrop })    only where files can be dragged in

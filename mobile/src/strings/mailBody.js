@@ -4,7 +4,6 @@ export const bodyText = {
   showImages: 'Görselleri göster',
   imagesLoading: 'Görseller yükleniyor…',
   imagesFailed: (count) => `${count} görsel yüklenemedi`,
-  trackersBlocked: (count) => `${count} izleyici engellendi`,
   trackersExplained:
     'Bu iletide, onu ne zaman ve nerede açtığınızı bildiren gizli görseller vardı. Görselleri gösterseniz de bunlar yüklenmez.',
   showHistory: 'Önceki yazışmayı göster',

@@ -81,6 +81,7 @@ export const aMessage = message.parse({
   bodyHtml: '<p>Sözleşmeyi yarın imzalar mısınız?</p>',
   bodyText: 'Sözleşmeyi yarın imzalar mısınız?',
   remoteImageCount: 0,
+  trackers: [],
   inlineImages: [],
 });
 

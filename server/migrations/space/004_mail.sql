@@ -120,11 +120,14 @@ CREATE TABLE message_bodies (
   message_id uuid PRIMARY KEY REFERENCES messages ON DELETE CASCADE,
   body_html text NOT NULL,
   body_text text NOT NULL,
-  remote_image_count integer NOT NULL,
+  -- The only addresses that the image proxy will fetch for this message.
+  remote_images text[] NOT NULL DEFAULT '{}',
+  trackers jsonb NOT NULL DEFAULT '[]',
   reply_to jsonb NOT NULL,
   reference_ids text[] NOT NULL,
   headers jsonb NOT NULL
 );
+CREATE INDEX ON message_bodies (message_id) WHERE trackers <> '[]';
 
 CREATE TABLE attachments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

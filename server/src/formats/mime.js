@@ -1,13 +1,10 @@
 import { createHash } from 'node:crypto';
 import { oneLine, shorten, storable } from '@turna/common/text';
 import PostalMime from 'postal-mime';
-import { describeFile } from './fileNames.js';
-import { visibleText } from './html/plainText.js';
-import { sanitiseMailHtml } from './html/sanitise.js';
+import { contentOf, unreadableContent } from './mailContent.js';
 import { subjectOf } from './subject.js';
 
 const STRUCTURE_LIMITS = { maxNestingDepth: 50, maxPartCount: 1000, maxRfc822NestingDepth: 5 };
-const CALENDAR_TYPES = ['text/calendar', 'application/ics'];
 const LONGEST_HEADER = 1000;
 const LONGEST_ID = 500;
 const MOST_REFERENCES = 50;
@@ -20,11 +17,7 @@ const KEPT_HEADERS =
 const AUTHORS_HEADERS =
   /^(from|to|cc|reply-to|subject|date|message-id|in-reply-to|references|content-.+)$/;
 
-const UNREADABLE =
-  'Bu ileti görüntülenemiyor. Özgün hâlini ekten indirip başka bir posta uygulamasında açabilirsiniz.';
-
 const headerText = (text = '') => shorten(oneLine(text).normalize(), LONGEST_HEADER);
-const bodyOf = (text = '') => storable(text).normalize();
 
 const toAddresses = (entries = []) =>
   entries
@@ -74,33 +67,10 @@ function envelopeOf(raw, email) {
   };
 }
 
-function toAttachment({ filename, mimeType, content, contentId, disposition }, shownContentIds) {
-  const bytes = Buffer.from(content);
-  const bareId = contentId?.replace(/^<|>$/g, '');
-  const shown = shownContentIds.has(bareId);
-  return {
-    ...describeFile(filename, mimeType),
-    contentId: shown ? bareId : null,
-    inline: shown && disposition !== 'attachment',
-    // postal-mime takes the carriage returns out of calendar files, and iCalendar requires them.
-    content: CALENDAR_TYPES.includes(mimeType)
-      ? Buffer.from(bytes.toString().replace(/\r?\n/g, '\r\n'))
-      : bytes,
-  };
-}
-
 /** Raw bytes to everything that Turna stores of a mail. Throws on absurd structure. */
 export async function parseMail(raw) {
   const email = await PostalMime.parse(raw, STRUCTURE_LIMITS);
-  const { html, remoteImageCount, shownContentIds } = sanitiseMailHtml(email.html ?? '');
-  return {
-    ...envelopeOf(raw, email),
-    bodyHtml: bodyOf(html),
-    // The reader is shown the HTML part, so the assistant must not be told a different plain one.
-    bodyText: bodyOf((html && visibleText(html)) || email.text).trimEnd(),
-    remoteImageCount,
-    attachments: email.attachments.map((part) => toAttachment(part, shownContentIds)),
-  };
+  return { ...envelopeOf(raw, email), ...(await contentOf(raw, email)) };
 }
 
 /** A mail that `parseMail` gave up on: its own headers, a line that says so, and itself as a download. */
@@ -108,11 +78,5 @@ export async function wrapUnreadableMail(raw) {
   const headersOnly = await PostalMime.parse(raw.subarray(0, headerBlockLength(raw)), {
     maxHeadersSize: Number.MAX_SAFE_INTEGER,
   });
-  return {
-    ...envelopeOf(raw, headersOnly),
-    bodyHtml: '',
-    bodyText: UNREADABLE,
-    remoteImageCount: 0,
-    attachments: [{ ...describeFile(null, 'message/rfc822'), content: raw }],
-  };
+  return { ...envelopeOf(raw, headersOnly), ...unreadableContent(raw) };
 }

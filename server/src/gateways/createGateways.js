@@ -1,4 +1,5 @@
 import { createFolderStore } from './folderStore.js';
+import { createImageFetcher } from './remoteImages.js';
 import { createSmsGateway } from './sms.js';
 import { createSmtpRelay } from './smtpRelay.js';
 
@@ -7,6 +8,7 @@ export function createGateways(settings) {
   return {
     files: createFolderStore(settings.STORAGE_DIR),
     relay: createSmtpRelay(settings),
+    remoteImages: createImageFetcher(),
     sms: settings.SMS_URL ? createSmsGateway(settings.SMS_URL) : null,
   };
 }

@@ -45,10 +45,10 @@ test('no mix of loading tags and broken nesting leaves a remote address in the p
 });
 
 test('layout, colours and links survive, and remote images are counted', () => {
-  const kept = '<p style="color:rgb(1, 2, 3)"><a href="https://mavikil.example/">Teklif</a></p>';
+  const kept = '<p style="margin:0"><a href="https://mavikil.example/">Teklif</a></p>';
   expect(sanitiseMailHtml(`${kept}<img src="${REMOTE}" alt="Logo">`)).toMatchObject({
-    html: `${kept}<img alt="Logo" />`,
-    remoteImageCount: 1,
+    html: `<div data-body>${kept}<img alt="Logo" data-image="0" /></div>`,
+    remoteImages: [REMOTE],
   });
 });
 

@@ -6,6 +6,7 @@ import { FormScroll, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { settingsText } from '../../strings/settings';
 import { NotificationSettings } from './components/NotificationSettings';
+import { PrivacyLink } from './components/PrivacyLink';
 import { ProfileCard } from './components/ProfileCard';
 import { SignatureSetting } from './components/SignatureSetting';
 import { SignOutButton } from './components/SignOutButton';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
         <SignatureSetting />
         <NotificationSettings />
         <ThemeSetting />
+        <PrivacyLink />
         <SignOutButton />
         <View className="items-center gap-1">
           <View className="flex-row items-center gap-1.5">

@@ -1,35 +1,44 @@
 import { useEffect, useState } from 'react';
+import { createPortal } from 'react-dom';
 
-/** The sandbox lets no script run inside. The shared origin only lets us measure the page and hear its clicks. */
-export function HtmlFrame({ page, title, onLink }) {
+/** The sandbox lets no script run inside. The shared origin only lets us measure and style the page, and hear its clicks. */
+export function HtmlFrame({ page, styles, title, onTap }) {
   const [content, setContent] = useState(null);
   const [height, setHeight] = useState(0);
 
   useEffect(() => {
     if (!content) return undefined;
-    const followLink = (event) => {
-      const link = event.target.closest('a[href]');
-      if (!link) return;
-      event.preventDefault();
-      onLink(link.getAttribute('href'));
-    };
     const size = new ResizeObserver(() => setHeight(content.documentElement.offsetHeight));
     size.observe(content.documentElement);
-    content.addEventListener('click', followLink);
-    return () => {
-      size.disconnect();
-      content.removeEventListener('click', followLink);
-    };
-  }, [content, onLink]);
+    return () => size.disconnect();
+  }, [content]);
 
+  useEffect(() => {
+    function hear(event) {
+      const tapped = event.target.closest('a[href]') ?? event.target.closest('img');
+      if (!tapped || event.button > 1) return;
+      event.preventDefault();
+      onTap({ href: tapped.getAttribute('href'), ...tapped.dataset });
+    }
+    const listening = new AbortController();
+    for (const type of ['click', 'auxclick'])
+      content?.addEventListener(type, hear, { signal: listening.signal });
+    return () => listening.abort();
+  }, [content, onTap]);
+
+  const sheets = Object.entries(styles).map(([name, css]) => <style key={name}>{css}</style>);
   return (
-    <iframe
-      title={title}
-      sandbox="allow-same-origin"
-      referrerPolicy="no-referrer"
-      srcDoc={page}
-      onLoad={(event) => setContent(event.target.contentDocument)}
-      style={{ width: '100%', height, border: 0, colorScheme: 'light' }}
-    />
+    <>
+      <iframe
+        key={page}
+        title={title}
+        sandbox="allow-same-origin"
+        referrerPolicy="no-referrer"
+        srcDoc={page}
+        onLoad={(event) => setContent(event.target.contentDocument)}
+        style={{ width: '100%', height, border: 0, colorScheme: 'light' }}
+      />
+      {content && createPortal(sheets, content.head)}
+    </>
   );
 }

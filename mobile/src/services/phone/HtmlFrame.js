@@ -1,33 +1,57 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-// The page's content policy stops its own scripts; the host's injected one is not subject to it.
-const REPORT_HEIGHT = `
-  new ResizeObserver(() => {
-    window.ReactNativeWebView.postMessage(String(document.documentElement.offsetHeight));
-  }).observe(document.documentElement);
-  true;`;
+// The page's content policy stops its own scripts; the host's injected ones are not subject to it.
+const REPORTER = `(() => {
+  const report = (news) => window.ReactNativeWebView.postMessage(JSON.stringify(news));
+  const root = document.documentElement;
+  new ResizeObserver(() => report({ height: root.offsetHeight })).observe(root);
+  document.addEventListener('click', (event) => {
+    const tapped = event.target.closest('a[href]') || event.target.closest('img');
+    if (!tapped) return;
+    event.preventDefault();
+    report({ tapped: { href: tapped.getAttribute('href'), ...tapped.dataset } });
+  });
+  report({ loaded: true });
+})(); true;`;
 
-export function HtmlFrame({ page, title, onLink }) {
+const settingStyle = (name, css) => `(() => {
+  const sheet = document.head.querySelector('[data-name="${name}"]') || document.head.appendChild(document.createElement('style'));
+  sheet.dataset.name = '${name}';
+  sheet.textContent = ${JSON.stringify(css)};
+})(); true;`;
+
+function InjectedStyle({ webView, name, css }) {
+  useEffect(() => {
+    webView.current?.injectJavaScript(settingStyle(name, css));
+  }, [webView, name, css]);
+  return null;
+}
+
+export function HtmlFrame({ page, styles, title, onTap }) {
+  const webView = useRef(null);
   const [height, setHeight] = useState(1);
+  const [loads, setLoads] = useState(0);
 
-  function staysOnPage({ url }) {
-    if (url.startsWith('about:blank')) return true;
-    onLink(url);
-    return false;
+  function hear({ nativeEvent }) {
+    const news = JSON.parse(nativeEvent.data);
+    if (news.height) setHeight(news.height);
+    if (news.tapped) onTap(news.tapped);
+    if (news.loaded) setLoads((count) => count + 1);
   }
 
   return (
     <View style={{ height }}>
       <WebView
+        ref={webView}
         accessibilityLabel={title}
         source={{ html: page }}
         // Addresses off this list would be opened by the library itself, without asking us.
         originWhitelist={['*']}
-        onShouldStartLoadWithRequest={staysOnPage}
-        injectedJavaScript={REPORT_HEIGHT}
-        onMessage={({ nativeEvent }) => setHeight(Number(nativeEvent.data))}
+        onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
+        injectedJavaScript={REPORTER}
+        onMessage={hear}
         incognito
         scrollEnabled={false}
         allowsLinkPreview={false}
@@ -35,6 +59,10 @@ export function HtmlFrame({ page, title, onLink }) {
         fraudulentWebsiteWarningEnabled={false}
         style={{ backgroundColor: 'transparent' }}
       />
+      {loads > 0 &&
+        Object.entries(styles).map(([name, css]) => (
+          <InjectedStyle key={`${loads} ${name}`} webView={webView} name={name} css={css} />
+        ))}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { adminRoutes } from './admin.js';
 import { authRoutes } from './auth.js';
 import { healthRoutes } from './health.js';
 import { mailRoutes } from './mail.js';
+import { privacyRoutes } from './privacy.js';
 import { profileRoutes } from './profile.js';
 import { senderRuleRoutes } from './senderRules.js';
 import { sendingRoutes } from './sending.js';
@@ -13,6 +14,7 @@ export const routes = [
   ...healthRoutes,
   ...authRoutes,
   ...profileRoutes,
+  ...privacyRoutes,
   ...adminRoutes,
   ...uploadRoutes,
   ...sendingRoutes,

@@ -1,84 +1,59 @@
+import render from 'dom-serializer';
 import sanitizeHtml from 'sanitize-html';
-import { trackVisibility } from './visibility.js';
+import { applyStyles } from './cascade.js';
+import { readRules, writeRule } from './css.js';
+import { markHistory } from './history.js';
+import { collectImages } from './images.js';
+import { markLayout } from './layout.js';
+import { cleanLink } from './links.js';
+import { readTree, textOf } from './tree.js';
+import { markUnseen } from './visibility.js';
 
-const DEEPEST_NESTING = 150;
-
-const SIDES = ['', '-top', '-right', '-bottom', '-left'];
-const STYLE_PROPERTIES = [
-  ...'color background background-color opacity display visibility overflow float clear'.split(' '),
-  ...'font font-family font-size font-style font-weight line-height letter-spacing'.split(' '),
-  ...'text-align text-decoration text-indent text-transform vertical-align white-space'.split(' '),
-  ...'width min-width max-width height min-height max-height box-sizing list-style-type'.split(' '),
-  ...'border-collapse border-spacing border-radius table-layout word-break'.split(' '),
-  ...SIDES.flatMap((side) => [`margin${side}`, `padding${side}`]),
-  ...SIDES.flatMap((side) =>
-    ['', '-color', '-style', '-width'].map((part) => `border${side}${part}`),
-  ),
-];
-
-// No escapes, and no function but a colour's: nothing in such a value can name an address.
-const INERT_VALUE = /^(?:[^\\()]|(?<=\b(?:rgb|hsl)a?)\([\d\s.,%/]*\))*$/i;
-
-const LAYOUT_ATTRIBUTES = 'style dir lang title align valign width height bgcolor hidden'.split(
-  ' ',
-);
+const MARKS = ['data-body', 'data-paper', 'data-wide', 'data-quoted', 'data-unseen'];
+const LAYOUT_ATTRIBUTES = 'class id style dir lang title align valign width height bgcolor hidden';
 
 const RULES = {
   allowedTags: [
     ...sanitizeHtml.defaults.allowedTags,
-    'img',
-    'font',
-    'center',
-    'del',
-    'ins',
-    'strike',
-    'big',
-    'tt',
+    ...'img font center del ins strike big tt'.split(' '),
   ],
   allowedAttributes: {
-    '*': LAYOUT_ATTRIBUTES,
-    a: ['href'],
-    img: ['alt', 'src'],
-    font: ['color', 'face', 'size'],
-    table: ['border', 'cellpadding', 'cellspacing'],
+    '*': [...LAYOUT_ATTRIBUTES.split(' '), ...MARKS],
+    a: ['href', 'data-misleads'],
+    img: ['alt', 'src', 'data-image'],
+    font: ['face', 'size'],
+    table: ['border', 'cellpadding', 'cellspacing', 'role'],
     td: ['colspan', 'rowspan', 'nowrap'],
     th: ['colspan', 'rowspan', 'nowrap'],
+    col: ['span'],
     ol: ['start', 'type'],
   },
-  allowedStyles: { '*': Object.fromEntries(STYLE_PROPERTIES.map((name) => [name, [INERT_VALUE]])) },
   allowedSchemes: ['http', 'https', 'mailto', 'tel'],
   allowedSchemesByTag: { img: ['cid'] },
   allowProtocolRelative: false,
-  nonTextTags: ['script', 'style', 'title', 'textarea', 'option', 'template', 'svg', 'xml'],
-  nestingLimit: DEEPEST_NESTING,
+  // `applyStyles` has written each of them anew.
+  parseStyleAttributes: false,
 };
 
 /**
- * A mail's HTML with nothing left that could run or load.
- * Text that a reader would not see is wrapped in `<span data-unseen>`.
+ * A mail's `html` with nothing left that could run or load, and what was taken out of it:
+ * `remoteImages`, `trackers` and `embeddedImages`. docs/mail-body.md lists the marks left for the app.
  */
 export function sanitiseMailHtml(source) {
-  const visibility = trackVisibility();
-  const shownContentIds = new Set();
-  let remoteImageCount = 0;
+  const { root, elements, sheets, cut } = readTree(source);
+  const named = (name) => elements.filter((element) => element.name === name);
+  const images = collectImages();
 
-  const html = sanitizeHtml(source, {
-    ...RULES,
-    onOpenTag(name, attributes) {
-      visibility.enter(attributes);
-      if (name === 'img' && /^\s*(https?:)?\/\//i.test(attributes.src)) remoteImageCount += 1;
-    },
-    transformTags: {
-      img(tagName, { src = '', ...attribs }) {
-        if (!src.startsWith('cid:')) return { tagName, attribs };
-        shownContentIds.add(src.slice('cid:'.length));
-        return { tagName, attribs: { ...attribs, src } };
-      },
-    },
-    onCloseTag: visibility.leave,
-    textFilter: (text) =>
-      visibility.isHidden() && text.trim() ? `<span data-unseen>${text}</span>` : text,
-  });
+  const rules = sheets.flatMap((sheet) => readRules(sheet, images.cssValue));
+  applyStyles(elements, rules, images.cssValue);
+  markUnseen(root);
+  markHistory(root);
+  markLayout(root, elements);
+  named('a').forEach(cleanLink);
+  named('img').forEach(images.rewrite);
 
-  return { html: html.trim(), remoteImageCount, shownContentIds };
+  const found = { ...images.found(), cut };
+  if (!textOf(root).trim() && named('img').length === 0) return { html: '', ...found };
+  const sheet = rules.length > 0 ? `<style>${rules.map(writeRule).join('')}</style>` : '';
+  return { html: sheet + sanitizeHtml(render(root, { encodeEntities: 'utf8' }), RULES), ...found };
 }

@@ -1,28 +1,23 @@
-const PAGE = { removed: false, tiny: false, colour: 'black', background: 'white' };
+import { isText } from 'domhandler';
+import { isClear, isFill, lookAlike } from './colours.js';
+import { adopt, wrapped } from './tree.js';
 
-const COLOUR_NAMES = new Map([
-  ...['#fff', '#ffffff', 'rgb(255,255,255)'].map((code) => [code, 'white']),
-  ...['#000', '#000000', 'rgb(0,0,0)'].map((code) => [code, 'black']),
-]);
+const PAGE = { removed: false, tiny: false, faint: false, colour: 'black', background: 'white' };
+const OFF_THE_PAGE = -500;
 
-const named = (colour) => COLOUR_NAMES.get(colour?.toLowerCase()) ?? colour?.toLowerCase();
-
-const declarationsOf = (style = '') =>
-  Object.fromEntries(
-    style
-      .toLowerCase()
-      .replace(/\s|!important/g, '')
-      .split(';')
-      .map((declaration) => declaration.split(':')),
+function isRemoved({ style, attribs }) {
+  const flat = ['height', 'max-height', 'width', 'max-width'].some(
+    (size) => parseFloat(style[size]) <= 1,
   );
-
-function isRemoved(style) {
-  const flat = [style.height, style['max-height']].some((size) => parseFloat(size) === 0);
   return (
+    'hidden' in attribs ||
     style.display === 'none' ||
-    style.visibility === 'hidden' ||
+    ['hidden', 'collapse'].includes(style.visibility) ||
     parseFloat(style.opacity) < 0.1 ||
-    (flat && style.overflow === 'hidden')
+    (flat && style.overflow === 'hidden') ||
+    ['text-indent', 'margin-left', 'margin-top'].some(
+      (shift) => parseFloat(style[shift]) < OFF_THE_PAGE,
+    )
   );
 }
 
@@ -32,30 +27,27 @@ function isTiny(size, inherited) {
   return parseFloat(size) < (size.endsWith('rem') ? 0.2 : 3);
 }
 
-/** Follows a parser through the tags, and says whether text at that point would be seen. */
-export function trackVisibility() {
-  const open = [];
-  const current = () => open.at(-1) ?? PAGE;
-
+function sightOf(element, parent) {
+  const { style } = element;
+  const fill = [style['background-image'], style['background-color']].find(isFill);
+  const colour = style.color ?? parent.colour;
+  const background = fill ?? parent.background;
   return {
-    enter(attributes) {
-      const parent = current();
-      const style = declarationsOf(attributes.style);
-      open.push({
-        removed: parent.removed || 'hidden' in attributes || isRemoved(style),
-        tiny: isTiny(style['font-size'], parent.tiny),
-        colour: named(style.color ?? attributes.color) ?? parent.colour,
-        background:
-          named(style['background-color'] ?? style.background ?? attributes.bgcolor) ??
-          parent.background,
-      });
-    },
-
-    leave: () => open.pop(),
-
-    isHidden() {
-      const { removed, tiny, colour, background } = current();
-      return removed || tiny || colour === background || colour === 'transparent';
-    },
+    removed: parent.removed || isRemoved(element),
+    tiny: isTiny(style['font-size'], parent.tiny),
+    faint: style.color || fill ? isClear(colour) || lookAlike(colour, background) : parent.faint,
+    colour,
+    background,
   };
+}
+
+/** Wraps the text that a reader would not see in `<span data-unseen>`, and tells each element whether it is `removed`. */
+export function markUnseen(element, around = PAGE) {
+  const sight = sightOf(element, around);
+  element.removed = sight.removed;
+  for (const child of element.children) if (!isText(child)) markUnseen(child, sight);
+  if (!(sight.removed || sight.tiny || sight.faint)) return;
+  const marked = (child) =>
+    isText(child) && child.data.trim() ? wrapped(child, { 'data-unseen': '' }) : child;
+  adopt(element, element.children.map(marked));
 }

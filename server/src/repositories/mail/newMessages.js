@@ -77,13 +77,14 @@ export const deleteMessageContent = async (space, messageId) =>
 export const insertMessageBody = (space, message) =>
   space.run(
     `INSERT INTO message_bodies
-       (message_id, body_html, body_text, remote_image_count, reply_to, reference_ids, headers)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+       (message_id, body_html, body_text, remote_images, trackers, reply_to, reference_ids, headers)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
     [
       message.id,
       message.bodyHtml,
       message.bodyText,
-      message.remoteImageCount,
+      message.remoteImages,
+      JSON.stringify(message.trackers),
       JSON.stringify(message.replyTo),
       message.referenceIds,
       message.headers,

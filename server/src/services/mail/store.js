@@ -25,7 +25,8 @@ const BLANK = {
   referenceIds: [],
   headers: {},
   bodyHtml: '',
-  remoteImageCount: 0,
+  remoteImages: [],
+  trackers: [],
   attachments: [],
 };
 

@@ -1,7 +1,7 @@
 import { formatSize } from '@turna/common/format';
+import { isRasterImage } from '@turna/common/images';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { isRasterImage } from '../../../api/images';
 import { FileTile } from '../../../components/FileTile';
 import { ImageViewer } from '../../../components/ImageViewer';
 import { GroupLabel } from '../../../components/Section';
