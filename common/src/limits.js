@@ -62,7 +62,14 @@ export const assistantLimits = {
   fewestBullets: 3,
   mostBullets: 6,
   regenerationsPerDay: 3,
+  summaryHour: 7,
   doneTodoDays: 7,
+  todoPeople: 10,
+  listedTodos: 500,
+  listedMails: 50,
+  alertDays: 7,
+  followUpDays: 30,
+  answerWorkingDays: 3,
 };
 
 export const listLimits = {

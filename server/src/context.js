@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { createAssistant } from './assistant/assistant.js';
-import { builtInEngine } from './assistant/builtIn/engine.js';
+import { chooseEngine } from './assistant/chooseEngine.js';
 import { openDatabase } from './core/database.js';
 import { createRateLimits } from './core/rateLimits.js';
 import { createSecrets } from './core/secrets.js';
@@ -23,7 +23,7 @@ export function createContext({ settings, gateways, log }) {
     secrets,
     mailParser,
     rateLimits: createRateLimits({ pool: db.pool, secrets }),
-    assistant: createAssistant(builtInEngine),
+    assistant: createAssistant(chooseEngine(gateways.modelServer)),
     close: () => Promise.all([mailParser.close(), db.close()]),
   };
 }

@@ -18,6 +18,7 @@ export function createServer({ settings, gateways, pages, log = createLog(settin
   const doors = [];
 
   async function stop() {
+    gateways.modelServer?.stop();
     await Promise.all(doors.splice(0).map((door) => door.stop()));
     await context.close();
   }

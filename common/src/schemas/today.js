@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { day, id, instant } from './fields.js';
+import { assistantLimits } from '../limits.js';
+import { day, id, instant, line } from './fields.js';
+import { messageRow } from './mail.js';
+
+const mailHeading = messageRow.pick({ id: true, from: true, subject: true, receivedAt: true });
+const followUp = mailHeading.extend({ to: messageRow.shape.to });
 
 const dailySummary = z.object({
   id,
@@ -7,9 +12,16 @@ const dailySummary = z.object({
   date: day,
   status: z.enum(['pending', 'ready', 'failed']),
   bullets: z.array(z.string()),
+  /** For each bullet, the opening words that name its topic. */
+  bulletLeads: z.array(z.string()),
   /** For each bullet, the ids of the mails that it speaks of. */
   bulletSources: z.array(z.array(id)),
+  /** The mails that the bullets speak of, as far as they still exist. */
+  sources: z.array(mailHeading),
   sourceMessageIds: z.array(id),
+  /** How many mails its 24 hours held, and how many have come since. */
+  arrivedCount: z.int(),
+  newCount: z.int(),
   regenCount: z.int(),
   builtAt: instant.nullable(),
 });
@@ -27,7 +39,28 @@ export const todo = z.object({
 export const today = z.object({
   summary: dailySummary,
   todos: z.array(todo),
+  alerts: z.array(mailHeading.extend({ warnings: messageRow.shape.warnings })),
+  /** Important mail that the user has not answered. */
+  toAnswer: z.array(followUp),
+  /** The user's own questions that nobody has answered. */
+  awaited: z.array(followUp),
   events: z.array(z.looseObject({ id })),
 });
 
-export const todoChange = z.object({ done: z.boolean() });
+export const todoFields = z.object({
+  text: line(assistantLimits.todoLength).min(1, 'Yapılacak işi yazın'),
+  people: z
+    .array(line(320).min(1))
+    .max(assistantLimits.todoPeople, `En fazla ${assistantLimits.todoPeople} kişi eklenebilir`),
+  dueDate: day.refine((date) => date >= '1900', 'Geçerli bir tarih girin').nullable(),
+});
+
+export const newTodo = todoFields.extend({
+  id: id.optional(),
+  people: todoFields.shape.people.default([]),
+  dueDate: todoFields.shape.dueDate.default(null),
+});
+
+export const dismissal = z.object({ dismissed: z.boolean() });
+
+export const todoChange = todoFields.extend({ done: z.boolean(), ...dismissal.shape }).partial();

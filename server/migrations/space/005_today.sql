@@ -8,9 +8,16 @@ CREATE TABLE todos (
   people text[] NOT NULL,
   due_date date,
   done_at timestamptz,
-  created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
-  UNIQUE (message_id, text)
+  dismissed boolean NOT NULL DEFAULT false,
+  edited boolean NOT NULL DEFAULT false,
+  -- Where, when and in what words a mail asked for it. Null for one added by hand.
+  thread_key text,
+  asked_at timestamptz,
+  asked_text text,
+  created_at timestamptz NOT NULL DEFAULT clock_timestamp()
 );
+CREATE INDEX ON todos (message_id);
+CREATE INDEX ON todos (user_id, thread_key);
 CREATE INDEX ON todos (user_id, done_at);
 
 CREATE TABLE daily_summaries (
@@ -19,9 +26,12 @@ CREATE TABLE daily_summaries (
   date date NOT NULL,
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'ready', 'failed')),
   bullets text[] NOT NULL DEFAULT '{}',
+  bullet_leads text[] NOT NULL DEFAULT '{}',
   bullet_sources jsonb NOT NULL DEFAULT '[]',
   source_message_ids uuid[] NOT NULL DEFAULT '{}',
+  arrived_count integer NOT NULL DEFAULT 0,
   regen_count integer NOT NULL DEFAULT 0,
+  requested_at timestamptz NOT NULL,
   built_at timestamptz,
   UNIQUE (user_id, date)
 );
@@ -33,4 +43,23 @@ CREATE TABLE reply_drafts (
   body text NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now(),
   UNIQUE (message_id, tone)
+);
+
+-- Each address and name that a user has had mail from, or has written to.
+CREATE TABLE correspondents (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  email text NOT NULL,
+  name text NOT NULL,
+  written_to boolean NOT NULL,
+  first_seen_at timestamptz NOT NULL,
+  -- It resembles nobody known earlier, or the user has vouched for it.
+  trusted boolean NOT NULL DEFAULT false,
+  PRIMARY KEY (user_id, email, name, written_to)
+);
+
+-- What a user has said of a mail's warning or reminder.
+CREATE TABLE today_marks (
+  message_id uuid PRIMARY KEY REFERENCES messages ON DELETE CASCADE,
+  dismissed boolean NOT NULL DEFAULT false,
+  verified boolean NOT NULL DEFAULT false
 );

@@ -18,6 +18,11 @@ export class SetupError extends Error {
   name = 'SetupError';
 }
 
+/** Work that was broken off because the server is stopping. As a job, it runs again later. */
+export class ServerStopping extends Error {
+  name = 'ServerStopping';
+}
+
 export const invalid = (field, message) =>
   new Refusal(400, 'invalid', message, { fields: { [field]: message } });
 

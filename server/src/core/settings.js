@@ -17,6 +17,17 @@ const countUpTo = (most) => {
   return z.coerce.number({ error }).int({ error }).min(1, { error }).max(most, { error });
 };
 
+const modelSchema = z.object({
+  AI_URL: url(/^https?$/, 'http://127.0.0.1:8080/v1')
+    .transform((address) => address.replace(/\/$/, ''))
+    .refine((address) => address.endsWith('/v1'), 'must end in /v1')
+    .optional(),
+  AI_MODEL: text.optional(),
+  AI_KEY: text.optional(),
+  AI_CONCURRENCY: countUpTo(64).default(2),
+  AI_TIMEOUT_SECONDS: countUpTo(300).default(60),
+});
+
 const schema = z.object({
   DATABASE_URL: text.regex(
     /^postgres(ql)?:\/\//,
@@ -41,14 +52,7 @@ const schema = z.object({
       "must end in Kannel's /cgi-bin/sendsms or Jasmin's /send",
     )
     .optional(),
-  AI_URL: url(/^https?$/, 'http://127.0.0.1:8080/v1')
-    .transform((address) => address.replace(/\/$/, ''))
-    .refine((address) => address.endsWith('/v1'), 'must end in /v1')
-    .optional(),
-  AI_MODEL: text.optional(),
-  AI_KEY: text.optional(),
-  AI_CONCURRENCY: countUpTo(64).default(2),
-  AI_TIMEOUT_SECONDS: countUpTo(300).default(60),
+  ...modelSchema.shape,
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],
@@ -58,12 +62,17 @@ const schema = z.object({
 });
 
 /** Checks the environment, and names every setting that is missing or wrong. */
-export function readSettings(environment) {
+function read(wanted, environment) {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
-  const { data, error } = schema.safeParse(given);
+  const { data, error } = wanted.safeParse(given);
   if (error) {
     const lines = error.issues.map(({ path, message }) => `  ${path[0]} ${message}`);
     throw new SetupError(['Turna cannot start with these settings:', ...lines].join('\n'));
   }
   return Object.freeze(data);
 }
+
+export const readSettings = (environment) => read(schema, environment);
+
+/** For a program that needs the assistant and nothing else. */
+export const readModelSettings = (environment) => read(modelSchema, environment);

@@ -1,4 +1,5 @@
 import { createFolderStore } from './folderStore.js';
+import { createModelServer } from './modelServer.js';
 import { createImageFetcher } from './remoteImages.js';
 import { createSmsGateway } from './sms.js';
 import { createSmtpRelay } from './smtpRelay.js';
@@ -7,6 +8,7 @@ import { createSmtpRelay } from './smtpRelay.js';
 export function createGateways(settings) {
   return {
     files: createFolderStore(settings.STORAGE_DIR),
+    modelServer: settings.AI_URL ? createModelServer(settings) : null,
     relay: createSmtpRelay(settings),
     remoteImages: createImageFetcher(),
     sms: settings.SMS_URL ? createSmsGateway(settings.SMS_URL) : null,

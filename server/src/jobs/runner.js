@@ -1,16 +1,17 @@
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import { openPool, UnknownOrganisation } from '../core/database.js';
-import { schedule, tasks } from './tasks.js';
+import { assistantTasks, atStart, schedule, tasks } from './tasks.js';
 
 const CONCURRENCY = 6;
+const FEWEST_ASSISTANT_WORKERS = 4;
 
 export async function startJobs(context) {
   const { settings, log } = context;
   const pgPool = openPool(settings.DATABASE_URL, log, { max: CONCURRENCY });
 
-  const perform = (name) => async (ids) => {
+  const perform = (name, task) => async (ids) => {
     try {
-      await tasks[name](context, ids);
+      await task(context, ids);
     } catch (err) {
       if (err instanceof UnknownOrganisation) return;
       log.error({ err, task: name }, 'a job failed and will be tried again');
@@ -19,20 +20,30 @@ export async function startJobs(context) {
     }
   };
 
-  const runner = await run({
-    pgPool,
-    concurrency: CONCURRENCY,
-    noHandleSignals: true,
-    logger: new Logger(() => (level, message) => level === 'error' && log.warn(message)),
-    taskList: Object.fromEntries(Object.keys(tasks).map((name) => [name, perform(name)])),
-    parsedCronItems: parseCronItems(
-      Object.entries(schedule).map(([task, match]) => ({ task, match })),
-    ),
-  });
+  const startRunner = (named, concurrency, cronTimes = {}) =>
+    run({
+      pgPool,
+      concurrency,
+      noHandleSignals: true,
+      logger: new Logger(() => (level, message) => level === 'error' && log.warn(message)),
+      taskList: Object.fromEntries(
+        Object.entries(named).map(([name, task]) => [name, perform(name, task)]),
+      ),
+      parsedCronItems: parseCronItems(
+        Object.entries(cronTimes).map(([task, match]) => ({ task, match })),
+      ),
+    });
+
+  const usual = await startRunner(tasks, CONCURRENCY, schedule);
+  const assistant = await startRunner(
+    assistantTasks,
+    Math.max(FEWEST_ASSISTANT_WORKERS, settings.AI_CONCURRENCY),
+  );
+  for (const task of atStart) await usual.addJob(task, {}, { jobKey: task });
 
   return {
     async stop() {
-      await runner.stop();
+      await Promise.all([usual.stop(), assistant.stop()]);
       await pgPool.end();
     },
   };

@@ -3,17 +3,29 @@ import { sendOutgoing } from '../services/mail/outgoing/attempts.js';
 import { removeUnusedFiles } from '../services/storedFiles.js';
 import { assessMessage } from '../services/today/assessment.js';
 import { buildSummary } from '../services/today/dailySummary.js';
+import { noteQuestion } from '../services/today/followUps.js';
+import { screenMessage } from '../services/today/fraud.js';
+import { buildMorningSummary, startMorningSummaries } from '../services/today/morningRun.js';
 
 /** Jobs by name. Each is called as `task(context, { orgId, ...ids })`, and may run more than once. */
 export const tasks = {
-  assessMessage,
-  buildSummary,
   clearOutExpired,
+  noteQuestion,
   removeUnusedFiles,
+  screenMessage,
   sendOutgoing,
+  startMorningSummaries,
 };
+
+/** Jobs that may wait long for a language model. They have workers of their own, and so hold up no others. */
+export const assistantTasks = { assessMessage, buildMorningSummary, buildSummary };
+
+/** Jobs that also run when a server starts, to make up for downtime. */
+export const atStart = ['startMorningSummaries'];
 
 /** Cron times (UTC) of the jobs that run by the clock, once across all server processes. */
 export const schedule = {
   clearOutExpired: '17 * * * *',
+  // Every zone's 07:00 falls on a quarter of an hour.
+  startMorningSummaries: '*/15 * * * *',
 };

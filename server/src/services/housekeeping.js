@@ -1,13 +1,16 @@
 import { deleteExpiredChallenges } from '../repositories/accounts/challenges.js';
 import { deleteOldNotifications } from '../repositories/notifications.js';
+import { deleteOldSummaries } from '../repositories/today/dailySummaries.js';
 import { inEverySpace } from './accounts/organisations.js';
 import { sweepUploads } from './uploads.js';
 
 const NOTIFICATION_DAYS = 30;
+const SUMMARY_DAYS = 7;
 
 export const clearOutExpired = (context) =>
   inEverySpace(context, async (space) => {
     await deleteExpiredChallenges(space);
     await deleteOldNotifications(space, NOTIFICATION_DAYS);
+    await deleteOldSummaries(space, SUMMARY_DAYS);
     await sweepUploads(space);
   });

@@ -1,8 +1,12 @@
 import { replyDrafts } from '@turna/common/schemas/assistant';
 import { byId } from '@turna/common/schemas/fields';
-import { today, todo, todoChange } from '@turna/common/schemas/today';
+import { messageRow } from '@turna/common/schemas/mail';
+import { dismissal, newTodo, today, todo, todoChange } from '@turna/common/schemas/today';
+import { dismissFromToday } from '../../services/today/followUps.js';
+import { verifyMessage } from '../../services/today/fraud.js';
 import { suggestReplies } from '../../services/today/replyDrafts.js';
-import { changeTodo, readToday, regenerateToday } from '../../services/today/today.js';
+import { readToday, regenerateToday } from '../../services/today/today.js';
+import { changeTodo, createTodo } from '../../services/today/todos.js';
 
 export const todayRoutes = [
   {
@@ -21,8 +25,25 @@ export const todayRoutes = [
   },
   {
     method: 'patch',
+    path: '/today/messages/:id',
+    summary: "Take a mail's warning or reminder off Today, or put it back",
+    params: byId,
+    body: dismissal,
+    handle: (context, { actor, params, body }) => dismissFromToday(context, actor, params.id, body),
+  },
+  {
+    method: 'post',
+    path: '/todos',
+    summary: 'Add a to-do by hand',
+    body: newTodo,
+    gives: todo,
+    status: 201,
+    handle: (context, { actor, body }) => createTodo(context, actor, body),
+  },
+  {
+    method: 'patch',
     path: '/todos/:id',
-    summary: 'Tick or untick a to-do',
+    summary: 'Tick, edit or dismiss a to-do',
     params: byId,
     body: todoChange,
     gives: todo,
@@ -35,5 +56,13 @@ export const todayRoutes = [
     params: byId,
     gives: replyDrafts,
     handle: (context, { actor, params }) => suggestReplies(context, actor, params.id),
+  },
+  {
+    method: 'post',
+    path: '/messages/:id/verify',
+    summary: 'Vouch for a mail that carries fraud warnings',
+    params: byId,
+    gives: messageRow,
+    handle: (context, { actor, params }) => verifyMessage(context, actor, params.id),
   },
 ];

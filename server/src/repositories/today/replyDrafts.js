@@ -15,3 +15,6 @@ export const insertReplyDrafts = (space, messageId, drafts) =>
      ON CONFLICT (message_id, tone) DO NOTHING`,
     [messageId, JSON.stringify(drafts)],
   );
+
+export const deleteReplyDrafts = (space, messageId) =>
+  space.run('DELETE FROM reply_drafts WHERE message_id = $1', [messageId]);

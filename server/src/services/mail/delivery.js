@@ -4,7 +4,6 @@ import { gatewayVerdict } from '../../formats/authenticationResults.js';
 import { findMailboxByAddress } from '../../repositories/mail/mailboxes.js';
 import { organisationOf } from '../accounts/organisations.js';
 import { withNewFiles } from '../storedFiles.js';
-import { queueAssessment } from '../today/assessment.js';
 import { answerIfAway } from './outgoing/outOfOffice.js';
 import { placementOf } from './senderRules.js';
 import { storeMessage } from './store.js';
@@ -29,7 +28,6 @@ async function fileInMailbox(space, userId, mail) {
   if (!(await storeMessage(space, message))) return false;
   // Junk sets nothing off: no to-do, alert, event or automatic reply.
   if (message.folderKind === 'junk') return true;
-  await queueAssessment(space, message.id);
   await answerIfAway(space, userId, mail);
   return true;
 }

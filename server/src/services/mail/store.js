@@ -12,6 +12,7 @@ import {
 import { deleteMessages } from '../../repositories/mail/removals.js';
 import { insertWords } from '../../repositories/mail/search.js';
 import { releaseFiles } from '../storedFiles.js';
+import { handToAssistant } from '../today/intake.js';
 import { beginMailboxChange } from './changes.js';
 
 const BLANK = {
@@ -71,6 +72,7 @@ export async function storeMessage(space, given) {
   await addUsedBytes(space, userId, message.sizeBytes - (former?.sizeBytes ?? 0));
   const isDropped = (key) => !attachments.some((file) => file.storageKey === key);
   if (former) await releaseFiles(space, formerKeys.filter(isDropped));
+  await handToAssistant(space, message);
   return true;
 }
 

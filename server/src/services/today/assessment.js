@@ -1,54 +1,63 @@
 import { labelOf } from '@turna/common/people';
+import { ServerStopping } from '../../core/errors.js';
 import { addJob } from '../../repositories/jobs.js';
 import {
   findMailForAssistant,
   markAssessmentPending,
   saveAssessment,
 } from '../../repositories/today/assessments.js';
-import { insertTodos } from '../../repositories/today/todos.js';
 import { hint } from '../hints.js';
 import { beginMailboxChange } from '../mail/changes.js';
 import { notify } from '../notifications.js';
+import { addFoundTodos } from './todos.js';
 
-const FAILED = { status: 'failed', priority: 'other', summary: null, todos: [] };
+const FAILED = { status: 'failed', priority: 'other', expectsReply: false, todos: [] };
+const DOUBTED = { priority: 'other', reason: 'Şüpheli bir ileti' };
 
-export const queueAssessment = (space, messageId) => addJob(space, 'assessMessage', { messageId });
-
+/** For a mail that the user has open, so it goes ahead of the rest. */
 export async function assessAgain(space, { id, userId }) {
   await markAssessmentPending(space, id, await beginMailboxChange(space, userId));
-  await queueAssessment(space, id);
+  await addJob(space, 'assessMessage', { messageId: id }, { turn: 'first' });
 }
 
-async function askAssistant({ assistant, log }, mail) {
+async function askAssistant({ assistant, log }, mail, options) {
   try {
-    const sender = { colleague: mail.origin === 'colleague' };
-    return { status: 'done', ...(await assistant.assess({ ...mail, sender })) };
+    const answer = await assistant.assess(mail, options);
+    const wouldVouch = mail.sender.suspicious && answer.priority === 'important';
+    return { status: 'done', ...answer, ...(wouldVouch && DOUBTED) };
   } catch (err) {
+    if (err instanceof ServerStopping) throw err;
     log.warn({ err, messageId: mail.id }, 'the assistant could not assess a mail');
     return FAILED;
   }
 }
 
-/** Gives a waiting mail its priority, summary and to-dos. Running it twice changes nothing. */
-export async function assessMessage(context, { orgId, messageId }) {
+const announce = (space, mail, summary) =>
+  notify(space, [mail.userId], {
+    module: 'mail',
+    title: labelOf(mail.from),
+    body: summary ?? mail.subject,
+    target: { type: 'message', id: mail.id },
+  });
+
+/**
+ * Gives a waiting mail its priority, summary and to-dos, and resolves to its new status.
+ * Running it twice changes nothing.
+ */
+export async function assessMessage(context, { orgId, messageId }, options) {
   const mail = await context.db.inSpace(orgId, (space) => findMailForAssistant(space, messageId));
-  if (mail?.aiStatus !== 'pending') return;
-  const { userId } = mail;
-  const { todos, ...assessment } = await askAssistant(context, mail);
+  if (mail?.aiStatus !== 'pending') return undefined;
+  const { todos, ...assessment } = await askAssistant(context, mail, options);
 
   await context.db.inSpace(orgId, async (space) => {
-    const changeNo = await beginMailboxChange(space, userId);
+    const changeNo = await beginMailboxChange(space, mail.userId);
     const saved = await saveAssessment(space, messageId, { ...assessment, changeNo });
-    if (!saved) return;
-    if (todos.length > 0) await insertTodos(space, { userId, messageId, todos });
-    hint(space, 'today', [userId]);
-    if (saved.priority === 'important' && !saved.read) {
-      await notify(space, [userId], {
-        module: 'mail',
-        title: labelOf(mail.from),
-        body: assessment.summary ?? mail.subject,
-        target: { type: 'message', id: messageId },
-      });
+    if (!saved || mail.origin === 'import' || ['junk', 'trash'].includes(saved.folderKind)) return;
+    if (todos.length > 0) await addFoundTodos(space, mail, todos);
+    hint(space, 'today', [mail.userId]);
+    if (saved.priority === 'important' && !saved.read && !mail.sender.suspicious) {
+      await announce(space, mail, assessment.summary);
     }
   });
+  return assessment.status;
 }

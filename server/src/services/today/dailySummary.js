@@ -1,78 +1,98 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { assistantLimits } from '@turna/common/limits';
 import { Refusal } from '../../core/errors.js';
 import { addJob } from '../../repositories/jobs.js';
 import {
+  countMailSince,
   findSummary,
+  findTimeZone,
   listMailForSummary,
+  listMailHeadings,
+  lockSummary,
+  markSummaryRequested,
   saveSummary,
-  setSummaryStatus,
 } from '../../repositories/today/dailySummaries.js';
-import { hint } from '../hints.js';
-import { assessMessage } from './assessment.js';
+import { writeSummary } from './summaryWriter.js';
+import { morningCameSince, presentDay } from './userDay.js';
 
-const { digestMails, regenerationsPerDay } = assistantLimits;
+const { regenerationsPerDay } = assistantLimits;
+// After this long, the server that was writing a summary is taken to have died.
+const STALLED_MS = 10 * 60_000;
+// Less than the app waits for an answer.
+const PATIENCE_MS = 20_000;
 
-const noTriesLeft = () =>
-  new Refusal(
+function needsWriting(summary, day) {
+  if (!summary || morningCameSince(summary.requestedAt, day)) return true;
+  if (summary.status === 'pending') return Date.now() - summary.requestedAt > STALLED_MS;
+  return summary.status === 'ready' && summary.bullets.length === 0;
+}
+
+async function storedOrStarted(space, day) {
+  const summary = await findSummary(space, day);
+  if (!needsWriting(summary, day)) return summary;
+  const isBlank = !summary || (summary.status === 'ready' && summary.bullets.length === 0);
+  if (isBlank && (await listMailForSummary(space, day.userId, 1)).length === 0) {
+    return summary ?? markSummaryRequested(space, day, 'ready');
+  }
+  await addJob(space, 'buildSummary', { userId: day.userId }, { key: day.userId, turn: 'first' });
+  return markSummaryRequested(space, day, 'pending');
+}
+
+/**
+ * The summary of a `presentDay`. The day's first one, one in place of an empty one and one in
+ * place of the night's are started here, and cost none of the user's tries.
+ */
+export async function currentSummary(space, day) {
+  const { requestedAt, ...summary } = await storedOrStarted(space, day);
+  return {
+    ...summary,
+    sources: await listMailHeadings(space, day.userId, summary.bulletSources.flat()),
+    newCount: await countMailSince(space, summary),
+  };
+}
+
+/** For a job: the user's present day, if its summary is still to be written. */
+export const unwrittenDay = ({ db }, { orgId, userId }) =>
+  db.inSpace(orgId, async (space) => {
+    const day = presentDay({ orgId, userId, timeZone: await findTimeZone(space, userId) });
+    const summary = await findSummary(space, day);
+    return summary && summary.status !== 'ready' ? day : undefined;
+  });
+
+export async function buildSummary(context, ids) {
+  const day = await unwrittenDay(context, ids);
+  if (!day) return;
+  await writeSummary(context, day, {
+    waiting: true,
+    keep: (space, draft) => saveSummary(space, day, { ...draft, cost: 0 }),
+  });
+}
+
+function costOfReplacing(summary, day) {
+  if (!summary?.bullets.length || morningCameSince(summary.builtAt, day)) return 0;
+  if (summary.regenCount < regenerationsPerDay) return 1;
+  throw new Refusal(
     429,
     'regenerationLimit',
     `Özet günde en fazla ${regenerationsPerDay} kez yenilenebilir`,
   );
-
-async function assessedMail(context, { orgId, userId }) {
-  const read = () =>
-    context.db.inSpace(orgId, (space) => listMailForSummary(space, userId, digestMails));
-  const mails = await read();
-  const waiting = mails.filter((mail) => mail.aiStatus === 'pending');
-  for (const { id } of waiting) await assessMessage(context, { orgId, messageId: id });
-  return waiting.length > 0 ? read() : mails;
-}
-
-async function writeSummary(context, day, cost) {
-  const mails = await assessedMail(context, day);
-  const lines = await context.assistant.digest(mails, { today: day.date });
-  await context.db.inSpace(day.orgId, async (space) => {
-    const sourceIds = mails.map((mail) => mail.id);
-    const saved = await saveSummary(space, day, {
-      lines,
-      sourceIds,
-      cost,
-      allowed: regenerationsPerDay,
-    });
-    if (!saved) throw noTriesLeft();
-    hint(space, 'today', [day.userId]);
-  });
 }
 
 /**
- * The summary of `day`, which is `{ orgId, userId, date }`. The day's first one, and one in
- * place of an empty one, are started here and cost none of the user's tries.
+ * "Yenile". It counts only when it succeeds and replaces a summary that said something.
+ * With a slow model it returns while the summary is still pending.
  */
-export async function currentSummary(space, day) {
-  const summary = await findSummary(space, day);
-  if (summary && (summary.status !== 'ready' || summary.bullets.length > 0)) return summary;
-  const [anyMail] = await listMailForSummary(space, day.userId, 1);
-  if (!anyMail) return summary ?? setSummaryStatus(space, day, 'ready');
-  await addJob(space, 'buildSummary', { userId: day.userId, date: day.date }, { key: day.userId });
-  return setSummaryStatus(space, day, 'pending');
-}
-
-export async function buildSummary(context, day) {
-  try {
-    await writeSummary(context, day, 0);
-  } catch (err) {
-    context.log.warn({ err }, 'a daily summary could not be built');
-    await context.db.inSpace(day.orgId, async (space) => {
-      await setSummaryStatus(space, day, 'failed');
-      hint(space, 'today', [day.userId]);
-    });
-  }
-}
-
-/** "Yenile". It counts only when it succeeds and replaces a summary that said something. */
 export async function regenerateSummary(context, day) {
-  const summary = await context.db.inSpace(day.orgId, (space) => findSummary(space, day));
-  const cost = summary?.bullets.length > 0 ? 1 : 0;
-  if (cost && summary.regenCount >= regenerationsPerDay) throw noTriesLeft();
-  await writeSummary(context, day, cost);
+  const isFree = await context.db.inSpace(day.orgId, async (space) => {
+    const cost = costOfReplacing(await lockSummary(space, day), day);
+    await markSummaryRequested(space, day, 'pending');
+    return cost === 0;
+  });
+  const writing = writeSummary(context, day, {
+    waiting: true,
+    // Asked again, since parallel requests may have used the last try.
+    keep: (space, draft, stored) =>
+      saveSummary(space, day, { ...draft, cost: isFree ? 0 : costOfReplacing(stored, day) }),
+  });
+  await Promise.race([writing, pause(PATIENCE_MS, undefined, { ref: false })]);
 }

@@ -5,8 +5,7 @@ import { insertReplyDrafts, listReplyDrafts } from '../../repositories/today/rep
 
 async function askForDrafts({ assistant, log }, mail) {
   try {
-    const sender = { colleague: mail.origin === 'colleague' };
-    return await assistant.drafts({ ...mail, sender }, { waiting: true });
+    return await assistant.drafts(mail, { waiting: true });
   } catch (err) {
     log.warn({ err, messageId: mail.id }, 'the assistant could not draft replies');
     throw new Refusal(503, 'assistantFailed', 'Taslak hazırlanamadı. Biraz sonra tekrar deneyin.');

@@ -1,32 +1,22 @@
-import { dayOf } from '@turna/common/days';
 import { assistantLimits } from '@turna/common/limits';
-import { notFound } from '../../core/errors.js';
-import { listTodos, updateTodo } from '../../repositories/today/todos.js';
-import { hint } from '../hints.js';
+import { listTodos } from '../../repositories/today/todos.js';
+import { listAlerts } from '../../repositories/today/warnings.js';
 import { currentSummary, regenerateSummary } from './dailySummary.js';
+import { listFollowUps } from './followUps.js';
+import { presentDay } from './userDay.js';
 
-const todayOf = ({ orgId, userId, timeZone }) => ({
-  orgId,
-  userId,
-  date: dayOf(Date.now(), timeZone),
-});
+const { doneTodoDays, listedTodos, alertDays, listedMails } = assistantLimits;
 
 export const readToday = ({ db }, actor) =>
   db.inSpace(actor.orgId, async (space) => ({
-    summary: await currentSummary(space, todayOf(actor)),
-    todos: await listTodos(space, actor.userId, assistantLimits.doneTodoDays),
+    summary: await currentSummary(space, presentDay(actor)),
+    todos: await listTodos(space, actor.userId, { doneDays: doneTodoDays, limit: listedTodos }),
+    alerts: await listAlerts(space, actor.userId, { days: alertDays, limit: listedMails }),
+    ...(await listFollowUps(space, presentDay(actor))),
     events: [],
   }));
 
 export async function regenerateToday(context, actor) {
-  await regenerateSummary(context, todayOf(actor));
+  await regenerateSummary(context, presentDay(actor));
   return readToday(context, actor);
 }
-
-export const changeTodo = ({ db }, actor, todoId, changes) =>
-  db.inSpace(actor.orgId, async (space) => {
-    const todo = await updateTodo(space, actor.userId, todoId, changes);
-    if (!todo) throw notFound('Yapılacak iş bulunamadı');
-    hint(space, 'today', [actor.userId]);
-    return todo;
-  });

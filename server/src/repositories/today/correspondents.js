@@ -1,0 +1,36 @@
+export const insertCorrespondents = (space, userId, addresses, { writtenTo, seenAt }) =>
+  space.run(
+    `INSERT INTO correspondents AS c (user_id, email, name, written_to, first_seen_at)
+     SELECT DISTINCT $1::uuid, email, left(coalesce(name, ''), 200), $3::boolean, $4::timestamptz
+       FROM jsonb_to_recordset($2) AS given (name text, email text)
+      WHERE length(email) BETWEEN 3 AND 320
+     ON CONFLICT (user_id, email, name, written_to) DO UPDATE SET first_seen_at = $4
+      WHERE c.first_seen_at > $4`,
+    [userId, JSON.stringify(addresses), writtenTo, seenAt],
+  );
+
+const AS_SENDER = `user_id = $1 AND email = $2 AND name = left(coalesce($3, ''), 200) AND NOT written_to`;
+
+export const findSender = (space, userId, { email, name }) =>
+  space.row(`SELECT first_seen_at, trusted FROM correspondents WHERE ${AS_SENDER}`, [
+    userId,
+    email,
+    name,
+  ]);
+
+export const markSenderTrusted = (space, userId, { email, name }) =>
+  space.run(`UPDATE correspondents SET trusted = true WHERE ${AS_SENDER}`, [userId, email, name]);
+
+/** Colleagues, then up to `limit` of those whom the user knew before a time, longest known first. */
+export const listKnownAddresses = (space, userId, { before, limit }) =>
+  space.rows(
+    `SELECT email, display_name AS name, true AS colleague, true AS chosen, true AS trusted,
+            NULL::timestamptz AS since
+       FROM users
+      UNION ALL
+    (SELECT email, name, false, written_to, trusted, first_seen_at
+       FROM correspondents WHERE user_id = $1 AND first_seen_at < $2
+      ORDER BY written_to DESC, first_seen_at DESC LIMIT $3)
+      ORDER BY since NULLS FIRST`,
+    [userId, before, limit],
+  );

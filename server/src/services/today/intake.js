@@ -1,0 +1,31 @@
+import { addJob } from '../../repositories/jobs.js';
+import { insertCorrespondents } from '../../repositories/today/correspondents.js';
+
+async function takeReceived(space, message) {
+  const { id: messageId, userId, origin, receivedAt: seenAt } = message;
+  // Junk and forgeries must not make their senders familiar.
+  if (
+    origin !== 'colleague' &&
+    message.folderKind !== 'junk' &&
+    message.authentication !== 'fail'
+  ) {
+    await insertCorrespondents(space, userId, [message.from], { writtenTo: false, seenAt });
+  }
+  if (origin === 'smtp') {
+    await addJob(space, 'screenMessage', { messageId });
+  } else if (message.aiStatus === 'pending') {
+    const turn = origin === 'import' ? 'last' : 'usual';
+    await addJob(space, 'assessMessage', { messageId }, { turn });
+  }
+}
+
+async function takeSent(space, { id: messageId, userId, origin, to, cc, bcc, receivedAt: seenAt }) {
+  await insertCorrespondents(space, userId, [...to, ...cc, ...bcc], { writtenTo: true, seenAt });
+  if (origin !== 'import') await addJob(space, 'noteQuestion', { messageId });
+}
+
+/** Notes whom a newly stored mail is from or to, and queues the assistant's work on it. */
+export async function handToAssistant(space, message) {
+  if (message.state === 'received') await takeReceived(space, message);
+  if (['queued', 'sent'].includes(message.state)) await takeSent(space, message);
+}
