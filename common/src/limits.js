@@ -76,3 +76,19 @@ export const listLimits = {
   usualPage: 50,
   largestPage: 200,
 };
+
+export const calendarLimits = {
+  titleLength: 300,
+  locationLength: 1000,
+  notesLength: 10_000,
+  mostAttendees: 500,
+  longestDays: 1000,
+  mostRepeats: 5000,
+  earliestReminderMinutes: 7 * 24 * 60,
+  eventsPerPage: 2000,
+  offlineDays: 30,
+  invitationBytes: 2 * MEGABYTE,
+  importBytes: 50 * MEGABYTE,
+};
+
+export const workingDay = { startHour: 9, endHour: 18, halfDayEndHour: 13 };

@@ -1,0 +1,112 @@
+import { calendarLimits } from '@turna/common/limits';
+import * as schemas from '@turna/common/schemas/calendar';
+import { byId } from '@turna/common/schemas/fields';
+import { answerEvent, setReminder } from '../../services/calendar/attending.js';
+import { readAvailability } from '../../services/calendar/availability.js';
+import { exportCalendar, importCalendar } from '../../services/calendar/files.js';
+import { readInvitation } from '../../services/calendar/incomingMail.js';
+import { changeEvent, createEvent, deleteEvent } from '../../services/calendar/organising.js';
+import { listEvents, readEvent, readHolidays } from '../../services/calendar/reading.js';
+import { readFormFile } from '../formFile.js';
+
+export const calendarRoutes = [
+  {
+    method: 'get',
+    path: '/events',
+    summary: 'The events between two times, one item for each occurrence',
+    query: schemas.eventsQuery,
+    gives: schemas.eventPage,
+    handle: (context, { actor, query }) => listEvents(context, actor, query),
+  },
+  {
+    method: 'post',
+    path: '/events',
+    summary: 'Create an event and invite its attendees',
+    body: schemas.newEvent,
+    gives: schemas.event,
+    status: 201,
+    handle: (context, { actor, body }) => createEvent(context, actor, body),
+  },
+  {
+    method: 'post',
+    path: '/events/availability',
+    summary: 'When colleagues are busy on a day, and the first times that suit all',
+    body: schemas.availabilityQuestion,
+    gives: schemas.availability,
+    handle: (context, { actor, body }) => readAvailability(context, actor, body),
+  },
+  {
+    method: 'post',
+    path: '/events/import',
+    summary: 'Add the events of a multipart `file` in iCalendar, telling nobody',
+    gives: schemas.calendarImport,
+    handle: async (context, { actor, request }) =>
+      importCalendar(context, actor, await readFormFile(request, calendarLimits.importBytes)),
+  },
+  {
+    method: 'get',
+    path: '/events/export',
+    summary: "The user's calendar as an iCalendar file",
+    gives: 'download',
+    handle: (context, { actor }) => exportCalendar(context, actor),
+  },
+  {
+    method: 'get',
+    path: '/events/:id',
+    summary: 'An event, or one occurrence of it',
+    params: byId,
+    query: schemas.whichOccurrence,
+    gives: schemas.event,
+    handle: (context, { actor, params, query }) => readEvent(context, actor, params.id, query),
+  },
+  {
+    method: 'patch',
+    path: '/events/:id',
+    summary: 'Change an event, or one occurrence of it, as its organiser',
+    params: byId,
+    body: schemas.eventChange,
+    gives: schemas.event,
+    handle: (context, { actor, params, body }) => changeEvent(context, actor, params.id, body),
+  },
+  {
+    method: 'delete',
+    path: '/events/:id',
+    summary: 'Cancel an event, or one occurrence of it, as its organiser',
+    params: byId,
+    query: schemas.whichOccurrence,
+    handle: (context, { actor, params, query }) => deleteEvent(context, actor, params.id, query),
+  },
+  {
+    method: 'post',
+    path: '/events/:id/rsvp',
+    summary: 'Answer an invitation, and mail the answer to its organiser',
+    params: byId,
+    body: schemas.rsvp,
+    gives: schemas.event,
+    handle: (context, { actor, params, body }) => answerEvent(context, actor, params.id, body),
+  },
+  {
+    method: 'put',
+    path: '/events/:id/reminder',
+    summary: 'Set how long before an event the user is reminded',
+    params: byId,
+    body: schemas.reminderChange,
+    handle: (context, { actor, params, body }) => setReminder(context, actor, params.id, body),
+  },
+  {
+    method: 'get',
+    path: '/messages/:id/invitation',
+    summary: "What came of a mail's calendar part, and its event",
+    params: byId,
+    gives: schemas.mailInvitation,
+    handle: (context, { actor, params }) => readInvitation(context, actor, params.id),
+  },
+  {
+    method: 'get',
+    path: '/holidays',
+    summary: "The organisation's holidays",
+    query: schemas.holidaysQuery,
+    gives: schemas.holidayList,
+    handle: (context, { actor, query }) => readHolidays(context, actor, query),
+  },
+];

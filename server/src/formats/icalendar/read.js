@@ -1,0 +1,127 @@
+import { createHash } from 'node:crypto';
+import { calendarLimits } from '@turna/common/limits';
+import { email as emailAddress } from '@turna/common/schemas/fields';
+import { oneLine, shorten, storable } from '@turna/common/text';
+import ICAL from 'ical.js';
+import { momentsOf, repeatOf, timesOf, Unusable } from './readTimes.js';
+import { responseOf } from './responses.js';
+import { zoneFinder } from './zones.js';
+
+const { titleLength, locationLength, notesLength, mostAttendees } = calendarLimits;
+const LONGEST_UID = 600;
+const HIGHEST_SEQUENCE = 2 ** 31 - 1;
+const CONFERENCE_FIELDS = ['conference', 'x-google-conference', 'x-microsoft-skypeteamsmeetingurl'];
+
+const textOf = (component, name) =>
+  storable(String(component.getFirstPropertyValue(name) ?? ''))
+    .normalize()
+    .trim();
+
+const lineOf = (component, name, length) => shorten(oneLine(textOf(component, name)), length);
+
+const titleOf = (vevent) => lineOf(vevent, 'summary', titleLength) || 'Başlıksız etkinlik';
+
+function uidOf(vevent) {
+  const content = ['summary', 'dtstart'].map((name) => vevent.getFirstProperty(name));
+  return (
+    lineOf(vevent, 'uid', LONGEST_UID) ||
+    createHash('sha256').update(JSON.stringify(content)).digest('hex')
+  );
+}
+
+function peopleOf(vevent, field) {
+  const people = new Map();
+  for (const property of vevent.getAllProperties(field).slice(0, mostAttendees)) {
+    const address = String(property.getFirstValue());
+    // Apple names its users by a path, and gives their address beside it.
+    const { data: email } = emailAddress.safeParse(
+      /^mailto:/i.test(address)
+        ? address.slice(7)
+        : (property.getFirstParameter('email') ?? address),
+    );
+    const name = shorten(oneLine(property.getFirstParameter('cn') ?? ''), titleLength);
+    const response = responseOf(property.getFirstParameter('partstat'));
+    if (email) people.set(email, { email, name: name || null, userId: null, response });
+  }
+  return [...people.values()];
+}
+
+function detailsIn(vevent, zones) {
+  const times = timesOf(vevent, zones);
+  const links = CONFERENCE_FIELDS.map((field) => textOf(vevent, field));
+  const moments = (field) =>
+    vevent.getAllProperties(field).flatMap((property) => momentsOf(property, zones));
+  return {
+    ...times,
+    location: lineOf(vevent, 'location', locationLength) || null,
+    notes: shorten(textOf(vevent, 'description'), notesLength) || null,
+    conferenceUrl: links.find((link) => /^https:\/\/\S{1,2000}$/.test(link)) ?? null,
+    repeat: vevent.hasProperty('recurrence-id') ? null : repeatOf(vevent, times),
+    leftOut: moments('exdate'),
+    added: moments('rdate'),
+  };
+}
+
+function partOf(vevent, method, zones) {
+  const cancelled = method === 'CANCEL' || textOf(vevent, 'status').toUpperCase() === 'CANCELLED';
+  const recurrenceId = vevent.getFirstProperty('recurrence-id');
+  if (recurrenceId?.getFirstParameter('range'))
+    throw new Unusable('“Bu ve sonrakiler” biçimindeki değişiklikler desteklenmiyor');
+  const [organiser] = peopleOf(vevent, 'organizer');
+  const needsNoTime = (cancelled || method === 'REPLY') && !vevent.hasProperty('dtstart');
+  return {
+    recurrenceId: recurrenceId && momentsOf(recurrenceId, zones)[0],
+    sequence: Math.min(
+      Math.max(vevent.getFirstPropertyValue('sequence') || 0, 0),
+      HIGHEST_SEQUENCE,
+    ),
+    stamp: storable(String(vevent.getFirstProperty('dtstamp')?.toJSON()[3] ?? '')).slice(0, 19),
+    cancelled,
+    organiser: organiser && { email: organiser.email, name: organiser.name, userId: null },
+    attendees: peopleOf(vevent, 'attendee'),
+    title: titleOf(vevent),
+    ...(!needsNoTime && detailsIn(vevent, zones)),
+  };
+}
+
+function calendarsIn(bytes) {
+  // Unfolded before decoding, as some programs fold in the middle of a letter.
+  const unfolded = Buffer.from(bytes)
+    .toString('latin1')
+    .replace(/\r?\n[ \t]/g, '');
+  const parsed = ICAL.parse(new TextDecoder().decode(Buffer.from(unfolded, 'latin1')));
+  const roots = typeof parsed[0] === 'string' ? [parsed] : parsed;
+  const calendars = roots.filter(([name]) => name === 'vcalendar');
+  if (calendars.length === 0) throw new Error('The file holds no VCALENDAR');
+  return calendars.map((root) => new ICAL.Component(root));
+}
+
+/**
+ * An iCalendar file as `{ method, events, skipped }`. An event is `{ uid, parts }`, with a part for
+ * its series and one for each changed occurrence. `skipped` names what could not be read, and why.
+ * Throws if the file is not iCalendar at all.
+ */
+export function readCalendar({ bytes, homeZone }) {
+  const calendars = calendarsIn(bytes);
+  const method = textOf(calendars[0], 'method').toUpperCase() || null;
+  const events = new Map();
+  const skipped = [];
+
+  for (const calendar of calendars) {
+    const zones = { homeZone, zoneOf: zoneFinder(calendar) };
+    for (const todo of calendar.getAllSubcomponents('vtodo'))
+      skipped.push({ title: titleOf(todo), cause: 'Bir etkinlik değil, görev' });
+    for (const vevent of calendar.getAllSubcomponents('vevent')) {
+      try {
+        const part = partOf(vevent, method, zones);
+        const uid = uidOf(vevent);
+        if (!events.has(uid)) events.set(uid, { uid, parts: [] });
+        events.get(uid).parts[part.recurrenceId ? 'push' : 'unshift'](part);
+      } catch (error) {
+        const cause = error instanceof Unusable ? error.message : 'Bilgileri okunamadı';
+        skipped.push({ title: titleOf(vevent), cause });
+      }
+    }
+  }
+  return { method, events: [...events.values()], skipped };
+}

@@ -1,0 +1,77 @@
+import { Readable } from 'node:stream';
+import { invalid } from '../../core/errors.js';
+import { writeCalendar } from '../../formats/icalendar/write.js';
+import {
+  deleteCancelledEvents,
+  listUidsInCalendar,
+  listWholeCalendar,
+  lockCalendar,
+} from '../../repositories/calendar/events.js';
+import { emptyCopy, withParts } from './outsideEvents.js';
+import { saveEvents } from './saving.js';
+import { personOf } from './series.js';
+
+const BATCH = 500;
+
+/** What the user organised, or nobody was invited to, becomes theirs to edit; the rest are invitations. */
+function seriesFrom(event, owner) {
+  const [{ organiser, attendees }] = event.parts;
+  const isOwn = !organiser || organiser.email === owner.email || attendees.length === 0;
+  const copy = emptyCopy(owner, event, isOwn ? personOf(owner) : organiser);
+  const series = withParts(copy, event.parts, { owner, fromFile: true });
+  // Turna counts one sequence for a series and all its occurrences.
+  for (const exception of isOwn ? Object.values(series.exceptions) : []) {
+    series.sequence = Math.max(series.sequence, exception.sequence ?? 0);
+    delete exception.sequence;
+  }
+  return series;
+}
+
+/** Resolves to how many of them were new. */
+async function addMissing(space, userId, list) {
+  await lockCalendar(space, userId);
+  const uids = list.map(({ uid }) => uid);
+  const known = new Set(await listUidsInCalendar(space, userId, uids));
+  const missing = list.filter(({ uid }) => !known.has(uid));
+  await deleteCancelledEvents(space, userId, uids);
+  if (missing.length > 0) await saveEvents(space, missing);
+  return missing.length;
+}
+
+/** Adds an iCalendar file's events to the user's own calendar. Nobody is told. */
+export async function importCalendar({ db, mailParser }, actor, bytes) {
+  const calendar = await mailParser.readCalendar({ bytes, homeZone: actor.timeZone });
+  if (!calendar)
+    throw invalid(
+      'file',
+      'Dosya okunamadı: bozuk, yarım kalmış ya da bir takvim (.ics) dosyası değil',
+    );
+
+  const result = { imported: 0, alreadyThere: 0, skipped: calendar.skipped };
+  for (let at = 0; at < calendar.events.length; at += BATCH) {
+    const batch = calendar.events.slice(at, at + BATCH).map((event) => seriesFrom(event, actor));
+    for (const { title } of batch.filter(({ cancelled }) => cancelled))
+      result.skipped.push({ title, cause: 'İptal edilmiş' });
+    const live = batch.filter(({ cancelled }) => !cancelled);
+    const added = await db.inSpace(actor.orgId, (space) => addMissing(space, actor.userId, live));
+    result.imported += added;
+    result.alreadyThere += live.length - added;
+  }
+  return result;
+}
+
+/** A user's whole calendar as iCalendar text. */
+export const calendarFileOf = async (space, userId) =>
+  writeCalendar(await listWholeCalendar(space, userId), { method: 'PUBLISH' });
+
+export async function exportCalendar({ db }, actor) {
+  const bytes = Buffer.from(
+    await db.inSpace(actor.orgId, (space) => calendarFileOf(space, actor.userId)),
+  );
+  return {
+    fileName: 'takvim.ics',
+    mimeType: 'text/calendar; charset=utf-8',
+    sizeBytes: bytes.length,
+    content: Readable.from(bytes),
+  };
+}

@@ -1,0 +1,79 @@
+import { occurrenceOf } from '@turna/common/calendar/occurrences';
+import { formatEventTime, formatRepeat } from '@turna/common/calendar/wording';
+import { writeCalendar } from '../../formats/icalendar/write.js';
+import { queueMail } from '../mail/outgoing/queue.js';
+import { HEADINGS, notifyOfEvent } from './notices.js';
+
+const NEWS = {
+  invited: { method: 'REQUEST', verb: 'sizi bu etkinliğe davet ediyor' },
+  updated: { method: 'REQUEST', verb: 'bu etkinliği güncelledi' },
+  cancelled: { method: 'CANCEL', verb: 'bu daveti iptal etti' },
+};
+
+const ANSWERS = {
+  accepted: { heading: 'Kabul edildi', verb: 'daveti kabul etti' },
+  tentative: { heading: 'Belki', verb: 'daveti “belki” diye yanıtladı' },
+  declined: { heading: 'Reddedildi', verb: 'etkinliğe katılmayacak' },
+};
+
+const escaped = (text) => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+
+function send(space, actor, series, { to, occurrence, method, heading, verb }) {
+  const event = occurrenceOf(series, occurrence);
+  const facts = [
+    event.title,
+    `Zaman: ${formatEventTime(event, actor.timeZone)}${event.allDay ? '' : ` (${actor.timeZone})`}`,
+    !occurrence && series.repeat && `Yineleme: ${formatRepeat(series.repeat)}`,
+    event.location && `Yer: ${event.location}`,
+  ];
+  const paragraphs = [
+    `${actor.displayName} ${verb}.`,
+    facts.filter(Boolean).join('\n'),
+    method === 'REQUEST' && event.notes,
+  ].filter(Boolean);
+
+  return queueMail(space, actor.userId, {
+    to: to.map(({ name, email }) => ({ name, email })),
+    subject: `${heading}: ${event.title}`,
+    text: paragraphs.join('\n\n'),
+    html: paragraphs.map((text) => `<p>${escaped(text).replaceAll('\n', '<br>')}</p>`).join(''),
+    icalEvent: {
+      method,
+      filename: 'davet.ics',
+      content: writeCalendar([series], { method, occurrence }),
+    },
+  });
+}
+
+/**
+ * Mails those `invited`, `updated` and `cancelled`, and notifies the colleagues among them.
+ * Someone new is always sent the whole series.
+ */
+export async function tellAttendees(space, actor, series, { occurrence: changed, ...groups }) {
+  for (const [news, to] of Object.entries(groups)) {
+    if (to.length === 0) continue;
+    const heading = HEADINGS[news];
+    const occurrence = news === 'invited' ? null : changed;
+    await send(space, actor, series, { ...NEWS[news], heading, to, occurrence });
+    const event = { id: series.id, ...occurrenceOf(series, occurrence) };
+    await notifyOfEvent(
+      space,
+      to.flatMap(({ userId }) => userId ?? []),
+      heading,
+      event,
+    );
+  }
+}
+
+export const tellOrganiser = (space, actor, series, { occurrence, attendee }) =>
+  send(
+    space,
+    actor,
+    { ...series, attendees: [attendee] },
+    {
+      ...ANSWERS[attendee.response],
+      method: 'REPLY',
+      to: [series.organiser],
+      occurrence,
+    },
+  );
