@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { assistantLimits } from '../limits.js';
+import { event } from './calendar.js';
 import { day, id, instant, line } from './fields.js';
 import { messageRow } from './mail.js';
 
@@ -44,7 +45,7 @@ export const today = z.object({
   toAnswer: z.array(followUp),
   /** The user's own questions that nobody has answered. */
   awaited: z.array(followUp),
-  events: z.array(z.looseObject({ id })),
+  events: z.array(event),
 });
 
 export const todoFields = z.object({

@@ -34,6 +34,17 @@ export function createMailParser(log) {
         name: 'cleanOutgoingHtml',
       }),
 
+    /** Resolves to nothing for a file that is not iCalendar, or takes too long to read. */
+    readCalendar: (file, timeoutMs = PARSE_TIMEOUT_MS) =>
+      pool
+        .run(file, {
+          filename: new URL('./icalendar/read.js', import.meta.url).href,
+          name: 'readCalendar',
+          signal: AbortSignal.timeout(timeoutMs),
+        })
+        // The error's own text can quote the file.
+        .catch(({ name }) => void log.warn({ name }, 'a calendar could not be read')),
+
     close: () => pool.destroy(),
   };
 }

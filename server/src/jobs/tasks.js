@@ -1,3 +1,5 @@
+import { applyCalendarMails } from '../services/calendar/incomingMail.js';
+import { sendReminders } from '../services/calendar/reminders.js';
 import { clearOutExpired } from '../services/housekeeping.js';
 import { sendOutgoing } from '../services/mail/outgoing/attempts.js';
 import { removeUnusedFiles } from '../services/storedFiles.js';
@@ -9,12 +11,14 @@ import { buildMorningSummary, startMorningSummaries } from '../services/today/mo
 
 /** Jobs by name. Each is called as `task(context, { orgId, ...ids })`, and may run more than once. */
 export const tasks = {
+  applyCalendarMails,
   clearOutExpired,
   noteQuestion,
   removeUnusedFiles,
   screenMessage,
   sendOutgoing,
   startMorningSummaries,
+  sendReminders,
 };
 
 /** Jobs that may wait long for a language model. They have workers of their own, and so hold up no others. */
@@ -28,4 +32,5 @@ export const schedule = {
   clearOutExpired: '17 * * * *',
   // Every zone's 07:00 falls on a quarter of an hour.
   startMorningSummaries: '*/15 * * * *',
+  sendReminders: '* * * * *',
 };

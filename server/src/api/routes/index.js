@@ -1,5 +1,6 @@
 import { adminRoutes } from './admin.js';
 import { authRoutes } from './auth.js';
+import { calendarRoutes } from './calendar.js';
 import { healthRoutes } from './health.js';
 import { mailRoutes } from './mail.js';
 import { privacyRoutes } from './privacy.js';
@@ -21,4 +22,5 @@ export const routes = [
   ...mailRoutes,
   ...senderRuleRoutes,
   ...todayRoutes,
+  ...calendarRoutes,
 ];

@@ -1,7 +1,7 @@
 // How the parts of an iCalendar event, from a mail or a file, build and change a user's own copy.
+import { withoutTag } from '@turna/common/addresses';
 import { detailsOf, lengthOf, occurrenceOf, sameTimes } from '@turna/common/calendar/occurrences';
 import { dayIn, isDay, isoOf } from '@turna/common/calendar/times';
-import { withoutTag } from '../../formats/addresses.js';
 import { answerOf, newSeries, personOf } from './series.js';
 
 /** The day that names the occurrence which a RECURRENCE-ID or EXDATE points to. */

@@ -3,6 +3,7 @@ import { withoutTag } from '@turna/common/addresses';
 import { gatewayVerdict } from '../../formats/authenticationResults.js';
 import { findMailboxByAddress } from '../../repositories/mail/mailboxes.js';
 import { organisationOf } from '../accounts/organisations.js';
+import { queueCalendarMail } from '../calendar/incomingMail.js';
 import { withNewFiles } from '../storedFiles.js';
 import { answerIfAway } from './outgoing/outOfOffice.js';
 import { placementOf } from './senderRules.js';
@@ -28,6 +29,7 @@ async function fileInMailbox(space, userId, mail) {
   if (!(await storeMessage(space, message))) return false;
   // Junk sets nothing off: no to-do, alert, event or automatic reply.
   if (message.folderKind === 'junk') return true;
+  await queueCalendarMail(space, message);
   await answerIfAway(space, userId, mail);
   return true;
 }
