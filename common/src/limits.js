@@ -72,6 +72,18 @@ export const assistantLimits = {
   answerWorkingDays: 3,
 };
 
+export const chatLimits = {
+  messageLength: 4000,
+  shortestName: 2,
+  longestName: 40,
+  descriptionLength: 300,
+  members: 10_000,
+  files: 10,
+  emojiPerMessage: 40,
+  searchLength: 200,
+  keptOffline: 1000,
+};
+
 export const listLimits = {
   usualPage: 50,
   largestPage: 200,

@@ -6,6 +6,7 @@ import { migrateEverything } from '@turna/server/services/accounts/organisations
 import pg from 'pg';
 import { plainLog } from '../plainLog.js';
 import { seedAccounts } from './accounts.js';
+import { seedChat } from './chat.js';
 import { demoCompanies } from './companies.js';
 import { seedMail } from './mail.js';
 
@@ -14,7 +15,7 @@ import { seedMail } from './mail.js';
  * `seed(context, people)` on every start, so it must add nothing twice.
  * `people` holds actors by first name: `people.deniz`, `people.ayse`.
  */
-const seeders = [seedMail];
+const seeders = [seedMail, seedChat];
 
 /** Keeps known passwords and resets away from a database that a real installation uses. */
 export async function refuseRealData(connectionString) {

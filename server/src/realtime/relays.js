@@ -1,5 +1,6 @@
 import { readNotificationCopies } from '../services/notifications.js';
-import { localSocketsIn, organisationRoom, userRoom } from './rooms.js';
+import { relayChatChange, relayTyping } from './chatRelay.js';
+import { emitToUsers, localSocketsIn, organisationRoom, userRoom } from './rooms.js';
 import { endSocket } from './sessionWatch.js';
 
 /**
@@ -8,10 +9,13 @@ import { endSocket } from './sessionWatch.js';
  */
 export const relays = {
   hint(_context, io, { orgId, topic, userIds }) {
-    const rooms = userIds?.map((userId) => userRoom(orgId, userId)) ?? [organisationRoom(orgId)];
-    // To Socket.IO, no rooms means every socket.
-    if (rooms.length > 0) io.local.to(rooms).emit(`${topic}:changed`);
+    if (userIds) emitToUsers(io, orgId, userIds, `${topic}:changed`);
+    else io.local.to(organisationRoom(orgId)).emit(`${topic}:changed`);
   },
+
+  chatChanged: relayChatChange,
+
+  typing: relayTyping,
 
   sessionsEnded(_context, io, { orgId, userId, sessionId, reason }) {
     for (const socket of localSocketsIn(io, userRoom(orgId, userId))) {

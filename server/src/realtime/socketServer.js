@@ -1,7 +1,8 @@
 import { Server } from 'socket.io';
-import { toRefusal } from '../core/errors.js';
 import { authenticate } from '../services/accounts/sessions.js';
 import { openClusterAdapter } from './clusterAdapter.js';
+import { createEventRouter, refusalFor } from './eventRouter.js';
+import { socketEvents } from './events.js';
 import { relays } from './relays.js';
 import { organisationRoom, userRoom } from './rooms.js';
 import { dropEndedSessions } from './sessionWatch.js';
@@ -25,12 +26,8 @@ export function startRealtime(context, http) {
       socket.data.actor = await authenticate(context, socket.handshake.auth.token);
       next();
     } catch (error) {
-      const refusal = toRefusal(error, log);
-      next(
-        Object.assign(new Error(refusal.message), {
-          data: { status: refusal.status, ...refusal.toJSON() },
-        }),
-      );
+      const data = refusalFor(error, log);
+      next(Object.assign(new Error(data.message), { data }));
     }
   });
 
@@ -40,6 +37,8 @@ export function startRealtime(context, http) {
     // A session that ended during the handshake was announced before this socket could hear it.
     dropEndedSessions(context, [socket]);
   });
+
+  io.on('connection', createEventRouter(context, socketEvents));
 
   async function relay(event) {
     try {

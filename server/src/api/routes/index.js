@@ -1,6 +1,7 @@
 import { adminRoutes } from './admin.js';
 import { authRoutes } from './auth.js';
 import { calendarRoutes } from './calendar.js';
+import { chatRoutes } from './chat.js';
 import { healthRoutes } from './health.js';
 import { mailRoutes } from './mail.js';
 import { privacyRoutes } from './privacy.js';
@@ -23,4 +24,5 @@ export const routes = [
   ...senderRuleRoutes,
   ...todayRoutes,
   ...calendarRoutes,
+  ...chatRoutes,
 ];

@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { isDirectId } from '../chat/directId.js';
+import { lengthOf } from '../chat/rules.js';
+import { chatLimits } from '../limits.js';
+import { storable } from '../text.js';
+import { changeNo, id, instant, line, listOf, pageQuery, paragraphs } from './fields.js';
+
+const text = z
+  .string()
+  .overwrite(storable)
+  .refine(
+    (typed) => lengthOf(typed) <= chatLimits.messageLength,
+    'Mesaj en fazla 4.000 karakter olabilir',
+  );
+
+const chatFile = z.object({ id, fileName: z.string(), mimeType: z.string(), sizeBytes: z.int() });
+
+export const chatMessage = z.object({
+  id,
+  channelId: id,
+  authorId: id,
+  parentId: id.nullable(),
+  /** The channel's change number when it was stored: the one order that everyone sees. */
+  position: changeNo,
+  changeNo,
+  text: z.string(),
+  attachments: z.array(chatFile),
+  reactions: z.record(z.string(), z.array(id)),
+  replyCount: z.int(),
+  /** The first few who replied. */
+  replierIds: z.array(id),
+  lastReplyAt: instant.nullable(),
+  createdAt: instant,
+  editedAt: instant.nullable(),
+  deleted: z.boolean(),
+});
+
+export const channel = z.object({
+  id,
+  orgId: id,
+  type: z.enum(['channel', 'direct']),
+  /** Of a direct conversation, the other person's. */
+  name: z.string(),
+  description: z.string().nullable(),
+  memberIds: z.array(id),
+  createdBy: id,
+  createdAt: instant,
+  changeNo,
+  lastMessage: chatMessage.nullable(),
+  muted: z.boolean(),
+  readPosition: changeNo,
+  unreadCount: z.int(),
+  unreadMentions: z.array(chatMessage.pick({ id: true, parentId: true, position: true })),
+});
+
+const memberIds = z.array(id).max(chatLimits.members);
+
+export const channelDetails = z.object({
+  name: line(chatLimits.longestName).min(chatLimits.shortestName),
+  description: paragraphs(chatLimits.descriptionLength).trim().nullish(),
+});
+
+export const newChannel = z.discriminatedUnion('type', [
+  channelDetails.extend({
+    type: z.literal('channel').optional(),
+    id: id.refine((chosen) => !isDirectId(chosen), 'Geçersiz kimlik').optional(),
+    memberIds: memberIds.default([]),
+  }),
+  z.object({ type: z.literal('direct'), memberIds }),
+]);
+
+export const channelChange = channelDetails.extend({ muted: z.boolean() }).partial();
+
+export const newMembers = z.object({ memberIds: memberIds.min(1) });
+
+export const byMember = z.object({ id, userId: id });
+
+export const readMark = z.object({ position: changeNo, parentId: id.nullish() });
+
+export const historyQuery = pageQuery.extend({
+  parentId: id.optional(),
+  before: changeNo.optional(),
+  after: changeNo.optional(),
+  around: id.optional(),
+});
+
+export const historyPage = listOf(chatMessage).extend({
+  hasNewer: z.boolean(),
+  parent: chatMessage.nullable(),
+  changeNo,
+});
+
+export const chatChanges = z.object({ items: z.array(chatMessage), changeNo, reload: z.boolean() });
+
+export const chatSearchQuery = pageQuery.extend({ q: line(chatLimits.searchLength).min(1) });
+
+export const newChatMessage = z.object({
+  id: id.optional(),
+  channelId: id,
+  parentId: id.nullish(),
+  text,
+  attachmentIds: z.array(id).max(chatLimits.files).default([]),
+});
+
+export const chatMessageEdit = z.object({ text });
+
+export const reactionToggle = z.object({
+  messageId: id,
+  emoji: z.string().max(32),
+  on: z.boolean().optional(),
+});
+
+export const typingSign = z.object({ channelId: id, parentId: id.nullish() });

@@ -1,0 +1,78 @@
+-- Up Migration
+
+-- A direct conversation's id is worked out from its pair, so the key keeps it unique.
+CREATE TABLE channels (
+  id uuid PRIMARY KEY,
+  type text NOT NULL CHECK (type IN ('channel', 'direct')),
+  name text,
+  description text,
+  -- Raised by one for each change to a message.
+  change_no bigint NOT NULL DEFAULT 0,
+  -- Top-level messages ever sent. Less a member's read_count, it gives the unread without counting.
+  message_count bigint NOT NULL DEFAULT 0,
+  created_by uuid NOT NULL REFERENCES users,
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+
+CREATE TABLE channel_members (
+  channel_id uuid NOT NULL REFERENCES channels ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  read_position bigint NOT NULL,
+  read_count bigint NOT NULL,
+  muted boolean NOT NULL DEFAULT false,
+  PRIMARY KEY (channel_id, user_id)
+);
+CREATE INDEX ON channel_members (user_id);
+
+-- A deleted message keeps its row, emptied, so that devices that were away learn of it.
+CREATE TABLE chat_messages (
+  id uuid PRIMARY KEY,
+  channel_id uuid NOT NULL REFERENCES channels ON DELETE CASCADE,
+  author_id uuid NOT NULL REFERENCES users,
+  parent_id uuid REFERENCES chat_messages,
+  -- The channel's change_no and message_count when it was stored.
+  position bigint NOT NULL,
+  ordinal bigint NOT NULL,
+  change_no bigint NOT NULL,
+  reacted_no bigint,
+  text text NOT NULL,
+  words tsvector NOT NULL,
+  -- Not jsonb, which would reorder the emoji.
+  reactions json NOT NULL DEFAULT '{}',
+  reply_count integer NOT NULL DEFAULT 0,
+  replier_ids uuid[] NOT NULL DEFAULT '{}',
+  last_reply_at timestamptz(3),
+  created_at timestamptz(3) NOT NULL,
+  edited_at timestamptz(3),
+  deleted boolean NOT NULL DEFAULT false
+);
+CREATE INDEX ON chat_messages (channel_id, change_no);
+CREATE INDEX ON chat_messages (channel_id, position) WHERE parent_id IS NULL;
+CREATE INDEX ON chat_messages (parent_id, position) WHERE parent_id IS NOT NULL;
+CREATE INDEX ON chat_messages (channel_id, ordinal) WHERE parent_id IS NULL AND deleted;
+CREATE INDEX ON chat_messages (author_id, channel_id, ordinal) WHERE parent_id IS NULL;
+CREATE INDEX ON chat_messages (created_at, id);
+CREATE INDEX ON chat_messages USING gin (words);
+
+CREATE TABLE chat_files (
+  id uuid PRIMARY KEY,
+  message_id uuid NOT NULL REFERENCES chat_messages ON DELETE CASCADE,
+  position integer NOT NULL,
+  file_name text NOT NULL,
+  mime_type text NOT NULL,
+  size_bytes bigint NOT NULL,
+  storage_key text NOT NULL REFERENCES stored_files
+);
+CREATE INDEX ON chat_files (message_id);
+CREATE INDEX ON chat_files (storage_key);
+
+CREATE TABLE unread_mentions (
+  channel_id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  message_id uuid NOT NULL REFERENCES chat_messages ON DELETE CASCADE,
+  parent_id uuid,
+  position bigint NOT NULL,
+  PRIMARY KEY (channel_id, user_id, position),
+  FOREIGN KEY (channel_id, user_id) REFERENCES channel_members ON DELETE CASCADE
+);
+CREATE INDEX ON unread_mentions (message_id);

@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+import { withReaction } from '@turna/common/chat/rules';
+import { chatLimits } from '@turna/common/limits';
+import { lexemesOf } from '@turna/common/search/lexemes';
+import { conflict, invalid, Refusal } from '../../core/errors.js';
+import { standardEmoji } from '../../formats/emoji.js';
+import { deleteChatFiles, insertChatFiles } from '../../repositories/chat/files.js';
+import {
+  findChatMessage,
+  insertChatMessage,
+  listRepliers,
+  setDeleted,
+  setReactions,
+  setRepliers,
+  setText,
+} from '../../repositories/chat/messages.js';
+import { releaseFiles } from '../storedFiles.js';
+import { claimUploads } from '../uploads.js';
+import { lockChannel, lockMessage, noSuchMessage, requireMessageIn } from './access.js';
+import { drawAttention, redrawAttention } from './attention.js';
+import { announceChange } from './live.js';
+
+function refuseIfEmpty(text, files) {
+  if (!text.trim() && files.length === 0) throw invalid('text', 'Mesaj boş olamaz');
+}
+
+const lexemesFor = (text, files) =>
+  lexemesOf([text, ...files.map(({ fileName }) => fileName)].join('\n'));
+
+async function requireParent(space, channelId, parentId) {
+  const parent = await requireMessageIn(space, channelId, parentId);
+  if (parent.parentId) throw invalid('parentId', 'Bir yanıta yanıt verilemez');
+  return parent;
+}
+
+/** Brings a parent's reply count up to date, and gives the ids of those who replied. */
+async function recountThread(space, { parentId, channelId }) {
+  const repliers = await listRepliers(space, parentId);
+  await setRepliers(space, { id: parentId, channelId }, repliers);
+  return repliers.map(({ id }) => id);
+}
+
+async function repeatOf(space, actor, { id, channelId }) {
+  const stored = await findChatMessage(space, id);
+  if (stored && (stored.authorId !== actor.userId || stored.channelId !== channelId))
+    throw conflict('Bu kimlikle bir mesaj zaten var');
+  return stored;
+}
+
+async function lockOwnMessage(space, actor, messageId) {
+  const locked = await lockMessage(space, actor, messageId);
+  if (locked.message.authorId !== actor.userId)
+    throw new Refusal(403, 'forbidden', 'Yalnızca kendi mesajlarınızı değiştirebilirsiniz');
+  return locked;
+}
+
+/** A repeat of an id gives the stored message back to its author, and sends nothing. */
+export const sendChatMessage = (
+  { db },
+  actor,
+  { id = randomUUID(), attachmentIds = [], ...given },
+) =>
+  db.inSpace(actor.orgId, async (space) => {
+    const wanted = { ...given, id, authorId: actor.userId };
+    refuseIfEmpty(wanted.text, attachmentIds);
+    const channel = await lockChannel(space, actor, wanted.channelId);
+    const parent = wanted.parentId && (await requireParent(space, channel.id, wanted.parentId));
+    // The first try has used up the uploads, so here a repeat must be spotted before the insert.
+    const repeated = attachmentIds.length > 0 && (await repeatOf(space, actor, wanted));
+    if (repeated) return repeated;
+
+    const files = await claimUploads(space, actor.userId, attachmentIds);
+    const lexemes = lexemesFor(wanted.text, files);
+    let message = await insertChatMessage(space, { ...wanted, lexemes });
+    if (!message) return repeatOf(space, actor, wanted);
+    if (files.length > 0) {
+      await insertChatFiles(space, id, files);
+      message = await findChatMessage(space, id);
+    }
+
+    const writerIds = parent ? [parent.authorId, ...(await recountThread(space, message))] : [];
+    announceChange(space, message);
+    await drawAttention(space, channel, message, writerIds);
+    return message;
+  });
+
+export const editChatMessage = ({ db }, actor, messageId, { text }) =>
+  db.inSpace(actor.orgId, async (space) => {
+    const { channel, message } = await lockOwnMessage(space, actor, messageId);
+    if (message.deleted) throw noSuchMessage();
+    refuseIfEmpty(text, message.attachments);
+    if (text === message.text) return message;
+    const edited = await setText(space, message, text, lexemesFor(text, message.attachments));
+    announceChange(space, edited);
+    await redrawAttention(space, channel, message, edited);
+    return edited;
+  });
+
+export const deleteChatMessage = ({ db }, actor, messageId) =>
+  db.inSpace(actor.orgId, async (space) => {
+    const { channel, message } = await lockOwnMessage(space, actor, messageId);
+    if (message.deleted) return message;
+    const files = await deleteChatFiles(space, messageId);
+    await releaseFiles(
+      space,
+      files.map(({ storageKey }) => storageKey),
+    );
+    const deleted = await setDeleted(space, message);
+    if (message.parentId) await recountThread(space, message);
+    announceChange(space, deleted);
+    await redrawAttention(space, channel, message, deleted);
+    return deleted;
+  });
+
+/** With `on`, a repeat changes nothing. Without it, the reaction flips. */
+export const toggleReaction = ({ db }, actor, { messageId, ...toggle }) =>
+  db.inSpace(actor.orgId, async (space) => {
+    const { userId } = actor;
+    const emoji = standardEmoji(toggle.emoji);
+    if (!emoji) throw invalid('emoji', 'Tepki tek bir emoji olmalı');
+    const { message } = await lockMessage(space, actor, messageId);
+    if (message.deleted) throw noSuchMessage();
+
+    const on = toggle.on ?? !message.reactions[emoji]?.includes(userId);
+    const reactions = withReaction(message.reactions, { emoji, userId, on });
+    if (reactions === message.reactions) return message;
+    if (Object.keys(reactions).length > chatLimits.emojiPerMessage)
+      throw invalid(
+        'emoji',
+        `Bir mesaja en fazla ${chatLimits.emojiPerMessage} farklı tepki verilebilir`,
+      );
+    const changed = await setReactions(space, message, reactions);
+    announceChange(space, changed);
+    return changed;
+  });
