@@ -11,8 +11,10 @@ const KEEPS_TYPEFACE = [
   ...['mono', 'courier', 'dings'].map((face) => `[style*=${face} i]`),
 ];
 
+// Without a background of its own, the page would spread the body's past its round corners.
 const baseStyle = (colors) => `
-  html { overflow: hidden; height: auto !important; background: none !important; -webkit-text-size-adjust: 100%; }
+  html { overflow: hidden; height: auto !important; -webkit-text-size-adjust: 100%;
+         background: linear-gradient(transparent, transparent) !important; }
   body { margin: 0; max-height: ${TALLEST_PAGE}px; overflow: auto; overflow-wrap: break-word;
          font: 15px/1.4 ${TYPEFACE}; color: ${colors.textSoft};
          scrollbar-width: thin; scrollbar-color: ${colors.outline} transparent; }
