@@ -84,6 +84,16 @@ export const chatLimits = {
   keptOffline: 1000,
 };
 
+export const contactLimits = {
+  perOwner: 50_000,
+  nameLength: 200,
+  notesLength: 5000,
+  valuesOfAKind: 20,
+  groups: 200,
+  importBytes: 50 * MEGABYTE,
+  listedProblems: 500,
+};
+
 export const listLimits = {
   usualPage: 50,
   largestPage: 200,

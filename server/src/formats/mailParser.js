@@ -45,6 +45,13 @@ export function createMailParser(log) {
         // The error's own text can quote the file.
         .catch(({ name }) => void log.warn({ name }, 'a calendar could not be read')),
 
+    readContactFile: (bytes) =>
+      pool.run(bytes, {
+        filename: new URL('./contacts/contactFile.js', import.meta.url).href,
+        name: 'readContactFile',
+        signal: AbortSignal.timeout(PARSE_TIMEOUT_MS),
+      }),
+
     close: () => pool.destroy(),
   };
 }

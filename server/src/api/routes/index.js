@@ -2,6 +2,7 @@ import { adminRoutes } from './admin.js';
 import { authRoutes } from './auth.js';
 import { calendarRoutes } from './calendar.js';
 import { chatRoutes } from './chat.js';
+import { contactRoutes } from './contacts.js';
 import { healthRoutes } from './health.js';
 import { mailRoutes } from './mail.js';
 import { privacyRoutes } from './privacy.js';
@@ -18,6 +19,7 @@ export const routes = [
   ...profileRoutes,
   ...privacyRoutes,
   ...adminRoutes,
+  ...contactRoutes,
   ...uploadRoutes,
   ...sendingRoutes,
   ...mailRoutes,

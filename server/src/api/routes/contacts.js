@@ -1,0 +1,103 @@
+import { contactLimits } from '@turna/common/limits';
+import {
+  contact,
+  contactChanges,
+  contactChangesQuery,
+  contactDetails,
+  contactGroup,
+  contactImport,
+  contactImportQuery,
+  contactQuery,
+  newContact,
+} from '@turna/common/schemas/contacts';
+import { byId, listOf } from '@turna/common/schemas/fields';
+import { createContact, removeContact, saveContact } from '../../services/contacts/editing.js';
+import { exportContacts, importContacts } from '../../services/contacts/files.js';
+import { readGroups } from '../../services/contacts/groups.js';
+import { listContacts, readContact, readContactChanges } from '../../services/contacts/reading.js';
+import { readFormFile } from '../formFile.js';
+
+export const contactRoutes = [
+  {
+    method: 'get',
+    path: '/contacts',
+    summary: 'Colleagues, and the external contacts that are mine or shared, in Turkish order',
+    query: contactQuery,
+    gives: listOf(contact),
+    handle: (context, { actor, query }) => listContacts(context, actor, query),
+  },
+  {
+    method: 'post',
+    path: '/contacts',
+    summary: 'Add an external contact',
+    body: newContact,
+    gives: contact,
+    status: 201,
+    handle: (context, { actor, body }) => createContact(context, actor, body),
+  },
+  {
+    method: 'get',
+    path: '/contacts/changes',
+    summary: 'The external contacts that changed since a counter, or all of them',
+    query: contactChangesQuery,
+    gives: contactChanges,
+    handle: (context, { actor, query }) => readContactChanges(context, actor, query),
+  },
+  {
+    method: 'post',
+    path: '/contacts/import',
+    summary: 'Take in a vCard or CSV file, sent as the multipart field "file"',
+    query: contactImportQuery,
+    gives: contactImport,
+    async handle(context, { actor, query, request }) {
+      const bytes = await readFormFile(request, contactLimits.importBytes);
+      return importContacts(context, actor, { ...query, bytes });
+    },
+  },
+  {
+    method: 'get',
+    path: '/contacts/export',
+    summary: 'All external contacts that I see, as one vCard file',
+    gives: 'download',
+    handle: (context, { actor }) => exportContacts(context, actor),
+  },
+  {
+    method: 'get',
+    path: '/contacts/:id',
+    summary: 'A colleague or an external contact',
+    params: byId,
+    gives: contact,
+    handle: (context, { actor, params }) => readContact(context, actor, params.id),
+  },
+  {
+    method: 'get',
+    path: '/contacts/:id/vcard',
+    summary: 'A colleague or an external contact as a vCard',
+    params: byId,
+    gives: 'download',
+    handle: (context, { actor, params }) => exportContacts(context, actor, params.id),
+  },
+  {
+    method: 'put',
+    path: '/contacts/:id',
+    summary: 'Replace the details of a contact of mine, or add it under this id',
+    params: byId,
+    body: contactDetails,
+    gives: contact,
+    handle: (context, { actor, params, body }) => saveContact(context, actor, params.id, body),
+  },
+  {
+    method: 'delete',
+    path: '/contacts/:id',
+    summary: 'Delete a contact of mine',
+    params: byId,
+    handle: (context, { actor, params }) => removeContact(context, actor, params.id),
+  },
+  {
+    method: 'get',
+    path: '/contact-groups',
+    summary: "The organisation's groups, with the colleagues in each",
+    gives: listOf(contactGroup),
+    handle: (context, { actor }) => readGroups(context, actor),
+  },
+];
