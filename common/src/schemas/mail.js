@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { mailboxLimits, searchLimits } from '../limits.js';
 import { meeting, warning } from './assistant.js';
-import { changeNo, id, instant, line, listOf, pageQuery } from './fields.js';
+import { changeNo, day, id, instant, line, listOf, pageQuery } from './fields.js';
 import { trackers } from './privacy.js';
 
 export const priority = z.enum(['important', 'other', 'canWait']);
@@ -80,7 +81,42 @@ export const mailChanges = z.object({
   reload: z.boolean(),
 });
 
-export const messageChange = z.object({ read: z.boolean(), folderId: id }).partial();
+export const messageChange = z
+  .object({ read: z.boolean(), flagged: z.boolean(), folderId: id })
+  .partial();
+
+export const messageIds = z.object({ ids: z.array(id).min(1).max(mailboxLimits.changedAtOnce) });
+
+export const messagesChange = messageIds.extend(messageChange.shape);
+
+/** The mailbox's counter after a write. A list that has reached it already shows that write. */
+export const mailboxWritten = z.object({ changeNo });
+
+export const bodiesQuery = z.object({
+  ids: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(id).max(mailboxLimits.bodiesAtOnce)),
+});
+
+export const folderChange = z.object({ name: line(mailboxLimits.folderNameLength).min(1) });
+
+export const newFolder = folderChange.extend({ id: id.optional() });
+
+/** `upTo` is the counter of the list that the user saw. What changed later is spared, but for `alsoIds`. */
+export const folderSweep = z.object({ priority, upTo: changeNo, alsoIds: z.array(id) }).partial();
+
+export const searchQuery = pageQuery.extend({
+  q: line(searchLimits.queryLength).default(''),
+  folderId: id.optional(),
+  /** Days in the user's zone, both included. */
+  from: day.optional(),
+  to: day.optional(),
+  hasAttachment: z.stringbool().default(false),
+  flagged: z.stringbool().default(false),
+});
+
+export const messageGlimpse = messageRow.extend({ snippet: z.string() });
 
 export const priorityChange = z.object({ priority });
 

@@ -1,11 +1,12 @@
 // The search that PostgreSQL runs, in JavaScript: for marking what it found, and for searching offline.
 import { searchLimits } from '../limits.js';
 import { oneLine, shorten } from '../text.js';
+import { fold } from '../turkish.js';
 import { wordsOf } from './lexemes.js';
 import { fitsForm, termsOf } from './query.js';
 
 const SNIPPET_LENGTH = 160;
-const SNIPPET_LEAD = 24;
+const SNIPPET_LEAD = 20;
 // A snippet's hit is looked for piece by piece, since it is usually near the top.
 const PIECE = /[^]{1,200}\S*/g;
 
@@ -37,7 +38,10 @@ function hitsOf(text, forms) {
 export const searchHits = (text, typed) => hitsOf(text, longestFormsFirst(typed));
 
 function firstHit(text, forms) {
+  const starts = forms.map((form) => form.text.split('.')[0]);
   for (const piece of text.slice(0, searchLimits.textLength).matchAll(PIECE)) {
+    const folded = fold(piece[0]);
+    if (!starts.some((start) => folded.includes(start))) continue;
     const [hit] = hitsOf(piece[0], forms);
     if (hit) return piece.index + hit[0];
   }
@@ -47,8 +51,10 @@ function firstHit(text, forms) {
 /** One line of the text from just before its first hit, or its beginning if there is none. */
 export function snippetOf(text, typed) {
   const hit = firstHit(text, longestFormsFirst(typed));
-  const isCut = hit > SNIPPET_LEAD;
-  const lead = text.slice(Math.max(0, hit - SNIPPET_LEAD), hit);
-  const opening = isCut ? `…${lead.replace(/^\S*\s*/, '')}` : lead;
+  const lead = text
+    .slice(Math.max(0, hit - SNIPPET_LEAD), hit)
+    .split('\n')
+    .at(-1);
+  const opening = lead.length === SNIPPET_LEAD ? `…${lead.replace(/^\S*\s*/, '')}` : lead;
   return shorten(oneLine(opening + text.slice(hit, hit + 4 * SNIPPET_LENGTH)), SNIPPET_LENGTH);
 }

@@ -1,8 +1,17 @@
+import { searchHits, snippetOf } from './hits.js';
+
+const namesIn = ({ attachments, from, to, cc, bcc }) => [
+  ...attachments.map(({ fileName }) => fileName),
+  ...[from, ...to, ...cc, ...bcc].map(({ name, email }) => `${name ?? ''} ${email}`),
+];
+
 /** All that a mail is found by. The body comes last, since only a text's beginning is indexed. */
-export const searchableText = ({ subject, from, to, cc, bcc, attachments, bodyText = '' }) =>
-  [
-    subject,
-    ...attachments.map(({ fileName }) => fileName),
-    ...[from, ...to, ...cc, ...bcc].flatMap(({ name, email }) => [name, email]),
-    bodyText,
-  ].join('\n');
+export const searchableText = (mail) => [mail.subject, ...namesIn(mail), mail.bodyText].join('\n');
+
+/** A row whose `snippet` shows why it was found: a line of its body, a file's name or an address. */
+export function glimpseOf({ bodyText = '', ...row }, typed) {
+  const line = snippetOf(bodyText, typed);
+  const isHit = (text) => searchHits(text, typed).length > 0;
+  const showsHit = isHit([line, row.subject, row.from.name].join('\n'));
+  return { ...row, snippet: showsHit ? line : (namesIn(row).find(isHit)?.trim() ?? line) };
+}

@@ -40,6 +40,8 @@ function queriesOn(client) {
   return {
     rows,
     row: async (text, values) => (await rows(text, values))[0],
+    /** The first column of each row. */
+    values: async (text, values) => (await rows(text, values)).map((row) => Object.values(row)[0]),
     /** Resolves to the number of rows written. */
     run: async (text, values) => (await client.query(text, values)).rowCount,
   };

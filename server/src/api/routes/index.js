@@ -3,6 +3,7 @@ import { authRoutes } from './auth.js';
 import { calendarRoutes } from './calendar.js';
 import { chatRoutes } from './chat.js';
 import { contactRoutes } from './contacts.js';
+import { folderRoutes } from './folders.js';
 import { healthRoutes } from './health.js';
 import { mailRoutes } from './mail.js';
 import { privacyRoutes } from './privacy.js';
@@ -22,6 +23,7 @@ export const routes = [
   ...contactRoutes,
   ...uploadRoutes,
   ...sendingRoutes,
+  ...folderRoutes,
   ...mailRoutes,
   ...senderRuleRoutes,
   ...todayRoutes,

@@ -1,33 +1,33 @@
 import { byId, listOf } from '@turna/common/schemas/fields';
 import {
+  bodiesQuery,
   changesQuery,
-  folder,
+  mailboxWritten,
   mailChanges,
   message,
   messageChange,
+  messageGlimpse,
+  messageIds,
   messagePage,
   messageRow,
+  messagesChange,
   messagesQuery,
   priorityChange,
+  searchQuery,
 } from '@turna/common/schemas/mail';
-import { listFolders } from '../../services/mail/folders.js';
 import {
-  changeMessage,
+  listBodies,
   listChanges,
+  listConversation,
   listMessages,
   readAttachment,
   readMessage,
   readMessageRow,
 } from '../../services/mail/messages.js';
+import { changeMessage, changeMessages, deleteForGood } from '../../services/mail/organising.js';
+import { searchMessages } from '../../services/mail/search.js';
 
 export const mailRoutes = [
-  {
-    method: 'get',
-    path: '/folders',
-    summary: 'My folders, with unread counts',
-    gives: listOf(folder),
-    handle: (context, { actor }) => listFolders(context, actor),
-  },
   {
     method: 'get',
     path: '/messages',
@@ -43,6 +43,46 @@ export const mailRoutes = [
     query: changesQuery,
     gives: mailChanges,
     handle: (context, { actor, query }) => listChanges(context, actor, query),
+  },
+  {
+    method: 'get',
+    path: '/messages/search',
+    summary: 'Search my mail, newest first',
+    query: searchQuery,
+    gives: listOf(messageGlimpse),
+    handle: (context, { actor, query }) => searchMessages(context, actor, query),
+  },
+  {
+    method: 'get',
+    path: '/messages/bodies',
+    summary: 'Several messages with their bodies, to keep for reading offline',
+    query: bodiesQuery,
+    gives: listOf(message),
+    handle: (context, { actor, query }) => listBodies(context, actor, query),
+  },
+  {
+    method: 'patch',
+    path: '/messages',
+    summary: 'Mark, flag or move several messages',
+    body: messagesChange,
+    gives: mailboxWritten,
+    handle: (context, { actor, body }) => changeMessages(context, actor, body),
+  },
+  {
+    method: 'post',
+    path: '/messages/delete',
+    summary: 'Delete for good those of these messages that are in Trash or Junk',
+    body: messageIds,
+    gives: mailboxWritten,
+    handle: (context, { actor, body }) => deleteForGood(context, actor, body),
+  },
+  {
+    method: 'get',
+    path: '/messages/:id/conversation',
+    summary: "The messages of this one's thread, newest first",
+    params: byId,
+    gives: listOf(messageGlimpse),
+    handle: (context, { actor, params }) => listConversation(context, actor, params.id),
   },
   {
     method: 'get',
@@ -63,7 +103,7 @@ export const mailRoutes = [
   {
     method: 'patch',
     path: '/messages/:id',
-    summary: 'Mark a message read or unread, or move it',
+    summary: 'Mark, flag or move a message',
     params: byId,
     body: messageChange,
     gives: messageRow,

@@ -14,4 +14,24 @@ export const listFoldersWithCounts = (space, userId) =>
   space.rows(`SELECT ${FOLDER} FROM folders WHERE user_id = $1`, [userId]);
 
 export const findFolder = (space, userId, folderId) =>
-  space.row('SELECT id, kind FROM folders WHERE user_id = $1 AND id = $2', [userId, folderId]);
+  space.row(`SELECT ${FOLDER} FROM folders WHERE user_id = $1 AND id = $2`, [userId, folderId]);
+
+/** Resolves to nothing when the id is taken. */
+export const insertCustomFolder = (space, userId, { id, name }) =>
+  space.row(
+    `INSERT INTO folders (id, user_id, name, kind) VALUES ($2, $1, $3, 'custom')
+     ON CONFLICT DO NOTHING RETURNING ${FOLDER}`,
+    [userId, id, name],
+  );
+
+export const updateFolderName = (space, folderId, name) =>
+  space.row(`UPDATE folders SET name = $2 WHERE id = $1 RETURNING ${FOLDER}`, [folderId, name]);
+
+export async function deleteFolderInto(space, folderId, { heirId, changeNo }) {
+  await space.run('UPDATE messages SET folder_id = $2, change_no = $3 WHERE folder_id = $1', [
+    folderId,
+    heirId,
+    changeNo,
+  ]);
+  await space.run('DELETE FROM folders WHERE id = $1', [folderId]);
+}

@@ -11,6 +11,8 @@ export const MESSAGE_ROW = `
             'sizeBytes', a.size_bytes, 'storageKey', a.storage_key) ORDER BY a.position), '[]')
      FROM attachments a WHERE a.message_id = m.id AND NOT a.inline) AS attachments`;
 
+const WHOLE_MESSAGE = `${MESSAGE_ROW}, ${MESSAGE_BODY}, b.reply_to`;
+
 /** Newest first, starting below the `[receivedAt, id]` position `before`. */
 export const listMessagesInFolder = (space, { folderId, priority, before = [], limit }) =>
   space.rows(
@@ -37,21 +39,41 @@ export const findMessageRow = (space, userId, messageId) =>
 
 export const findMessage = (space, userId, messageId) =>
   space.row(
-    `SELECT ${MESSAGE_ROW}, ${MESSAGE_BODY}, b.reply_to
+    `SELECT ${WHOLE_MESSAGE}
        FROM messages m JOIN message_bodies b ON b.message_id = m.id
       WHERE m.user_id = $1 AND m.id = $2`,
     [userId, messageId],
   );
 
-/** A priority given here is the user's own choice. */
-export const updateMessage = (space, userId, messageId, { changeNo, read, folderId, priority }) =>
-  space.row(
-    `UPDATE messages m
-        SET change_no = $3,
-            read = coalesce($4, read),
-            folder_id = coalesce($5, folder_id),
-            priority = coalesce($6, priority),
-            priority_manual = priority_manual OR $6 IS NOT NULL
-      WHERE m.user_id = $1 AND m.id = $2 RETURNING ${MESSAGE_ROW}`,
-    [userId, messageId, changeNo, read, folderId, priority],
+/** Newest first, stopping after the one with which the bodies pass `bytes`. */
+export const listWholeMessages = (space, userId, ids, bytes) =>
+  space.rows(
+    `WITH sized AS (
+       SELECT m.id, sum(octet_length(b.body_html) + octet_length(b.body_text)) OVER (
+                ORDER BY m.received_at DESC ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING) AS bytes_before
+         FROM messages m JOIN message_bodies b ON b.message_id = m.id
+        WHERE m.user_id = $1 AND m.id = ANY($2))
+     SELECT ${WHOLE_MESSAGE} FROM sized JOIN messages m USING (id) JOIN message_bodies b ON b.message_id = m.id
+      WHERE coalesce(bytes_before, 0) < $3 ORDER BY m.received_at DESC`,
+    [userId, ids, bytes],
+  );
+
+/** Rows in the order of `ids`, each with the first `length` characters of its `bodyText`. */
+export const listRowsWithText = (space, ids, length) =>
+  space.rows(
+    `SELECT ${MESSAGE_ROW}, substr(b.body_text, 1, $2) AS body_text
+       FROM unnest($1::uuid[]) WITH ORDINALITY AS given (id, place)
+       JOIN messages m USING (id) JOIN message_bodies b ON b.message_id = m.id
+      ORDER BY place`,
+    [ids, length],
+  );
+
+/** Newest first. Deleted and junk mail counts only beside a message of the same folder. */
+export const listThreadIds = (space, { userId, threadKey, folderId }, limit) =>
+  space.values(
+    `SELECT m.id FROM messages m JOIN folders f ON f.id = m.folder_id
+      WHERE m.user_id = $1 AND m.thread_key = $2 AND m.state NOT IN ('draft', 'failed')
+        AND (f.kind NOT IN ('trash', 'junk') OR f.id = $3)
+      ORDER BY m.received_at DESC, m.id DESC LIMIT $4`,
+    [userId, threadKey, folderId, limit],
   );

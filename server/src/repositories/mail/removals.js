@@ -11,10 +11,8 @@ export const deleteMessages = (space, userId, ids, changeNo) =>
     [userId, ids, changeNo],
   );
 
-export const listIdsRemovedSince = async (space, userId, { since, limit }) =>
-  (
-    await space.rows(
-      'SELECT message_id FROM removed_messages WHERE user_id = $1 AND change_no > $2 LIMIT $3',
-      [userId, since, limit],
-    )
-  ).map((row) => row.messageId);
+export const listIdsRemovedSince = (space, userId, { since, limit }) =>
+  space.values(
+    'SELECT message_id FROM removed_messages WHERE user_id = $1 AND change_no > $2 LIMIT $3',
+    [userId, since, limit],
+  );

@@ -1,4 +1,4 @@
-import { compareTurkish } from '@turna/common/turkish';
+import { inShownOrder } from '@turna/common/folders';
 import { notFound } from '../../core/errors.js';
 import { wholeList } from '../../core/paging.js';
 import {
@@ -16,11 +16,6 @@ const STANDARD_FOLDERS = {
   junk: 'Gereksiz',
   trash: 'Çöp Kutusu',
 };
-const KIND_ORDER = [...Object.keys(STANDARD_FOLDERS), 'custom'];
-
-const inShownOrder = (left, right) =>
-  KIND_ORDER.indexOf(left.kind) - KIND_ORDER.indexOf(right.kind) ||
-  compareTurkish(left.name, right.name);
 
 export async function openMailbox(space, userId) {
   await insertMailbox(space, userId);

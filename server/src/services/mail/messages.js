@@ -1,7 +1,9 @@
+import { mailboxLimits } from '@turna/common/limits';
 import { id, instant } from '@turna/common/schemas/fields';
+import { glimpseOf } from '@turna/common/search/mail';
 import { z } from 'zod';
 import { notFound } from '../../core/errors.js';
-import { readCursor, toPage } from '../../core/paging.js';
+import { readCursor, toPage, wholeList } from '../../core/paging.js';
 import { findAttachment } from '../../repositories/mail/attachments.js';
 import { readChangeNo } from '../../repositories/mail/mailboxes.js';
 import {
@@ -9,17 +11,20 @@ import {
   findMessageRow,
   listMessagesChangedSince,
   listMessagesInFolder,
-  updateMessage,
+  listRowsWithText,
+  listThreadIds,
+  listWholeMessages,
 } from '../../repositories/mail/messages.js';
 import { listIdsRemovedSince } from '../../repositories/mail/removals.js';
 import { assessAgain } from '../today/assessment.js';
-import { beginMailboxChange } from './changes.js';
 import { requireFolder } from './folders.js';
 
 const MOST_CHANGES = 500;
+const BODY_BYTES_AT_ONCE = 2 * 1024 * 1024;
+const OPENING_LENGTH = 500;
 
-const position = z.tuple([instant, id]);
-const noSuchMessage = () => notFound('İleti bulunamadı');
+export const position = z.tuple([instant, id]);
+export const noSuchMessage = () => notFound('İleti bulunamadı');
 
 // The counter is read before the rows: a change in between is then listed again later, never missed.
 export const listMessages = ({ db }, actor, { folderId, priority, limit, cursor }) =>
@@ -66,13 +71,22 @@ export const readMessage = ({ db }, actor, messageId) =>
     return message;
   });
 
-export const changeMessage = ({ db }, actor, messageId, changes) =>
+/** For keeping on a device: nothing is marked or tried again. Ask anew for any that are left out. */
+export async function listBodies({ db }, actor, { ids }) {
+  return wholeList(
+    await db.inSpace(actor.orgId, (space) =>
+      listWholeMessages(space, actor.userId, ids, BODY_BYTES_AT_ONCE),
+    ),
+  );
+}
+
+export const listConversation = ({ db }, actor, messageId) =>
   db.inSpace(actor.orgId, async (space) => {
-    const changeNo = await beginMailboxChange(space, actor.userId);
-    if (changes.folderId) await requireFolder(space, actor.userId, changes.folderId);
-    const message = await updateMessage(space, actor.userId, messageId, { ...changes, changeNo });
+    const message = await findMessageRow(space, actor.userId, messageId);
     if (!message) throw noSuchMessage();
-    return message;
+    const ids = await listThreadIds(space, message, mailboxLimits.conversationRows);
+    const rows = await listRowsWithText(space, ids, OPENING_LENGTH);
+    return wholeList(rows.map((row) => glimpseOf(row, '')));
   });
 
 export async function readAttachment({ db, gateways }, actor, attachmentId) {

@@ -1,0 +1,26 @@
+import { glimpseOf } from '@turna/common/search/mail';
+import { tsqueryOf } from '@turna/common/search/query';
+import { readCursor, toPage, wholeList } from '../../core/paging.js';
+import { listRowsWithText } from '../../repositories/mail/messages.js';
+import { findMatches } from '../../repositories/mail/search.js';
+import { requireFolder } from './folders.js';
+import { position } from './messages.js';
+
+// How far into a body a snippet is looked for.
+const SNIPPET_REACH = 20_000;
+
+/** With nothing typed, the filters alone decide. */
+export async function searchMessages({ db }, actor, { q, limit, cursor, ...filters }) {
+  const tsquery = tsqueryOf(q);
+  if (q && !tsquery) return wholeList([]);
+  const search = { ...filters, tsquery, before: readCursor(cursor, position), limit: limit + 1 };
+
+  return db.inSpace(actor.orgId, async (space) => {
+    if (filters.folderId) await requireFolder(space, actor.userId, filters.folderId);
+    const matches = await findMatches(space, actor.userId, search);
+    const { items, nextCursor } = toPage(matches, limit, (row) => [row.receivedAt, row.id]);
+    const ids = items.map(({ id }) => id);
+    const rows = await listRowsWithText(space, ids, SNIPPET_REACH);
+    return { items: rows.map((row) => glimpseOf(row, q)), nextCursor };
+  });
+}
