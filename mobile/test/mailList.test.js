@@ -14,9 +14,11 @@ function createMailbox() {
       .sort((a, b) => sortKey(b).localeCompare(sortKey(a)));
 
   async function get(path, { params: { since, cursor } }) {
+    const changed = [...messages.values()].filter((message) => message.changeNo > since);
     if (path === '/messages/changes')
       return {
-        items: [...messages.values()].filter((message) => message.changeNo > since),
+        items: changed.filter(({ folderId }) => folderId),
+        removedIds: changed.filter(({ folderId }) => !folderId).map(({ id }) => id),
         changeNo,
       };
     const rest = inbox().filter((message) => !cursor || sortKey(message) < cursor);
@@ -35,10 +37,10 @@ function createMailbox() {
   return { get, put, inbox };
 }
 
-test("after any arrivals, moves and paging, a cached list is the start of the server's", async () => {
+test("after any arrivals, moves, deletions and paging, a cached list is the start of the server's", async () => {
   const change = fc.record({
     number: fc.integer({ min: 10, max: 30 }),
-    folderId: fc.constantFrom('inbox', 'inbox', 'archive'),
+    folderId: fc.constantFrom('inbox', 'inbox', 'inbox', 'archive', null),
   });
   const rounds = fc.array(fc.record({ changes: fc.array(change), scrolls: fc.boolean() }), {
     minLength: 1,
@@ -47,10 +49,10 @@ test("after any arrivals, moves and paging, a cached list is the start of the se
   await fc.assert(
     fc.asyncProperty(rounds, async (steps) => {
       const mailbox = createMailbox();
-      let list;
+      let list = { items: [], changeNo: 0, wanted: PAGE };
       for (const { changes, scrolls } of steps) {
         changes.forEach(mailbox.put);
-        if (list && scrolls) list = { ...list, wanted: list.items.length + PAGE };
+        if (scrolls) list = { ...list, wanted: list.items.length + PAGE };
         list = await syncList(mailbox, { folderId: 'inbox' }, list);
         expect(list.items).toEqual(
           mailbox.inbox().slice(0, list.nextCursor ? list.items.length : undefined),

@@ -1,3 +1,4 @@
+import { fetchMailAhead } from './mail/fetchAhead';
 import { senderRuleWrites } from './mail/senderRules';
 import { mailWrites } from './mail/writes';
 import { followProfile, profileWrites } from './profile/sync';
@@ -20,4 +21,4 @@ export const writes = {
 };
 
 /** Each is called with a new session, to listen for socket events other than `<topic>:changed`. */
-export const followers = [followProfile];
+export const followers = [followProfile, fetchMailAhead];

@@ -5,7 +5,7 @@ import { Badge } from './Labels';
 import { Sheet } from './Sheet';
 
 /** A sheet of `options`, each `{ value, title, hint?, icon?, hue?, count? }`. Choosing one closes it. */
-export function ChoiceSheet({ options, value, onChoose, onClose, ...sheet }) {
+export function ChoiceSheet({ options, value, onChoose, onClose, children, ...sheet }) {
   function choose(chosen) {
     onClose();
     onChoose(chosen);
@@ -30,6 +30,7 @@ export function ChoiceSheet({ options, value, onChoose, onClose, ...sheet }) {
           />
         ))}
       </CardList>
+      {children}
     </Sheet>
   );
 }

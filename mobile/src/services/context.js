@@ -19,6 +19,7 @@ import { createContext, use } from 'react';
  *   pickFiles(kind)          the system's picker of 'files' or 'photos'
  *   keptFiles                picked files until they are sent: keep(id, picked), bodyOf(id), remove(id), ids()
  *   onFileDrop({ onHover, onDrop })    only where files can be dragged in
+ *   onShortcut(cb, options)  single key presses outside fields and dialogs; only where there is a keyboard
  *   pushChannel              optional PushChannel: register(session), onNotification(cb)
  *
  * Whatever subscribes or registers returns the function that undoes it.

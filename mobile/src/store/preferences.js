@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 /** Choices that belong to the device rather than to a user. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { theme: 'dark', serverUrl: null },
+  initialState: { theme: 'dark', serverUrl: null, shortcutsOff: false },
   reducers: {
     preferencesChanged: (state, { payload }) => ({ ...state, ...payload }),
   },

@@ -30,6 +30,7 @@ export function createFakeServer() {
       'GET /today': aToday,
       'GET /folders': { items: folders, nextCursor: null },
       'GET /messages': anInbox,
+      'GET /sender-rules': { items: [], nextCursor: null },
       'GET /messages/changes': { items: [], removedIds: [], changeNo: 1, reload: false },
       [`GET /messages/${aMessage.id}`]: aMessage,
       [`GET /messages/${aMessage.id}/row`]: anInbox.items[0],

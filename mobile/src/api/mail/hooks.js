@@ -1,51 +1,43 @@
 import { useQuery } from '@tanstack/react-query';
-import { listLimits } from '@turna/common/limits';
+import { isBin, isUnsent } from '@turna/common/folders';
+import { listLimits, mailboxLimits } from '@turna/common/limits';
 import { messageRow } from '@turna/common/schemas/mail';
 import { useCallback, useMemo } from 'react';
-import { useWaiting, useWrite } from '../outbox/hooks';
+import { useWaiting } from '../outbox/hooks';
 import { useSession } from '../session/context';
+import { askOrRecall, latestFirst } from './cachedMail';
+import { foldersAfter, listAfter, MAILBOX_WRITES, messageAfter } from './effects';
+import { loadBody } from './keptBodies';
 import { mailKeys } from './keys';
-import { withCountsMoved, withMessages } from './listRules';
-import { syncList } from './syncList';
+import { foldersQuery, listQuery } from './queries';
 
-const afterChange = ({ payload }) => ({ ...payload.message, ...payload.changes });
+/** For queries that are answered offline from the cached lists and bodies. */
+export const NOT_SAVED = { meta: { transient: true }, gcTime: 5 * 60_000 };
+
+export const useWaitingChanges = () => useWaiting(...MAILBOX_WRITES);
 
 export function useFolders() {
-  const { http } = useSession();
-  const waiting = useWaiting('changeMessage');
+  const waiting = useWaitingChanges();
   return useQuery({
-    queryKey: mailKeys.folders,
-    queryFn: async () => (await http.get('/folders')).items,
-    select: useCallback(
-      (folders) =>
-        waiting.reduce(
-          (shown, entry) => withCountsMoved(shown, entry.payload.message, afterChange(entry)),
-          folders,
-        ),
-      [waiting],
-    ),
+    ...foldersQuery(useSession()),
+    select: useCallback((folders) => foldersAfter(waiting, folders), [waiting]),
   });
 }
 
 export function useMessageList(folderId, priority) {
-  const { http, queryClient } = useSession();
-  const waiting = useWaiting('changeMessage');
+  const session = useSession();
+  const waiting = useWaitingChanges();
   const filter = useMemo(() => ({ folderId, priority }), [folderId, priority]);
-  const queryKey = mailKeys.list(filter);
   const query = useQuery({
-    queryKey,
-    queryFn: () => syncList(http, filter, queryClient.getQueryData(queryKey)),
-    select: useCallback(
-      (list) => withMessages(list, filter, waiting.map(afterChange)),
-      [filter, waiting],
-    ),
+    ...listQuery(session, filter),
+    select: useCallback((list) => listAfter(waiting, list, filter), [filter, waiting]),
   });
 
   function loadMore() {
     if (!query.data?.nextCursor) return;
-    queryClient.setQueryData(queryKey, (list) => ({
+    session.queryClient.setQueryData(mailKeys.list(filter), (list) => ({
       ...list,
-      wanted: list.items.length + listLimits.usualPage,
+      wanted: list.items.length + listLimits.largestPage,
     }));
     query.refetch();
   }
@@ -53,35 +45,91 @@ export function useMessageList(folderId, priority) {
   return { query, loadMore };
 }
 
-/** `message` is there as soon as any list knows it; `body` is the query for its content. */
-export function useMessage(id) {
-  const { http, queryClient } = useSession();
-  const path = `/messages/${encodeURIComponent(id)}`;
-  const body = useQuery({
+export function useMessageBody(id) {
+  const session = useSession();
+  return useQuery({
+    ...NOT_SAVED,
     queryKey: mailKeys.body(id),
-    queryFn: () => http.get(path),
-    staleTime: Infinity,
+    queryFn: () => loadBody(session, id),
+    staleTime: ({ state }) => (state.data && isUnsent(state.data) ? 0 : Infinity),
   });
-  const row = useQuery({ queryKey: mailKeys.row(id), queryFn: () => http.get(`${path}/row`) });
-  const waiting = useWaiting('changeMessage').filter(({ payload }) => payload.message.id === id);
-
-  const listed = queryClient
-    .getQueriesData({ queryKey: mailKeys.lists })
-    .map(([, list]) => list?.items.find((item) => item.id === id));
-  const [newest] = [row.data, body.data, ...listed]
-    .filter(Boolean)
-    .sort((left, right) => right.changeNo - left.changeNo);
-  const message =
-    newest && Object.assign({}, newest, ...waiting.map(({ payload }) => payload.changes));
-  return { message, body };
 }
 
-/** Takes a message and `{ priority }`, or any of `{ read, folderId }`. */
-export function useChangeMessage() {
-  const write = useWrite('changeMessage');
-  // Parsing leaves the body out of the outbox.
+/** `message` is there as soon as any list knows it; `body` is the query for its content. */
+export function useMessage(id) {
+  const session = useSession();
+  const waiting = useWaitingChanges();
+  const body = useMessageBody(id);
+  const findIn = (rows) => rows?.find((row) => row.id === id) ?? null;
+  const row = useQuery({
+    ...NOT_SAVED,
+    queryKey: mailKeys.row(id),
+    queryFn: () =>
+      askOrRecall(
+        session,
+        () => session.http.get(`/messages/${encodeURIComponent(id)}/row`),
+        findIn,
+      ),
+  });
+  if (row.error?.status === 404) return { body: { error: row.error } };
+
+  const listed = session.queryClient
+    .getQueriesData({ queryKey: mailKeys.lists })
+    .map(([, list]) => findIn(list?.items));
+  // A kept body's own row may be weeks old, so it serves only when no other comes.
+  const [latest] = [row.data, ...listed, !row.isPending && body.data]
+    .filter(Boolean)
+    .sort(latestFirst);
+  return { message: latest && messageAfter(waiting, latest), body };
+}
+
+/** The messages of this one's thread, itself among them, newest first. */
+export function useConversation({ id, threadKey, folderId }) {
+  const session = useSession();
+  const waiting = useWaitingChanges();
+  const { data: folders = [] } = useFolders();
+  const { data = [] } = useQuery({
+    ...NOT_SAVED,
+    queryKey: mailKeys.conversation(id),
+    queryFn: () =>
+      askOrRecall(
+        session,
+        async () => (await session.http.get(`/messages/${id}/conversation`)).items,
+        (rows) => rows.filter((row) => row.threadKey === threadKey && !isUnsent(row)),
+      ),
+  });
+  const shownFolders = folders.filter((folder) => folder.id === folderId || !isBin(folder));
+  return data
+    .map((row) => messageAfter(waiting, row))
+    .filter((row) => shownFolders.some((folder) => folder.id === row.folderId));
+}
+
+function useMessagesWrite(kind) {
+  const { outbox } = useSession();
   return useCallback(
-    (message, changes) => write({ message: messageRow.parse(message), changes }),
-    [write],
+    (messages, changes) => {
+      // Parsing leaves the body out of the outbox.
+      const rows = messages.map((message) => messageRow.parse(message));
+      while (rows.length > 0)
+        outbox.add(kind, { messages: rows.splice(0, mailboxLimits.changedAtOnce), changes });
+    },
+    [outbox, kind],
   );
+}
+
+/** Takes messages and any of `{ read, flagged, folderId }`. */
+export const useChangeMessages = () => useMessagesWrite('changeMessages');
+
+/** The same for one message, which may instead be given a `{ priority }`. */
+export function useChangeMessage() {
+  const changeMessages = useChangeMessages();
+  return useCallback((message, changes) => changeMessages([message], changes), [changeMessages]);
+}
+
+export const useDeleteForGood = () => useMessagesWrite('deleteMessages');
+
+/** Opening a message on the server gives its failed summary another try. Offline, the next opening does. */
+export function useRetrySummary() {
+  const { http } = useSession();
+  return ({ id }) => http.get(`/messages/${id}`).catch(() => {});
 }

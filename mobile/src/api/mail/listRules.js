@@ -1,10 +1,16 @@
-const newestFirst = (left, right) => {
+export const newestFirst = (left, right) => {
   const [a, b] = [left.receivedAt + left.id, right.receivedAt + right.id];
   return Number(a < b) - Number(a > b);
 };
 
-const belongsIn = ({ folderId, priority }, message) =>
+export const belongsIn = ({ folderId, priority }, message) =>
   message.folderId === folderId && (!priority || message.priority === priority);
+
+/** The rows of an answer from the change feed. One that was deleted for good is in no folder. */
+export const rowsOf = ({ items, removedIds }) => [
+  ...items,
+  ...removedIds.map((id) => ({ id, folderId: null })),
+];
 
 /**
  * A loaded list with changed messages put in, moved or taken out. A message older than the
@@ -24,21 +30,4 @@ export function withMessages(list, filter, changed) {
 export function withPage(list, filter, { items, nextCursor }) {
   const { id, receivedAt } = items.at(-1) ?? {};
   return withMessages({ ...list, nextCursor, edge: { id, receivedAt } }, filter, items);
-}
-
-/** The folders' unread counts once a message has gone from `before` to `after`. */
-export function withCountsMoved(folders, before, after) {
-  const counted = (folder, message, step) => {
-    if (message.read || message.folderId !== folder.id) return folder;
-    const moved = (count) => Math.max(0, count + step);
-    return {
-      ...folder,
-      unreadCount: moved(folder.unreadCount),
-      unreadByPriority: {
-        ...folder.unreadByPriority,
-        [message.priority]: moved(folder.unreadByPriority[message.priority]),
-      },
-    };
-  };
-  return folders.map((folder) => counted(counted(folder, before, -1), after, 1));
 }

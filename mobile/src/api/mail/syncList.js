@@ -1,27 +1,33 @@
-import { withMessages, withPage } from './listRules';
+import { listLimits, mailboxLimits } from '@turna/common/limits';
+import { rowsOf, withMessages, withPage } from './listRules';
 
 /**
- * Brings a cached list up to date by asking only what changed since its counter,
- * then loads pages until it holds the `wanted` number of rows.
+ * Brings a cached list up to date by asking only what changed since its counter, then loads pages
+ * until it holds the `wanted` number of rows. A list that has grown to twice that starts afresh.
  */
 export async function syncList(http, filter, cached) {
-  const page = (cursor) => http.get('/messages', { params: { ...filter, cursor } });
+  const wanted = cached?.wanted ?? mailboxLimits.offlinePerFolder;
+
+  function pageAfter({ items, nextCursor: cursor }) {
+    const limit = Math.min(
+      Math.max(wanted - items.length, listLimits.usualPage),
+      listLimits.largestPage,
+    );
+    return http.get('/messages', { params: { ...filter, cursor, limit } });
+  }
 
   async function caughtUp() {
-    const changes =
-      cached && (await http.get('/messages/changes', { params: { since: cached.changeNo } }));
-    if (changes && !changes.reload)
-      return { ...withMessages(cached, filter, changes.items), changeNo: changes.changeNo };
-    const first = await page();
-    return withPage(
-      { items: [], changeNo: first.changeNo, wanted: first.items.length },
-      filter,
-      first,
-    );
+    if (cached && cached.items.length <= 2 * wanted) {
+      const changes = await http.get('/messages/changes', { params: { since: cached.changeNo } });
+      if (!changes.reload)
+        return { ...withMessages(cached, filter, rowsOf(changes)), changeNo: changes.changeNo };
+    }
+    const first = await pageAfter({ items: [] });
+    return withPage({ items: [], changeNo: first.changeNo, wanted }, filter, first);
   }
 
   let list = await caughtUp();
-  while (list.nextCursor && list.items.length < list.wanted)
-    list = withPage(list, filter, await page(list.nextCursor));
+  while (list.nextCursor && list.items.length < wanted)
+    list = withPage(list, filter, await pageAfter(list));
   return list;
 }

@@ -1,26 +1,57 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { foldersAfter, listAfter, messageAfter } from './effects';
 import { mailKeys } from './keys';
-import { withCountsMoved, withMessages } from './listRules';
 
-function settleChange({ queryClient }, saved, { message }) {
-  for (const [key, list] of queryClient.getQueriesData({ queryKey: mailKeys.lists })) {
-    if (list) queryClient.setQueryData(key, withMessages(list, key.at(-1), [saved]));
-  }
-  queryClient.setQueryData(mailKeys.row(saved.id), saved);
-  queryClient.setQueryData(
-    mailKeys.folders,
-    (folders) => folders && withCountsMoved(folders, message, saved),
+function settle({ queryClient }, { changeNo }, write) {
+  const update = (queryKey, change) => {
+    for (const [key, data] of queryClient.getQueriesData({ queryKey })) {
+      const changed = data && replaceEqualDeep(data, change(data, key.at(-1)));
+      // Each one that is set is also saved on the device.
+      if (changed !== data) queryClient.setQueryData(key, changed);
+    }
+  };
+  // What was fetched after the write holds it already, and perhaps later changes too.
+  const row = (known) => (known.changeNo < changeNo ? messageAfter([write], known) : known);
+
+  update(mailKeys.folders, (folders) => foldersAfter([write], folders));
+  update(mailKeys.lists, (list, filter) =>
+    list.changeNo < changeNo ? listAfter([write], list, filter) : list,
   );
+  update(mailKeys.rows, row);
+  update(mailKeys.conversations, (rows) => rows.map(row));
+  update(mailKeys.searches, (found) => ({
+    ...found,
+    pages: found.pages.map((page) => ({ ...page, items: page.items.map(row) })),
+  }));
 }
 
-export const mailWrites = {
-  // The payload holds the row as it was, so that other lists and counts can show the change offline.
-  changeMessage: {
-    topic: 'mail',
-    lane: ({ message }) => `message ${message.id}`,
-    send: ({ http }, { message, changes }) =>
-      changes.priority
-        ? http.post(`/messages/${message.id}/priority`, changes)
-        : http.patch(`/messages/${message.id}`, changes),
-    settle: settleChange,
-  },
+const calls = {
+  changeMessages: (http, { messages, changes }) =>
+    changes.priority
+      ? http.post(`/messages/${messages[0].id}/priority`, changes)
+      : http.patch('/messages', { ids: messages.map(({ id }) => id), ...changes }),
+  deleteMessages: (http, { messages }) =>
+    http.post('/messages/delete', { ids: messages.map(({ id }) => id) }),
+  createFolder: (http, folder) => http.post('/folders', folder),
+  renameFolder: (http, { id, name }) => http.patch(`/folders/${id}`, { name }),
+  // A repeat finds the folder gone, which is what was wanted.
+  deleteFolder: (http, { id }) =>
+    http
+      .delete(`/folders/${id}`)
+      .catch((error) => (error.status === 404 ? {} : Promise.reject(error))),
+  emptyFolder: (http, { folderId, ...sweep }) => http.post(`/folders/${folderId}/empty`, sweep),
+  markFolderRead: (http, { folderId, ...sweep }) => http.post(`/folders/${folderId}/read`, sweep),
 };
+
+export const mailWrites = Object.fromEntries(
+  Object.entries(calls).map(([kind, call]) => [
+    kind,
+    {
+      topic: 'mail',
+      // One lane for all: a move must not overtake the making of its folder.
+      lane: () => 'mailbox',
+      send: ({ http }, payload) => call(http, payload),
+      settle: (session, answer, payload) => settle(session, answer, { kind, payload }),
+    },
+  ]),
+);

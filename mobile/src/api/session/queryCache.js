@@ -10,6 +10,9 @@ const PREFIX = 'cache';
 const SHAPE = '1';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+/** For what is cached in `cacheStorage` outside React Query, and wiped with the rest. */
+export const cacheKey = (name) => `${PREFIX}${SHAPE}-${name}`;
+
 export const wipeCache = (storage) => removeKeys(storage, (key) => key.startsWith(PREFIX));
 
 /**
@@ -19,12 +22,19 @@ export const wipeCache = (storage) => removeKeys(storage, (key) => key.startsWit
 export function openQueryCache({ services: { storage }, store }) {
   let open = true;
 
+  // A save that is late for the session's end must not outlive the wipe.
+  const cacheStorage = {
+    ...storage,
+    setItem: async (key, value) =>
+      open &&
+      storage.setItem(key, value).then(
+        () => true,
+        () => false,
+      ),
+  };
+
   const persister = createQueryPersister({
-    // A save that is late for the session's end must not outlive the wipe.
-    storage: {
-      ...storage,
-      setItem: (key, value) => open && storage.setItem(key, value).catch(() => {}),
-    },
+    storage: cacheStorage,
     prefix: PREFIX,
     buster: SHAPE,
     maxAge: signInLimits.sessionDays * DAY_MS,
@@ -64,5 +74,5 @@ export function openQueryCache({ services: { storage }, store }) {
     queryClient.clear();
   }
 
-  return { queryClient, close };
+  return { queryClient, cacheStorage, close };
 }

@@ -21,6 +21,7 @@ export async function openSession(given) {
     http: createHttp(given),
     socket: live.socket,
     queryClient: cache.queryClient,
+    cacheStorage: cache.cacheStorage,
     refresh,
   };
   session.outbox = startOutbox({ session, shelf, writes, waiting });

@@ -2,7 +2,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useFolders } from '../../api/mail/hooks';
 import { MailListScreen } from '../../screens/mail/MailListScreen';
 import { MessageScreen } from '../../screens/mail/MessageScreen';
-import { mailText, messageText } from '../../strings/mail';
+import { SearchScreen } from '../../screens/mail/SearchScreen';
+import { SenderRulesScreen } from '../../screens/mail/SenderRulesScreen';
+import { mailText, messageText, searchText, senderRuleText } from '../../strings/mail';
 
 const useUnreadMail = () =>
   useFolders().data?.find((folder) => folder.kind === 'inbox').unreadCount;
@@ -19,6 +21,19 @@ export const mailArea = {
   },
   screens: [
     { name: 'Message', path: 'ileti/:id', title: messageText.title, component: MessageScreen },
+    {
+      name: 'MailSearch',
+      path: 'postada-ara',
+      title: searchText.field,
+      component: SearchScreen,
+      emptyDetail: mailText.pickOne,
+    },
+    {
+      name: 'SenderRules',
+      path: 'gonderen-kurallari',
+      title: senderRuleText.title,
+      component: SenderRulesScreen,
+    },
   ],
   targets: { message: 'Message' },
 };

@@ -1,88 +1,52 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
-import { Platform, View } from 'react-native';
-import { useFolders } from '../../api/mail/hooks';
-import { useSession } from '../../api/session/context';
-import { IconButton } from '../../components/Button';
+import { isBin } from '@turna/common/folders';
+import { View } from 'react-native';
+import { useSweep } from '../../api/mail/folderHooks';
+import { useFolders, useMessageList } from '../../api/mail/hooks';
 import { TabHeader } from '../../components/Header';
-import { Icon } from '../../components/Icon';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Segment } from '../../components/Segment';
 import { RowsSkeleton } from '../../components/Skeleton';
-import { Tap } from '../../components/Tap';
-import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { mailText, priorityNames } from '../../strings/mail';
-import { FolderSheet } from './components/FolderSheet';
+import { BinBar } from './components/BinBar';
+import { FolderHeader } from './components/FolderHeader';
+import { FolderMenu } from './components/FolderMenu';
 import { MessageList } from './components/MessageList';
+import { SelectionHeader } from './components/SelectionHeader';
+import { useSelection } from './hooks/useSelection';
 
-function FolderSwitch({ folder, onChoose }) {
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <Tap
-        label={mailText.switchFolder(folder.name)}
-        className="min-h-11 max-w-full flex-row items-center gap-1.5 rounded-thumb"
-        onPress={() => setOpen(true)}
-      >
-        <Text size="display" lines={1} className="shrink">
-          {folder.name}
-        </Text>
-        <Icon as={ChevronDown} tone="textMuted" />
-      </Tap>
-      {open && (
-        <FolderSheet
-          title={mailText.folders}
-          currentId={folder.id}
-          onChoose={onChoose}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
-  );
-}
-
-export function MailListScreen({ route: { params = {} }, navigation }) {
-  const { refresh } = useSession();
+function FolderView({ folder, priority, onPriority }) {
   const { wide } = useLayout();
-  const folders = useFolders();
-  const folder = folders.data?.find(({ id }) => id === params.folderId) ?? folders.data?.[0];
-  const chosenPriority = Object.hasOwn(priorityNames, params.priority)
-    ? params.priority
-    : 'important';
-  const priority = folder?.kind === 'inbox' ? chosenPriority : undefined;
+  const { query, loadMore } = useMessageList(folder.id, priority);
+  const items = query.data?.items ?? [];
+  const selection = useSelection(items);
+  const sweep = useSweep({ folderId: folder.id, priority }, query.data);
+  const hasMail = items.length > 0;
+  const unread = priority ? folder.unreadByPriority[priority] : folder.unreadCount;
 
-  const header = (
-    <TabHeader
-      title={
-        folder ? (
-          <FolderSwitch
-            folder={folder}
-            onChoose={({ id }) => navigation.setParams({ folderId: id })}
-          />
-        ) : (
-          mailText.title
-        )
-      }
-    >
-      {/* A browser has no pull to refresh. */}
-      {Platform.OS === 'web' && (
-        <IconButton
-          kind="quiet"
-          icon={RefreshCw}
-          label={mailText.refresh}
-          onPress={() => refresh('mail')}
+  function choosePriority(chosen) {
+    selection.clear();
+    onPriority(chosen);
+  }
+
+  const header =
+    selection.messages.length > 0 ? (
+      <SelectionHeader selection={selection} />
+    ) : (
+      <FolderHeader folder={folder}>
+        <FolderMenu
+          folder={folder}
+          onSelectAll={hasMail && selection.selectAll}
+          onMarkAllRead={hasMail && unread > 0 && (() => sweep('markFolderRead'))}
         />
-      )}
-    </TabHeader>
-  );
+      </FolderHeader>
+    );
 
   return (
     <Screen glow={!wide} header={header}>
-      {priority && (
-        <View className="px-4 py-1">
+      <View className="px-4 py-1">
+        {priority && (
           <Segment
             label={mailText.priority}
             options={Object.entries(priorityNames).map(([value, title]) => ({
@@ -91,15 +55,46 @@ export function MailListScreen({ route: { params = {} }, navigation }) {
               count: folder.unreadByPriority[value],
             }))}
             value={priority}
-            onChange={(chosen) => navigation.setParams({ priority: chosen })}
+            onChange={choosePriority}
           />
-        </View>
+        )}
+      </View>
+      {isBin(folder) && query.data && (
+        <BinBar folder={folder} onEmpty={() => sweep('emptyFolder')} />
       )}
-      <Loaded query={folders} skeleton={<RowsSkeleton />}>
-        {() => (
-          <MessageList key={`${folder.id} ${priority}`} folderId={folder.id} priority={priority} />
+      <Loaded query={query} skeleton={<RowsSkeleton />}>
+        {({ nextCursor }) => (
+          <MessageList
+            key={`${folder.id} ${priority}`}
+            folder={folder}
+            priority={priority}
+            items={items}
+            selection={selection}
+            loadingMore={Boolean(nextCursor) && query.isFetching}
+            onEndReached={loadMore}
+          />
         )}
       </Loaded>
     </Screen>
+  );
+}
+
+export function MailListScreen({ route: { params = {} }, navigation }) {
+  const folders = useFolders();
+  const folder = folders.data?.find(({ id }) => id === params.folderId) ?? folders.data?.[0];
+  if (!folder)
+    return (
+      <Screen header={<TabHeader title={mailText.title} />}>
+        <Loaded query={folders} skeleton={<RowsSkeleton />} />
+      </Screen>
+    );
+
+  const chosen = Object.hasOwn(priorityNames, params.priority) ? params.priority : 'important';
+  return (
+    <FolderView
+      folder={folder}
+      priority={folder.kind === 'inbox' ? chosen : undefined}
+      onPriority={(priority) => navigation.setParams({ priority })}
+    />
   );
 }

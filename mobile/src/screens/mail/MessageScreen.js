@@ -1,45 +1,38 @@
 import { ScrollView, View } from 'react-native';
-import { Header } from '../../components/Header';
-import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { TextSkeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
-import { mailText } from '../../strings/mail';
-import { AttachmentList } from './components/AttachmentList';
-import { MessageActions } from './components/MessageActions';
-import { MessageBody } from './components/MessageBody';
+import { useShortcuts } from '../../hooks/useShortcuts';
+import { Conversation, NewerInConversation } from './components/Conversation';
+import { JunkNotice } from './components/JunkNotice';
+import { MessageContent } from './components/MessageContent';
 import { MessageSummary } from './components/MessageSummary';
+import { MessageTitle } from './components/MessageTitle';
+import { MessageToolbar } from './components/MessageToolbar';
 import { SenderBlock } from './components/SenderBlock';
 import { useOpenedMessage } from './hooks/useOpenedMessage';
 
-export function MessageScreen({ route }) {
+export function MessageScreen({ route, navigation }) {
   const { message, body } = useOpenedMessage(route.params.id);
   const { gutter, listEnd } = useLayout();
+  useShortcuts({ Escape: navigation.goBack });
 
   return (
-    <Screen header={<Header>{message && <MessageActions message={message} />}</Header>}>
+    <Screen header={<MessageToolbar message={message} />}>
       <ScrollView
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter, paddingBottom: listEnd }}
       >
         <View className="max-w-[760px] grow gap-3 pt-2">
           {message && (
             <>
-              <Text role="heading" size="title" selectable>
-                {message.subject || mailText.noSubject}
-              </Text>
+              <MessageTitle message={message} />
               <SenderBlock message={message} />
+              <JunkNotice message={message} />
+              <NewerInConversation message={message} />
               <MessageSummary message={message} />
             </>
           )}
-          <Loaded query={body} skeleton={<TextSkeleton lines={8} />}>
-            {(content) => (
-              <>
-                <MessageBody content={content} />
-                <AttachmentList attachments={content.attachments} />
-              </>
-            )}
-          </Loaded>
+          <MessageContent body={body} />
+          {message && <Conversation message={message} />}
         </View>
       </ScrollView>
     </Screen>

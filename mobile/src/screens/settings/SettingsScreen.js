@@ -8,6 +8,7 @@ import { settingsText } from '../../strings/settings';
 import { NotificationSettings } from './components/NotificationSettings';
 import { PrivacyLink } from './components/PrivacyLink';
 import { ProfileCard } from './components/ProfileCard';
+import { SenderRulesLink } from './components/SenderRulesLink';
 import { SignatureSetting } from './components/SignatureSetting';
 import { SignOutButton } from './components/SignOutButton';
 import { ThemeSetting } from './components/ThemeSetting';
@@ -20,6 +21,7 @@ export function SettingsScreen() {
         <SignatureSetting />
         <NotificationSettings />
         <ThemeSetting />
+        <SenderRulesLink />
         <PrivacyLink />
         <SignOutButton />
         <View className="items-center gap-1">

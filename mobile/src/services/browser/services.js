@@ -3,6 +3,7 @@ import { onFileDrop } from './fileDrop';
 import { files } from './files';
 import { HtmlFrame } from './HtmlFrame';
 import { openKeptFiles } from './keptFiles';
+import { onShortcut } from './keyboard';
 import { openStorage } from './storage';
 
 const TOKEN_KEY = 'sessionToken';
@@ -24,6 +25,7 @@ export function platformServices() {
     exclusively: (name, work) => navigator.locks.request(name, work),
     openLink: async (url) => void window.open(url, '_blank', 'noopener,noreferrer'),
     newId,
+    onShortcut,
     files,
     keptFiles: openKeptFiles(),
     onFileDrop,

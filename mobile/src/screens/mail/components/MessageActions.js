@@ -1,52 +1,51 @@
-import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useFolders } from '../../../api/mail/hooks';
+import { useFolderOfKind } from '../../../api/mail/folderHooks';
 import { IconButton } from '../../../components/Button';
+import { useShortcuts } from '../../../hooks/useShortcuts';
 import { messageText } from '../../../strings/mail';
-import { useMoveMessage } from '../hooks/useMoveMessage';
+import { canMoveTo, useMoveMessages } from '../hooks/useMoveMessages';
+import { useRemoveMessages } from '../hooks/useRemoveMessages';
 import { FolderSheet } from './FolderSheet';
-import { PriorityChip } from './PriorityChip';
 
-const SHORTCUTS = {
-  archive: { icon: Archive, label: messageText.archive },
-  trash: { icon: Trash, label: messageText.remove },
-};
-
-export function MessageActions({ message }) {
-  const navigation = useNavigation();
-  const moveMessage = useMoveMessage();
-  const { data: folders = [] } = useFolders();
-  const [sheet, setSheet] = useState(null);
-  const closeSheet = () => setSheet(null);
-
-  const canReceive = (folder) =>
-    folder.id !== message.folderId && !['drafts', 'sent'].includes(folder.kind);
+/** Move, archive and delete, for messages of one folder. `onDone` follows each of them. */
+export function MessageActions({ messages, keyScope, onDone }) {
+  const moveMessages = useMoveMessages();
+  const { remove, question } = useRemoveMessages(messages[0].folderId, onDone);
+  const archiveFolder = useFolderOfKind('archive');
+  const [choosing, setChoosing] = useState(false);
+  const takesAll = (folder) => messages.every((message) => canMoveTo(folder, message));
 
   function moveTo(folder) {
-    moveMessage(message, folder);
-    navigation.goBack();
+    moveMessages(messages, folder);
+    onDone();
   }
+
+  const choose = () => setChoosing(true);
+  const archive = archiveFolder && takesAll(archiveFolder) && (() => moveTo(archiveFolder));
+  const discard = () => remove(messages);
+  useShortcuts(
+    archiveFolder ? { v: choose, e: archive, '#': discard, Delete: discard } : {},
+    keyScope,
+  );
+  if (!archiveFolder) return null;
 
   return (
     <>
-      <PriorityChip message={message} />
-      <IconButton icon={FolderInput} label={messageText.move} onPress={() => setSheet('folder')} />
-      {folders
-        .filter((folder) => folder.kind in SHORTCUTS && canReceive(folder))
-        .map((folder) => (
-          <IconButton key={folder.id} {...SHORTCUTS[folder.kind]} onPress={() => moveTo(folder)} />
-        ))}
-      {sheet === 'folder' && (
+      <IconButton icon={FolderInput} label={messageText.move} onPress={choose} />
+      {archive && <IconButton icon={Archive} label={messageText.archive} onPress={archive} />}
+      <IconButton icon={Trash} label={messageText.remove} onPress={discard} />
+      {choosing && (
         <FolderSheet
           title={messageText.move}
-          offers={canReceive}
+          offers={takesAll}
           onChoose={moveTo}
-          onClose={closeSheet}
+          onClose={() => setChoosing(false)}
         />
       )}
+      {question}
     </>
   );
 }

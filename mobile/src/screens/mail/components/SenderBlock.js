@@ -12,20 +12,22 @@ import { Icon } from '../../../components/Icon';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { useClock } from '../../../hooks/useClock';
+import { useLayout } from '../../../hooks/useLayout';
 import { mailText, messageText } from '../../../strings/mail';
 
 const inFull = (addresses) =>
   addresses.map(({ name, email }) => [name, email].filter(Boolean).join(' · ')).join('\n');
 
-function Details({ message: { from, to, cc, receivedAt }, timeZone }) {
+const fullMoment = (instant, timeZone) =>
+  `${formatDay(dayOf(instant, timeZone))} ${formatTime(instant, timeZone)}`;
+
+function Details({ message: { from, to, cc, bcc, receivedAt }, timeZone }) {
   const rows = [
     [messageText.from, inFull([from])],
     [messageText.to, inFull(to)],
     [messageText.cc, inFull(cc)],
-    [
-      messageText.date,
-      `${formatDay(dayOf(receivedAt, timeZone))} ${formatTime(receivedAt, timeZone)}`,
-    ],
+    [messageText.bcc, inFull(bcc)],
+    [messageText.date, fullMoment(receivedAt, timeZone)],
   ];
   return (
     <Card className="gap-1.5 p-3.5">
@@ -48,6 +50,7 @@ function Details({ message: { from, to, cc, receivedAt }, timeZone }) {
 export function SenderBlock({ message }) {
   const me = useMe();
   const clock = useClock();
+  const { wide, roomy } = useLayout();
   const [open, setOpen] = useState(false);
   const sender = labelOf(message.from) || mailText.noSender;
   const recipients = [...message.to, ...message.cc].map((address) =>
@@ -65,11 +68,16 @@ export function SenderBlock({ message }) {
         <Avatar {...message.from} />
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
-            <Text weight="semibold" lines={1} className="flex-1">
+            <Text weight="semibold" lines={1} className="shrink">
               {sender}
             </Text>
+            <Text size="caption" tone="textMuted" lines={1} className="flex-1">
+              {wide && message.from.name && message.from.email}
+            </Text>
             <Text size="meta" tone="textMuted">
-              {formatMoment(message.receivedAt, clock)}
+              {roomy
+                ? fullMoment(message.receivedAt, clock.timeZone)
+                : formatMoment(message.receivedAt, clock)}
             </Text>
           </View>
           <View className="flex-row items-center gap-1">

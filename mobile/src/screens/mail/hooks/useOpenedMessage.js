@@ -1,14 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useChangeMessage, useMessage } from '../../../api/mail/hooks';
+import { useChangeMessage, useMessage, useRetrySummary } from '../../../api/mail/hooks';
 
 /** A message on screen. Opening it marks it read, and gives a failed summary another try. */
 export function useOpenedMessage(id) {
   const { message, body } = useMessage(id);
   const changeMessage = useChangeMessage();
+  const retrySummary = useRetrySummary();
 
   const onOpened = useEffectEvent(() => {
     if (!message.read) changeMessage(message, { read: true });
-    if (message.aiStatus === 'failed') body.refetch({ cancelRefetch: false });
+    if (message.aiStatus === 'failed') retrySummary(message);
   });
 
   const openedId = message?.id;

@@ -1,0 +1,32 @@
+import { selectOnline } from '../../store/connection';
+import { isUnreachable } from '../ApiError';
+import { newestFirst } from './listRules';
+import { foldersQuery, listFiltersOf, listQuery } from './queries';
+
+export const latestFirst = (left, right) => right.changeNo - left.changeNo;
+
+async function cachedRows(session) {
+  const { queryClient } = session;
+  const folders = await queryClient.ensureQueryData(foldersQuery(session));
+  const lists = await Promise.allSettled(
+    folders
+      .flatMap(listFiltersOf)
+      .map((filter) => queryClient.ensureQueryData(listQuery(session, filter))),
+  );
+  // Two lists may each hold a copy of a message that has moved.
+  const copies = lists
+    .flatMap(({ value }) => value?.items ?? [])
+    .sort(latestFirst)
+    .reverse();
+  return [...new Map(copies.map((row) => [row.id, row])).values()].sort(newestFirst);
+}
+
+/** The server's answer or, without a server, what `fromRows` makes of all the rows on the device. */
+export async function askOrRecall(session, ask, fromRows) {
+  try {
+    if (selectOnline(session.store.getState())) return await ask();
+  } catch (error) {
+    if (!isUnreachable(error)) throw error;
+  }
+  return fromRows(await cachedRows(session));
+}

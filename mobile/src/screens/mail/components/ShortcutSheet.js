@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Card } from '../../../components/Card';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { SwitchRow } from '../../../components/Toggles';
+import { preferencesChanged } from '../../../store/preferences';
+import { shortcutText } from '../../../strings/mail';
+
+export function ShortcutSheet({ onClose }) {
+  const dispatch = useDispatch();
+  const off = useSelector((state) => state.preferences.shortcutsOff);
+  return (
+    <Sheet title={shortcutText.title} onClose={onClose}>
+      <View className="flex-row flex-wrap gap-y-2">
+        {Object.entries(shortcutText.keys).map(([key, meaning]) => (
+          <View key={key} className="w-1/2 flex-row items-center gap-2 pr-2">
+            <View className="min-w-7 items-center rounded-md border border-border bg-raised p-1">
+              <Text size="caption" weight="semibold">
+                {key}
+              </Text>
+            </View>
+            <Text size="secondary" tone="textSoft" className="shrink">
+              {meaning}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Card>
+        <SwitchRow
+          title={shortcutText.use}
+          on={!off}
+          onChange={(on) => dispatch(preferencesChanged({ shortcutsOff: !on }))}
+        />
+      </Card>
+    </Sheet>
+  );
+}

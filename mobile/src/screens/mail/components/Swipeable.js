@@ -1,0 +1,93 @@
+import { useRef, useState } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { SwipeRow } from 'react-native-swipe-list-view';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+
+const COMMIT_SHARE = 0.4;
+const TILE_INSET = 8;
+const TILE_GAP = 6;
+// More than a thumb wobbles during a tap or a scroll.
+const START_DISTANCE = 12;
+const SPRING = {
+  friction: 12,
+  tension: 120,
+  restSpeedThreshold: 200,
+  restDisplacementThreshold: 20,
+};
+
+// `side` is -1 for the tile at the row's left and 1 for that at its right.
+function Tile({ action: { icon, title, fill }, side, width, offset }) {
+  const translateX = Animated.add(offset, side * (width - TILE_INSET + TILE_GAP));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateX }] }]}>
+      <View
+        className={`flex-1 justify-center rounded-field ${fill} ${side < 0 ? 'items-end' : 'items-start'}`}
+      >
+        <View className="w-20 items-center gap-1">
+          <Icon as={icon} tone="onStatus" />
+          <Text size="caption" weight="semibold" tone="onStatus">
+            {title}
+          </Text>
+        </View>
+      </View>
+    </Animated.View>
+  );
+}
+
+// SwipeRow hands `swipeAnimatedValue` to both of its children.
+const Underside = ({ shown, toRight, toLeft, width, swipeAnimatedValue: offset }) =>
+  shown && (
+    <View aria-hidden className="mx-2 my-1 flex-1 overflow-hidden rounded-field">
+      {toRight && <Tile action={toRight} side={-1} width={width} offset={offset} />}
+      <Tile action={toLeft} side={1} width={width} offset={offset} />
+    </View>
+  );
+
+const Face = ({ lifted, onLayout, children }) => (
+  <View className={lifted ? 'overflow-hidden rounded-card bg-raised' : ''} onLayout={onLayout}>
+    {children}
+  </View>
+);
+
+/**
+ * A row that follows the finger. `toLeft` and the optional `toRight` are `{ icon, title, fill, run }`.
+ * `children(swiping)` must ignore presses while swiping: a mouse ends its drag with a click.
+ */
+export function Swipeable({ toRight, toLeft, setScrollEnabled, children }) {
+  const row = useRef(null);
+  const [width, setWidth] = useState(0);
+  const [swiping, setSwiping] = useState(false);
+
+  function commit(action) {
+    action.run();
+    row.current?.closeRowWithoutAnimation();
+  }
+
+  return (
+    <SwipeRow
+      ref={row}
+      style={{ overflow: 'hidden' }}
+      closeOnRowPress={false}
+      disableHiddenLayoutCalculation
+      disableRightSwipe={!toRight}
+      directionalDistanceChangeThreshold={START_DISTANCE}
+      leftActivationValue={width * COMMIT_SHARE}
+      rightActivationValue={-width * COMMIT_SHARE}
+      leftActionValue={width}
+      rightActionValue={-width}
+      onLeftAction={() => commit(toRight)}
+      onRightAction={() => commit(toLeft)}
+      swipeGestureBegan={() => setSwiping(true)}
+      onRowDidClose={() => setSwiping(false)}
+      setScrollEnabled={setScrollEnabled}
+      useNativeDriver={Platform.OS !== 'web'}
+      {...SPRING}
+    >
+      <Underside shown={swiping} toRight={toRight} toLeft={toLeft} width={width} />
+      <Face lifted={swiping} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {children(swiping)}
+      </Face>
+    </SwipeRow>
+  );
+}

@@ -1,0 +1,50 @@
+import { useCallback, useRef } from 'react';
+import { useStore } from 'react-redux';
+import { newestFirst } from '../../../api/mail/listRules';
+import { useDetail } from '../../../hooks/useDetail';
+import { useLayout } from '../../../hooks/useLayout';
+import { useShortcuts } from '../../../hooks/useShortcuts';
+import { toastHidden } from '../../../store/toast';
+import { commonText } from '../../../strings/common';
+
+/** Opening a list's messages, by tap or by keyboard. Give the FlashList `listRef`. */
+export function useListBrowsing(items, moreShortcuts) {
+  const store = useStore();
+  const { opened, openDetail } = useDetail();
+  const { wide } = useLayout();
+  const listRef = useRef(null);
+  // Remembered, so that the next key goes on from a message that has just been archived.
+  const lastOpened = useRef(null);
+  const current = items.find(({ id }) => id === opened?.params?.id);
+
+  const open = useCallback(
+    (message) => {
+      lastOpened.current = message;
+      openDetail('Message', { id: message.id });
+    },
+    [openDetail],
+  );
+
+  function step(direction) {
+    const from = current ?? lastOpened.current;
+    const beyond = items.filter((row) => !from || newestFirst(row, from) === direction);
+    const item = beyond.at(from && direction < 0 ? -1 : 0);
+    if (!item) return;
+    open(item);
+    listRef.current?.scrollToItem({ item, viewPosition: 0.5 });
+  }
+
+  function undo() {
+    const action = store.getState().toast?.action;
+    if (action?.label !== commonText.undo) return;
+    store.dispatch(toastHidden());
+    action.onPress();
+  }
+
+  useShortcuts(
+    { j: () => step(1), k: () => step(-1), z: undo, ...moreShortcuts?.(current) },
+    { under: 'Message' },
+  );
+
+  return { listRef, open, openedId: wide ? current?.id : undefined };
+}
