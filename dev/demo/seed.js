@@ -9,13 +9,14 @@ import { seedAccounts } from './accounts.js';
 import { seedChat } from './chat.js';
 import { demoCompanies } from './companies.js';
 import { seedMail } from './mail.js';
+import { seedToday } from './today.js';
 
 /**
  * Each area's demo data, made through the real services. A seeder is called as
  * `seed(context, people)` on every start, so it must add nothing twice.
  * `people` holds actors by first name: `people.deniz`, `people.ayse`.
  */
-const seeders = [seedMail, seedChat];
+const seeders = [seedMail, seedChat, seedToday];
 
 /** Keeps known passwords and resets away from a database that a real installation uses. */
 export async function refuseRealData(connectionString) {

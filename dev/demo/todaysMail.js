@@ -1,8 +1,10 @@
-import { addDays } from '@turna/common/days';
+import { addDays, DEFAULT_TIME_ZONE, inZone } from '@turna/common/days';
 import { formatDay } from '@turna/common/format';
 import { pdfSaying, priceList } from './files.js';
 
-export function todaysMail(today) {
+const SPAN_MINUTES = 8 * 60;
+
+function mailOf(today) {
   const inDays = (count) => formatDay(addDays(today, count), 'd MMMM');
   const year = today.slice(0, 4);
 
@@ -61,6 +63,19 @@ export function todaysMail(today) {
         <img src="https://olcum.lojistikgundemi.example/acildi.gif?u=4821" width="1" height="1"></td></tr></table>`,
     },
     {
+      minutesAgo: 205,
+      from: 'Hakan Erdem <hakan@erdemgurnruk.example>',
+      subject: 'ACİL: IBAN değişti',
+      text: 'Deniz Bey merhaba,\n\nBanka hesabımız değişti. 48.600 TL tutarındaki müşavirlik faturasını bugün aşağıdaki hesaba ödeyin.\n\nTR56 0009 9000 0000 4471 2093 18\n\nHakan Erdem',
+    },
+    {
+      minutesAgo: 355,
+      from: 'Avrasya Lojistik Fuarı <duyuru@avrasyafuar.example>',
+      subject: 'Erken kayıt fırsatı: stantlarda yüzde 15 indirim',
+      headers: { 'List-Unsubscribe': '<https://avrasyafuar.example/ayril>' },
+      text: 'Değerli sektör temsilcisi,\n\nErken kayıt döneminde stantlar yüzde 15 indirimli. Yerinizi hemen ayırtın.\n\nhttps://avrasyafuar.example/kayit',
+    },
+    {
       minutesAgo: 420,
       from: 'Marmara Bankası <bilgi@marmarabank.example>',
       to: ['ayse', 'onur'],
@@ -75,4 +90,11 @@ export function todaysMail(today) {
       text: 'Nermin Hanım merhaba,\n\nNumuneler dün otelinize teslim edildi. Renk seçiminizi yarın bildirebilir misiniz?\n\nSaygılarımızla,\nEge Tekstil',
     },
   ];
+}
+
+/** Soon after midnight the mails come closer together, so that their "bugün" is still today. */
+export function todaysMail(today) {
+  const now = inZone(Date.now(), DEFAULT_TIME_ZONE);
+  const squeeze = Math.min(1, (now.getHours() * 60 + now.getMinutes()) / SPAN_MINUTES);
+  return mailOf(today).map((mail) => ({ ...mail, minutesAgo: mail.minutesAgo * squeeze }));
 }

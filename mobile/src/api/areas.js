@@ -2,7 +2,7 @@ import { fetchMailAhead } from './mail/fetchAhead';
 import { senderRuleWrites } from './mail/senderRules';
 import { mailWrites } from './mail/writes';
 import { followProfile, profileWrites } from './profile/sync';
-import { todayWrites } from './today/writes';
+import { followMailForToday, todayWrites } from './today/writes';
 
 /**
  * Every kind of write that the outbox can carry. A write is:
@@ -21,4 +21,4 @@ export const writes = {
 };
 
 /** Each is called with a new session, to listen for socket events other than `<topic>:changed`. */
-export const followers = [followProfile, fetchMailAhead];
+export const followers = [followProfile, fetchMailAhead, followMailForToday];

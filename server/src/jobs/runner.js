@@ -1,5 +1,6 @@
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import { openPool, UnknownOrganisation } from '../core/database.js';
+import { ServerStopping } from '../core/errors.js';
 import { assistantTasks, atStart, schedule, tasks } from './tasks.js';
 
 const CONCURRENCY = 6;
@@ -14,7 +15,8 @@ export async function startJobs(context) {
       await task(context, ids);
     } catch (err) {
       if (err instanceof UnknownOrganisation) return;
-      log.error({ err, task: name }, 'a job failed and will be tried again');
+      if (!(err instanceof ServerStopping))
+        log.error({ err, task: name }, 'a job failed and will be tried again');
       // The queue stores this message outside the organisation's space.
       throw new Error(`${name} failed`, { cause: err });
     }

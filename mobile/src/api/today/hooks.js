@@ -1,17 +1,19 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { mailKeys } from '../mail/keys';
 import { useWaiting, useWrite } from '../outbox/hooks';
 import { useSession } from '../session/context';
-import { todayKey, withTodoChange } from './writes';
+import { effectOf, todayKey } from './writes';
 
 export function useToday() {
   const { http } = useSession();
-  const waiting = useWaiting('changeTodo');
+  const waiting = useWaiting(...Object.keys(effectOf));
   return useQuery({
     queryKey: todayKey,
     queryFn: () => http.get('/today'),
     select: useCallback(
-      (today) => waiting.reduce((shown, { payload }) => withTodoChange(shown, payload), today),
+      (today) =>
+        waiting.reduce((shown, { kind, payload }) => effectOf[kind](shown, payload), today),
       [waiting],
     ),
   });
@@ -25,4 +27,40 @@ export function useRegenerateSummary() {
   });
 }
 
-export const useChangeTodo = () => useWrite('changeTodo');
+/** `add(fields)`, `edit(todo, fields)`, and `mark(todo, { done })` or `mark(todo, { dismissed })`. */
+export function useTodoWrites() {
+  const { outbox, services } = useSession();
+  return {
+    add: (fields) =>
+      outbox.add('addTodo', {
+        todo: { id: services.newId(), messageId: null, done: false, ...fields },
+      }),
+    edit: (todo, changes) => outbox.add('editTodo', { todo, changes }),
+    mark: (todo, changes) => outbox.add('markTodo', { todo, changes }),
+  };
+}
+
+/** If the server would not take a to-do's words: the ways to `retry` or `discard` them. */
+export function useUnsavedTodo(id) {
+  const { outbox } = useSession();
+  const entry = useWaiting('addTodo', 'editTodo').find(
+    ({ error, payload }) => error && payload.todo.id === id,
+  );
+  return entry && { retry: () => outbox.retry(entry), discard: () => outbox.discard(entry) };
+}
+
+/** Takes `{ list, mail, dismissed }`, where `list` is 'alerts', 'toAnswer' or 'awaited'. */
+export const useDismissFromToday = () => useWrite('dismissFromToday');
+
+/** A message's fraud warnings, and `verify` for vouching for it. */
+export function useWarnings({ id, warnings = [] }) {
+  const write = useWrite('verifyMessage');
+  const verified = useWaiting('verifyMessage').some(({ payload }) => payload.id === id);
+  return { warnings: verified ? [] : warnings, verify: () => write({ id }) };
+}
+
+/** Fetching a message again is what has the server retry its summary. */
+export function useRetrySummary(id) {
+  const { queryClient } = useSession();
+  return () => queryClient.refetchQueries({ queryKey: mailKeys.body(id) });
+}

@@ -4,4 +4,5 @@ import { todayText } from '../../strings/today';
 
 export const todayArea = {
   tab: { name: 'Today', path: 'bugun', title: todayText.title, icon: Sun, component: TodayScreen },
+  targets: { today: 'TodayTab' },
 };

@@ -3,6 +3,7 @@ import { Screen } from '../../components/Screen';
 import { useLayout } from '../../hooks/useLayout';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { Conversation, NewerInConversation } from './components/Conversation';
+import { FraudWarning } from './components/FraudWarning';
 import { JunkNotice } from './components/JunkNotice';
 import { MessageContent } from './components/MessageContent';
 import { MessageSummary } from './components/MessageSummary';
@@ -26,6 +27,7 @@ export function MessageScreen({ route, navigation }) {
             <>
               <MessageTitle message={message} />
               <SenderBlock message={message} />
+              <FraudWarning message={message} />
               <JunkNotice message={message} />
               <NewerInConversation message={message} />
               <MessageSummary message={message} />

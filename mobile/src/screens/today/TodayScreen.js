@@ -7,6 +7,8 @@ import { Bone } from '../../components/Skeleton';
 import { useClock } from '../../hooks/useClock';
 import { useLayout } from '../../hooks/useLayout';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { Alerts } from './components/Alerts';
+import { FollowUps } from './components/FollowUps';
 import { Greeting } from './components/Greeting';
 import { SummaryCard } from './components/SummaryCard';
 import { TodoList } from './components/TodoList';
@@ -24,6 +26,7 @@ export function TodayScreen() {
   const { today } = useClock();
   const { wide, gutter, listEnd } = useLayout();
   const refreshControl = usePullToRefresh('today');
+  const column = wide ? 'flex-1 gap-2' : 'gap-2';
 
   const { data, refetch } = query;
   const pastMidnight = data && data.summary.date < today;
@@ -43,13 +46,16 @@ export function TodayScreen() {
         }}
       >
         <Loaded query={query} skeleton={skeleton}>
-          {({ summary, todos }) => (
-            <View className={wide ? 'flex-row items-start gap-8' : 'gap-2'}>
-              <View className={wide ? 'flex-1' : ''}>
+          {({ summary, alerts, toAnswer, awaited, todos }) => (
+            <View className={wide ? 'max-w-[1280px] flex-row items-start gap-8' : 'gap-2'}>
+              <View className={column}>
                 <SummaryCard summary={summary} />
+                <Alerts alerts={alerts} />
+                {wide && <FollowUps toAnswer={toAnswer} awaited={awaited} />}
               </View>
-              <View className={wide ? 'flex-1' : ''}>
+              <View className={column}>
                 <TodoList todos={todos} today={today} />
+                {!wide && <FollowUps toAnswer={toAnswer} awaited={awaited} />}
               </View>
             </View>
           )}

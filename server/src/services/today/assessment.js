@@ -32,6 +32,9 @@ async function askAssistant({ assistant, log }, mail, options) {
   }
 }
 
+const raisesNothing = ({ origin, sender }, { folderKind }) =>
+  origin === 'import' || sender.suspicious || ['junk', 'trash'].includes(folderKind);
+
 const announce = (space, mail, summary) =>
   notify(space, [mail.userId], {
     module: 'mail',
@@ -52,10 +55,10 @@ export async function assessMessage(context, { orgId, messageId }, options) {
   await context.db.inSpace(orgId, async (space) => {
     const changeNo = await beginMailboxChange(space, mail.userId);
     const saved = await saveAssessment(space, messageId, { ...assessment, changeNo });
-    if (!saved || mail.origin === 'import' || ['junk', 'trash'].includes(saved.folderKind)) return;
+    if (!saved || raisesNothing(mail, saved)) return;
     if (todos.length > 0) await addFoundTodos(space, mail, todos);
     hint(space, 'today', [mail.userId]);
-    if (saved.priority === 'important' && !saved.read && !mail.sender.suspicious) {
+    if (saved.priority === 'important' && !saved.read) {
       await announce(space, mail, assessment.summary);
     }
   });

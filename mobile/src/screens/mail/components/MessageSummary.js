@@ -1,12 +1,16 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
+import { useRetrySummary } from '../../../api/today/hooks';
+import { TextButton } from '../../../components/Button';
 import { AssistantCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { TextSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import { commonText } from '../../../strings/common';
 import { messageText } from '../../../strings/mail';
 
-export function MessageSummary({ message: { aiStatus, aiSummary } }) {
+export function MessageSummary({ message: { id, aiStatus, aiSummary } }) {
+  const retry = useRetrySummary(id);
   if (aiStatus === 'done' && !aiSummary) return null;
   return (
     <AssistantCard role="region" aria-label={messageText.summary} className="gap-1">
@@ -23,9 +27,12 @@ export function MessageSummary({ message: { aiStatus, aiSummary } }) {
         </Text>
       )}
       {aiStatus === 'failed' && (
-        <Text size="secondary" tone="textMuted">
-          {messageText.summaryFailed}
-        </Text>
+        <View className="-my-3 flex-row items-center justify-between gap-2">
+          <Text size="secondary" tone="textMuted" className="shrink">
+            {messageText.summaryFailed}
+          </Text>
+          <TextButton title={commonText.retry} onPress={retry} />
+        </View>
       )}
     </AssistantCard>
   );

@@ -1,52 +1,60 @@
-import { useNavigation } from '@react-navigation/native';
 import { assistantLimits } from '@turna/common/limits';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
 import { useRegenerateSummary } from '../../../api/today/hooks';
+import { TextButton } from '../../../components/Button';
 import { AssistantCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { FieldError } from '../../../components/Field';
 import { IconTile } from '../../../components/Icon';
 import { Chip } from '../../../components/Labels';
 import { TextSkeleton } from '../../../components/Skeleton';
-import { Tap } from '../../../components/Tap';
-import { Span, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { useToast } from '../../../hooks/useToast';
+import { commonText } from '../../../strings/common';
 import { summaryText } from '../../../strings/today';
+import { SummaryLine } from './SummaryLine';
 
-const LEAD = /^(.{1,40}?)(: .*)$/;
+function Lines({ summary }) {
+  const { bullets, bulletLeads, bulletSources, sources, arrivedCount, newCount } = summary;
+  const covered = summary.sourceMessageIds.length;
+  const notes = [
+    arrivedCount > covered && summaryText.leftOut(arrivedCount, covered),
+    newCount > 0 && summaryText.since(newCount),
+  ].filter(Boolean);
 
-function Bullet({ text, sourceId }) {
-  const navigation = useNavigation();
-  const [, lead, rest = text] = text.match(LEAD) ?? [];
   return (
-    <Tap
-      role="link"
-      disabled={!sourceId}
-      className="flex-row gap-2.5 py-1"
-      onPress={() => navigation.navigate('Message', { id: sourceId })}
-    >
-      <View className="ml-0.5 mt-[7px] h-1.5 w-1.5 rotate-45 bg-accentText" />
-      <Text size="secondary" tone="textSoft" className="flex-1">
-        <Span weight="semibold" tone="text">
-          {lead}
-        </Span>
-        {rest}
-      </Text>
-    </Tap>
+    <>
+      {bullets.map((text, index) => (
+        <SummaryLine
+          key={index}
+          text={text}
+          lead={bulletLeads[index]}
+          sources={sources.filter(({ id }) => bulletSources[index].includes(id))}
+        />
+      ))}
+      {notes.length > 0 && (
+        <View className="mt-2 border-t border-border pt-2.5">
+          <Text size="caption" tone="textMuted">
+            {notes.join(' ')}
+          </Text>
+        </View>
+      )}
+    </>
   );
 }
 
-export function SummaryCard({
-  summary: { status, bullets, bulletSources, sourceMessageIds, regenCount },
-}) {
+export function SummaryCard({ summary }) {
+  const { status, bullets, sourceMessageIds, regenCount } = summary;
   const toast = useToast();
-  const regenerate = useRegenerateSummary();
+  const { mutate, isPending } = useRegenerateSummary();
+  const regenerate = () => mutate(undefined, { onError: toast.showError });
   const triesLeft = assistantLimits.regenerationsPerDay - regenCount;
-  const pending = status === 'pending' || regenerate.isPending;
+  const pending = status === 'pending' || isPending;
+  const hasLines = bullets.length > 0;
 
-  if (status === 'ready' && bullets.length === 0) {
+  if (status === 'ready' && !hasLines) {
     return (
       <AssistantCard>
         <EmptyState title={summaryText.empty} hint={summaryText.emptyHint} />
@@ -55,36 +63,41 @@ export function SummaryCard({
   }
 
   return (
-    <AssistantCard role="region" aria-label={summaryText.title}>
-      <View className="mb-2 flex-row items-center gap-2.5">
+    <AssistantCard role="region" aria-label={summaryText.title} aria-busy={pending}>
+      <View className="mb-2 flex-row items-end gap-2.5">
         <IconTile primary icon={Sparkles} />
-        <View className="flex-1">
-          <Text role="heading" aria-level={2} size="heading">
-            {summaryText.title}
-          </Text>
-          {(pending || bullets.length > 0) && (
+        <View className="-mt-2 flex-1">
+          <View className="flex-row items-end justify-between gap-2">
+            <Text role="heading" aria-level={2} size="heading" className="shrink">
+              {summaryText.title}
+            </Text>{' '}
+            {hasLines && (
+              <Chip
+                active
+                icon={RefreshCw}
+                title={summaryText.regenerate}
+                note={summaryText.triesLeft(triesLeft)}
+                disabled={pending || triesLeft === 0}
+                onPress={regenerate}
+              />
+            )}
+          </View>
+          {(pending || hasLines) && (
             <Text size="meta" tone="textMuted">
               {pending ? summaryText.pending : summaryText.covers(sourceMessageIds.length)}
             </Text>
           )}
         </View>
-        <Chip
-          active
-          icon={RefreshCw}
-          title={summaryText.regenerate}
-          note={summaryText.triesLeft(triesLeft)}
-          disabled={pending || triesLeft === 0}
-          onPress={() => regenerate.mutate(undefined, { onError: toast.showError })}
-        />
       </View>
-      {pending ? (
-        <TextSkeleton lines={5} />
-      ) : (
-        bullets.map((text, index) => (
-          <Bullet key={index} text={text} sourceId={bulletSources[index][0]} />
-        ))
+      {pending ? <TextSkeleton lines={5} /> : <Lines summary={summary} />}
+      {status === 'failed' && !pending && (
+        <View className="-mb-2 flex-row items-center gap-2">
+          <View className="mb-1.5 flex-1">
+            <FieldError>{hasLines ? summaryText.failedAgain : summaryText.failed}</FieldError>
+          </View>
+          <TextButton title={commonText.retry} onPress={regenerate} />
+        </View>
       )}
-      {status === 'failed' && !pending && <FieldError>{summaryText.failed}</FieldError>}
     </AssistantCard>
   );
 }

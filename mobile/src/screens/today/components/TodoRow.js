@@ -4,12 +4,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import User from 'lucide-react-native/icons/user';
 import { View } from 'react-native';
-import { useChangeTodo } from '../../../api/today/hooks';
-import { IconButton } from '../../../components/Button';
+import { useUnsavedTodo } from '../../../api/today/hooks';
+import { IconButton, TextButton } from '../../../components/Button';
 import { Tag } from '../../../components/Labels';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { CheckMark } from '../../../components/Toggles';
+import { commonText } from '../../../strings/common';
 import { todoText } from '../../../strings/today';
 
 function DueTag({ todo: { dueDate, done }, today }) {
@@ -28,47 +29,67 @@ function DueTag({ todo: { dueDate, done }, today }) {
   );
 }
 
-export function TodoRow({ todo, today }) {
+function UnsavedNote({ id }) {
+  const unsaved = useUnsavedTodo(id);
+  if (!unsaved) return null;
+  return (
+    <View className="flex-row flex-wrap items-center pl-12">
+      <Tag hue="danger">{todoText.unsaved}</Tag>
+      <TextButton title={commonText.retry} onPress={unsaved.retry} />
+      <TextButton title={commonText.cancel} tone="textMuted" onPress={unsaved.discard} />
+    </View>
+  );
+}
+
+export function TodoRow({ todo, today, onTick, onEdit }) {
   const navigation = useNavigation();
-  const changeTodo = useChangeTodo();
   const { id, text, people, dueDate, done, messageId } = todo;
 
   return (
-    <View role="group" aria-label={text} className="flex-row items-center px-1 py-2.5">
-      <Tap
-        role="checkbox"
-        aria-checked={done}
-        label={text}
-        className="h-11 w-11 items-center justify-center rounded-full"
-        onPress={() => changeTodo({ id, done: !done })}
-      >
-        <CheckMark checked={done} />
-      </Tap>
-      <View className="flex-1 gap-1">
-        <Text
-          weight="medium"
-          tone={done ? 'textMuted' : 'text'}
-          className={done ? 'line-through' : ''}
+    <View role="group" aria-label={text}>
+      <View className="flex-row items-center px-1">
+        <Tap
+          role="checkbox"
+          aria-checked={done}
+          label={text}
+          className="h-11 w-11 items-center justify-center rounded-full"
+          onPress={() => onTick(todo)}
         >
-          {text}
-        </Text>
-        <View className="flex-row flex-wrap gap-1.5">
-          {dueDate && <DueTag todo={todo} today={today} />}
-          {people.map((name) => (
-            <Tag key={name} icon={User}>
-              {name}
-            </Tag>
-          ))}
-        </View>
+          <CheckMark checked={done} />
+        </Tap>
+        <Tap
+          accessibilityHint={todoText.edit}
+          className="min-h-[52px] flex-1 justify-center gap-1 rounded-thumb py-2.5 pr-1"
+          onPress={() => onEdit(todo)}
+        >
+          <Text
+            weight="medium"
+            tone={done ? 'textMuted' : 'text'}
+            className={done ? 'line-through' : ''}
+          >
+            {text}
+          </Text>
+          {(dueDate !== null || people.length > 0) && (
+            <View className="flex-row flex-wrap gap-1.5">
+              {dueDate && <DueTag todo={todo} today={today} />}
+              {people.map((name) => (
+                <Tag key={name} icon={User}>
+                  {name}
+                </Tag>
+              ))}
+            </View>
+          )}
+        </Tap>
+        {messageId && (
+          <IconButton
+            kind="quiet"
+            icon={MailOpen}
+            label={todoText.openSource}
+            onPress={() => navigation.navigate('Message', { id: messageId })}
+          />
+        )}
       </View>
-      {messageId && (
-        <IconButton
-          kind="quiet"
-          icon={MailOpen}
-          label={todoText.openSource}
-          onPress={() => navigation.navigate('Message', { id: messageId })}
-        />
-      )}
+      <UnsavedNote id={id} />
     </View>
   );
 }

@@ -1,0 +1,94 @@
+import { expect, test } from 'vitest';
+import { deliverMail, findRecipient } from '../../src/services/mail/delivery.js';
+import { receive, serverForThisFile } from '../support.js';
+import { REQUEST, settledToday } from './support.js';
+
+const turna = await serverForThisFile({ settings: { MAIL_GATEWAY_ID: 'mx.example' } });
+const company = await turna.createCompany();
+
+const HANS = 'Hans Müller <hans@mueller.example>';
+const invoice = (iban) => ({
+  from: HANS,
+  subject: 'Fatura',
+  text: `Faturayı yarın ödeyin. Hesap: ${iban}`,
+});
+const SCAM = {
+  from: 'Hans Müller <hans@mue11er.example>',
+  subject: 'ACİL: IBAN değişti',
+  text: 'Çok acil! 18.400 EUR tutarındaki faturayı bugün yeni hesabımıza ödeyin.',
+};
+const kindsOf = ({ warnings }) => warnings.map(({ kind }) => kind);
+
+test('a known name at a look-alike domain gets warnings, no pay to-do and no place in Önemli', async () => {
+  const user = await company.addUser('Deniz Aksoy');
+  await receive(turna, user, { from: HANS, text: 'Numuneler ulaştı.' });
+  const scam = await receive(turna, user, SCAM);
+  expect(scam.priority).not.toBe('important');
+  expect(scam.warnings).toEqual([
+    { kind: 'lookAlikeDomain', known: 'mueller.example' },
+    { kind: 'knownName', known: 'hans@mueller.example' },
+    { kind: 'changedIban', known: null },
+  ]);
+  const { alerts, todos, toAnswer } = await settledToday(user);
+  expect(alerts).toMatchObject([{ id: scam.id, from: { email: 'hans@mue11er.example' } }]);
+  expect(todos).toEqual([]);
+  expect(toAnswer).toEqual([]);
+
+  await user.patch(`/today/messages/${scam.id}`, { dismissed: true });
+  expect((await user.get('/today')).alerts).toEqual([]);
+  expect((await user.get(`/messages/${scam.id}`)).warnings).toHaveLength(3);
+  expect(kindsOf(await receive(turna, user, { from: SCAM.from, text: 'Aldınız mı?' }))).toContain(
+    'lookAlikeDomain',
+  );
+  expect(kindsOf(await receive(turna, user, { from: HANS, text: 'Teşekkürler.' }))).toEqual([]);
+});
+
+test('a changed IBAN is warned of until its reader verifies it', async () => {
+  const user = await company.addUser('Ayşe Demir');
+  const changed = invoice('DE02 1203 0000 0000 2020 51');
+  expect(kindsOf(await receive(turna, user, invoice('DE89 3704 0044 0532 0130 00')))).toEqual([]);
+  await receive(turna, user, changed);
+  const { id, warnings } = await receive(turna, user, changed);
+  expect(warnings).toEqual([{ kind: 'changedIban', known: 'DE89370400440532013000' }]);
+
+  expect((await company.admin.call('POST', `/messages/${id}/verify`)).status).toBe(404);
+  expect(kindsOf(await user.post(`/messages/${id}/verify`))).toEqual([]);
+  const todosOfMail = async () =>
+    (await user.get('/today')).todos.filter(({ messageId }) => messageId === id);
+  await expect.poll(todosOfMail).toMatchObject([{ text: expect.stringMatching(/Faturayı.* öde/) }]);
+  expect(kindsOf(await user.get(`/messages/${id}`))).toEqual([]);
+  expect(kindsOf(await receive(turna, user, changed))).toEqual([]);
+});
+
+test("the gateway's verdict marks forged mail", async () => {
+  const user = await company.addUser('Mert Kaya');
+  const judged = async (from, verdict) =>
+    kindsOf(
+      await receive(turna, user, {
+        from,
+        text: 'Merhaba',
+        headers: { 'Authentication-Results': `mx.example; dmarc=${verdict}` },
+      }),
+    );
+  expect(await judged(HANS, 'fail')).toEqual(['failedAuthentication']);
+  expect(await judged(company.admin.email, 'none')).toEqual(['ownDomain']);
+  expect(await judged(company.admin.email, 'pass')).toEqual([]);
+});
+
+test('junk and imported mail raise no to-do, alert, reminder or notification', async () => {
+  const user = await company.addUser('Gökçe Tunç');
+  const text = `IBAN değişti. ${REQUEST.text}`;
+  await turna.deliver({ to: user.email, text, headers: { 'X-Spam-Flag': 'YES' } });
+  await deliverMail(turna.context, {
+    raw: Buffer.from(
+      `From: a@eski.example\r\nContent-Type: text/plain; charset=utf-8\r\n\r\n${text}`,
+    ),
+    recipients: [await findRecipient(turna.context, user.email)],
+    origin: 'import',
+  });
+  await expect
+    .poll(async () => (await user.mailIn('junk')).flatMap(kindsOf))
+    .toEqual(['changedIban']);
+  expect(await settledToday(user)).toMatchObject({ todos: [], alerts: [], toAnswer: [] });
+  expect((await user.get('/notifications')).items).toEqual([]);
+});
