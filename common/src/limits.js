@@ -79,6 +79,7 @@ export const chatLimits = {
   descriptionLength: 300,
   members: 10_000,
   files: 10,
+  previewBytes: 8 * MEGABYTE,
   emojiPerMessage: 40,
   searchLength: 200,
   keptOffline: 1000,

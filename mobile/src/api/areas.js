@@ -1,3 +1,5 @@
+import { followChat } from './chat/live';
+import { chatWrites } from './chat/writes';
 import { fetchMailAhead } from './mail/fetchAhead';
 import { senderRuleWrites } from './mail/senderRules';
 import { mailWrites } from './mail/writes';
@@ -18,7 +20,8 @@ export const writes = {
   ...mailWrites,
   ...senderRuleWrites,
   ...todayWrites,
+  ...chatWrites,
 };
 
 /** Each is called with a new session, to listen for socket events other than `<topic>:changed`. */
-export const followers = [followProfile, fetchMailAhead, followMailForToday];
+export const followers = [followProfile, fetchMailAhead, followMailForToday, followChat];

@@ -20,13 +20,14 @@ const KINDS = [
 const lookOf = (fileName) => KINDS.find(([ending]) => ending.test(fileName))?.[1] ?? { icon: File };
 
 /** `status` stands in for the size while something is happening to the file. */
-export function FileTile({ file: { fileName, sizeBytes }, status, onPress }) {
+export function FileTile({ file: { fileName, sizeBytes }, status, onPress, onLongPress }) {
   const size = formatSize(sizeBytes);
   return (
     <Tap
       label={`${fileName}, ${size}`}
       className="min-h-[54px] min-w-40 max-w-full grow flex-row items-center gap-2.5 rounded-field border border-border bg-surface py-2 pl-2 pr-3"
       onPress={onPress}
+      onLongPress={onLongPress}
     >
       <IconTile {...lookOf(fileName)} />
       <View className="shrink">

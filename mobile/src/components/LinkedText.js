@@ -3,27 +3,29 @@ import { useMemo } from 'react';
 import { useOpenLink } from '../hooks/useOpenLink';
 import { Span, Text } from './Text';
 
-/** Someone's plain text, with its web and mail addresses tappable. */
-export function LinkedText({ children, ...props }) {
+/** A stretch of someone's plain text inside a Text, with its web and mail addresses tappable. */
+export function Links({ children }) {
   const openLink = useOpenLink();
   const tokens = useMemo(() => tokenize(children), [children]);
-  return (
-    <Text {...props}>
-      {tokens.map((token, index) =>
-        token.isLink ? (
-          <Span
-            key={index}
-            role="link"
-            tone="accentText"
-            className="underline"
-            onPress={() => openLink(token.toHref('https'))}
-          >
-            {token.toString()}
-          </Span>
-        ) : (
-          token.toString()
-        ),
-      )}
-    </Text>
+  return tokens.map((token, index) =>
+    token.isLink ? (
+      <Span
+        key={index}
+        role="link"
+        tone="accentText"
+        className="underline"
+        onPress={() => openLink(token.toHref('https'))}
+      >
+        {token.toString()}
+      </Span>
+    ) : (
+      token.toString()
+    ),
   );
 }
+
+export const LinkedText = ({ children, ...props }) => (
+  <Text {...props}>
+    <Links>{children}</Links>
+  </Text>
+);

@@ -37,7 +37,7 @@ export function SearchField({ label, value, onChangeText, ...props }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1"
+        className="relative min-h-11 min-w-0 flex-1"
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         {...props}

@@ -10,6 +10,8 @@ class MemorySocket extends EventEmitter {
   connected = true;
   connect = () => this;
   disconnect = () => this;
+  timeout = () => this;
+  emitWithAck = (event, payload) => new Promise((resolve) => this.emit(event, payload, resolve));
   onAny = (listener) => this.on('*', listener);
 
   receive(event, payload) {
@@ -29,6 +31,7 @@ export function createFakeServer() {
       'GET /me': aSession.user,
       'GET /today': aToday,
       'GET /folders': { items: folders, nextCursor: null },
+      'GET /channels': { items: [], nextCursor: null },
       'GET /messages': anInbox,
       'GET /sender-rules': { items: [], nextCursor: null },
       'GET /messages/changes': { items: [], removedIds: [], changeNo: 1, reload: false },

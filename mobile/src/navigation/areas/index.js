@@ -1,3 +1,4 @@
+import { chatArea } from './chat';
 import { mailArea } from './mail';
 import { settingsArea } from './settings';
 import { todayArea } from './today';
@@ -12,7 +13,7 @@ import { todayArea } from './today';
  * With `emptyDetail`, a screen is a list: on a wide screen it stays at the left,
  * and that text stands at its right until something is opened.
  */
-const areas = [todayArea, mailArea, settingsArea];
+const areas = [todayArea, mailArea, chatArea, settingsArea];
 
 export const tabs = areas.flatMap((area) => area.tab ?? []);
 

@@ -24,6 +24,7 @@ export function platformServices() {
     },
     exclusively: (name, work) => navigator.locks.request(name, work),
     openLink: async (url) => void window.open(url, '_blank', 'noopener,noreferrer'),
+    hasMouse: matchMedia('(hover: hover) and (pointer: fine)').matches,
     newId,
     onShortcut,
     files,

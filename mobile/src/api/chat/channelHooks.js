@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useWaiting, useWrite } from '../outbox/hooks';
+import { useMe } from '../profile/hooks';
+import { useSession } from '../session/context';
+import { chatKeys } from './keys';
+import { channelEffects, withWaitingChannels } from './waitingChannels';
+import { MESSAGE_WRITES } from './waitingMessages';
+
+export function useChannels() {
+  const { http } = useSession();
+  const waiting = useWaiting(...Object.keys(channelEffects), ...MESSAGE_WRITES);
+  return useQuery({
+    queryKey: chatKeys.channels,
+    queryFn: async () => (await http.get('/channels')).items,
+    select: useCallback((channels) => withWaitingChannels(channels, waiting), [waiting]),
+  });
+}
+
+/** Shaped like a query. A channel that the list lacks is a 404, since the list holds all of mine. */
+export function useChannel(id) {
+  const { data, error, isFetching, refetch } = useChannels();
+  const missing = data && !isFetching ? { status: 404 } : null;
+  return { data: data?.find((channel) => channel.id === id), error: error ?? missing, refetch };
+}
+
+/** Takes `{ id, type, name, description?, memberIds }`, without oneself. */
+export function useCreateChannel() {
+  const write = useWrite('createChannel');
+  const me = useMe();
+  return ({ id, memberIds, ...details }) =>
+    write({
+      ...details,
+      channelId: id,
+      memberIds: [me.id, ...memberIds],
+      createdBy: me.id,
+      createdAt: new Date().toISOString(),
+    });
+}
+
+/** What asks for attention: unread messages, and mentions that these do not already count. */
+export const useChatBadge = () =>
+  useChannels().data?.reduce((sum, { muted, unreadCount, unreadMentions }) => {
+    const apart = unreadMentions.filter(({ parentId }) => muted || parentId);
+    return sum + (muted ? 0 : unreadCount) + apart.length;
+  }, 0);

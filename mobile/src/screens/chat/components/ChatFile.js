@@ -1,0 +1,50 @@
+import { isRasterImage } from '@turna/common/images';
+import { chatLimits } from '@turna/common/limits';
+import { useState } from 'react';
+import { Image, View } from 'react-native';
+import { useFileImage } from '../../../api/images';
+import { useUploadProgress } from '../../../api/uploads/hooks';
+import { FileTile } from '../../../components/FileTile';
+import { Tap } from '../../../components/Tap';
+import { useOpenFile } from '../../../hooks/useOpenFile';
+import { conversationText } from '../../../strings/chat';
+import { usePane } from '../hooks/pane';
+
+function Download({ path, file, onHold }) {
+  const { open, status } = useOpenFile(path, file);
+  return <FileTile file={file} status={status} onPress={open} onLongPress={onHold} />;
+}
+
+/** One size for all, so that the list does not move as pictures arrive. */
+function Photo({ path, file, onHold }) {
+  const { data: uri, error } = useFileImage(path);
+  const { viewPhoto } = usePane();
+  const [damaged, setDamaged] = useState(false);
+  if (damaged || (error && !uri)) return <Download path={path} file={file} onHold={onHold} />;
+  return (
+    <View className="-mx-1">
+      <Tap
+        label={file.fileName}
+        className="h-44 w-60 max-w-full overflow-hidden rounded-thumb bg-raised"
+        onPress={() => viewPhoto({ path, file })}
+        onLongPress={onHold}
+      >
+        {uri && <Image source={{ uri }} className="flex-1" onError={() => setDamaged(true)} />}
+      </Tap>
+    </View>
+  );
+}
+
+function Unsent({ file, onHold }) {
+  const share = useUploadProgress(file.id);
+  const status = share < 1 && conversationText.uploading(share);
+  return <FileTile file={file} status={status} onPress={onHold} />;
+}
+
+export function ChatFile({ file, message }) {
+  const { openSheet } = usePane();
+  const onHold = () => openSheet('actions', message);
+  if (message.position === null) return <Unsent file={file} onHold={onHold} />;
+  const Sent = isRasterImage(file) && file.sizeBytes <= chatLimits.previewBytes ? Photo : Download;
+  return <Sent path={`/chat/files/${file.id}`} file={file} onHold={onHold} />;
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import { View } from 'react-native';
+import { IconButton } from '../../../components/Button';
+import { Badge } from '../../../components/Labels';
+import { useLayout } from '../../../hooks/useLayout';
+import { conversationText } from '../../../strings/chat';
+import { usePane } from '../hooks/pane';
+
+const Counted = ({ count, ...button }) => (
+  <View className="items-center">
+    <Badge count={count} className="z-10 -mb-2" />
+    <IconButton {...button} />
+  </View>
+);
+
+/** Float over the feed: the way to a mention inside a thread, and back to the newest message. */
+export function FeedButtons({ channel, atEnd, onShowLatest }) {
+  const navigation = useNavigation();
+  const { inThread } = usePane();
+  const { gutter } = useLayout();
+  const mentions = inThread ? [] : channel.unreadMentions.filter(({ parentId }) => parentId);
+
+  function openMention() {
+    const [{ id: messageId, parentId }] = mentions;
+    navigation.navigate('Thread', { id: parentId, channelId: channel.id, messageId });
+  }
+
+  return (
+    <View className="absolute bottom-1 gap-1" style={{ right: gutter }}>
+      {mentions.length > 0 && (
+        <Counted
+          icon={AtSign}
+          label={conversationText.toMention}
+          count={mentions.length}
+          onPress={openMention}
+        />
+      )}
+      {!atEnd && (
+        <Counted
+          icon={ArrowDown}
+          label={conversationText.toLatest}
+          count={!inThread && channel.unreadCount}
+          onPress={onShowLatest}
+        />
+      )}
+    </View>
+  );
+}

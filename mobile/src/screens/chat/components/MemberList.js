@@ -1,0 +1,72 @@
+import { FlashList } from '@shopify/flash-list';
+import { mayRemoveMembers } from '@turna/common/chat/rules';
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useWrite } from '../../../api/outbox/hooks';
+import { IconButton } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { Tag } from '../../../components/Labels';
+import { GroupLabel } from '../../../components/Section';
+import { useLayout } from '../../../hooks/useLayout';
+import { channelText, chatText } from '../../../strings/chat';
+import { usePeople } from '../hooks/usePeople';
+import { PersonRow } from './PersonRow';
+
+/** A channel's members. The children scroll above them. */
+export function MemberList({ channel, children }) {
+  const { myId, membersOf } = usePeople();
+  const { listEnd } = useLayout();
+  const removeMember = useWrite('removeChatMember');
+  const [unwanted, setUnwanted] = useState(null);
+  const members = membersOf(channel);
+  const activeIds = members.filter(({ disabled }) => !disabled).map(({ id }) => id);
+  const isChannel = channel.type === 'channel';
+  const mayRemove = isChannel && mayRemoveMembers(myId, channel, activeIds);
+
+  const endOf = (person) => (
+    <>
+      {isChannel && person.id === channel.createdBy && (
+        <Tag hue="accent">{channelText.creator}</Tag>
+      )}
+      {person.id === myId && <Tag>{chatText.you}</Tag>}
+      {mayRemove && person.id !== myId && (
+        <IconButton
+          kind="quiet"
+          icon={UserRoundMinus}
+          label={channelText.removePerson(person.name)}
+          onPress={() => setUnwanted(person)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <View className="w-full max-w-[560px] flex-1 self-center">
+      <FlashList
+        data={members}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <PersonRow person={item} end={endOf(item)} />}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: listEnd }}
+        ListHeaderComponent={
+          <View className="gap-5 px-4 pt-2">
+            {children}
+            <GroupLabel note={chatText.members(channel.memberIds.length)}>
+              {channelText.members}
+            </GroupLabel>
+          </View>
+        }
+      />
+      {unwanted && (
+        <ConfirmSheet
+          title={channelText.removeQuestion(unwanted.name)}
+          text={channelText.removeWarning}
+          confirmTitle={channelText.remove}
+          onConfirm={() => removeMember({ channelId: channel.id, userId: unwanted.id })}
+          onClose={() => setUnwanted(null)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { conversationText } from '../../../strings/chat';
+import { feedRowsOf } from '../feedRows';
+import { usePane } from '../hooks/pane';
+import { useReading } from '../hooks/useReading';
+import { FeedButtons } from './FeedButtons';
+import { FeedStart } from './FeedStart';
+import { MessageRow } from './MessageRow';
+
+const NEAR_END = 0.2;
+
+/** `history` is useHistory's. The `ref` offers `showLatest()`. */
+export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
+  const { data, loadMore } = history;
+  const navigation = useNavigation();
+  const {
+    people: { myId },
+    clock: { timeZone },
+  } = usePane();
+  const list = useRef(null);
+  const [scrolledUp, setScrolledUp] = useState(false);
+  const atEnd = !scrolledUp && !data.hasNewer;
+  const { readUpTo, caughtUp } = useReading(channel, parentId, data, atEnd);
+  const rows = useMemo(
+    () => feedRowsOf(data, { myId, timeZone, readUpTo }),
+    [data, myId, timeZone, readUpTo],
+  );
+
+  function showLatest() {
+    if (data.hasNewer) navigation.setParams({ messageId: undefined });
+    else list.current?.scrollToEnd({ animated: false });
+  }
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setScrolledUp(below > layoutMeasurement.height * NEAR_END);
+  }
+
+  if (rows.length === 0 && !parentId)
+    return (
+      <EmptyState
+        icon={MessageSquareMore}
+        title={conversationText.empty}
+        hint={conversationText.emptyHint}
+      />
+    );
+
+  const wanted = rows.findIndex((row) =>
+    soughtId ? row.message.id === soughtId : row.firstUnread,
+  );
+  // A row or two above it show what it follows.
+  const start = wanted < 0 ? rows.length - 1 : Math.max(0, wanted - (soughtId ? 2 : 1));
+
+  return (
+    <View role="log" className="flex-1">
+      <Rows
+        key={caughtUp}
+        ref={list}
+        start={start}
+        data={rows}
+        keyExtractor={({ message }) => message.id}
+        renderItem={({ item }) => <MessageRow {...item} sought={item.message.id === soughtId} />}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: !parentId,
+          autoscrollToBottomThreshold: data.hasNewer ? undefined : NEAR_END,
+          animateAutoScrollToBottom: false,
+        }}
+        onStartReached={() => loadMore('older')}
+        onStartReachedThreshold={1}
+        onEndReached={() => loadMore('newer')}
+        onScroll={onScroll}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={<FeedStart history={history} />}
+      />
+      <FeedButtons channel={channel} atEnd={atEnd} onShowLatest={showLatest} />
+    </View>
+  );
+}
+
+function Rows({ start, ...props }) {
+  const [initialScrollIndex] = useState(start < 0 ? undefined : start);
+  return <FlashList initialScrollIndex={initialScrollIndex} {...props} />;
+}
