@@ -16,6 +16,7 @@ const FUNCTIONS = /^((rgb|hsl)a?|calc|min|max|clamp|(linear|radial)-gradient)$/i
 const FRAME_UNITS = /^([dls]?v|cq)(h|b|min|max)$/i;
 const MEDIA = /^[\w\s(),:./-]{0,300}$/;
 const DEEPEST_MEDIA = 2;
+const PAGE = 'div:where([data-body])';
 const BREAKS_OUT = /[<{};]/;
 const WEIGHTS = {
   IdSelector: 1e4,
@@ -54,7 +55,7 @@ const cleanBlock = (block, imageValue) =>
   block.children.toArray().flatMap((node) => cleanDeclaration(node, imageValue));
 
 function cleanSelector(selector) {
-  if (find(selector, isRaw)) return [];
+  if (find(selector, isRaw) || selector.children.first?.type === 'Combinator') return [];
   let weight = 0;
   walk(selector, (node) => {
     if (node.name !== '*') weight += WEIGHTS[node.type] ?? 0;
@@ -62,9 +63,9 @@ function cleanSelector(selector) {
       node.type === 'TypeSelector'
         ? /^(html|body)$/i.test(node.name)
         : node.type === 'PseudoClassSelector' && node.name === 'root';
-    if (isPage) Object.assign(node, { type: 'Raw', value: 'div:where([data-body])' });
+    if (isPage) Object.assign(node, { type: 'Raw', value: PAGE });
   });
-  const text = generate(selector);
+  const text = generate(selector).replace(`${PAGE} ${PAGE}`, PAGE);
   return BREAKS_OUT.test(text) ? [] : { text, weight };
 }
 
@@ -103,7 +104,11 @@ export const writeDeclarations = (declarations) =>
     .map(({ property, value, important }) => `${property}:${value}${important ? '!important' : ''}`)
     .join(';');
 
-export function writeRule({ media, selectors, declarations }) {
-  const rule = `${selectors.map(({ text }) => text)}{${writeDeclarations(declarations)}}`;
+/** The rule, holding only inside the element of class `scope`, whose child stands for the body. */
+export function writeRule({ media, selectors, declarations }, scope) {
+  const scoped = selectors.map(({ text }) =>
+    text.startsWith(PAGE) ? `.${scope}>div${text.slice(PAGE.length)}` : `.${scope} ${text}`,
+  );
+  const rule = `${scoped}{${writeDeclarations(declarations)}}`;
   return media.reduceRight((inner, query) => `@media ${query}{${inner}}`, rule);
 }

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import render from 'dom-serializer';
 import sanitizeHtml from 'sanitize-html';
 import { applyStyles } from './cascade.js';
@@ -35,6 +36,13 @@ const RULES = {
   parseStyleAttributes: false,
 };
 
+// Scoped, so that a quoted mail's rules cannot restyle or hide the words of whoever answers it.
+function withSheet(body, rules) {
+  const scope = `m${hash('sha1', body).slice(0, 8)}`;
+  const sheet = rules.map((rule) => writeRule(rule, scope)).join('');
+  return `<style>${sheet}</style><div class="${scope}">${body}</div>`;
+}
+
 /**
  * A mail's `html` with nothing left that could run or load, and what was taken out of it:
  * `remoteImages`, `trackers` and `embeddedImages`. docs/mail-body.md lists the marks left for the app.
@@ -54,6 +62,6 @@ export function sanitiseMailHtml(source) {
 
   const found = { ...images.found(), cut };
   if (!textOf(root).trim() && named('img').length === 0) return { html: '', ...found };
-  const sheet = rules.length > 0 ? `<style>${rules.map(writeRule).join('')}</style>` : '';
-  return { html: sheet + sanitizeHtml(render(root, { encodeEntities: 'utf8' }), RULES), ...found };
+  const body = sanitizeHtml(render(root, { encodeEntities: 'utf8' }), RULES);
+  return { html: rules.length > 0 ? withSheet(body, rules) : body, ...found };
 }

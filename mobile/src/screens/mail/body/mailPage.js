@@ -5,6 +5,9 @@ import { withStandIns } from './standIns';
 const POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:; base-uri 'none'; form-action 'none'";
 
+// No content policy stops these from opening a connection or leaving the page.
+const BEYOND_POLICY = /<(?=link|meta|i?frame)/gi;
+
 /** Whether the server's sanitiser left `data-<mark>` on some tag. */
 export const hasMark = (html, mark) => new RegExp(`<[^<>]* data-${mark}[ >]`).test(html);
 
@@ -16,4 +19,4 @@ export const mailPage = (html, theme) => `<!doctype html>
 <meta http-equiv="x-dns-prefetch-control" content="off">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <style>${pageStyle(theme, hasMark(html, 'paper'))}</style>
-</head><body>${withStandIns(html)}</body></html>`;
+</head><body>${withStandIns(html).replace(BEYOND_POLICY, '&lt;')}</body></html>`;
