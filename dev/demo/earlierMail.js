@@ -1,3 +1,4 @@
+import { fairInvitation, packingList } from './designedMail.js';
 import { pdfSaying, priceList } from './files.js';
 
 const days = (count) => Math.round(count * 24 * 60);
@@ -59,5 +60,11 @@ export const earlierMail = [
     from: 'ayse',
     subject: 'Tuzla deposu kira artışı',
     text: 'Deniz selam,\n\nMal sahibiyle yüzde 22 artışta anlaştık. Kira sözleşmesi gelecek ay yenilenecek.\n\nSevgiler,\nAyşe',
+  },
+  { minutesAgo: days(2.4), from: 'Selin Koç <selin.koc@mavikil.example>', ...packingList },
+  {
+    minutesAgo: days(2.9),
+    from: 'Lojistik Fuarı <duyuru@lojistikfuari.example>',
+    ...fairInvitation('https://img.lojistikfuari.example'),
   },
 ];

@@ -19,7 +19,7 @@ export const loadersOf = (site) => [
   `<div style="cursor:url(${site}/cursor),auto;mask:url(${site}/mask)">x</div>`,
   `<ul style="list-style:url(${site}/bullet)"><li>x</li></ul>`,
   `<p x="" ==" style=background:url(${site}/smuggled) ">x</p>`,
-  `<p>&#x338; style="background:url(${site}/merged)"</p>`,
+  `<p>\u0338 style="background:url(${site}/merged)"</p>`,
   `<style>@import "${site}/import";</style>`,
   `<style>@\\69mport url(${site}/escaped-import);</style>`,
   `<style>@font-face{font-family:f;src:url(${site}/font)} .f{font-family:f}</style><p class="f">x</p>`,

@@ -1,0 +1,70 @@
+import dgram from 'node:dgram';
+import dns from 'node:dns';
+import net from 'node:net';
+import { hostname } from 'node:os';
+import { lastCodeFor } from '@turna/dev/harness/company';
+import { startSenderSite } from '@turna/dev/standIns/senderSite';
+import { afterAll, expect, test, vi } from 'vitest';
+import { createLog } from '../../src/core/log.js';
+import { serverForThisFile } from '../support.js';
+import { OUTSIDER, workForADay } from './dayOfWork.js';
+
+const SECRET = 'zencefilli';
+
+// Every TCP client in Node ends up here: http, fetch, TLS, pg and nodemailer alike.
+const connects = vi.spyOn(net.Socket.prototype, 'connect').mock.calls;
+const datagrams = vi.spyOn(dgram.Socket.prototype, 'send').mock.calls;
+const lookUps = vi.spyOn(dns, 'lookup').mock.calls;
+
+const logged = [];
+const turna = await serverForThisFile({
+  log: createLog('debug', { write: (line) => logged.push(line) }),
+});
+const site = await startSenderSite();
+afterAll(site.stop);
+const deniz = await workForADay(turna, { secret: SECRET, siteUrl: site.url });
+
+function addressOf(call) {
+  const [target, host] = call.flat();
+  return typeof target === 'object' ? `${target.host}:${target.port}` : `${host}:${target}`;
+}
+
+test("through a day's work the server connects only to the addresses in its settings", () => {
+  const { DATABASE_URL, SMTP_URL, SMS_URL } = turna.environment;
+  const named = [DATABASE_URL, SMTP_URL, SMS_URL].map((url) => new URL(url));
+  const thisTestsOwn = [new URL(turna.url).host, `127.0.0.1:${turna.inboundPort}`];
+
+  expect(new Set(connects.map(addressOf))).toEqual(
+    new Set([...named.map((url) => `${url.hostname}:${url.port || 5432}`), ...thisTestsOwn]),
+  );
+  const isNamed = (name) => named.some((url) => url.hostname === name);
+  expect(lookUps.map(([name]) => name).filter((name) => !isNamed(name))).toEqual([]);
+  expect(datagrams).toEqual([]);
+});
+
+test('the log holds no words, address, code or token of anyone', () => {
+  const log = logged.map((line) => line.replace(/"(time|requestId)":[^,]+/g, '')).join('');
+  expect(log).toContain('/messages/send');
+  const { email, password, token, phone } = deniz;
+  const secrets = [
+    SECRET,
+    OUTSIDER,
+    site.url,
+    email,
+    password,
+    token,
+    phone,
+    lastCodeFor(turna, deniz),
+  ];
+  expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
+});
+
+test('no read receipt goes out, and our mail names no client, program or machine', () => {
+  expect(turna.catcher.mailsTo('okundu@kunde.example')).toEqual([]);
+  const sent = turna.catcher.mailsTo(OUTSIDER);
+  expect(sent).toHaveLength(2);
+  for (const { key, value } of sent.flatMap(({ headers }) => headers)) {
+    expect(key).not.toMatch(/^(x-|received|user-agent|disposition-notification)/);
+    expect(value).not.toMatch(new RegExp(`127\\.0\\.0\\.1|@${hostname()}\\b`));
+  }
+});
