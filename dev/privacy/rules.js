@@ -31,6 +31,9 @@ export const MENTIONED_HOSTS = [
   // Links in libraries' warnings and licences.
   'bit.ly dev.to docs.swmansion.com expo.dev github.com nativewind.dev naver.github.io react.dev',
   'reactnavigation.org redux-toolkit.js.org redux.js.org socket.io tailwindcss.com',
+  'docs.expo.dev react-native-async-storage.github.io reactrouter.com',
+  // netinfo's default probe, which deviceServices() switches off before anything listens.
+  'clients3.google.com',
   // expo-asset uses it only inside Expo Go.
   'classic-assets.eascdn.net',
 ].flatMap((line) => line.split(' '));

@@ -22,14 +22,17 @@ const turna = await serverForThisFile({
 });
 const site = await startSenderSite();
 afterAll(site.stop);
-const deniz = await workForADay(turna, { secret: SECRET, siteUrl: site.url });
+
+let day;
+const afterTheDay = () => (day ??= workForADay(turna, { secret: SECRET, siteUrl: site.url }));
 
 function addressOf(call) {
   const [target, host] = call.flat();
   return typeof target === 'object' ? `${target.host}:${target.port}` : `${host}:${target}`;
 }
 
-test("through a day's work the server connects only to the addresses in its settings", () => {
+test("through a day's work the server connects only to the addresses in its settings", async () => {
+  await afterTheDay();
   const { DATABASE_URL, SMTP_URL, SMS_URL } = turna.environment;
   const named = [DATABASE_URL, SMTP_URL, SMS_URL].map((url) => new URL(url));
   const thisTestsOwn = [new URL(turna.url).host, `127.0.0.1:${turna.inboundPort}`];
@@ -42,7 +45,8 @@ test("through a day's work the server connects only to the addresses in its sett
   expect(datagrams).toEqual([]);
 });
 
-test('the log holds no words, address, code or token of anyone', () => {
+test('the log holds no words, address, code or token of anyone', async () => {
+  const deniz = await afterTheDay();
   const log = logged.map((line) => line.replace(/"(time|requestId)":[^,]+/g, '')).join('');
   expect(log).toContain('/messages/send');
   const { email, password, token, phone } = deniz;
@@ -59,7 +63,8 @@ test('the log holds no words, address, code or token of anyone', () => {
   expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
 });
 
-test('no read receipt goes out, and our mail names no client, program or machine', () => {
+test('no read receipt goes out, and our mail names no client, program or machine', async () => {
+  await afterTheDay();
   expect(turna.catcher.mailsTo('okundu@kunde.example')).toEqual([]);
   const sent = turna.catcher.mailsTo(OUTSIDER);
   expect(sent).toHaveLength(2);

@@ -16,7 +16,7 @@ export const siteOf = (host) => partsOf(host).domain ?? host;
 
 function seenText(node) {
   if (isText(node)) return node.data;
-  return 'data-unseen' in node.attribs ? '' : node.children.map(seenText).join('');
+  return node.removed || 'data-unseen' in node.attribs ? '' : node.children.map(seenText).join('');
 }
 
 function sitesNamedIn(link) {
