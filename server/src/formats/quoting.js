@@ -1,7 +1,6 @@
 import { dayOf } from '@turna/common/days';
 import { formatDay, formatTime } from '@turna/common/format';
 import escapeHtml from 'escape-html';
-import { withRemoteImages } from './html/forwarding.js';
 
 const QUOTE_STYLE = 'margin:0 0 0 4px;padding-left:12px;border-left:2px solid #ccc';
 
@@ -32,10 +31,7 @@ export function bodiesOf({ bodyText, signature, original }, timeZone) {
   const lead = paragraphs(own.trimEnd(), headingOf(original, timeZone));
   const [text, html] =
     original.mode === 'forward'
-      ? [
-          `\n${original.bodyText}`,
-          `<br>${withRemoteImages(original.bodyHtml, original.remoteImages)}`,
-        ]
+      ? [`\n${original.bodyText}`, `<br>${original.bodyHtml}`]
       : [
           `> ${original.bodyText.replaceAll('\n', '\n> ')}`,
           `<blockquote type="cite" style="${QUOTE_STYLE}">${original.bodyHtml}</blockquote>`,

@@ -27,7 +27,7 @@ export const findOriginal = (space, userId, messageId) =>
   space.row(
     `SELECT json_build_object('name', m.from_name, 'email', m.from_email) AS "from",
             m.to_list AS "to", m.cc_list AS cc, m.subject, m.received_at, m.thread_key,
-            m.internet_id, b.reference_ids, b.body_text, b.body_html, b.remote_images
+            m.internet_id, b.reference_ids, b.body_text, b.body_html
        FROM messages m JOIN message_bodies b ON b.message_id = m.id
       WHERE m.user_id = $1 AND m.id = $2`,
     [userId, messageId],
@@ -72,13 +72,13 @@ export const reopenMail = (space, userId, messageId) =>
   );
 
 /** Resolves to how many bytes the message has grown by. */
-export const markMailSent = async (space, messageId, { changeNo, raw, bodyHtml, remoteImages }) =>
+export const markMailSent = async (space, messageId, { changeNo, raw, bodyHtml }) =>
   (
     await space.row(
       `WITH draft AS (DELETE FROM drafts WHERE message_id = $1),
-            body AS (UPDATE message_bodies SET body_html = $5, remote_images = $6 WHERE message_id = $1)
+            body AS (UPDATE message_bodies SET body_html = $5 WHERE message_id = $1)
        UPDATE messages SET state = 'sent', change_no = $2, raw_key = $3, size_bytes = $4
         WHERE id = $1 RETURNING $4 - (SELECT size_bytes FROM messages WHERE id = $1) AS growth`,
-      [messageId, changeNo, raw.storageKey, raw.sizeBytes, bodyHtml, remoteImages],
+      [messageId, changeNo, raw.storageKey, raw.sizeBytes, bodyHtml],
     )
   ).growth;

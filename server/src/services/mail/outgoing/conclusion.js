@@ -40,19 +40,12 @@ async function returnToDrafts(space, outgoing, id) {
 
 async function fileAsSent(context, organisation, outgoing) {
   const { id, userId, messageId, content, raw, undelivered } = outgoing;
-  const { bodyHtml = '', remoteImages = [] } = content.html
-    ? await context.mailParser.parse(raw)
-    : {};
+  const bodyHtml = content.html ? (await context.mailParser.parse(raw)).bodyHtml : '';
   await withNewFiles(context, organisation, [raw], async (space, [file]) => {
     const changeNo = await beginMailboxChange(space, userId);
     if (!(await deleteOutgoing(space, id))) throw new Error('The mail was deleted meanwhile');
     if (undelivered.length > 0) await returnToDrafts(space, outgoing, randomUUID());
-    const growth = await markMailSent(space, messageId, {
-      changeNo,
-      raw: file,
-      bodyHtml,
-      remoteImages,
-    });
+    const growth = await markMailSent(space, messageId, { changeNo, raw: file, bodyHtml });
     await addUsedBytes(space, userId, growth);
   });
 }
