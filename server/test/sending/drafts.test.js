@@ -23,7 +23,7 @@ const richMail = () =>
            <img src="https://izleme.example/c.png" width="200"><img src="cid:logo">`,
     attachments: [
       { filename: 'Sözleşme.pdf', content: 'sözleşme' },
-      { filename: 'logo.png', content: 'logo', cid: 'logo' },
+      { filename: 'logo.gif', content: 'GIF89a logo', cid: 'logo' },
     ],
   });
 
@@ -115,7 +115,7 @@ test('a forward keeps files and inline images, also once the original is deleted
     Buffer.from(part.content).toString(),
   ]);
   expect(parts).toEqual([
-    ['<logo>', 'logo'],
+    ['<logo>', 'GIF89a logo'],
     [undefined, 'sözleşme'],
   ]);
   expect(sent).toMatchObject({
