@@ -1,5 +1,7 @@
 import { followChat } from './chat/live';
 import { chatWrites } from './chat/writes';
+import { outOfOfficeWrites } from './compose/outOfOffice';
+import { composeWrites, followUndelivered } from './compose/writes';
 import { fetchMailAhead } from './mail/fetchAhead';
 import { senderRuleWrites } from './mail/senderRules';
 import { mailWrites } from './mail/writes';
@@ -18,10 +20,18 @@ import { followMailForToday, todayWrites } from './today/writes';
 export const writes = {
   ...profileWrites,
   ...mailWrites,
+  ...composeWrites,
+  ...outOfOfficeWrites,
   ...senderRuleWrites,
   ...todayWrites,
   ...chatWrites,
 };
 
 /** Each is called with a new session, to listen for socket events other than `<topic>:changed`. */
-export const followers = [followProfile, fetchMailAhead, followMailForToday, followChat];
+export const followers = [
+  followProfile,
+  followUndelivered,
+  fetchMailAhead,
+  followMailForToday,
+  followChat,
+];

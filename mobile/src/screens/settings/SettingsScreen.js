@@ -6,6 +6,7 @@ import { FormScroll, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { settingsText } from '../../strings/settings';
 import { NotificationSettings } from './components/NotificationSettings';
+import { OutOfOfficeSetting } from './components/OutOfOfficeSetting';
 import { PrivacyLink } from './components/PrivacyLink';
 import { ProfileCard } from './components/ProfileCard';
 import { SenderRulesLink } from './components/SenderRulesLink';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
       <FormScroll>
         <ProfileCard />
         <SignatureSetting />
+        <OutOfOfficeSetting />
         <NotificationSettings />
         <ThemeSetting />
         <SenderRulesLink />

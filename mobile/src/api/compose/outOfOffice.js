@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+import { useWaiting, useWrite } from '../outbox/hooks';
+import { useSession } from '../session/context';
+
+const KEY = ['outOfOffice'];
+const PATH = '/me/out-of-office';
+
+export const outOfOfficeWrites = {
+  setOutOfOffice: {
+    topic: 'outOfOffice',
+    lane: () => 'outOfOffice',
+    send: ({ http }, setting) => http.put(PATH, setting),
+    settle: ({ queryClient }, saved) => queryClient.setQueryData(KEY, saved),
+  },
+};
+
+export function useOutOfOffice() {
+  const { http } = useSession();
+  const waiting = useWaiting('setOutOfOffice').at(-1)?.payload;
+  return useQuery({
+    queryKey: KEY,
+    queryFn: () => http.get(PATH),
+    select: (saved) => waiting ?? saved,
+  });
+}
+
+export const useSetOutOfOffice = () => useWrite('setOutOfOffice');

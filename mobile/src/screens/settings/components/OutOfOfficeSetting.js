@@ -1,0 +1,46 @@
+import { formatDay } from '@turna/common/format';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plane from 'lucide-react-native/icons/plane';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useOutOfOffice } from '../../../api/compose/outOfOffice';
+import { Card, CardRow } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { GroupLabel } from '../../../components/Section';
+import { useClock } from '../../../hooks/useClock';
+import { commonText } from '../../../strings/common';
+import { outOfOfficeText } from '../../../strings/compose';
+import { OutOfOfficeForm } from './OutOfOfficeForm';
+
+function describe({ enabled, firstDay, lastDay }, today) {
+  if (!enabled) return { hint: outOfOfficeText.off };
+  if (lastDay && lastDay < today) return { hint: outOfOfficeText.ended };
+  if (firstDay > today) return { hint: outOfOfficeText.from(formatDay(firstDay, 'd MMMM')) };
+  const hint = lastDay ? outOfOfficeText.until(formatDay(lastDay, 'd MMMM')) : outOfOfficeText.on;
+  return { hint, hue: 'accent' };
+}
+
+export function OutOfOfficeSetting() {
+  const { today } = useClock();
+  const { data: setting, error, refetch } = useOutOfOffice();
+  const [editing, setEditing] = useState(false);
+  const unknown = { hint: error ? commonText.loadFailed : commonText.loading };
+
+  return (
+    <View>
+      <GroupLabel>{outOfOfficeText.title}</GroupLabel>
+      <Card>
+        <CardRow
+          icon={Plane}
+          title={outOfOfficeText.away}
+          end={<Icon as={ChevronRight} size={18} tone="textMuted" />}
+          onPress={() => (setting ? setEditing(true) : refetch())}
+          {...(setting ? describe(setting, today) : unknown)}
+        />
+      </Card>
+      {setting && (
+        <OutOfOfficeForm setting={setting} open={editing} onClose={() => setEditing(false)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,224 @@
+import { randomBytes } from 'node:crypto';
+import { finishSending } from '@turna/dev/harness/sending';
+import { attach, field, openFolder, writeMail } from '../support/compose.js';
+import { expect, test } from '../support/fixtures.js';
+import { button, loseServer, openTab, shown } from '../support/steps.js';
+
+const MEGABYTE = 1024 * 1024;
+
+async function openDelivered(app, turna, deniz, mail) {
+  await turna.deliver({ to: deniz.email, envelope: { from: '', to: deniz.email }, ...mail });
+  const [{ id }] = await deniz.mailIn('inbox');
+  await app.goto(`/app/posta/ileti/${id}`);
+}
+
+async function onlyMailTo(turna, address) {
+  await expect.poll(() => turna.catcher.mailsTo(address).length).toBe(1);
+  return turna.catcher.mailsTo(address)[0];
+}
+
+test('acceptance 5: a suggested draft opens in Compose, and only Gönder sends it', async ({
+  app,
+  turna,
+  company,
+  deniz,
+}) => {
+  const buyer = `buyer@kunde.${company.domain}`;
+  await openDelivered(app, turna, deniz, {
+    replyTo: buyer,
+    subject: 'Taşıma sözleşmesi',
+    text: 'Merhaba Deniz Bey,\n\nİmzalı sözleşmeyi yarın iletir misiniz?',
+  });
+  await button(app, 'Taslak öner').click();
+  await button(app, /^Kısa: /).click();
+
+  await expect(field(app, 'Konu')).toHaveValue('Ynt: Taşıma sözleşmesi');
+  await expect(field(app, 'İleti')).toHaveValue(/Merhaba|Sayın/);
+  const suggested = await field(app, 'İleti').inputValue();
+  await button(app, 'Bilgi alanını aç').click();
+  await app.keyboard.type('ozt');
+  await button(app, /^Burak Öztürk, burak/).click();
+  expect(await deniz.mailIn('sent')).toEqual([]);
+
+  await button(app, 'Gönder').click();
+  const mail = await onlyMailTo(turna, buyer);
+  expect(mail.text).toContain(suggested);
+  expect(mail.text).toMatch(/\n-- \nDeniz Aksoy.*\n> İmzalı sözleşmeyi/s);
+  expect(await company.admin.mailIn('inbox')).toHaveLength(1);
+});
+
+test('acceptance 6: 30 MB of files block sending until one is taken out', async ({
+  app,
+  turna,
+  company,
+  deniz,
+}) => {
+  const hans = `hans@kunde.${company.domain}`;
+  await writeMail(app, { Kime: hans, Konu: 'Katalog' });
+  await attach(app, {
+    'Liste.pdf': Buffer.alloc(MEGABYTE),
+    'Katalog.pdf': Buffer.alloc(29 * MEGABYTE),
+  });
+  await expect(app.getByRole('alert')).toHaveText('Eklerin toplamı 25 MB’ı aşamaz');
+  await button(app, 'Gönder').click();
+  await expect(app.getByRole('status')).toHaveText('Eklerin toplamı 25 MB’ı aşamaz');
+  expect(await deniz.mailIn('sent')).toEqual([]);
+
+  await button(app, 'Katalog.pdf, kaldır').press('Enter');
+  await button(app, 'Gönder').click();
+  expect((await onlyMailTo(turna, hans)).attachments.map((file) => file.filename)).toEqual([
+    'Liste.pdf',
+  ]);
+});
+
+test('acceptance 7: mail sent offline waits, through a flickering connection, and then goes once', async ({
+  app,
+  context,
+  turna,
+  company,
+}) => {
+  const hans = `hans@kunde.${company.domain}`;
+  await writeMail(app, { Kime: hans, Konu: 'Tünelden', İleti: 'Yoldayım.' });
+  await context.setOffline(true);
+  await button(app, 'Gönder').click();
+  await button(app, '1 ileti gönderilmeyi bekliyor').click();
+  await expect(button(app, /Tünelden.*Sırada/)).toBeVisible();
+
+  await context.route('**/messages/send', (route) => route.abort());
+  for (let flicker = 0; flicker < 5; flicker += 1) {
+    await Promise.all([app.waitForRequest('**/messages/send'), context.setOffline(false)]);
+    await context.setOffline(true);
+  }
+  await expect(button(app, /Tünelden.*Sırada/)).toBeVisible();
+
+  await context.unroute('**/messages/send');
+  await context.setOffline(false);
+  await onlyMailTo(turna, hans);
+  await expect(shown(app, 'Sırada')).toHaveCount(0);
+  await expect(button(app, /^Gönderilenler/)).toBeVisible();
+  await expect(button(app, /Tünelden/)).toHaveCount(1);
+});
+
+test('a double tap, a lost answer and a restart make one delivery and one sent row', async ({
+  app,
+  context,
+  turna,
+  company,
+  deniz,
+}) => {
+  const hans = `hans@kunde.${company.domain}`;
+  let losing = true;
+  await context.route('**/messages/send', async (route) => {
+    const response = await route.fetch();
+    await (losing ? route.abort() : route.fulfill({ response }));
+  });
+  await writeMail(app, { Kime: hans, Konu: 'Bir kez' });
+  await button(app, 'Gönder').evaluate((send) => [send.click(), send.click()]);
+  await onlyMailTo(turna, hans);
+
+  await app.reload();
+  losing = false;
+  await expect(shown(app, 'İleti gönderildi')).toBeVisible();
+  await finishSending(company);
+  expect(turna.catcher.mailsTo(hans)).toHaveLength(1);
+  expect(await deniz.mailIn('sent')).toHaveLength(1);
+});
+
+test('a draft left offline survives a restart, and is sent whole from another device', async ({
+  app,
+  context,
+  openAs,
+  turna,
+  company,
+  deniz,
+}) => {
+  const [hans, bytes] = [`hans@kunde.${company.domain}`, randomBytes(200_000)];
+  await writeMail(app, { Konu: 'Yarım kalan', İleti: 'Ödeme dekontu ekte.' });
+  const regainServer = await loseServer(context);
+  await attach(app, { 'Ödeme.pdf': bytes });
+  await expect(shown(app, 'Ödeme.pdf')).toBeVisible();
+  await field(app, 'Kime').fill(hans);
+  await button(app, 'Kapat').click();
+  await expect(app.getByRole('status').filter({ hasText: 'Taslak kaydedildi' })).toBeVisible();
+
+  await app.reload();
+  await openFolder(app, 'Taslaklar');
+  await expect(button(app, /Yarım kalan/)).toHaveCount(1);
+  regainServer();
+  await app.reload();
+  await expect.poll(() => deniz.mailIn('drafts')).toMatchObject([{ to: [{ email: hans }] }]);
+
+  const laptop = await openAs(deniz, { viewport: { width: 1280, height: 800 } });
+  await openTab(laptop, 'Posta');
+  await openFolder(laptop, 'Taslaklar');
+  await button(laptop, /Yarım kalan/).click();
+  await expect(field(laptop, 'İleti')).toHaveValue('Ödeme dekontu ekte.');
+  await button(laptop, 'Gönder').click();
+  const [file] = (await onlyMailTo(turna, hans)).attachments;
+  expect(bytes.equals(Buffer.from(file.content))).toBe(true);
+  await expect(button(app, /Yarım kalan/)).toHaveCount(0);
+});
+
+test('a draft is saved every ten seconds, reopens after a reload, and can be discarded', async ({
+  app,
+  deniz,
+}) => {
+  await app.clock.install();
+  await writeMail(app, { Kime: 'hans@kunde, ', Konu: 'Fiyat' });
+  await button(app, 'Gönder').click();
+  await expect(app.getByRole('alert')).toHaveText('“hans@kunde” geçerli bir e-posta adresi değil');
+  await app.clock.fastForward(10_000);
+  await expect.poll(() => deniz.mailIn('drafts')).toMatchObject([{ subject: 'Fiyat' }]);
+
+  await app.reload();
+  await expect(field(app, 'Konu')).toHaveValue('Fiyat');
+  const dataTransfer = await app.evaluateHandle(() => {
+    const dragged = new DataTransfer();
+    dragged.items.add(new File(['not'], 'Not.txt'));
+    return dragged;
+  });
+  await field(app, 'İleti').dispatchEvent('drop', { dataTransfer });
+  await expect
+    .poll(() => deniz.mailIn('drafts'))
+    .toMatchObject([{ attachments: [{ fileName: 'Not.txt' }] }]);
+
+  await button(app, 'Taslağı sil').click();
+  await button(app.getByRole('dialog'), 'Taslağı sil').click();
+  await expect.poll(() => deniz.mailIn('drafts')).toEqual([]);
+});
+
+test('after three refusals a forward is shown as failed, and Tekrar dene sends it whole', async ({
+  app,
+  turna,
+  company,
+  deniz,
+}) => {
+  const hans = `hans@kunde.${company.domain}`;
+  turna.catcher.refusals.set(hans, 451);
+  const attachments = [{ filename: 'Fatura.pdf', content: 'fatura' }];
+  await openDelivered(app, turna, deniz, { subject: 'Fatura', text: 'Ekte.', attachments });
+  await button(app, 'İlet').click();
+  await field(app, 'Kime').fill(hans);
+  await button(app, 'Gönder').click();
+  await expect(shown(app, 'İleti gönderildi')).toBeVisible();
+  await finishSending(company);
+  await expect(shown(app, /Bir ileti gönderilemedi/)).toBeVisible();
+
+  await button(app, 'Geri').click();
+  await button(app, '1 ileti gönderilemedi').click();
+  await button(app, /İlt: Fatura.*Gönderilemedi/).click();
+  await expect(app.getByRole('alert')).toContainText(`${hans}: posta sunucusu kabul etmedi`);
+  await button(app, 'Kapat').click();
+  turna.catcher.refusals.delete(hans);
+  await button(app, 'Tekrar dene').click();
+  expect((await onlyMailTo(turna, hans)).attachments[0].filename).toBe('Fatura.pdf');
+});
+
+test('an address in a mail opens Compose', async ({ app, turna, deniz }) => {
+  await openDelivered(app, turna, deniz, {
+    subject: 'İade',
+    text: 'iade@example.com adresine yazın.',
+  });
+  await app.getByRole('link', { name: 'iade@example.com' }).click();
+  await expect(button(app, 'iade@example.com, kaldır')).toBeVisible();
+});
