@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { finishSending } from '@turna/dev/harness/sending';
 import { attach, field, openFolder, writeMail } from '../support/compose.js';
 import { expect, test } from '../support/fixtures.js';
@@ -135,8 +136,9 @@ test('a draft left offline survives a restart, and is sent whole from another de
   const [hans, bytes] = [`hans@kunde.${company.domain}`, randomBytes(200_000)];
   await writeMail(app, { Konu: 'Yarım kalan', İleti: 'Ödeme dekontu ekte.' });
   const regainServer = await loseServer(context);
-  await attach(app, { 'Ödeme.pdf': bytes });
+  const [picked] = await attach(app, { 'Ödeme.pdf': bytes });
   await expect(shown(app, 'Ödeme.pdf')).toBeVisible();
+  await rm(picked);
   await field(app, 'Kime').fill(hans);
   await button(app, 'Kapat').click();
   await expect(app.getByRole('status').filter({ hasText: 'Taslak kaydedildi' })).toBeVisible();

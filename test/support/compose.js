@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+import { test } from '@playwright/test';
 import { button, openTab } from './steps.js';
 
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -9,13 +11,15 @@ export async function writeMail(page, fields = {}) {
   for (const [name, text] of Object.entries(fields)) await field(page, name).fill(text);
 }
 
-/** Picks files, given as `{ name: bytes }`. */
-export async function attach(page, files, picker = 'Dosya') {
+/** Picks files, given as `{ name: bytes }`, and resolves to their paths. */
+export async function attach(page, files) {
+  const pathOf = (name) => test.info().outputPath(name);
+  for (const [name, bytes] of Object.entries(files)) await writeFile(pathOf(name), bytes);
+  const paths = Object.keys(files).map(pathOf);
   const choosing = page.waitForEvent('filechooser');
-  await button(page, picker).click();
-  const mimeType = picker === 'Dosya' ? 'application/pdf' : 'image/jpeg';
-  const chosen = Object.entries(files).map(([name, buffer]) => ({ name, mimeType, buffer }));
-  await (await choosing).setFiles(chosen);
+  await button(page, 'Dosya').click();
+  await (await choosing).setFiles(paths);
+  return paths;
 }
 
 export async function openFolder(page, name) {

@@ -51,8 +51,6 @@ export const composeText = {
 };
 
 export const unsentText = {
-  draft: 'Taslak',
-  noRecipient: 'Alıcı yok',
   failedAlert: 'Bir ileti gönderilemedi. Taslaklar’dan tekrar deneyebilirsiniz.',
   failed: (count) => `${count} ileti gönderilemedi`,
   queued: (count) => `${count} ileti gönderilmeyi bekliyor`,

@@ -1,7 +1,7 @@
 import { toastShown } from '../../store/toast';
 import { composeText, unsentText } from '../../strings/compose';
 import { mailKeys } from '../mail/keys';
-import { showInLists } from '../mail/writes';
+import { withMessages } from '../mail/listRules';
 import { forgetFiles, withUploads } from '../uploads/uploads';
 
 export const draftKey = (id) => ['mail', 'draft', id];
@@ -11,14 +11,22 @@ const contentOf = ({ attachments, ...content }) => ({
   attachmentIds: attachments.map((file) => file.id),
 });
 
+function showInLists(queryClient, row) {
+  for (const [key, list] of queryClient.getQueriesData({ queryKey: mailKeys.lists })) {
+    const filter = key.at(-1);
+    // A list fetched after the write may already know how the sending went.
+    if (!list || list.changeNo >= row.changeNo) continue;
+    if (filter.folderId === row.folderId || list.items.some(({ id }) => id === row.id))
+      queryClient.setQueryData(key, withMessages(list, filter, [row]));
+  }
+}
+
 function settleDraft({ queryClient }, saved) {
   // Sent earlier, and deleted since.
   if (!saved) return;
   const { bodyText, signature, original, undelivered, ...row } = saved;
-  showInLists(queryClient, [row]);
+  showInLists(queryClient, row);
   queryClient.setQueryData(draftKey(saved.id), saved);
-  // Unlike any other mail's, a draft's body changes.
-  queryClient.invalidateQueries({ queryKey: mailKeys.body(saved.id) });
 }
 
 const ofDraft = { topic: 'mail', lane: ({ draft }) => `message ${draft.id}` };
@@ -57,7 +65,7 @@ export const composeWrites = {
       });
     },
     settle: ({ queryClient }, _answer, { draft }) =>
-      showInLists(queryClient, [{ id: draft.id, folderId: null }]),
+      showInLists(queryClient, { id: draft.id, folderId: null }),
   },
 };
 

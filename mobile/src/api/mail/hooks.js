@@ -3,12 +3,14 @@ import { isBin, isUnsent } from '@turna/common/folders';
 import { listLimits, mailboxLimits } from '@turna/common/limits';
 import { messageRow } from '@turna/common/schemas/mail';
 import { useCallback, useMemo } from 'react';
+import { useUnsentRows } from '../compose/unsentRows';
 import { useWaiting } from '../outbox/hooks';
 import { useSession } from '../session/context';
 import { askOrRecall, latestFirst } from './cachedMail';
 import { foldersAfter, listAfter, MAILBOX_WRITES, messageAfter } from './effects';
-import { loadBody } from './keptBodies';
+import { bodyMayChange, loadBody } from './keptBodies';
 import { mailKeys } from './keys';
+import { withMessages } from './listRules';
 import { foldersQuery, listQuery } from './queries';
 
 /** For queries that are answered offline from the cached lists and bodies. */
@@ -27,10 +29,14 @@ export function useFolders() {
 export function useMessageList(folderId, priority) {
   const session = useSession();
   const waiting = useWaitingChanges();
+  const unsent = useUnsentRows(useFolders().data);
   const filter = useMemo(() => ({ folderId, priority }), [folderId, priority]);
   const query = useQuery({
     ...listQuery(session, filter),
-    select: useCallback((list) => listAfter(waiting, list, filter), [filter, waiting]),
+    select: useCallback(
+      (list) => withMessages(listAfter(waiting, list, filter), filter, unsent),
+      [filter, waiting, unsent],
+    ),
   });
 
   function loadMore() {
@@ -42,7 +48,9 @@ export function useMessageList(folderId, priority) {
     query.refetch();
   }
 
-  return { query, loadMore };
+  // What waits on this device shows even in a folder that could never be loaded.
+  const onDevice = !query.data && query.isError && withMessages({ items: [] }, filter, unsent);
+  return { query: onDevice && onDevice.items.length > 0 ? { data: onDevice } : query, loadMore };
 }
 
 export function useMessageBody(id) {
@@ -51,7 +59,8 @@ export function useMessageBody(id) {
     ...NOT_SAVED,
     queryKey: mailKeys.body(id),
     queryFn: () => loadBody(session, id),
-    staleTime: ({ state }) => (state.data && isUnsent(state.data) ? 0 : Infinity),
+    staleTime: ({ state }) => (state.data && bodyMayChange(state.data) ? 0 : Infinity),
+    enabled: Boolean(id),
   });
 }
 

@@ -5,9 +5,11 @@ import { cacheKey } from '../session/queryCache';
 
 const PREFIX = cacheKey('mailBody-');
 
-/** A draft's body changes, so its key names the version. */
+export const bodyMayChange = (message) => isUnsent(message) || message.state === 'queued';
+
+/** The key of a body that may still change names its version. */
 export const bodyKeyOf = (message) =>
-  PREFIX + message.id + (isUnsent(message) ? `-${message.changeNo}` : '');
+  PREFIX + message.id + (bodyMayChange(message) ? `-${message.changeNo}` : '');
 
 export const listBodyKeys = async ({ cacheStorage }) =>
   (await cacheStorage.keys()).filter((key) => key.startsWith(PREFIX));

@@ -14,6 +14,7 @@ import { FolderHeader } from './components/FolderHeader';
 import { FolderMenu } from './components/FolderMenu';
 import { MessageList } from './components/MessageList';
 import { SelectionHeader } from './components/SelectionHeader';
+import { UnsentStrip } from './components/UnsentStrip';
 import { useSelection } from './hooks/useSelection';
 
 function FolderView({ folder, priority, onPriority }) {
@@ -59,6 +60,7 @@ function FolderView({ folder, priority, onPriority }) {
           />
         )}
       </View>
+      <UnsentStrip shownId={folder.id} />
       {isBin(folder) && query.data && (
         <BinBar folder={folder} onEmpty={() => sweep('emptyFolder')} />
       )}

@@ -11,14 +11,19 @@ import { MessageTitle } from './components/MessageTitle';
 import { MessageToolbar } from './components/MessageToolbar';
 import { SenderBlock } from './components/SenderBlock';
 import { useOpenedMessage } from './hooks/useOpenedMessage';
+import { useReplyControls } from './hooks/useReplyControls';
 
 export function MessageScreen({ route, navigation }) {
   const { message, body } = useOpenedMessage(route.params.id);
   const { gutter, listEnd } = useLayout();
+  const reply = useReplyControls(message);
   useShortcuts({ Escape: navigation.goBack });
 
   return (
-    <Screen header={<MessageToolbar message={message} />}>
+    <Screen
+      header={<MessageToolbar message={message}>{reply.toolbar}</MessageToolbar>}
+      footer={reply.footer}
+    >
       <ScrollView
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter, paddingBottom: listEnd }}
       >

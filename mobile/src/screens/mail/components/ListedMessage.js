@@ -9,6 +9,7 @@ import { Tap } from '../../../components/Tap';
 import { mailText, messageText } from '../../../strings/mail';
 import { canMoveTo } from '../hooks/useMoveMessages';
 import { MessageRow } from './MessageRow';
+import { ResendButton } from './SendingState';
 import { Swipeable } from './Swipeable';
 
 const KEEPING = {
@@ -44,6 +45,16 @@ function Row({ message, clock, opened, ticked, selecting, keepIn, ...list }) {
   };
   const swipes = [toRight, toLeft].filter(Boolean);
   const press = selecting ? toggle : () => list.onOpen(message);
+  const resend = message.state === 'failed' && <ResendButton messageId={message.id} />;
+
+  // The server cannot move what it has not been given yet.
+  if (message.onDevice)
+    return (
+      <View>
+        <MessageRow message={message} clock={clock} lit={opened} onPress={press} />
+        {resend}
+      </View>
+    );
 
   // The key stops a recycled row from showing another message half swiped.
   return (
@@ -67,6 +78,7 @@ function Row({ message, clock, opened, ticked, selecting, keepIn, ...list }) {
             onLongPress={toggle}
           />
           <Tick message={message} ticked={ticked} onPress={() => swiping || toggle()} />
+          {resend}
         </>
       )}
     </Swipeable>

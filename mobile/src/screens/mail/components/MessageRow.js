@@ -10,6 +10,7 @@ import { MarkedText } from '../../../components/MarkedText';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { mailText } from '../../../strings/mail';
+import { SENDING_STATES, SendingState } from './SendingState';
 import { StarMark } from './StarMark';
 
 /** The other side of a message: its sender or, for the user's own mail, its recipients. */
@@ -38,6 +39,7 @@ export function MessageRow({ message, clock, lit, found, ...tap }) {
     attached && mailText.hasAttachment,
     message.flagged && mailText.starred,
     time,
+    SENDING_STATES[message.state]?.title,
   ];
   const line = (text, look) => (
     <MarkedText
@@ -91,6 +93,7 @@ export function MessageRow({ message, clock, lit, found, ...tap }) {
             {line(summary, { tone: 'textMuted', size: 'caption' })}
           </View>
         )}
+        <SendingState state={message.state} />
       </View>
     </Tap>
   );

@@ -1,3 +1,4 @@
+import { isUnsent } from '@turna/common/folders';
 import { useCallback, useRef } from 'react';
 import { useStore } from 'react-redux';
 import { newestFirst } from '../../../api/mail/listRules';
@@ -15,12 +16,13 @@ export function useListBrowsing(items, moreShortcuts) {
   const listRef = useRef(null);
   // Remembered, so that the next key goes on from a message that has just been archived.
   const lastOpened = useRef(null);
-  const current = items.find(({ id }) => id === opened?.params?.id);
+  const current = items.find(({ id }) => id === (opened?.params?.id ?? opened?.params?.draftId));
 
   const open = useCallback(
     (message) => {
       lastOpened.current = message;
-      openDetail('Message', { id: message.id });
+      if (isUnsent(message) || message.onDevice) openDetail('Compose', { draftId: message.id });
+      else openDetail('Message', { id: message.id });
     },
     [openDetail],
   );

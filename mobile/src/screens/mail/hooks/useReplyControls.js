@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLayout } from '../../../hooks/useLayout';
+import { useShortcuts } from '../../../hooks/useShortcuts';
 import { ReplyBar, ReplyToolbar } from '../components/reply/ReplyBars';
 import { SuggestionRow, SuggestionSheet } from '../components/reply/Suggestions';
 
@@ -9,12 +10,15 @@ export function useReplyControls(message) {
   const navigation = useNavigation();
   const { wide } = useLayout();
   const [suggesting, setSuggesting] = useState(false);
-  if (!message) return {};
 
   function onAnswer(way) {
     setSuggesting(false);
     navigation.navigate('Compose', { ...way, messageId: message.id });
   }
+
+  const answerBy = (mode) => message && (() => onAnswer({ mode }));
+  useShortcuts({ r: answerBy('reply'), a: answerBy('replyAll'), f: answerBy('forward') });
+  if (!message) return {};
 
   const toggle = () => setSuggesting(!suggesting);
   const bar = { onAnswer, onSuggest: message.state === 'received' ? toggle : undefined };

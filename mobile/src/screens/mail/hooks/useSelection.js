@@ -17,7 +17,7 @@ export function useSelection(items) {
 
   return {
     ids,
-    messages: items.filter(({ id }) => ids.has(id)),
+    messages: items.filter(({ id, onDevice }) => ids.has(id) && !onDevice),
     toggle,
     selectAll: () => setIds(new Set(items.map(({ id }) => id))),
     clear: useCallback(() => setIds(NONE), []),
