@@ -63,16 +63,17 @@ test('my own question is listed once it has waited, until a person answers it', 
   expect(await idsIn(user, 'awaited')).toEqual([]);
 });
 
-test('the assistant is told who is a colleague and who has been written to', async () => {
+test('the assistant is told who is a colleague, a contact or written to', async () => {
   const user = await company.addUser('Mert Kaya');
   const assess = vi.spyOn(turna.context.assistant, 'assess');
   const lastSender = () => assess.mock.lastCall[0].sender;
 
   await receive(turna, user, { ...QUESTION, from: company.admin.email });
-  expect(lastSender()).toMatchObject({ colleague: false, writtenTo: false });
+  expect(lastSender()).toMatchObject({ colleague: false, contact: false, writtenTo: false });
   await send(user, 'Merhaba.');
+  await user.post('/contacts', { name: SELIN.name, emails: [SELIN.email], phones: [] });
   await receive(turna, user, QUESTION);
-  expect(lastSender()).toMatchObject({ colleague: false, writtenTo: true });
+  expect(lastSender()).toMatchObject({ colleague: false, contact: true, writtenTo: true });
   await send(company.admin, 'Merhaba.', { to: [{ name: null, email: user.email }] });
   await expect.poll(lastSender).toMatchObject({ colleague: true });
 });

@@ -19,9 +19,13 @@ const SCAM = {
 };
 const kindsOf = ({ warnings }) => warnings.map(({ kind }) => kind);
 
-test('a known name at a look-alike domain gets warnings, no pay to-do and no place in Önemli', async () => {
+test('a private contact at a look-alike domain gets warnings, no pay to-do and no place in Önemli', async () => {
   const user = await company.addUser('Deniz Aksoy');
-  await receive(turna, user, { from: HANS, text: 'Numuneler ulaştı.' });
+  await user.post('/contacts', {
+    name: 'Hans Müller',
+    emails: ['hans@mueller.example'],
+    phones: [],
+  });
   const scam = await receive(turna, user, SCAM);
   expect(scam.priority).not.toBe('important');
   expect(scam.warnings).toEqual([
@@ -33,6 +37,8 @@ test('a known name at a look-alike domain gets warnings, no pay to-do and no pla
   expect(alerts).toMatchObject([{ id: scam.id, from: { email: 'hans@mue11er.example' } }]);
   expect(todos).toEqual([]);
   expect(toAnswer).toEqual([]);
+
+  expect(kindsOf(await receive(turna, company.admin, SCAM))).toEqual(['changedIban']);
 
   await user.patch(`/today/messages/${scam.id}`, { dismissed: true });
   expect((await user.get('/today')).alerts).toEqual([]);

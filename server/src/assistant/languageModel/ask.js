@@ -43,4 +43,5 @@ export async function ask(modelServer, { answer, inputWithin, ...task }, options
 
 // These limits only stop a model that rambles. An answer past them is shortened later, not refused.
 export const textUpTo = (maxLength) => z.string().meta({ maxLength });
+export const filledUpTo = (maxLength) => z.string().meta({ minLength: 1, maxLength });
 export const listUpTo = (maxItems, item) => z.array(item).meta({ maxItems });

@@ -4,18 +4,22 @@ import { assistantLimits } from '@turna/common/limits';
 import { oneLine, shorten } from '@turna/common/text';
 import { z } from 'zod';
 import { builtInEngine } from '../builtIn/engine.js';
-import { ask, listUpTo, readPrompt, textUpTo, toInput } from './ask.js';
+import { ask, filledUpTo, readPrompt, textUpTo, toInput } from './ask.js';
 import { nameOf } from './describeMail.js';
 
 const { fewestBullets, mostBullets, summaryLength } = assistantLimits;
 const PROMPT = readPrompt('digest');
 const LINE_LENGTH = 180;
 
-const line = z.object({
-  sources: listUpTo(8, z.number()),
-  text: textUpTo(240),
-  lead: textUpTo(60),
-});
+function answerOf(count, notes) {
+  const noteNo = z.int().meta({ minimum: 1, maximum: notes.length });
+  const line = z.object({
+    sources: z.array(noteNo).meta({ minItems: 1, maxItems: 8 }),
+    text: filledUpTo(240),
+    lead: textUpTo(60),
+  });
+  return z.object({ lines: z.array(line).meta({ minItems: 1, maxItems: count }) });
+}
 
 function noteOn(mail, index, { today, timeZone }) {
   const [dueDate] = mail.todos.flatMap((todo) => todo.dueDate ?? []).sort();
@@ -51,7 +55,7 @@ async function writeLines(modelServer, mails, { count, ...day }, options) {
     name: 'digest',
     instructions: PROMPT.replace('{satır}', count),
     maxTokens: 800,
-    answer: z.object({ lines: listUpTo(count, line) }),
+    answer: answerOf(count, notes),
     inputWithin: (room) => fitting(notes, room),
   };
   const { lines } = await ask(modelServer, task, options);

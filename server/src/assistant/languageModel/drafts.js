@@ -1,11 +1,15 @@
 import { z } from 'zod';
-import { ask, readPrompt, textUpTo } from './ask.js';
+import { ask, filledUpTo, readPrompt } from './ask.js';
 import { describeMail } from './describeMail.js';
 
 const PROMPT = readPrompt('drafts');
 const LANGUAGE_NAMES = { tr: 'Türkçe', en: 'İngilizce' };
 
-const answer = z.object({ short: textUpTo(400), detailed: textUpTo(1000), decline: textUpTo(500) });
+const answer = z.object({
+  short: filledUpTo(400),
+  detailed: filledUpTo(1000),
+  decline: filledUpTo(500),
+});
 
 /** The language is settled in code: left to itself, a model follows a footer or the prompt. */
 export async function drafts(modelServer, mail, options) {

@@ -8,6 +8,8 @@ export const findMailForAssistant = (space, messageId) =>
             json_build_object('name', u.display_name, 'email', u.email) AS owner,
             json_build_object(
               'colleague', m.origin = 'colleague',
+              'contact', EXISTS (SELECT FROM contacts c
+                                  WHERE c.emails @> ARRAY[m.from_email] AND (c.shared OR c.owner_id = m.user_id)),
               'writtenTo', EXISTS (SELECT FROM correspondents c
                                     WHERE c.user_id = m.user_id AND c.email = m.from_email AND c.written_to),
               'suspicious', m.warnings <> '[]') AS sender

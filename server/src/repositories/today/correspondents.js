@@ -21,12 +21,15 @@ export const findSender = (space, userId, { email, name }) =>
 export const markSenderTrusted = (space, userId, { email, name }) =>
   space.run(`UPDATE correspondents SET trusted = true WHERE ${AS_SENDER}`, [userId, email, name]);
 
-/** Colleagues, then up to `limit` of those whom the user knew before a time, longest known first. */
+/** Colleagues, contacts, then those whom the user knew before a time, longest known first. */
 export const listKnownAddresses = (space, userId, { before, limit }) =>
   space.rows(
     `SELECT email, display_name AS name, true AS colleague, true AS chosen, true AS trusted,
             NULL::timestamptz AS since
        FROM users
+      UNION ALL
+    (SELECT unnest(emails), name COLLATE "default", false, true, true, '-infinity'::timestamptz
+       FROM contacts WHERE shared OR owner_id = $1 LIMIT $3)
       UNION ALL
     (SELECT email, name, false, written_to, trusted, first_seen_at
        FROM correspondents WHERE user_id = $1 AND first_seen_at < $2

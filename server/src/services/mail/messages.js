@@ -16,7 +16,7 @@ import {
   listWholeMessages,
 } from '../../repositories/mail/messages.js';
 import { listIdsRemovedSince } from '../../repositories/mail/removals.js';
-import { assessAgain } from '../today/assessment.js';
+import { hurryAssessment } from '../today/assessment.js';
 import { requireFolder } from './folders.js';
 
 const MOST_CHANGES = 500;
@@ -67,7 +67,7 @@ export const readMessage = ({ db }, actor, messageId) =>
   db.inSpace(actor.orgId, async (space) => {
     const message = await findMessage(space, actor.userId, messageId);
     if (!message) throw noSuchMessage();
-    if (message.aiStatus === 'failed') await assessAgain(space, message);
+    await hurryAssessment(space, message);
     return message;
   });
 

@@ -1,4 +1,6 @@
+import { assistantLimits } from '@turna/common/limits';
 import { labelOf } from '@turna/common/people';
+import { shorten } from '@turna/common/text';
 import { ServerStopping } from '../../core/errors.js';
 import { addJob } from '../../repositories/jobs.js';
 import {
@@ -12,7 +14,7 @@ import { notify } from '../notifications.js';
 import { addFoundTodos } from './todos.js';
 
 const FAILED = { status: 'failed', priority: 'other', expectsReply: false, todos: [] };
-const DOUBTED = { priority: 'other', reason: 'Şüpheli bir ileti' };
+const BACKLOG_MS = 60_000;
 
 /** For a mail that the user has open, so it goes ahead of the rest. */
 export async function assessAgain(space, { id, userId }) {
@@ -20,11 +22,26 @@ export async function assessAgain(space, { id, userId }) {
   await addJob(space, 'assessMessage', { messageId: id }, { turn: 'first' });
 }
 
+/** Opening a mail retries a failed assessment, and pulls one forward that is stuck in a backlog. */
+export async function hurryAssessment(space, message) {
+  const { id: messageId, aiStatus, receivedAt } = message;
+  if (aiStatus === 'failed') await assessAgain(space, message);
+  if (aiStatus === 'pending' && Date.now() - receivedAt > BACKLOG_MS) {
+    await addJob(space, 'assessMessage', { messageId }, { key: messageId, turn: 'first' });
+  }
+}
+
+/** The assistant does not vouch for a suspicious mail, in its priority or in a list's row. */
+const doubting = ({ priority, summary }) => ({
+  priority: priority === 'important' ? 'other' : priority,
+  reason: 'Şüpheli bir ileti',
+  summary: summary && shorten(`Şüpheli: ${summary}`, assistantLimits.summaryLength),
+});
+
 async function askAssistant({ assistant, log }, mail, options) {
   try {
     const answer = await assistant.assess(mail, options);
-    const wouldVouch = mail.sender.suspicious && answer.priority === 'important';
-    return { status: 'done', ...answer, ...(wouldVouch && DOUBTED) };
+    return { status: 'done', ...answer, ...(mail.sender.suspicious && doubting(answer)) };
   } catch (err) {
     if (err instanceof ServerStopping) throw err;
     log.warn({ err, messageId: mail.id }, 'the assistant could not assess a mail');

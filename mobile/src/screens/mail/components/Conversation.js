@@ -17,13 +17,15 @@ import { Text } from '../../../components/Text';
 import { useClock } from '../../../hooks/useClock';
 import { conversationText, folderText, mailText } from '../../../strings/mail';
 import { useOpenedMessage } from '../hooks/useOpenedMessage';
+import { FraudWarning } from './FraudWarning';
 import { MessageContent } from './MessageContent';
 
 function Unfolded({ id }) {
   const navigation = useNavigation();
-  const { body } = useOpenedMessage(id);
+  const { message, body } = useOpenedMessage(id);
   return (
     <View className="gap-3 px-3.5">
+      {message && <FraudWarning message={message} />}
       <MessageContent body={body} />
       <TextButton
         title={conversationText.open}
