@@ -8,6 +8,7 @@ import { plainLog } from '../plainLog.js';
 import { seedAccounts } from './accounts.js';
 import { seedChat } from './chat.js';
 import { demoCompanies } from './companies.js';
+import { seedContacts } from './contacts.js';
 import { seedMail } from './mail.js';
 import { seedOwnMail } from './ownMail.js';
 import { seedToday } from './today.js';
@@ -17,7 +18,7 @@ import { seedToday } from './today.js';
  * `seed(context, people)` on every start, so it must add nothing twice.
  * `people` holds actors by first name: `people.deniz`, `people.ayse`.
  */
-const seeders = [seedMail, seedOwnMail, seedChat, seedToday];
+const seeders = [seedContacts, seedMail, seedOwnMail, seedChat, seedToday];
 
 /** Keeps known passwords and resets away from a database that a real installation uses. */
 export async function refuseRealData(connectionString) {

@@ -2,6 +2,7 @@ import { followChat } from './chat/live';
 import { chatWrites } from './chat/writes';
 import { outOfOfficeWrites } from './compose/outOfOffice';
 import { composeWrites, followUndelivered } from './compose/writes';
+import { contactWrites, followContacts } from './contacts/sync';
 import { fetchMailAhead } from './mail/fetchAhead';
 import { senderRuleWrites } from './mail/senderRules';
 import { mailWrites } from './mail/writes';
@@ -19,6 +20,7 @@ import { followMailForToday, todayWrites } from './today/writes';
  */
 export const writes = {
   ...profileWrites,
+  ...contactWrites,
   ...mailWrites,
   ...composeWrites,
   ...outOfOfficeWrites,
@@ -34,4 +36,5 @@ export const followers = [
   fetchMailAhead,
   followMailForToday,
   followChat,
+  followContacts,
 ];

@@ -9,12 +9,12 @@ function withLookup({ items }) {
   };
 }
 
+export const directoryQuery = ({ http }) => ({
+  queryKey: ['directory'],
+  queryFn: () => http.get('/directory'),
+});
+
 /** Its data is `{ active, byId }`. Each colleague is also an Address; `byId` knows those who have left, too. */
 export function useDirectory() {
-  const { http } = useSession();
-  return useQuery({
-    queryKey: ['directory'],
-    queryFn: () => http.get('/directory'),
-    select: withLookup,
-  });
+  return useQuery({ ...directoryQuery(useSession()), select: withLookup });
 }

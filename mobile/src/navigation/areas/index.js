@@ -1,5 +1,6 @@
 import { chatArea } from './chat';
 import { composeArea } from './compose';
+import { contactsArea } from './contacts';
 import { mailArea } from './mail';
 import { settingsArea } from './settings';
 import { todayArea } from './today';
@@ -14,7 +15,7 @@ import { todayArea } from './today';
  * With `emptyDetail`, a screen is a list: on a wide screen it stays at the left,
  * and that text stands at its right until something is opened.
  */
-const areas = [todayArea, mailArea, composeArea, chatArea, settingsArea];
+const areas = [todayArea, mailArea, composeArea, chatArea, contactsArea, settingsArea];
 
 export const tabs = areas.flatMap((area) => area.tab ?? []);
 

@@ -1,0 +1,113 @@
+import { readFile } from 'node:fs/promises';
+import { saveGroup } from '@turna/server/services/contacts/groups';
+import {
+  chooseTransfer,
+  field,
+  importFiles,
+  openExternalContacts,
+} from '../support/contactSteps.js';
+import { expect, test } from '../support/fixtures.js';
+import { button, loseServer, openTab, shown, storedKeys } from '../support/steps.js';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+const externalOf = async (user) => (await user.get('/contacts?kind=external')).items;
+
+test('acceptance 12: a typed number is stored as E.164, and copy says "Kopyalandı"', async ({
+  app,
+  turna,
+  company,
+  deniz,
+}) => {
+  await saveGroup(turna.context, { orgId: company.organisation.id }, { name: 'Müşteriler' });
+  await openTab(app, 'Kişiler');
+  await button(app, 'Yeni kişi').click();
+  await field(app, 'Ad soyad').fill('Selin Koç');
+  await field(app, 'Telefon').fill('0532 000');
+  await app.getByRole('checkbox', { name: 'Müşteriler' }).click();
+  await button(app, 'Kaydet').click();
+  await expect(shown(app, 'Geçerli bir telefon numarası girin')).toBeVisible();
+  await field(app, 'Telefon').fill('0532 000 00 00');
+  await button(app, 'Kaydet').click();
+  await expect.poll(() => externalOf(deniz)).toMatchObject([{ phones: ['+905320000000'] }]);
+
+  await button(app, 'Geri').click();
+  await expect(app.getByRole('heading', { name: 'Müşteriler 1 kişi' })).toBeVisible();
+  await button(app, 'Selin Koç: Kopyala').click();
+  await expect(shown(app, 'Kopyalandı')).toBeVisible();
+  expect(await app.evaluate(() => navigator.clipboard.readText())).toBe('+90 532 000 00 00');
+});
+
+test("a colleague's shared contact comes live, is found, called and written to, but not edited", async ({
+  app,
+  company,
+}) => {
+  await openTab(app, 'Kişiler');
+  await company.admin.post('/contacts', {
+    name: 'Özge Işık',
+    emails: ['ozge@ege.example'],
+    phones: ['0532 000 00 01', '0232 000 00 02'],
+    shared: true,
+  });
+  await app.getByRole('searchbox').fill('ISIK');
+  await button(app, 'Kurum dışında 1 sonuç').click();
+
+  await app.evaluate(() => void (window.open = (url) => (window.dialled = url)));
+  await button(app, 'Özge Işık: Ara').click();
+  await button(app.getByRole('dialog'), '+90 232 000 00 02').click();
+  expect(await app.evaluate(() => window.dialled)).toBe('tel:+902320000002');
+
+  await button(app, /^Özge Işık, /).click();
+  await expect(shown(app, 'Paylaşan ve düzenleyebilen: Burak Öztürk')).toBeVisible();
+  await expect(button(app, 'Düzenle')).toHaveCount(0);
+});
+
+test('offline, contacts are read, changed and deleted, and a restart loses none of it', async ({
+  app,
+  context,
+  deniz,
+}) => {
+  for (const name of ['Cemal Usta', 'Eski Kayıt']) await deniz.post('/contacts', { name });
+  await openExternalContacts(app);
+  await expect(button(app, 'Eski Kayıt')).toBeVisible();
+  await expect.poll(async () => String(await storedKeys(app))).toContain('book');
+  const comeBack = await loseServer(context);
+  await app.reload();
+
+  await button(app, 'Eski Kayıt').click();
+  await button(app, 'Kişiyi sil').click();
+  await button(app.getByRole('dialog'), 'Sil').click();
+  await button(app, 'Cemal Usta').click();
+  await button(app, 'Düzenle').click();
+  await field(app, 'E-posta').fill(deniz.email);
+  await expect(button(app, /^Deniz Aksoy, Aynı e-posta/)).toBeVisible();
+  await field(app, 'E-posta').fill('cemal@usta.example');
+  await button(app, 'Kaydet').click();
+  await expect(shown(app, 'Sırada')).toBeVisible();
+
+  await app.reload();
+  await expect(shown(app, 'cemal@usta.example')).toBeVisible();
+  comeBack();
+  await expect.poll(() => externalOf(deniz)).toMatchObject([{ emails: ['cemal@usta.example'] }]);
+  await expect(shown(app, 'Sırada')).toHaveCount(0);
+});
+
+test('files are imported with their problems listed, and exported again', async ({ app }) => {
+  await openExternalContacts(app);
+  await button(app, 'İçe aktar').click();
+  await importFiles(app, {
+    'liste.csv': 'Ad Soyad;Telefon\nŞule Ak;0532 000 00 01\nNur Ay;123',
+    'kart.vcf': 'BEGIN:VCARD\nVERSION:3.0\nFN:Suat Er\nTEL:05320000002\nEND:VCARD',
+    'not.txt': 'Merhaba',
+  });
+  await expect(app.getByRole('group', { name: 'Eklendi: 2' })).toBeVisible();
+  await expect(shown(app, 'Geçerli bir telefon numarası değil')).toBeVisible();
+  await expect(shown(app, 'Sütun başlıkları bulunamadı')).toBeVisible();
+  await button(app, 'Bitti').click();
+  await expect(button(app, 'Şule Ak')).toBeVisible();
+
+  const download = app.waitForEvent('download');
+  await chooseTransfer(app, 'Dışa aktar');
+  const cards = await readFile(await (await download).path(), 'utf8');
+  expect(cards.match(/FN:.*/g)).toEqual(['FN:Suat Er', 'FN:Şule Ak']);
+});

@@ -1,0 +1,56 @@
+import {
+  chooseTransfer,
+  field,
+  importFiles,
+  openExternalContacts,
+} from '../support/contactSteps.js';
+import { PHONES, test } from '../support/screenshots.js';
+import { button, loseServer, openTab, shown } from '../support/steps.js';
+
+const LIST = `Ad Soyad;Telefon;E-posta
+Selin Koç;0532 000 02 01;
+Orhan Tan;0532 000 03 01;orhan@
+Nur Ay;9,05E+11;`;
+
+test('contacts', async ({ page, demo, enterAs, shoot }) => {
+  await enterAs(demo.deniz);
+  await openTab(page, 'Kişiler');
+  await shoot('contacts', shown(page, 'Finans Müdürü'));
+  await button(page, 'Ayşe Demir: Kopyala').click();
+  await shoot('contacts-which', page.getByRole('dialog'), PHONES);
+  await button(page, 'Kapat').click();
+  await button(page, /^Ayşe Demir, /).click();
+  await shoot('contacts-colleague', shown(page, 'İletişim bilgileri'));
+  await button(page, 'Geri').click();
+
+  await openExternalContacts(page);
+  await shoot('contacts-external', shown(page, 'Hakan Erdem'));
+  await page.getByRole('searchbox').fill('pinar');
+  await button(page, /^Pınar Ilgaz, /).click();
+  await shoot('contacts-own', shown(page, 'Kişiyi sil'));
+  await button(page, 'Düzenle').click();
+  await field(page, 'Telefon').fill('0532');
+  await field(page, 'E-posta').fill('hakan@erdemgumruk.example');
+  await button(page, 'Kaydet').click();
+  await shoot('contacts-editor', shown(page, 'Benzer kayıt var'));
+  await page.goto('/app/kisiler/kisi?email=hans@mue11er.example&name=Hans Müller');
+  await shoot('contacts-unknown', button(page, 'Kişilere ekle'));
+});
+
+test('contacts: import', async ({ page, demo, enterAs, shoot }) => {
+  await enterAs(demo.emre);
+  await openExternalContacts(page);
+  await chooseTransfer(page, 'İçe aktar');
+  await shoot('contacts-import', button(page, 'Dosya seç'));
+  await importFiles(page, { 'Müşteriler.csv': LIST });
+  await shoot('contacts-imported', button(page, 'Bitti'));
+});
+
+test('contacts: empty and offline', async ({ page, context, demo, enterAs, shoot }) => {
+  await enterAs(demo.kerem);
+  await openExternalContacts(page);
+  await shown(page, 'Henüz kurum dışı kişi yok').waitFor();
+  await loseServer(context);
+  await page.reload();
+  await shoot('contacts-empty', shown(page, 'Çevrimdışısınız'));
+});
