@@ -41,6 +41,8 @@ export const messageText = {
   bcc: 'Gizli',
   date: 'Tarih',
   me: 'ben',
+  openSender: 'Gönderenin kişi sayfası',
+  senderPage: 'Kişi sayfasını aç',
   hiddenRecipients: 'gizli alıcılar',
   details: 'Gönderen ve alıcılar',
   summary: 'Yapay zekâ özeti',

@@ -1,13 +1,16 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Mail from 'lucide-react-native/icons/mail';
+import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import Phone from 'lucide-react-native/icons/phone';
 import { View } from 'react-native';
+import { useMe } from '../../../api/profile/hooks';
 import { IconButton } from '../../../components/Button';
 import { CardList, CardRow } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { GroupLabel } from '../../../components/Section';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
+import { useOpenDirectChat } from '../../../hooks/useOpenDirectChat';
 import { contactsText, personText, reachText } from '../../../strings/contacts';
 import { choicesFor, useReach } from '../hooks/useReach';
 
@@ -27,7 +30,9 @@ const ActionTile = ({ icon, title, onPress }) => (
 /** A person's main actions, then each number and address with its own. */
 export function WaysToReach({ person }) {
   const { reach, question } = useReach();
-  const { phones, emails } = person;
+  const openDirectChat = useOpenDirectChat();
+  const { id, kind, disabled, phones, emails } = person;
+  const canChat = id !== useMe().id && kind === 'internal' && !disabled;
   if (phones.length + emails.length === 0) return null;
 
   const rowsFor = (action) =>
@@ -58,6 +63,13 @@ export function WaysToReach({ person }) {
         )}
         {emails.length > 0 && (
           <ActionTile icon={Mail} title={personText.email} onPress={() => reach('write', person)} />
+        )}
+        {canChat && (
+          <ActionTile
+            icon={MessageSquareMore}
+            title={personText.message}
+            onPress={() => openDirectChat(id)}
+          />
         )}
       </View>
       <View>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { dayOf } from '@turna/common/days';
 import { formatDay, formatMoment, formatTime } from '@turna/common/format';
 import { labelOf } from '@turna/common/people';
@@ -7,6 +8,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useMe } from '../../../api/profile/hooks';
 import { Avatar } from '../../../components/Avatar';
+import { TextButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Tap } from '../../../components/Tap';
@@ -48,6 +50,7 @@ function Details({ message: { from, to, cc, bcc, receivedAt }, timeZone }) {
 }
 
 export function SenderBlock({ message }) {
+  const navigation = useNavigation();
   const me = useMe();
   const clock = useClock();
   const { wide, roomy } = useLayout();
@@ -57,16 +60,25 @@ export function SenderBlock({ message }) {
     address.email === me.email ? messageText.me : labelOf(address),
   );
 
+  const openSender = () => navigation.push('Person', { email: message.from.email, name: sender });
+
   return (
     <>
-      <Tap
-        label={`${sender}, ${messageText.details}`}
-        aria-expanded={open}
-        className="min-h-11 flex-row items-center gap-3 rounded-thumb"
-        onPress={() => setOpen(!open)}
-      >
-        <Avatar {...message.from} />
-        <View className="flex-1">
+      <View className="flex-row items-center gap-2">
+        <Tap
+          label={messageText.openSender}
+          disabled={!message.from.email}
+          className="h-11 w-11 justify-center rounded-full"
+          onPress={openSender}
+        >
+          <Avatar {...message.from} />
+        </Tap>
+        <Tap
+          label={`${sender}, ${messageText.details}`}
+          aria-expanded={open}
+          className="min-h-11 flex-1 justify-center rounded-thumb"
+          onPress={() => setOpen(!open)}
+        >
           <View className="flex-row items-center gap-2">
             <Text weight="semibold" lines={1} className="shrink">
               {sender}
@@ -86,9 +98,16 @@ export function SenderBlock({ message }) {
             </Text>
             <Icon as={open ? ChevronUp : ChevronDown} size={14} tone="textMuted" />
           </View>
-        </View>
-      </Tap>
+        </Tap>
+      </View>
       {open && <Details message={message} timeZone={clock.timeZone} />}
+      {open && Boolean(message.from.email) && (
+        <TextButton
+          title={messageText.senderPage}
+          className="-my-3 self-start"
+          onPress={openSender}
+        />
+      )}
     </>
   );
 }
