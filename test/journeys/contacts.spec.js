@@ -1,11 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { saveGroup } from '@turna/server/services/contacts/groups';
-import {
-  chooseTransfer,
-  field,
-  importFiles,
-  openExternalContacts,
-} from '../support/contactSteps.js';
+import { field } from '../support/compose.js';
+import { chooseTransfer, importFiles, openExternalContacts } from '../support/contactSteps.js';
 import { expect, test } from '../support/fixtures.js';
 import { button, loseServer, openTab, shown, storedKeys } from '../support/steps.js';
 
@@ -38,9 +34,10 @@ test('acceptance 12: a typed number is stored as E.164, and copy says "Kopyaland
   expect(await app.evaluate(() => navigator.clipboard.readText())).toBe('+90 532 000 00 00');
 });
 
-test("a colleague's shared contact comes live, is found, called and written to, but not edited", async ({
+test("a colleague's shared contact comes live, is found and called, but not edited", async ({
   app,
   company,
+  deniz,
 }) => {
   await openTab(app, 'Kişiler');
   await company.admin.post('/contacts', {
@@ -60,6 +57,12 @@ test("a colleague's shared contact comes live, is found, called and written to, 
   await button(app, /^Özge Işık, /).click();
   await expect(shown(app, 'Paylaşan ve düzenleyebilen: Burak Öztürk')).toBeVisible();
   await expect(button(app, 'Düzenle')).toHaveCount(0);
+
+  await app.goto(`/app/kisiler/kisi?email=${company.admin.email}`);
+  await button(app, 'Mesaj').click();
+  await expect
+    .poll(async () => (await deniz.get('/channels')).items)
+    .toMatchObject([{ type: 'direct' }]);
 });
 
 test('offline, contacts are read, changed and deleted, and a restart loses none of it', async ({
@@ -110,4 +113,23 @@ test('files are imported with their problems listed, and exported again', async 
   await chooseTransfer(app, 'Dışa aktar');
   const cards = await readFile(await (await download).path(), 'utf8');
   expect(cards.match(/FN:.*/g)).toEqual(['FN:Suat Er', 'FN:Şule Ak']);
+});
+
+test('a sender is added in one tap, and is then written to and suggested', async ({
+  app,
+  turna,
+  deniz,
+}) => {
+  await turna.deliver({ to: deniz.email, subject: 'Tanışma', text: 'Merhaba.' });
+  const [{ id }] = await deniz.mailIn('inbox');
+  await app.goto(`/app/posta/ileti/${id}`);
+  await button(app, 'Gönderenin kişi sayfası').click();
+  await button(app, 'Kişilere ekle').dblclick();
+  await expect(button(app, 'Kartviziti dışa aktar')).toBeVisible();
+
+  await button(app, 'E-posta').click();
+  await button(app, 'Selin Koç, kaldır').click();
+  await field(app, 'Kime').fill('koc');
+  await expect(button(app, 'Selin Koç, selin@mavikil.example')).toBeVisible();
+  expect(await externalOf(deniz)).toMatchObject([{ name: 'Selin Koç', shared: false }]);
 });

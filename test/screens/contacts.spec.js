@@ -1,9 +1,5 @@
-import {
-  chooseTransfer,
-  field,
-  importFiles,
-  openExternalContacts,
-} from '../support/contactSteps.js';
+import { field } from '../support/compose.js';
+import { chooseTransfer, importFiles, openExternalContacts } from '../support/contactSteps.js';
 import { PHONES, test } from '../support/screenshots.js';
 import { button, loseServer, openTab, shown } from '../support/steps.js';
 

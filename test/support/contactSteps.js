@@ -1,7 +1,5 @@
 import { button, openTab } from './steps.js';
 
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-
 export async function openExternalContacts(page) {
   await openTab(page, 'Kişiler');
   await page.getByRole('radio', { name: 'Kurum dışı' }).click();

@@ -6,7 +6,7 @@ import { asOrganisation } from '../../src/services/contacts/book.js';
 import { createContact, removeContact } from '../../src/services/contacts/editing.js';
 import { removeGroup, saveGroup } from '../../src/services/contacts/groups.js';
 import { listContacts } from '../../src/services/contacts/reading.js';
-import { nextEvent, serverForThisFile } from '../support.js';
+import { nextEvent, receive, serverForThisFile } from '../support.js';
 
 const turna = await serverForThisFile();
 const SELIN = { name: 'Selin Koç', emails: ['Selin@MaviKil.example'], phones: ['0532 000 00 00'] };
@@ -135,4 +135,14 @@ test('the organisation manages shared contacts, and cannot reach private ones', 
   const { items } = await listContacts(turna.context, organisation, { kind: 'external', limit: 9 });
   expect(items).toMatchObject([{ name: 'Noter', ownerId: null, shared: true }]);
   expect(await namesFor(deniz, 'kind=external')).toEqual(['Doktor', 'Noter']);
+});
+
+test("mail that imitates a contact is flagged, but never by someone else's private contact", async () => {
+  await deniz.post('/contacts', { name: 'Hans Müller', emails: ['hans@mueller.example'] });
+  const imitation = { from: 'Hans Müller <hans@mue11er.example>', text: 'Merhaba.' };
+  expect((await receive(turna, deniz, imitation)).warnings).toContainEqual({
+    kind: 'knownName',
+    known: 'hans@mueller.example',
+  });
+  expect((await receive(turna, burak, imitation)).warnings).toEqual([]);
 });

@@ -64,6 +64,7 @@ export function PersonScreen({ route: { params = {} }, navigation }) {
   const header = (
     <Header>
       {Boolean(id) && !waiting && <CardButton contact={query.data} />}
+      {mine && <RemoveContactButton contact={query.data} />}
       {mine && <IconButton icon={Pencil} label={personText.edit} onPress={edit} />}
     </Header>
   );
@@ -83,7 +84,6 @@ export function PersonScreen({ route: { params = {} }, navigation }) {
                 <AddContactButton person={person} />
               </>
             )}
-            {mine && <RemoveContactButton contact={person} />}
             {!mine && Boolean(id) && <WhoEdits ownerId={ownerId} />}
           </FormScroll>
         )}

@@ -24,7 +24,7 @@ const Heading = ({ heading, count }) => (
 );
 
 /** Contacts by group. It goes back to its top whenever `view` changes. */
-export const ContactList = memo(function ContactList({ contacts, view }) {
+export const ContactList = memo(({ contacts, view }) => {
   const groups = useContactGroups();
   const rows = useMemo(() => groupedRows(contacts, groups), [contacts, groups]);
   const { opened, openDetail } = useDetail();

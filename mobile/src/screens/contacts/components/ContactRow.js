@@ -14,7 +14,7 @@ import { ContactAvatar } from './ContactAvatar';
 const ICONS = { call: Phone, write: Mail, copy: Copy };
 
 // Apart from its button, so that a recycled row does not draw three pictures again.
-const ButtonFace = memo(function ButtonFace({ action, disabled }) {
+const ButtonFace = memo(({ action, disabled }) => {
   const lit = action === 'call' && !disabled;
   return (
     <View
@@ -32,15 +32,7 @@ function hintOf(contact) {
 }
 
 /** One row of a group's card. In a `narrow` list the avatar gives its room to the name. */
-export const ContactRow = memo(function ContactRow({
-  contact,
-  first,
-  last,
-  selected,
-  narrow,
-  onOpen,
-  onReach,
-}) {
+export const ContactRow = memo(({ contact, first, last, selected, narrow, onOpen, onReach }) => {
   const { name, phones, emails } = contact;
   const hint = hintOf(contact);
   const choices = {

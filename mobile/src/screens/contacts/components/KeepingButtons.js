@@ -6,7 +6,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
 import { useContactWrites } from '../../../api/contacts/hooks';
-import { Button } from '../../../components/Button';
+import { Button, IconButton } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useToast } from '../../../hooks/useToast';
 import { personText } from '../../../strings/contacts';
@@ -36,12 +36,7 @@ export function RemoveContactButton({ contact: { id, name, shared } }) {
 
   return (
     <>
-      <Button
-        kind="danger"
-        icon={Trash2}
-        title={personText.remove}
-        onPress={() => setAsking(true)}
-      />
+      <IconButton icon={Trash2} label={personText.remove} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmSheet
           title={personText.removeQuestion(name)}
