@@ -34,18 +34,15 @@ const ANY_TWIN = new RegExp([...LETTER_OF.keys()].join('|'), 'g');
 
 const shapeOf = (name) => fold(name).replace(ANY_TWIN, (twin) => LETTER_OF.get(twin));
 
-/**
- * An address's registered `domain` and that domain's `name` without its suffix. `party` is who
- * stands behind it: the domain, or at a free mail service the address itself.
- */
-export function siteOf(email) {
-  const host = domainOf(email);
+/** A host's registered `domain`, that domain's `name` without its suffix, and the `shape` that the name reads as. */
+export function siteOf(host) {
   const parsed = parse(domainToUnicode(host));
-  const domain = parsed.domain ?? host;
   const name = parsed.domainWithoutSuffix ?? host;
-  const free = FREE_MAIL.has(name);
-  return { domain, name, free, party: free ? email : domain };
+  return { domain: parsed.domain ?? host, name, shape: shapeOf(name), free: FREE_MAIL.has(name) };
 }
+
+/** Who stands behind an address: its domain, or at a free mail service the address itself. */
+export const partyOf = (email, site = siteOf(domainOf(email))) => (site.free ? email : site.domain);
 
 function isSwapOf(name, other) {
   const at = [...name].findIndex((letter, index) => letter !== other[index]);
@@ -63,6 +60,6 @@ const isNear = (name, known) =>
 export function likenessOf(site, known) {
   if (site.domain === known.domain || site.free) return undefined;
   if (site.name === known.name) return 'near';
-  if (shapeOf(site.name) === shapeOf(known.name)) return 'disguised';
+  if (site.shape === known.shape) return 'disguised';
   return isNear(site.name, known.name) ? 'near' : undefined;
 }

@@ -1,5 +1,6 @@
 import { nameKey } from '@turna/common/turkish';
-import { likenessOf, siteOf } from './domains.js';
+import { domainOf } from '../../formats/addresses.js';
+import { likenessOf, partyOf, siteOf } from './domains.js';
 import { ROLES } from './words.js';
 
 /** "DEMİR, Ayşe" and "Ayse Demir" are one name. One word, or a role such as "Destek Ekibi", is nobody's. */
@@ -10,11 +11,14 @@ function personalName(name) {
   return words.length > 1 && !words.some((word) => ROLES.has(word)) ? words.sort().join(' ') : null;
 }
 
-const described = (address) => ({
-  ...address,
-  site: siteOf(address.email),
-  person: personalName(address.name),
-});
+function described(addresses) {
+  const hosts = new Set(addresses.map(({ email }) => domainOf(email)));
+  const sites = new Map([...hosts].map((host) => [host, siteOf(host)]));
+  return addresses.map(({ name, email, colleague, chosen, trusted }) => {
+    const site = sites.get(domainOf(email));
+    return { name, email, colleague, chosen, trusted, site, party: partyOf(email, site) };
+  });
+}
 
 function imitatedSite(sender, known) {
   const atSameDomain = ({ site }) => site.domain === sender.site.domain;
@@ -25,12 +29,13 @@ function imitatedSite(sender, known) {
 }
 
 function namesakeOf(sender, known) {
-  const atSameParty = ({ site }) => site.party === sender.site.party;
+  const atSameParty = ({ party }) => party === sender.party;
+  const person = personalName(sender.name);
   // Two firms that the user deals with can each have a Mehmet Yılmaz.
   if (known.find(atSameParty)?.chosen) return undefined;
   const namesake = known.find(
-    ({ person, email }) =>
-      (person && person === sender.person) || email === sender.name?.toLowerCase(),
+    ({ name, email }) =>
+      (person && person === personalName(name)) || email === sender.name?.toLowerCase(),
   );
   return namesake && !atSameParty(namesake) ? namesake : undefined;
 }
@@ -43,8 +48,7 @@ function namesakeOf(sender, known) {
  */
 export function findImpersonation(from, knownAddresses) {
   if (knownAddresses.find(({ email }) => email === from.email)?.chosen) return [];
-  const sender = described(from);
-  const known = knownAddresses.map(described);
+  const [sender, ...known] = described([from, ...knownAddresses]);
   const imitated = imitatedSite(sender, known);
   const namesake = namesakeOf(sender, known);
 

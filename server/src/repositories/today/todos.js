@@ -39,12 +39,12 @@ export const findTodo = (space, userId, todoId) =>
 export const listTodos = (space, userId, { doneDays, limit }) =>
   space.rows(
     `SELECT ${COLUMNS}
-       FROM (SELECT * FROM todos t
+       FROM (SELECT * FROM todos
               WHERE user_id = $1 AND NOT dismissed
                 AND (done_at IS NULL OR done_at > now() - make_interval(days => $2))
-                AND NOT EXISTS (SELECT FROM messages m JOIN folders f ON f.id = m.folder_id
-                                 WHERE m.id = t.message_id AND f.kind = 'junk')
               ORDER BY done_at IS NOT NULL, asked_at IS NOT NULL, created_at DESC LIMIT $3) listed
+      WHERE (SELECT folder_id FROM messages m WHERE m.id = listed.message_id)
+            IS DISTINCT FROM (SELECT id FROM folders WHERE user_id = $1 AND kind = 'junk')
       ORDER BY due_date NULLS LAST, created_at`,
     [userId, doneDays, limit],
   );

@@ -1,4 +1,4 @@
-import { siteOf } from '../../assistant/fraud/domains.js';
+import { partyOf } from '../../assistant/fraud/domains.js';
 import { ibansIn } from '../../assistant/fraud/ibans.js';
 import { findImpersonation } from '../../assistant/fraud/impersonation.js';
 import { namesAnIban, warningsFor } from '../../assistant/fraud/warnings.js';
@@ -36,7 +36,7 @@ async function impersonationBy(space, { userId, from, receivedAt }) {
 
 async function earlierIbansOf(space, mail) {
   if (!namesAnIban(mail)) return [];
-  const { party } = siteOf(mail.from.email);
+  const party = partyOf(mail.from.email);
   const earlier = await listTextsWithAccounts(space, mail.userId, {
     party,
     before: mail.receivedAt,
