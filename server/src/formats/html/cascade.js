@@ -1,25 +1,5 @@
-import { compile } from 'css-select';
 import { readDeclarations, writeDeclarations } from './css.js';
-
-const READING_WIDTH = 760;
-// Rules times elements. Past it, later rules still reach the reader but are not reasoned about.
-const MOST_COMPARISONS = 5_000_000;
-
-function holdsOnScreen(media) {
-  return media.split(',').some((query) => {
-    const bound = (side) => Number(query.match(`${side}(?:-device)?-width\\s*:\\s*(\\d+)px`)?.[1]);
-    return !(/print/i.test(query) || bound('min') > READING_WIDTH || bound('max') < READING_WIDTH);
-  });
-}
-
-function matcherOf(selector) {
-  try {
-    return compile(selector);
-  } catch {
-    // Pseudo-elements and vendors' own selectors, which style no element of the tree.
-    return () => false;
-  }
-}
+import { matchRules } from './selectors.js';
 
 /** Old attributes that say the same as a style, where the app needs them as one. */
 const styleAttributeOf = ({ style = '', color, background }) =>
@@ -36,14 +16,7 @@ const styleAttributeOf = ({ style = '', color, background }) =>
  * the mail's rules and that attribute set on it.
  */
 export function applyStyles(elements, rules, imageValue) {
-  const matchers = rules
-    .filter(({ media }) => media.every(holdsOnScreen))
-    .flatMap(({ selectors, declarations }) =>
-      selectors.map((selector) => ({ ...selector, declarations })),
-    )
-    .slice(0, MOST_COMPARISONS / elements.length)
-    .sort((one, other) => one.weight - other.weight)
-    .map(({ text, declarations }) => ({ matches: matcherOf(text), declarations }));
+  const declarationsFor = matchRules(rules);
   // Mail repeats a few style attributes many times.
   const known = new Map([['', []]]);
 
@@ -51,8 +24,7 @@ export function applyStyles(elements, rules, imageValue) {
     const text = styleAttributeOf(element.attribs);
     if (!known.has(text)) known.set(text, readDeclarations(text, imageValue));
     const own = known.get(text);
-    const matching = matchers.filter(({ matches }) => matches(element));
-    const all = [...matching.flatMap(({ declarations }) => declarations), ...own];
+    const all = [...declarationsFor(element), ...own];
     const forced = all.filter(({ important }) => important);
 
     element.attribs.style = writeDeclarations(own);
