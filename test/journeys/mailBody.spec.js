@@ -22,6 +22,7 @@ test('a tracking mail loads nothing, yet its inline image shows, also offline', 
   });
   const image = (await openNewest(app, deniz)).getByAltText('Mozaik deseni');
   await expect(image).toHaveCSS('content', DRAWN);
+  await expect(image).toHaveCSS('height', '80px');
   await expect(button(app, /Desen\.png/)).toHaveCount(0);
   await image.click();
   await expect(
