@@ -107,6 +107,7 @@ export const calendarLimits = {
   mostAttendees: 500,
   longestDays: 1000,
   mostRepeats: 5000,
+  usualReminderMinutes: 15,
   earliestReminderMinutes: 7 * 24 * 60,
   eventsPerPage: 2000,
   offlineDays: 30,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { KNOWN_RULE } from '../calendar/recurrence.js';
-import { DAY_MS, isDay } from '../calendar/times.js';
+import { DAY_MS, dayIn, isDay } from '../calendar/times.js';
 import { calendarLimits } from '../limits.js';
 import {
   day,
@@ -44,7 +44,14 @@ export const eventTimes = z
   .refine(({ allDay, start, end }) => allDay || !(isDay(start) || isDay(end)), {
     path: ['start'],
     error: 'Tüm gün sürmeyen bir etkinlik için saat de girin',
-  });
+  })
+  .refine(
+    (times) => !times.repeat?.until || times.repeat.until >= dayIn(times.start, times.timeZone),
+    {
+      path: ['repeat', 'until'],
+      error: 'Yineleme, başlangıçtan önce bitemez',
+    },
+  );
 
 export const eventFields = z.object({
   title: line(titleLength).min(1, 'Etkinliğe bir başlık verin'),
@@ -100,8 +107,8 @@ export const event = details.extend({
   timeZone: z.string(),
   repeat: repeat.nullable(),
   occurrence: day.nullable(),
-  /** For an occurrence, the details of its series. */
-  series: details.nullable(),
+  /** For an occurrence, the details of its series and the reader's answer to that. */
+  series: details.extend({ response: response.nullable() }).nullable(),
 });
 
 export const eventsQuery = pageQuery

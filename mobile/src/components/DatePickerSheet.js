@@ -1,5 +1,6 @@
-import { addDays } from '@turna/common/days';
+import { weekdayNames } from '@turna/common/calendar/wording';
 import { formatDay } from '@turna/common/format';
+import { tr } from 'date-fns/locale/tr';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
@@ -11,16 +12,12 @@ import { Sheet } from './Sheet';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-const A_MONDAY = '2024-01-01';
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
-const namesOf = (count, daysApart, pattern) =>
-  Array.from({ length: count }, (_, at) => formatDay(addDays(A_MONDAY, at * daysApart), pattern));
-
-const WEEKDAYS = namesOf(7, 1, 'EEE');
+const monthNames = Array.from({ length: 12 }, (_, month) => tr.localize.month(month));
 
 // The library itself tells screen readers of each new month.
-LocaleConfig.locales.tr = { ...LocaleConfig.locales[''], monthNames: namesOf(12, 31, 'MMMM') };
+LocaleConfig.locales.tr = { ...LocaleConfig.locales[''], monthNames };
 LocaleConfig.defaultLocale = 'tr';
 
 function MonthHeader({ month, addMonth }) {
@@ -42,7 +39,7 @@ function MonthHeader({ month, addMonth }) {
         />
       </View>
       <View aria-hidden className="flex-row">
-        {WEEKDAYS.map((name) => (
+        {weekdayNames.map((name) => (
           <Text key={name} size="meta" tone="textMuted" className="flex-1 text-center">
             {name}
           </Text>

@@ -17,7 +17,7 @@ export function CheckMark({ checked }) {
   );
 }
 
-function SwitchMark({ on }) {
+export function SwitchMark({ on }) {
   const { colors } = useTheme();
   const translateX = useEased(on ? 18 : 0);
   return (

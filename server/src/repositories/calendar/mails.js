@@ -1,4 +1,4 @@
-export const CALENDAR_TYPES = ['text/calendar', 'application/ics'];
+import { CALENDAR_TYPES } from '@turna/common/calendar/fileTypes';
 
 export const markCalendarMailPending = (space, { id, userId }) =>
   space.run(

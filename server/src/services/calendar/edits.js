@@ -8,14 +8,14 @@ import {
 } from '@turna/common/calendar/occurrences';
 import { dayIn, isoOf, wholeDays } from '@turna/common/calendar/times';
 import { eventTimes } from '@turna/common/schemas/calendar';
-import { invalid, validated } from '../../core/errors.js';
+import { validated } from '../../core/errors.js';
 import { withException } from './series.js';
 
 const UNANSWERED = { response: 'needsAction' };
 
 /** The details as they are stored: instants in UTC, whole days, and null for what is empty. */
 export function checkedDetails(wanted, timeZone) {
-  const { allDay, start, end } = validated(eventTimes, wanted);
+  const { allDay, start, end } = validated(eventTimes, { ...wanted, timeZone });
   const times = allDay
     ? wholeDays({ start, end }, timeZone)
     : { start: isoOf(start), end: isoOf(end) };
@@ -26,11 +26,6 @@ export function checkedDetails(wanted, timeZone) {
     location: wanted.location || null,
     notes: wanted.notes || null,
   });
-}
-
-export function checkRepeat({ repeat, start, timeZone }) {
-  if (repeat?.until && repeat.until < dayIn(start, timeZone))
-    throw invalid('repeat.until', 'Yineleme, başlangıçtan önce bitemez');
 }
 
 /** A new time asks everyone again, for this occurrence only. */
@@ -65,9 +60,8 @@ function exceptionsAfter(before, after, moved) {
 /** A new time or rule asks everyone again. */
 export function withSeriesEdited(before, changes, sequence) {
   const { repeat = before.repeat, timeZone = before.timeZone } = changes;
-  const details = checkedDetails({ ...detailsOf(before), ...changes }, timeZone);
+  const details = checkedDetails({ ...detailsOf(before), ...changes, repeat }, timeZone);
   const after = { ...before, ...details, repeat, timeZone };
-  checkRepeat(after);
   const moved =
     !sameTimes(before, after) ||
     repeat?.rule !== before.repeat?.rule ||

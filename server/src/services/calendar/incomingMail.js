@@ -1,10 +1,10 @@
 import { buffer } from 'node:stream/consumers';
+import { CALENDAR_TYPES } from '@turna/common/calendar/fileTypes';
 import { calendarLimits } from '@turna/common/limits';
 import { notFound } from '../../core/errors.js';
 import { findProfile } from '../../repositories/accounts/users.js';
 import { lockCalendar } from '../../repositories/calendar/events.js';
 import {
-  CALENDAR_TYPES,
   findCalendarMail,
   findPendingCalendarMail,
   lockPendingCalendarMail,

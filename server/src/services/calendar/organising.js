@@ -9,7 +9,7 @@ import {
   lockEvent,
 } from '../../repositories/calendar/events.js';
 import { listPeopleByEmail } from '../../repositories/calendar/people.js';
-import { checkedDetails, checkRepeat, withOccurrenceEdited, withSeriesEdited } from './edits.js';
+import { checkedDetails, withOccurrenceEdited, withSeriesEdited } from './edits.js';
 import { tellAttendees } from './outgoingMail.js';
 import { findEvent, noSuchEvent } from './reading.js';
 import { idTaken, saveEvents } from './saving.js';
@@ -64,7 +64,6 @@ export const createEvent = ({ db }, actor, input) =>
       timeZone,
       repeat,
     });
-    checkRepeat(series);
     series.attendees = await attendeesFor(space, series, attendees);
     await saveEvents(space, [series]);
     await tellAttendees(space, actor, series, { invited: series.attendees });

@@ -1,13 +1,12 @@
 import { timesOn } from '@turna/common/calendar/occurrences';
 import { DAY_MS, isoOf } from '@turna/common/calendar/times';
+import { calendarLimits } from '@turna/common/limits';
 import { conflict } from '../../core/errors.js';
 import { deleteEntries, insertEntries } from '../../repositories/calendar/entries.js';
 import { upsertEvents } from '../../repositories/calendar/events.js';
 import { hint } from '../hints.js';
 import { nextReminderAt } from './reminders.js';
 import { memberIdsOf } from './series.js';
-
-const USUAL_REMINDER_MINUTES = 15;
 
 export const idTaken = () => conflict('Bu kimlik başka bir etkinlikte kullanılıyor');
 
@@ -30,7 +29,7 @@ function entriesOf(series, earlier) {
   if (series.cancelled) return [];
   const reach = reachOf(series);
   const now = Date.now();
-  const usual = { reminderMinutes: series.allDay ? null : USUAL_REMINDER_MINUTES };
+  const usual = { reminderMinutes: series.allDay ? null : calendarLimits.usualReminderMinutes };
   return memberIdsOf(series).map((userId) => {
     const { reminderMinutes, remindAt } = earlier.get(series.id + userId) ?? usual;
     // A reminder that is due but not yet sent stays due.

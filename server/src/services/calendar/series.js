@@ -62,6 +62,7 @@ export function eventFor(reader, series, shown = occurrenceOf(series)) {
     userId: attendee.userId,
     response: answerOf(series, shown.occurrence, attendee).response,
   }));
+  const ownIn = (people) => people.find(({ userId }) => userId === reader.userId)?.response ?? null;
   return {
     id: series.id,
     orgId: reader.orgId,
@@ -69,10 +70,10 @@ export function eventFor(reader, series, shown = occurrenceOf(series)) {
     organiser: series.organiser,
     ...shown,
     attendees,
-    response: attendees.find(({ userId }) => userId === reader.userId)?.response ?? null,
+    response: ownIn(attendees),
     reminderMinutes: series.reminderMinutes,
     timeZone: series.timeZone,
     repeat: series.repeat,
-    series: shown.occurrence && detailsOf(series),
+    series: shown.occurrence && { ...detailsOf(series), response: ownIn(series.attendees) },
   };
 }

@@ -1,0 +1,1 @@
+export const CALENDAR_TYPES = ['text/calendar', 'application/ics'];

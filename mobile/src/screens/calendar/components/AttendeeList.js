@@ -1,0 +1,74 @@
+import { labelOf } from '@turna/common/people';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDirectory } from '../../../api/directory/hooks';
+import { useMe } from '../../../api/profile/hooks';
+import { Avatar } from '../../../components/Avatar';
+import { TextButton } from '../../../components/Button';
+import { CardList } from '../../../components/Card';
+import { RESPONSE_LOOKS } from '../../../components/events/looks';
+import { Tag } from '../../../components/Labels';
+import { GroupLabel } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { answerText, eventText } from '../../../strings/calendar';
+
+const SHOWN_AT_FIRST = 12;
+
+function PersonRow({ person, hint }) {
+  const label = labelOf(person);
+  const isMe = useMe().id === person.userId;
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      className="min-h-14 flex-row items-center gap-3 px-3.5 py-2"
+    >
+      <Avatar name={person.name} email={person.email} size={32} />
+      <View className="flex-1">
+        <Text weight="medium" lines={1}>
+          {isMe ? eventText.me(label) : label}
+        </Text>
+        <Text size="caption" tone="textMuted" lines={2} selectable>
+          {hint}
+        </Text>
+      </View>
+      {person.response && (
+        <Tag {...RESPONSE_LOOKS[person.response]}>{answerText.theirs[person.response]}</Tag>
+      )}
+    </View>
+  );
+}
+
+export function AttendeeList({ event: { organiser, attendees } }) {
+  const colleagues = useDirectory().data?.byId;
+  const { mailDomain } = useMe().organisation;
+  const [count, setCount] = useState(SHOWN_AT_FIRST);
+  const hintOf = ({ userId, email }) =>
+    colleagues?.get(userId)?.title ??
+    (email.endsWith(`@${mailDomain}`) ? email : eventText.outsider);
+  // An outsider chooses their own name, so their address stands beside it.
+  const organiserHint = [eventText.organiser, !organiser.userId && organiser.email]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <View>
+      <GroupLabel note={eventText.headcount(attendees.length + 1)}>
+        {eventText.attendees}
+      </GroupLabel>
+      <CardList>
+        <PersonRow person={organiser} hint={organiserHint} />
+        {attendees.slice(0, count).map((attendee) => (
+          <PersonRow key={attendee.email} person={attendee} hint={hintOf(attendee)} />
+        ))}
+        {attendees.length > count && (
+          <TextButton
+            title={eventText.showAll(attendees.length + 1)}
+            className="items-center"
+            onPress={() => setCount(Infinity)}
+          />
+        )}
+      </CardList>
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDay } from '@turna/common/format';
+import { workingDay } from '@turna/common/limits';
+import { memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
+import { keyOfEvent } from '../../../components/events/looks';
+import { Tap } from '../../../components/Tap';
+import { calendarText } from '../../../strings/calendar';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { HOURS, layOutDay } from '../dayLayout';
+import { EventBlock } from './EventBlock';
+
+const STEP_IN = 12;
+
+function Hatching({ holiday: { date, halfDay }, hourHeight }) {
+  const { colors } = useTheme();
+  const top = halfDay ? workingDay.halfDayEndHour * hourHeight : 0;
+  return (
+    <View aria-hidden className="absolute inset-x-0 bottom-0" style={{ top }}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <Pattern id={`hatch-${date}`} width={10} height={10} patternUnits="userSpaceOnUse">
+            <Path d="M0 10 10 0" stroke={colors.danger} strokeOpacity={0.25} />
+          </Pattern>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#hatch-${date})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const EmptySlots = memo(function Slots({ day, hourHeight }) {
+  const navigation = useNavigation();
+  const date = formatDay(day, 'd MMMM');
+  return HOURS.map((hour) => (
+    <Tap
+      key={hour}
+      feedback="row"
+      tabIndex={-1}
+      label={calendarText.newAt(date, `${hour}:00`)}
+      className="border-t border-divider"
+      style={{ height: hourHeight }}
+      onPress={() => navigation.navigate('EventEditor', { day, time: `${hour}:00` })}
+    />
+  ));
+});
+
+export function DayColumn({
+  column: { day, range, events, holiday, share },
+  measures,
+  timeZone,
+  nowAt,
+}) {
+  const { hourHeight, isWeek, narrow } = measures;
+  const pixelsOf = (minutes) => (minutes * hourHeight) / 60;
+  const blocks = layOutDay(events, range, { timeZone, sharedWithin: isWeek ? 60 : Infinity });
+
+  return (
+    <View style={{ flex: share }}>
+      {isWeek && <View className="absolute inset-y-0 w-px bg-divider" />}
+      {holiday && <Hatching holiday={holiday} hourHeight={hourHeight} />}
+      <EmptySlots day={day} hourHeight={hourHeight} />
+      {blocks.map(({ event, top, bottom, depth, lane, lanes }) => (
+        <View
+          key={keyOfEvent(event)}
+          pointerEvents="box-none"
+          className="absolute right-0"
+          style={{ top: pixelsOf(top) + 1, left: 1 + Math.min(depth, narrow ? 2 : 6) * STEP_IN }}
+        >
+          <View
+            className={narrow ? '' : 'px-px'}
+            style={{ width: `${100 / lanes}%`, left: `${(100 * lane) / lanes}%` }}
+          >
+            <EventBlock
+              event={event}
+              height={pixelsOf(bottom - top) - 2}
+              shared={lanes > 1}
+              measures={measures}
+            />
+          </View>
+        </View>
+      ))}
+      {nowAt !== undefined && (
+        <View
+          pointerEvents="none"
+          className="absolute inset-x-0 h-0.5 bg-danger"
+          style={{ top: nowAt - 1 }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatEventHours } from '@turna/common/calendar/wording';
+import { formatTime } from '@turna/common/format';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import { useWritesOf } from '../../../api/calendar/hooks';
+import { useMe } from '../../../api/profile/hooks';
+import { hueOfEvent, paramsOfEvent } from '../../../components/events/looks';
+import { FacePile } from '../../../components/FacePile';
+import { Icon } from '../../../components/Icon';
+import { Tap } from '../../../components/Tap';
+import { Text } from '../../../components/Text';
+import { answerText } from '../../../strings/calendar';
+import { commonText } from '../../../strings/common';
+import { tonesOf } from '../../../theme/colors';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { textStyles } from '../../../theme/typography';
+
+const TWO_LINES = 42;
+const THREE_LINES = 72;
+
+const strikeOf = ({ response }) => (response === 'declined' ? 'line-through' : '');
+
+function WeekContent({ event, hours, height, ink, narrow }) {
+  const { timeZone } = useMe();
+  const size = narrow ? 'micro' : 'meta';
+  const room = Math.max(1, Math.floor((height - 6) / textStyles[size].lineHeight));
+  const timed = !event.allDay && room > (narrow ? 2 : 1);
+  return (
+    <View className={`py-[3px] ${narrow ? 'pl-0.5' : 'px-1.5'}`}>
+      <Text
+        size={size}
+        weight="semibold"
+        tone={ink}
+        lines={room - Number(timed)}
+        className={strikeOf(event)}
+        style={narrow && { letterSpacing: -0.4 }}
+      >
+        {event.title}
+      </Text>
+      {timed && (
+        <Text size={size} tone="textSoft" lines={1}>
+          {narrow ? formatTime(event.start, timeZone) : hours}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function DayContent({ event, hours, status, height, shared }) {
+  const short = height < TWO_LINES;
+  const facts = [!(short && shared) && hours, status || (!short && event.location)].filter(Boolean);
+  const end =
+    event.response === 'needsAction' ? (
+      <Icon as={ChevronRight} size={16} tone="accentText" />
+    ) : (
+      <FacePile people={event.attendees} />
+    );
+  return (
+    <View
+      className={`flex-row items-center gap-2 px-2.5 ${short ? 'flex-1' : ''} ${height > 50 ? 'pt-1.5' : ''}`}
+    >
+      <View className={short ? 'flex-1 flex-row items-baseline gap-2' : 'flex-1'}>
+        <Text size="secondary" weight="semibold" lines={1} className={`shrink ${strikeOf(event)}`}>
+          {event.title}
+        </Text>
+        <Text size="meta" tone="textSoft" lines={height < THREE_LINES ? 1 : 2} className="shrink-0">
+          {facts.join(height < THREE_LINES ? ' · ' : '\n')}
+        </Text>
+      </View>
+      {!short && !shared && end}
+    </View>
+  );
+}
+
+function statusOf({ response }, writes) {
+  if (writes.length > 0)
+    return writes.some(({ error }) => error) ? commonText.notSent : commonText.queued;
+  return response !== 'accepted' && answerText.mine[response];
+}
+
+/** An event in the grid. `shared` says that another stands beside it. */
+export function EventBlock({ event, height, shared, measures: { isWeek, narrow } }) {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const hours = formatEventHours(event, useMe().timeZone);
+  const status = statusOf(event, useWritesOf(event.id));
+  const { ink, fill } = tonesOf(status === commonText.notSent ? 'danger' : hueOfEvent(event));
+  const Content = isWeek ? WeekContent : DayContent;
+  const face =
+    event.response === 'needsAction'
+      ? { borderWidth: 1, borderStyle: 'dashed', backgroundColor: colors.bg }
+      : { borderLeftWidth: narrow ? 2 : 3, backgroundColor: colors[fill] };
+
+  return (
+    <Tap
+      label={[event.title, hours, status].filter(Boolean).join(', ')}
+      className={`overflow-hidden ${isWeek ? 'rounded-tail' : 'rounded-thumb'}`}
+      style={{ ...face, height, borderColor: colors[ink], boxShadow: `0 0 0 1px ${colors.bg}` }}
+      onPress={() => navigation.navigate('Event', paramsOfEvent(event))}
+    >
+      <Content {...{ event, hours, status, height, shared, ink, narrow }} />
+    </Tap>
+  );
+}

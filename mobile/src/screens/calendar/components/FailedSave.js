@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { useSession } from '../../../api/session/context';
+import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
+import { eventText } from '../../../strings/calendar';
+import { commonText } from '../../../strings/common';
+
+/** What the user wrote stays on screen until they send it again or give it up. */
+export function FailedSave({ entry }) {
+  const { outbox } = useSession();
+  return (
+    <View role="alert" className="gap-1 rounded-card bg-dangerSoft p-3.5">
+      <Text weight="semibold" tone="danger">
+        {commonText.notSent}
+      </Text>
+      <Text size="secondary" tone="textSoft">
+        {entry.error}
+      </Text>
+      <View className="mt-1 flex-row flex-wrap gap-2">
+        <Button
+          small
+          kind="secondary"
+          title={commonText.retry}
+          onPress={() => outbox.retry(entry)}
+        />
+        <Button
+          small
+          kind="secondary"
+          title={eventText.discard}
+          onPress={() => outbox.discard(entry)}
+        />
+      </View>
+    </View>
+  );
+}
