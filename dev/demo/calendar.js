@@ -22,7 +22,7 @@ function withoutNews(context) {
   const inSpace = (orgId, work) =>
     context.db.inSpace(orgId, async (space) => {
       const result = await work(space);
-      for (const table of ['OUTGOING', 'notifications'])
+      for (const table of ['outgoing_mails', 'notifications'])
         await space.run(`DELETE FROM ${table} WHERE xmin = pg_current_xact_id()::xid`);
       return result;
     });

@@ -6,6 +6,7 @@ import { migrateEverything } from '@turna/server/services/accounts/organisations
 import pg from 'pg';
 import { plainLog } from '../plainLog.js';
 import { seedAccounts } from './accounts.js';
+import { seedCalendar } from './calendar.js';
 import { seedChat } from './chat.js';
 import { demoCompanies } from './companies.js';
 import { seedContacts } from './contacts.js';
@@ -18,7 +19,7 @@ import { seedToday } from './today.js';
  * `seed(context, people)` on every start, so it must add nothing twice.
  * `people` holds actors by first name: `people.deniz`, `people.ayse`.
  */
-const seeders = [seedContacts, seedMail, seedOwnMail, seedChat, seedToday];
+const seeders = [seedContacts, seedMail, seedOwnMail, seedChat, seedCalendar, seedToday];
 
 /** Keeps known passwords and resets away from a database that a real installation uses. */
 export async function refuseRealData(connectionString) {

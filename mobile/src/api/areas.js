@@ -1,3 +1,5 @@
+import { followCalendar } from './calendar/queries';
+import { calendarWrites } from './calendar/writes';
 import { followChat } from './chat/live';
 import { chatWrites } from './chat/writes';
 import { outOfOfficeWrites } from './compose/outOfOffice';
@@ -27,6 +29,7 @@ export const writes = {
   ...senderRuleWrites,
   ...todayWrites,
   ...chatWrites,
+  ...calendarWrites,
 };
 
 /** Each is called with a new session, to listen for socket events other than `<topic>:changed`. */
@@ -36,5 +39,6 @@ export const followers = [
   fetchMailAhead,
   followMailForToday,
   followChat,
+  followCalendar,
   followContacts,
 ];

@@ -82,6 +82,7 @@ export const eventEditorText = {
   location: 'Yer',
   locationHint: 'Salon, adres ya da toplantı bağlantısı',
   attendeesHint: 'Ad ya da e-posta',
+  addAttendee: 'Ekle',
   notes: 'Notlar',
   saveAndInvite: 'Kaydet ve davet gönder',
   saveAndTell: 'Kaydet ve bildir',

@@ -1,11 +1,10 @@
+import { CALENDAR_TYPES } from '@turna/common/calendar/fileTypes';
 import { mailLimits } from '@turna/common/limits';
 import { storable } from '@turna/common/text';
 import { describeFile } from './fileNames.js';
 import { visibleText } from './html/plainText.js';
 import { sanitiseMailHtml } from './html/sanitise.js';
 import { rasterTypeOf } from './rasterImages.js';
-
-const CALENDAR_TYPES = ['text/calendar', 'application/ics'];
 
 const SEE_ORIGINAL = 'Özgün hâlini ekten indirip başka bir posta uygulamasında açabilirsiniz.';
 const UNREADABLE = `Bu ileti görüntülenemiyor. ${SEE_ORIGINAL}`;

@@ -11,12 +11,12 @@ import { useLayout } from '../../hooks/useLayout';
 import { eventEditorText, todaysEventsText } from '../../strings/calendar';
 import { tonesOf } from '../../theme/colors';
 import { Card, CardRow } from '../Card';
-import { FacePile } from '../FacePile';
 import { Icon } from '../Icon';
 import { Chip } from '../Labels';
 import { Section } from '../Section';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
+import { EventFaces } from './EventFaces';
 import { hueOfEvent, keyOfEvent, paramsOfEvent } from './looks';
 import { UnansweredInvitations } from './UnansweredInvitations';
 
@@ -41,7 +41,7 @@ function EventCard({ event, now, className }) {
         >
           {hours}
         </Text>
-        <FacePile people={event.attendees} size={22} />
+        <EventFaces event={event} size={22} />
       </View>
       <Text weight="semibold" tone={over ? 'textMuted' : 'text'} lines={1}>
         {event.title}

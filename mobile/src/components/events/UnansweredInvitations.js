@@ -4,7 +4,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useClock, useNow } from '../../hooks/useClock';
-import { useLayout } from '../../hooks/useLayout';
 import { useToast } from '../../hooks/useToast';
 import { answerText, todaysEventsText } from '../../strings/calendar';
 import { CardList, CardRow } from '../Card';
@@ -14,13 +13,12 @@ import { keyOfEvent } from './looks';
 
 const MOST_AT_ONCE = 3;
 
-/** The coming ones of `events` that await the user's answer. On a phone they fold into one row. */
+/** The coming ones of `events` that await the user's answer, folded into one row. */
 export function UnansweredInvitations({ events }) {
   const { timeZone } = useClock();
   const now = useNow();
   const toast = useToast();
-  const { wide } = useLayout();
-  const [open = wide, setOpen] = useState();
+  const [open, setOpen] = useState(false);
   const unanswered = events
     .filter(({ response, end }) => response === 'needsAction' && msOf(end, timeZone) > now)
     .filter((event, index, all) => all.findIndex(({ id }) => id === event.id) === index);

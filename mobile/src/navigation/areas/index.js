@@ -1,3 +1,4 @@
+import { calendarArea } from './calendar';
 import { chatArea } from './chat';
 import { composeArea } from './compose';
 import { contactsArea } from './contacts';
@@ -15,7 +16,15 @@ import { todayArea } from './today';
  * With `emptyDetail`, a screen is a list: on a wide screen it stays at the left,
  * and that text stands at its right until something is opened.
  */
-const areas = [todayArea, mailArea, composeArea, chatArea, contactsArea, settingsArea];
+const areas = [
+  todayArea,
+  mailArea,
+  composeArea,
+  chatArea,
+  calendarArea,
+  contactsArea,
+  settingsArea,
+];
 
 export const tabs = areas.flatMap((area) => area.tab ?? []);
 

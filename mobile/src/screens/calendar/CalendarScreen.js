@@ -106,7 +106,7 @@ export function CalendarScreen({ navigation, route: { params = {} } }) {
         )}
         <AllDayRow columns={shown} />
         <Loaded query={query} skeleton={skeleton}>
-          {() => <HourGrid key={view} columns={shown} />}
+          {() => <HourGrid key={`${view} ${wide}`} columns={shown} />}
         </Loaded>
       </View>
     </Screen>

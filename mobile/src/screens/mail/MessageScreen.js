@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { MailInvitation } from '../../components/events/MailInvitation';
 import { Screen } from '../../components/Screen';
 import { useLayout } from '../../hooks/useLayout';
 import { useShortcuts } from '../../hooks/useShortcuts';
@@ -38,6 +39,7 @@ export function MessageScreen({ route, navigation }) {
               <MessageSummary message={message} />
             </>
           )}
+          {body.data && <MailInvitation message={body.data} />}
           <MessageContent body={body} />
           {message && <Conversation message={message} />}
         </View>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { version } from '../../../package.json';
+import { CalendarFiles } from '../../components/events/CalendarFiles';
 import { Header } from '../../components/Header';
 import { Logo } from '../../components/Logo';
 import { FormScroll, Screen } from '../../components/Screen';
@@ -23,6 +24,7 @@ export function SettingsScreen() {
         <OutOfOfficeSetting />
         <NotificationSettings />
         <ThemeSetting />
+        <CalendarFiles />
         <SenderRulesLink />
         <PrivacyLink />
         <SignOutButton />

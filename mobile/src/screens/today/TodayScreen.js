@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useToday } from '../../api/today/hooks';
+import { TodaysEvents } from '../../components/events/TodaysEvents';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Bone } from '../../components/Skeleton';
@@ -46,7 +47,7 @@ export function TodayScreen() {
         }}
       >
         <Loaded query={query} skeleton={skeleton}>
-          {({ summary, alerts, toAnswer, awaited, todos }) => (
+          {({ summary, alerts, toAnswer, awaited, todos, events }) => (
             <View className={wide ? 'max-w-[1280px] flex-row items-start gap-8' : 'gap-2'}>
               <View className={column}>
                 <SummaryCard summary={summary} />
@@ -54,6 +55,7 @@ export function TodayScreen() {
                 {wide && <FollowUps toAnswer={toAnswer} awaited={awaited} />}
               </View>
               <View className={column}>
+                <TodaysEvents events={events} />
                 <TodoList todos={todos} today={today} />
                 {!wide && <FollowUps toAnswer={toAnswer} awaited={awaited} />}
               </View>

@@ -6,7 +6,7 @@ import {
   sameTimes,
   timesOn,
 } from '@turna/common/calendar/occurrences';
-import { dayIn, isoOf, wholeDays } from '@turna/common/calendar/times';
+import { isoOf, wholeDays } from '@turna/common/calendar/times';
 import { eventTimes } from '@turna/common/schemas/calendar';
 import { validated } from '../../core/errors.js';
 import { withException } from './series.js';

@@ -5,8 +5,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { useWritesOf } from '../../../api/calendar/hooks';
 import { useMe } from '../../../api/profile/hooks';
+import { EventFaces } from '../../../components/events/EventFaces';
 import { hueOfEvent, paramsOfEvent } from '../../../components/events/looks';
-import { FacePile } from '../../../components/FacePile';
 import { Icon } from '../../../components/Icon';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
@@ -18,6 +18,7 @@ import { textStyles } from '../../../theme/typography';
 
 const TWO_LINES = 42;
 const THREE_LINES = 72;
+const FOUR_LINES = 84;
 
 const strikeOf = ({ response }) => (response === 'declined' ? 'line-through' : '');
 
@@ -54,14 +55,19 @@ function DayContent({ event, hours, status, height, shared }) {
     event.response === 'needsAction' ? (
       <Icon as={ChevronRight} size={16} tone="accentText" />
     ) : (
-      <FacePile people={event.attendees} />
+      <EventFaces event={event} />
     );
   return (
     <View
       className={`flex-row items-center gap-2 px-2.5 ${short ? 'flex-1' : ''} ${height > 50 ? 'pt-1.5' : ''}`}
     >
       <View className={short ? 'flex-1 flex-row items-baseline gap-2' : 'flex-1'}>
-        <Text size="secondary" weight="semibold" lines={1} className={`shrink ${strikeOf(event)}`}>
+        <Text
+          size="secondary"
+          weight="semibold"
+          lines={height < FOUR_LINES ? 1 : 2}
+          className={`shrink ${strikeOf(event)}`}
+        >
           {event.title}
         </Text>
         <Text size="meta" tone="textSoft" lines={height < THREE_LINES ? 1 : 2} className="shrink-0">

@@ -11,6 +11,7 @@ import { useGridMeasures } from '../hooks/useGridMeasures';
 import { DayColumn } from './DayColumn';
 
 const MOST_HOURS_ABOVE_NOW = 6;
+const NOW_LABEL_HEIGHT = 18;
 
 /** The grid opens on the working day: earlier for an early event, later to keep the present in view. */
 function firstMinuteInView(columns, timeZone, nowMinute = 0) {
@@ -39,6 +40,7 @@ export function HourGrid({ columns }) {
     ? minuteOfDay(now, timeZone)
     : undefined;
   const nowAt = (nowMinute * hourHeight) / 60;
+  const isUnderNow = (hour) => Math.abs(hour * hourHeight - nowAt) < NOW_LABEL_HEIGHT;
 
   function open(_width, height) {
     if (hasOpened.current || height === 0) return;
@@ -64,13 +66,13 @@ export function HourGrid({ columns }) {
               className="-top-2 text-center"
               style={{ height: hourHeight }}
             >
-              {narrow ? hour : `${hour}:00`}
+              {narrow ? hour : !isUnderNow(hour) && `${hour}:00`}
             </Text>
           ))}
           {nowMinute !== undefined && !narrow && (
             <View
               className="absolute left-2 right-0 items-center rounded-full bg-danger py-0.5"
-              style={{ top: nowAt - 9 }}
+              style={{ top: nowAt - NOW_LABEL_HEIGHT / 2 }}
             >
               <Text size="micro" weight="bold" tone="onStatus">
                 {formatTime(now, timeZone)}

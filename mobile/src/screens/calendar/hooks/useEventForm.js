@@ -22,12 +22,11 @@ export function useEventForm(event, isNew) {
   const { field: when } = useController({ control: form.control, name: 'when' });
   const { field: addresses } = useController({ control: form.control, name: 'attendees' });
 
-  const invited = addresses.value
-    .filter(({ email }) => email !== ownEmail)
-    .map(({ email, name }) => {
-      const colleague = colleagues.find((one) => one.email === email);
-      return { email, name: colleague?.name ?? name, userId: colleague?.id ?? null };
-    });
+  const people = addresses.value.map((address) => {
+    const colleague = colleagues.find(({ email }) => email === address.email);
+    return { ...address, name: colleague?.name ?? address.name, userId: colleague?.id ?? null };
+  });
+  const invited = people.filter(({ email }) => email !== ownEmail);
 
   const submit = form.handleSubmit(async (values) => {
     const changes = changesOf(values, !isNew && before, timeZone);
@@ -59,7 +58,7 @@ export function useEventForm(event, isNew) {
     unsaved: form.formState.isDirty && !saved,
     when: when.value,
     changeTime: (change) => when.onChange(withTimeChange(when.value, change, timeZone)),
-    addresses: { value: addresses.value, onChange: addresses.onChange },
+    addresses: { value: people, onChange: addresses.onChange },
     invited,
   };
 }

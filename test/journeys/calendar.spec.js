@@ -1,0 +1,203 @@
+import { isoOf, msAt } from '@turna/common/calendar/times';
+import { addDays, dayOf, DEFAULT_TIME_ZONE } from '@turna/common/days';
+import { calendarMail, calendarText, utcStamp } from '@turna/dev/harness/invitations';
+import { expect, test } from '../support/fixtures.js';
+import { button, loseServer, openTab, shown, storedKeys } from '../support/steps.js';
+
+const dayFromNow = (days) => addDays(dayOf(Date.now(), DEFAULT_TIME_ZONE), days);
+const at = (day, time) => isoOf(msAt(day, time, DEFAULT_TIME_ZONE));
+const meetingOn = (day, title, ...attendees) => ({
+  title,
+  start: at(day, '10:00'),
+  end: at(day, '11:00'),
+  attendees: attendees.map(({ email }) => ({ email })),
+});
+const eventsOf = async (user) =>
+  (await user.get(`/events?from=${dayFromNow(-60)}&to=${dayFromNow(60)}`)).items;
+const field = (page, name) => page.getByRole('textbox', { name });
+
+async function setHour(page, label, hour) {
+  await button(page, new RegExp(`^${label}`)).click();
+  await page.getByRole('radiogroup', { name: 'Saat' }).getByRole('radio', { name: hour }).click();
+  await button(page, 'Tamam').click();
+}
+
+test('acceptance 10: an invitee taps Katıl, and the organiser sees it', async ({
+  app,
+  company,
+  deniz,
+  openAs,
+  turna,
+}) => {
+  const day = dayFromNow(1);
+  const { id } = await company.admin.post('/events', meetingOn(day, 'Bütçe', deniz));
+  const organiser = await openAs(company.admin);
+  await organiser.goto(`${turna.url}/app/takvim/etkinlik/${id}`);
+  const row = organiser.getByRole('group', { name: 'Deniz Aksoy' });
+  await expect(row).toContainText('Yanıt bekleniyor');
+
+  await app.goto(`/app/takvim?day=${day}`);
+  await button(app, 'Bütçe, 10:00 – 11:00, Yanıtınız bekleniyor').click();
+  await button(app, 'Katıl').click();
+  await expect(shown(app, 'Yanıtınız düzenleyene iletildi')).toBeVisible();
+  await expect(button(app, 'Düzenle')).toHaveCount(0);
+  await expect(row).toContainText('Katılıyor');
+  expect(await eventsOf(deniz)).toMatchObject([{ response: 'accepted' }]);
+});
+
+test('acceptance 11: an end before the start is refused; mended, the event invites everyone', async ({
+  app,
+  company,
+  deniz,
+  turna,
+}) => {
+  const day = dayFromNow(2);
+  await company.admin.post('/events', meetingOn(day, 'Gizli'));
+  await app.goto(`/app/takvim?day=${day}`);
+  await button(app, /10:00, etkinlik ekle/).click();
+  await field(app, 'Başlık').fill('Sevkiyat');
+  await setHour(app, 'Bitiş saati', '09');
+  await button(app, 'Kaydet').click();
+  await expect(shown(app, 'Bitiş, başlangıçtan sonra olmalı')).toBeVisible();
+  expect(await eventsOf(deniz)).toEqual([]);
+
+  await setHour(app, 'Bitiş saati', '11');
+  await expect(shown(app, 'Bitiş, başlangıçtan sonra olmalı')).toHaveCount(0);
+  await field(app, 'Katılımcılar').fill(`${company.admin.email}, selin@mavikil.example,`);
+  const colleague = app.getByRole('group', { name: 'Burak Öztürk' });
+  await expect(colleague).toContainText('Meşgul');
+  await button(app.getByRole('region', { name: 'Uygunluk' }), /09:00/).click();
+  await expect(colleague).toContainText('Uygun');
+  await button(app, 'Kaydet ve davet gönder').click();
+  await expect(app.getByRole('heading', { name: 'Takvim' })).toBeVisible();
+  await expect
+    .poll(() => turna.catcher.mailsTo('selin@mavikil.example').at(-1)?.subject)
+    .toBe('Davet: Sevkiyat');
+});
+
+test('outside invitations are answered in the mail and on Bugün', async ({ app, deniz, turna }) => {
+  for (const SUMMARY of ['Sözleşme', 'Fuar']) {
+    const event = {
+      SUMMARY,
+      UID: SUMMARY,
+      DTSTART: utcStamp(at(dayFromNow(3), '10:00')),
+      DURATION: 'PT1H',
+    };
+    await turna.deliver(calendarMail(deniz.email, 'REQUEST', [event]));
+  }
+  await button(app, '2 davet yanıtınızı bekliyor').click();
+  await button(app.getByRole('group', { name: 'Sözleşme', exact: true }), 'Katıl').click();
+  await expect(button(app, '1 davet yanıtınızı bekliyor')).toBeVisible();
+
+  await app.goto(`/app/posta/ileti/${(await deniz.mailIn('inbox'))[0].id}`);
+  const card = app.getByRole('region', { name: 'Takvim daveti' });
+  await expect(card).toContainText('Çakışıyor: Sözleşme');
+  await button(card, 'Belki').click();
+  await expect
+    .poll(() =>
+      turna.catcher.mails
+        .filter(({ from }) => from.address === deniz.email)
+        .map(({ subject }) => subject)
+        .sort(),
+    )
+    .toEqual(['Belki: Fuar', 'Kabul edildi: Sözleşme']);
+});
+
+test('a series is edited and deleted one at a time or whole, between swipes', async ({
+  app,
+  deniz,
+}) => {
+  const day = dayFromNow(1);
+  await deniz.post('/events', {
+    ...meetingOn(day, 'Sayım'),
+    repeat: { rule: 'FREQ=DAILY', until: addDays(day, 2) },
+  });
+  const titles = async () => (await eventsOf(deniz)).map(({ title }) => title);
+  await app.goto(`/app/takvim?day=${day}`);
+  await button(app, /^Sayım/).click();
+  await button(app, 'Düzenle').click();
+  await button(app, 'Yalnızca bu etkinlik').click();
+  await field(app, 'Başlık').fill('İlk sayım');
+  await button(app, 'Kaydet').click();
+  await expect.poll(titles).toEqual(['İlk sayım', 'Sayım', 'Sayım']);
+  await button(app, 'Geri').click();
+
+  await button(app, /^İlk sayım/).hover();
+  const { y } = await button(app, /^İlk sayım/).boundingBox();
+  await app.mouse.down();
+  await app.mouse.move(80, y + 30, { steps: 4 });
+  await app.mouse.up();
+  await button(app, /^Sayım/).click();
+  await button(app, 'Sil').click();
+  await button(app, 'Yalnızca bu etkinlik').click();
+  await expect.poll(titles).toEqual(['İlk sayım', 'Sayım']);
+
+  await button(app, 'Sonraki gün').click();
+  await button(app, /^Sayım/).click();
+  await button(app, 'Düzenle').click();
+  await button(app, 'Tüm seri').click();
+  await setHour(app, 'Başlangıç saati', '14');
+  await button(app, 'Kaydet').click();
+  await expect(button(app, 'Sayım, 14:00 – 15:00')).toBeVisible();
+});
+
+test('thirty days either way read offline unopened, and writes wait through a restart', async ({
+  app,
+  company,
+  deniz,
+}) => {
+  await deniz.post('/events', meetingOn(dayFromNow(-30), 'Geçmiş'));
+  await company.admin.post('/events', meetingOn(dayFromNow(30), 'Gelecek', deniz));
+  await expect(button(app, '1 davet yanıtınızı bekliyor')).toBeVisible();
+  await expect.poll(async () => String(await storedKeys(app))).toContain('near');
+  const regainServer = await loseServer(app.context());
+
+  await app.goto(`/app/takvim?day=${dayFromNow(-30)}`);
+  await button(app, /^Geçmiş/).click();
+  await button(app, 'Sil').click();
+  await button(app.getByRole('dialog'), 'Sil').click();
+  await expect(shown(app, 'Etkinlik silindi')).toBeVisible();
+  await app.goto(`/app/takvim?day=${dayFromNow(30)}`);
+  await button(app, /^Gelecek/).click();
+  await button(app, 'Belki').click();
+  await button(app, 'Geri').click();
+  await button(app, /13:00, etkinlik ekle/).click();
+  await field(app, 'Başlık').fill('Yolda');
+  await button(app, 'Kaydet').click();
+  await expect(button(app, /^Yolda/)).toBeVisible();
+  await app.reload();
+  await expect(button(app, 'Yolda, 13:00 – 14:00, Sırada')).toBeVisible();
+
+  regainServer();
+  await app.reload();
+  await expect
+    .poll(() => eventsOf(deniz))
+    .toMatchObject([{ title: 'Gelecek', response: 'tentative' }, { title: 'Yolda' }]);
+});
+
+test('a calendar file comes in through Ayarlar, beside the holidays', async ({ app, company }) => {
+  const today = dayFromNow(0);
+  await company.sql(`INSERT INTO holidays (date, name, half_day) VALUES ($1, 'Arife', true)`, [
+    today,
+  ]);
+  await app.reload();
+  const text = calendarText('PUBLISH', [
+    { UID: '1', SUMMARY: 'Fuar', 'DTSTART;VALUE=DATE': today.replaceAll('-', ''), DURATION: 'P2D' },
+    { UID: '2', SUMMARY: 'Zamansız' },
+  ]);
+  await button(app, 'Ayarlar').click();
+  const choosing = app.waitForEvent('filechooser');
+  await button(app, 'Takvim dosyasından aktar').click();
+  await (
+    await choosing
+  ).setFiles({ name: 'takvim.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
+  await expect(app.getByRole('dialog', { name: '1 etkinlik eklendi' })).toContainText(
+    'Başlangıç zamanı yok',
+  );
+  await button(app, 'Kapat').click();
+  await button(app, 'Geri').click();
+  await expect(button(app, 'Fuar, Tüm gün')).toBeVisible();
+  await openTab(app, 'Takvim');
+  await expect(app.getByRole('note')).toHaveText('ArifeYarım gün');
+  await expect(button(app, 'Fuar, Tüm gün')).toBeVisible();
+});

@@ -1,0 +1,56 @@
+import { calendarMail, utcStamp } from '@turna/dev/harness/invitations';
+import { test } from '../support/screenshots.js';
+import { button, openTab, shown } from '../support/steps.js';
+
+test('day, week, event and editor', async ({ page, demo, enterAs, shoot }) => {
+  await enterAs(demo.deniz);
+  await button(page, /davet yanıtınızı bekliyor/).click();
+  await button(page, 'Katıl').first().scrollIntoViewIfNeeded();
+  await shoot('calendar-on-today', button(page, 'Katıl'));
+  await openTab(page, 'Takvim');
+  await page.getByRole('radio', { name: 'Gün' }).click();
+  await shoot('calendar-day', button(page, /^Sevkiyat planlama/));
+  await button(page, /^Mavi Kil sözleşme/).click();
+  await button(page, 'Katıl').click();
+  await shoot('calendar-event', shown(page, 'Yanıtınız düzenleyene iletildi'));
+  await button(page, 'Geri').click();
+
+  await button(page, /14:00, etkinlik ekle/).press('Enter');
+  await page.getByRole('textbox', { name: 'Başlık' }).fill('İlk sevkiyat hazırlığı');
+  await page
+    .getByRole('textbox', { name: 'Katılımcılar' })
+    .fill(`${demo.mert.email}, ${demo.irem.email}, selin.koc@mavikil.example,`);
+  await shoot('calendar-editor', shown(page, 'Herkese uyan ilk saatler'));
+  await page.getByRole('textbox', { name: 'Notlar' }).fill('Palet ölçülerini konuşacağız.');
+  await shoot('calendar-availability', shown(page, 'Herkese uyan ilk saatler'));
+  await button(page, /^Başlangıç tarihi/).click();
+  await shoot('calendar-date', button(page, 'Sonraki ay'));
+  await page.keyboard.press('Escape');
+  await button(page, /^Başlangıç saati/).click();
+  await shoot('calendar-time', button(page, 'Tamam'));
+
+  await page.goto('/app/takvim?view=week');
+  await button(page, 'Önceki hafta').click();
+  await shoot('calendar-week', button(page, /^Haftalık plan/));
+  await button(page, 'Bugün').click();
+  await button(page, 'Sonraki hafta').click();
+  await page.context().setOffline(true);
+  await shoot('calendar-offline', shown(page, 'Çevrimdışısınız'));
+});
+
+test('an invitation in a mail', async ({ page, turna, demo, enterAs, shoot }) => {
+  const event = {
+    UID: 'bayi',
+    SUMMARY: 'Bayi buluşması',
+    LOCATION: 'Kütahya',
+    DTSTART: utcStamp(Date.now() + 2e8),
+    DURATION: 'PT2H',
+  };
+  await turna.deliver(calendarMail(demo.onur.email, 'REQUEST', [event]));
+  const { messageId } = await turna.context.db.inSpace(demo.onur.orgId, (space) =>
+    space.row('SELECT message_id FROM calendar_mails WHERE user_id = $1', [demo.onur.userId]),
+  );
+  await enterAs(demo.onur);
+  await page.goto(`/app/posta/ileti/${messageId}`);
+  await shoot('calendar-in-mail', button(page, 'Katıl'));
+});
