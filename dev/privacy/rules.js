@@ -32,6 +32,7 @@ export const MENTIONED_HOSTS = [
   'bit.ly dev.to docs.swmansion.com expo.dev github.com nativewind.dev naver.github.io react.dev',
   'reactnavigation.org redux-toolkit.js.org redux.js.org socket.io tailwindcss.com',
   'docs.expo.dev react-native-async-storage.github.io reactrouter.com',
+  'arshaw.com fb.me momentjs.com npms.io',
   // netinfo's default probe, which deviceServices() switches off before anything listens.
   'clients3.google.com',
   // expo-asset uses it only inside Expo Go.
