@@ -13,7 +13,7 @@ const isDelivered = (context, { orgId }, messageId) =>
   );
 
 /** `from` is a colleague's key in `people` or an outside address; `to` and `cc` are keys. */
-async function deliverOnce(
+export async function deliverOnce(
   context,
   people,
   { from, to = ['deniz'], cc = [], minutesAgo, ...content },

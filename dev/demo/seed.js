@@ -11,6 +11,7 @@ import { seedChat } from './chat.js';
 import { demoCompanies } from './companies.js';
 import { seedContacts } from './contacts.js';
 import { seedMail } from './mail.js';
+import { seedMailbox } from './mailbox.js';
 import { seedOwnMail } from './ownMail.js';
 import { seedToday } from './today.js';
 
@@ -19,7 +20,15 @@ import { seedToday } from './today.js';
  * `seed(context, people)` on every start, so it must add nothing twice.
  * `people` holds actors by first name: `people.deniz`, `people.ayse`.
  */
-const seeders = [seedContacts, seedMail, seedOwnMail, seedChat, seedCalendar, seedToday];
+const seeders = [
+  seedContacts,
+  seedMail,
+  seedMailbox,
+  seedOwnMail,
+  seedChat,
+  seedCalendar,
+  seedToday,
+];
 
 /** Keeps known passwords and resets away from a database that a real installation uses. */
 export async function refuseRealData(connectionString) {
