@@ -44,7 +44,9 @@ export function startOutbox({ session, shelf, writes, waiting }) {
 
   async function reload(id) {
     const stored = await shelf.read(id);
+    const sentByOtherTab = !stored && entries().find((entry) => entry.id === id);
     show(stored ? entryPut(stored) : entryRemoved(id));
+    if (sentByOtherTab) session.refresh(writes[sentByOtherTab.kind].topic);
     return stored;
   }
 

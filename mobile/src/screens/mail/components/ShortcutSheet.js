@@ -15,7 +15,7 @@ export function ShortcutSheet({ onClose }) {
       <View className="flex-row flex-wrap gap-y-2">
         {Object.entries(shortcutText.keys).map(([key, meaning]) => (
           <View key={key} className="w-1/2 flex-row items-center gap-2 pr-2">
-            <View className="min-w-7 items-center rounded-md border border-border bg-raised p-1">
+            <View className="min-w-7 items-center rounded-thumb border border-border bg-raised p-1">
               <Text size="caption" weight="semibold">
                 {key}
               </Text>

@@ -1,0 +1,225 @@
+import { assessAgain } from '@turna/server/services/today/assessment';
+import { expect, test } from '../support/fixtures.js';
+import { ASK, deliverAll, openFolder } from '../support/mail.js';
+import { button, loseServer, openTab, shown } from '../support/steps.js';
+
+const subjectsIn = async (user, kind) => (await user.mailIn(kind)).map(({ subject }) => subject);
+
+// A click can miss a sheet that is still rising.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+/** Drags a row by a share of its width, to the right if that is positive. */
+async function swipe(page, row, share) {
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
+  const start = x + width * (0.5 - share / 2);
+  await page.mouse.move(start, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(start + width * share, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+}
+
+test('acceptance 4: a message moved to Önemli stays there after reclassification', async ({
+  app,
+  turna,
+  company,
+  deniz,
+}) => {
+  await turna.deliver({
+    from: 'Lojistik Gündemi <bulten@gundem.example>',
+    to: deniz.email,
+    subject: 'Haftanın bülteni',
+    headers: { 'List-Unsubscribe': '<https://gundem.example/ayril>' },
+    text: 'Bu hafta tüm ürünlerde yüzde 30 indirim. Kampanyayı kaçırmayın.',
+  });
+  await openTab(app, 'Posta');
+  await app.getByRole('radio', { name: 'Bekleyebilir, 1' }).click();
+  await button(app, /Haftanın bülteni/).click();
+  await button(app, 'Öncelik: Bekleyebilir').click();
+  await app.getByRole('dialog').getByText('Önemli', { exact: true }).click();
+  await expect.poll(() => deniz.mailIn('inbox')).toMatchObject([{ priorityManual: true }]);
+
+  const [message] = await deniz.mailIn('inbox');
+  await turna.context.db.inSpace(company.organisation.id, (space) => assessAgain(space, message));
+  await expect
+    .poll(() => deniz.mailIn('inbox'))
+    .toMatchObject([{ aiStatus: 'done', priority: 'important' }]);
+  await app.goto('/app/posta');
+  await expect(app.getByRole('radio', { name: 'Önemli' })).toBeChecked();
+  await expect(button(app, /Haftanın bülteni/)).toBeVisible();
+});
+
+test('swipes archive and delete, with undo, and Trash is emptied for good', async ({
+  app,
+  turna,
+  deniz,
+}) => {
+  await deliverAll(turna, deniz, ['Bir', 'İki']);
+  await openTab(app, 'Posta');
+  await swipe(app, button(app, /Koç, Bir/), 0.2);
+  await swipe(app, button(app, /Koç, İki/), 0.5);
+  await expect.poll(() => subjectsIn(deniz, 'archive')).toEqual(['İki']);
+  await expect(app.getByRole('radio', { name: 'Önemli, 1' })).toBeVisible();
+  await button(app, 'Geri al').click();
+  await expect(app.getByRole('radio', { name: 'Önemli, 2' })).toBeVisible();
+
+  await swipe(app, button(app, /Koç, İki/), -0.5);
+  await expect(shown(app, 'Silindi')).toBeVisible();
+  await openFolder(app, 'Çöp Kutusu');
+  await button(app, 'Klasörü boşalt').click();
+  await button(app, 'Kalıcı olarak sil').click();
+  await expect(shown(app, 'Bu klasör boş')).toBeVisible();
+  await expect.poll(() => subjectsIn(deniz, 'trash')).toEqual([]);
+  expect(await deniz.mailIn('inbox')).toMatchObject([{ subject: 'Bir', read: false }]);
+});
+
+test('several messages are starred and filed in a new folder, which is renamed and deleted', async ({
+  app,
+  turna,
+  deniz,
+}) => {
+  await deliverAll(turna, deniz, ['Bir', 'İki', 'Üç']);
+  await openTab(app, 'Posta');
+  await app.getByRole('checkbox', { name: 'Seç: Üç' }).click();
+  await button(app, 'Yıldız ekle').click();
+  await button(app, /Koç, Bir/).click({ delay: 700 });
+  await button(app, /Koç, İki/).click();
+  await button(app, 'Klasöre taşı').click();
+  await button(app, 'Yeni klasör').click();
+  await app.getByLabel('Klasör adı').fill('ARŞİV');
+  await button(app, 'Kaydet').click();
+  await expect(shown(app, 'Bu adda bir klasör zaten var')).toBeVisible();
+  await app.getByLabel('Klasör adı').fill('Müşteriler');
+  await button(app, 'Kaydet').click();
+  await expect.poll(() => subjectsIn(deniz, 'inbox')).toEqual(['Üç']);
+
+  await openFolder(app, 'Müşteriler');
+  const choose = (action) =>
+    button(app, 'Klasör işlemleri')
+      .click()
+      .then(() => button(app, action).click());
+  await choose('Tümünü okundu işaretle');
+  await choose('Yeniden adlandır');
+  await app.getByLabel('Klasör adı').fill('Mavi Kil');
+  await app.keyboard.press('Enter');
+  await expect
+    .poll(() => deniz.folder('custom'))
+    .toMatchObject({ name: 'Mavi Kil', totalCount: 2, unreadCount: 0 });
+  await choose('Klasörü sil');
+  await button(app, 'Klasörü sil').click();
+  await expect.poll(() => subjectsIn(deniz, 'trash')).toEqual(['İki', 'Bir']);
+
+  await openFolder(app, 'Yıldızlılar');
+  await expect(button(app, /Selin Koç/)).toHaveText([/Üç/]);
+});
+
+test('a conversation unfolds in place; its sender is blocked, and unblocked in Ayarlar', async ({
+  app,
+  turna,
+  deniz,
+}) => {
+  const to = deniz.email;
+  await turna.deliver({
+    to,
+    subject: 'Teklif',
+    text: 'Fiyatlar ekte.',
+    messageId: '<1@m.example>',
+    attachments: [{ filename: 'Fiyat.pdf', content: 'x' }],
+  });
+  await turna.deliver({ to, subject: 'Ynt: Teklif', text: ASK, inReplyTo: '<1@m.example>' });
+  await openTab(app, 'Posta');
+  await button(app, /Ynt: Teklif/).click();
+  await button(app.getByRole('region', { name: 'Bu yazışma' }), /Fiyatlar ekte/).click();
+  await expect(shown(app, 'Fiyat.pdf')).toBeVisible();
+
+  await button(app, 'İleti işlemleri').click();
+  await button(app, 'Göndereni engelle').click();
+  const rules = async () => (await deniz.get('/sender-rules')).items;
+  await expect.poll(rules).toHaveLength(1);
+  await turna.deliver({ to, subject: 'Yine ben', text: ASK });
+  await expect.poll(() => subjectsIn(deniz, 'junk')).toEqual(['Yine ben', 'Ynt: Teklif']);
+
+  await openTab(app, 'Bugün');
+  await button(app, 'Ayarlar').click();
+  await button(app, 'Gönderen kuralları').click();
+  await button(app, /selin@mavikil.example, Engelli/).click();
+  await button(app, 'Kuralı kaldır').click();
+  await expect.poll(rules).toEqual([]);
+});
+
+test('organising offline survives a restart, and a second tab ends with the same counts', async ({
+  app,
+  turna,
+  deniz,
+}) => {
+  await deliverAll(turna, deniz, ['Bir', 'İki', 'Üç']);
+  await openTab(app, 'Posta');
+  await expect(button(app, /Selin Koç/)).toHaveCount(3);
+  await openFolder(app, 'Çöp Kutusu');
+  await expect(shown(app, 'Bu klasör boş')).toBeVisible();
+
+  const comeBack = await loseServer(app.context());
+  await app.goto('/app/posta');
+  await swipe(app, button(app, /Koç, Bir/), -0.5);
+  await expect(shown(app, 'Silindi')).toBeVisible();
+  await app.getByRole('checkbox', { name: 'Seç: İki' }).click();
+  await button(app, 'Klasöre taşı').click();
+  await button(app, 'Yeni klasör').click();
+  await app.getByLabel('Klasör adı').fill('Yolda');
+  await button(app, 'Kaydet').click();
+  await openFolder(app, 'Çöp Kutusu');
+  await button(app, 'Klasörü boşalt').click();
+  await button(app, 'Kalıcı olarak sil').click();
+  await openFolder(app, 'Yolda');
+  await expect(button(app, /Koç, İki/)).toBeVisible();
+  await app.reload();
+  await expect(button(app, /Koç, İki/)).toBeVisible();
+
+  const otherTab = await app.context().newPage();
+  await otherTab.goto('/app/posta');
+  const oneUnread = otherTab.getByRole('radio', { name: 'Önemli, 1' });
+  await expect(oneUnread).toBeVisible();
+  comeBack();
+  await expect.poll(async () => (await deniz.get('/messages/search')).items).toHaveLength(2);
+  expect(await subjectsIn(deniz, 'custom')).toEqual(['İki']);
+  await expect(oneUnread).toBeVisible();
+  await expect(button(otherTab, /Selin Koç/)).toHaveText([/Üç/]);
+});
+
+test.describe('at a desk', () => {
+  test.use({ viewport: { width: 1280, height: 800 } });
+
+  test('mail is sorted from the keyboard, and typing sets nothing off', async ({
+    app,
+    turna,
+    deniz,
+  }) => {
+    await deliverAll(turna, deniz, ['Bir', 'İki', 'Üç']);
+    await openTab(app, 'Posta');
+    await expect(button(app, /Selin Koç/)).toHaveCount(3);
+    const press = async (key, sign) => {
+      await app.keyboard.press(key);
+      await expect(sign).toBeVisible();
+    };
+    const heading = (name) => app.getByRole('heading', { name, exact: true });
+
+    await press('j', heading('Üç'));
+    await press('j', heading('İki'));
+    await press('e', shown(app, 'Arşivlendi'));
+    await press('j', heading('Bir'));
+    await press('#', shown(app, 'Silindi'));
+    await press('z', button(app, /Koç, Bir/));
+    await press('k', heading('Üç'));
+    await press('s', button(app, 'Yıldızı kaldır'));
+    await press('u', button(app, /^Okunmadı, Selin Koç, Üç/));
+    await press('/', app.getByRole('searchbox'));
+    await app.keyboard.type('teklif');
+    await expect(shown(app, '3 sonuç')).toBeVisible();
+    await expect
+      .poll(() => deniz.mailIn('inbox'))
+      .toMatchObject([
+        { subject: 'Üç', flagged: true, read: false },
+        { subject: 'Bir', read: true },
+      ]);
+  });
+});
