@@ -6,6 +6,7 @@ const UNCOMPILED = [
   '@reduxjs/toolkit',
   'react-redux',
   'immer',
+  'uuid',
 ];
 
 function project(platform) {

@@ -22,7 +22,7 @@ export const chatText = {
   mentioned: 'Sizden bahsedildi',
   unread: (count) => `${count} okunmamış`,
   members: (count) => `${count} üye`,
-  stranded: 'Gönderilemeyen mesajlar',
+  failed: 'Gönderilemeyen mesajlar',
 };
 
 export const conversationText = {

@@ -76,3 +76,5 @@ CREATE TABLE unread_mentions (
   FOREIGN KEY (channel_id, user_id) REFERENCES channel_members ON DELETE CASCADE
 );
 CREATE INDEX ON unread_mentions (message_id);
+
+CREATE INDEX ON notifications ((target ->> 'messageId')) WHERE module = 'chat';

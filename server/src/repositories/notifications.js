@@ -29,3 +29,8 @@ export const deleteOldNotifications = (space, days) =>
   space.run('DELETE FROM notifications WHERE created_at < now() - make_interval(days => $1)', [
     days,
   ]);
+
+export const deleteChatNotifications = (space, messageId) =>
+  space.run(`DELETE FROM notifications WHERE module = 'chat' AND target ->> 'messageId' = $1`, [
+    messageId,
+  ]);

@@ -73,6 +73,8 @@ test('direct messages, mentions and thread replies notify, unless muted', async 
   await deniz.say(channel, '@herkes toplantı');
   expect(await notificationsOf(irem)).toHaveLength(3);
   expect((await viewOf(irem, channel)).unreadMentions).toHaveLength(2);
+  await deniz.delete(`/chat/messages/${mention.id}`);
+  expect(await notificationsOf(irem)).toMatchObject([{ body: 'Yanıt' }, { body: 'Özel' }]);
 });
 
 test('a mention stays unread until its own place is read, or it is edited away', async () => {

@@ -18,6 +18,18 @@ export const withEdits = (message, entries) =>
     .filter(({ payload }) => payload.messageId === message.id)
     .reduce((shown, entry) => ({ ...shown, ...EDITS[entry.kind](shown, entry) }), message);
 
+function withReplies(message, entries) {
+  const replies = entries.filter(({ payload }) => payload.parentId === message.id);
+  if (replies.length === 0) return message;
+  const { authorId, createdAt } = replies.at(-1).payload;
+  return {
+    ...message,
+    replyCount: message.replyCount + replies.length,
+    replierIds: message.replyCount > 0 ? message.replierIds : [authorId],
+    lastReplyAt: createdAt,
+  };
+}
+
 /** A history as the user should see it: their unsent messages at the end, and deleted ones gone. */
 export function withWaitingMessages(history, { channelId, parentId }, allEntries) {
   const entries = allEntries.filter(({ payload }) => payload.channelId === channelId);
@@ -33,7 +45,7 @@ export function withWaitingMessages(history, { channelId, parentId }, allEntries
     parent: history.parent && withEdits(history.parent, entries),
     lastPosition: history.items.at(-1)?.position ?? 0,
     items: [...history.items, ...unsent]
-      .map((message) => withEdits(message, entries))
+      .map((message) => withReplies(withEdits(message, entries), entries))
       .filter(({ deleted, replyCount }) => !deleted || replyCount > 0),
   };
 }

@@ -14,6 +14,7 @@ import {
   setRepliers,
   setText,
 } from '../../repositories/chat/messages.js';
+import { deleteChatNotifications } from '../../repositories/notifications.js';
 import { releaseFiles } from '../storedFiles.js';
 import { claimUploads } from '../uploads.js';
 import { lockChannel, lockMessage, noSuchMessage, requireMessageIn } from './access.js';
@@ -105,6 +106,7 @@ export const deleteChatMessage = ({ db }, actor, messageId) =>
       space,
       files.map(({ storageKey }) => storageKey),
     );
+    await deleteChatNotifications(space, messageId);
     const deleted = await setDeleted(space, message);
     if (message.parentId) await recountThread(space, message);
     announceChange(space, deleted);

@@ -19,9 +19,9 @@ import { commonText } from '../../../strings/common';
 import { useChatListRows } from '../hooks/useChatListRows';
 import { usePeople } from '../hooks/usePeople';
 import { ChannelRow } from './ChannelRow';
+import { FailedMessages } from './FailedMessages';
 import { FoundMessageRow } from './FoundMessageRow';
 import { PersonRow } from './PersonRow';
-import { StrandedMessages } from './StrandedMessages';
 
 // Rows change places with every message, so the list must not follow any one of them.
 const STAY_PUT = { disabled: true };
@@ -90,7 +90,7 @@ export function ChatList({ channels, typed, onStart }) {
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={{ paddingBottom: listEnd }}
-      ListHeaderComponent={<StrandedMessages channels={channels} />}
+      ListHeaderComponent={<FailedMessages />}
       ListEmptyComponent={
         searching || searchError ? null : <NothingListed typed={typed} onStart={onStart} />
       }

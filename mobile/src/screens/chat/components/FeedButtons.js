@@ -8,18 +8,20 @@ import { useLayout } from '../../../hooks/useLayout';
 import { conversationText } from '../../../strings/chat';
 import { usePane } from '../hooks/pane';
 
-const Counted = ({ count, ...button }) => (
-  <View className="items-center">
-    <Badge count={count} className="z-10 -mb-2" />
-    <IconButton {...button} />
-  </View>
-);
+function Floating({ count, className, ...button }) {
+  const { gutter } = useLayout();
+  return (
+    <View className={`absolute items-center ${className}`} style={{ right: gutter }}>
+      <Badge count={count} className="z-10 -mb-2" />
+      <IconButton {...button} />
+    </View>
+  );
+}
 
 /** Float over the feed: the way to a mention inside a thread, and back to the newest message. */
 export function FeedButtons({ channel, atEnd, onShowLatest }) {
   const navigation = useNavigation();
   const { inThread } = usePane();
-  const { gutter } = useLayout();
   const mentions = inThread ? [] : channel.unreadMentions.filter(({ parentId }) => parentId);
 
   function openMention() {
@@ -28,9 +30,10 @@ export function FeedButtons({ channel, atEnd, onShowLatest }) {
   }
 
   return (
-    <View className="absolute bottom-1 gap-1" style={{ right: gutter }}>
+    <>
       {mentions.length > 0 && (
-        <Counted
+        <Floating
+          className="top-2"
           icon={AtSign}
           label={conversationText.toMention}
           count={mentions.length}
@@ -38,13 +41,14 @@ export function FeedButtons({ channel, atEnd, onShowLatest }) {
         />
       )}
       {!atEnd && (
-        <Counted
+        <Floating
+          className="bottom-1"
           icon={ArrowDown}
           label={conversationText.toLatest}
           count={!inThread && channel.unreadCount}
           onPress={onShowLatest}
         />
       )}
-    </View>
+    </>
   );
 }

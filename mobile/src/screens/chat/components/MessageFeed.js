@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -10,9 +9,8 @@ import { usePane } from '../hooks/pane';
 import { useReading } from '../hooks/useReading';
 import { FeedButtons } from './FeedButtons';
 import { FeedStart } from './FeedStart';
+import { FollowingList } from './FollowingList';
 import { MessageRow } from './MessageRow';
-
-const NEAR_END = 0.2;
 
 /** `history` is useHistory's. The `ref` offers `showLatest()`. */
 export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
@@ -23,8 +21,7 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
     clock: { timeZone },
   } = usePane();
   const list = useRef(null);
-  const [scrolledUp, setScrolledUp] = useState(false);
-  const atEnd = !scrolledUp && !data.hasNewer;
+  const [atEnd, setAtEnd] = useState(true);
   const { readUpTo, caughtUp } = useReading(channel, parentId, data, atEnd);
   const rows = useMemo(
     () => feedRowsOf(data, { myId, timeZone, readUpTo }),
@@ -33,14 +30,9 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
 
   function showLatest() {
     if (data.hasNewer) navigation.setParams({ messageId: undefined });
-    else list.current?.scrollToEnd({ animated: false });
+    else list.current?.follow();
   }
   useImperativeHandle(ref, () => ({ showLatest }));
-
-  function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setScrolledUp(below > layoutMeasurement.height * NEAR_END);
-  }
 
   if (rows.length === 0 && !parentId)
     return (
@@ -55,35 +47,27 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
     soughtId ? row.message.id === soughtId : row.firstUnread,
   );
   // A row or two above it show what it follows.
-  const start = wanted < 0 ? rows.length - 1 : Math.max(0, wanted - (soughtId ? 2 : 1));
+  const start = wanted < 0 ? undefined : Math.max(0, wanted - (soughtId ? 2 : 1));
 
   return (
     <View role="log" className="flex-1">
-      <Rows
+      <FollowingList
         key={caughtUp}
         ref={list}
         start={start}
         data={rows}
         keyExtractor={({ message }) => message.id}
         renderItem={({ item }) => <MessageRow {...item} sought={item.message.id === soughtId} />}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: !parentId,
-          autoscrollToBottomThreshold: data.hasNewer ? undefined : NEAR_END,
-          animateAutoScrollToBottom: false,
-        }}
+        endless={data.hasNewer}
+        fromBottom={!parentId}
         onStartReached={() => loadMore('older')}
         onStartReachedThreshold={1}
         onEndReached={() => loadMore('newer')}
-        onScroll={onScroll}
+        onFollowing={setAtEnd}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<FeedStart history={history} />}
       />
       <FeedButtons channel={channel} atEnd={atEnd} onShowLatest={showLatest} />
     </View>
   );
-}
-
-function Rows({ start, ...props }) {
-  const [initialScrollIndex] = useState(start < 0 ? undefined : start);
-  return <FlashList initialScrollIndex={initialScrollIndex} {...props} />;
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { useWrite } from '../../../api/outbox/hooks';
+import { useWaiting, useWrite } from '../../../api/outbox/hooks';
 
 function onAppStateChange(listener) {
   const subscription = AppState.addEventListener('change', listener);
@@ -32,9 +32,13 @@ export function useReading(channel, parentId, { lastPosition, changeNo }, atEnd)
     (hasUnread && position > readPosition) ||
     unreadMentions.some((mention) => mention.parentId === parentId && mention.position <= position);
 
+  // One at a time, so that a burst of messages does not queue a mark for each.
+  const marking = useWaiting('markChatRead').some(
+    ({ payload }) => payload.channelId === channelId && payload.parentId === parentId,
+  );
   useEffect(() => {
-    if (visible && due) markRead({ channelId, parentId, position });
-  }, [visible, due, markRead, channelId, parentId, position]);
+    if (visible && due && !marking) markRead({ channelId, parentId, position });
+  }, [visible, due, marking, markRead, channelId, parentId, position]);
 
   return { readUpTo, caughtUp: !opening.hasUnread || changeNo >= opening.changeNo };
 }

@@ -9,21 +9,20 @@ import { GroupLabel } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useCopy } from '../../../hooks/useCopy';
 import { chatText, messageActionText } from '../../../strings/chat';
+import { commonText } from '../../../strings/common';
 
-/** What the user wrote for a conversation that they are no longer in. */
-export function StrandedMessages({ channels }) {
-  const { discard } = useMessageWrites();
+/** Words that the server did not take. Their thread may be far up, or their channel gone. */
+export function FailedMessages() {
+  const { discard, retry } = useMessageWrites();
   const copy = useCopy();
-  const stranded = useWaiting('sendChatMessage', 'editChatMessage').filter(
-    ({ error, payload }) => error && !channels.some(({ id }) => id === payload.channelId),
-  );
-  if (stranded.length === 0) return null;
+  const failed = useWaiting('sendChatMessage', 'editChatMessage').filter(({ error }) => error);
+  if (failed.length === 0) return null;
 
   return (
     <View className="px-4 pt-3">
-      <GroupLabel>{chatText.stranded}</GroupLabel>
+      <GroupLabel>{chatText.failed}</GroupLabel>
       <CardList>
-        {stranded.map((entry) => (
+        {failed.map((entry) => (
           <View key={entry.id} className="px-3.5 pt-3">
             <Text lines={3}>{gistOf({ attachments: [], ...entry.payload })}</Text>
             <FieldError>{entry.error}</FieldError>
@@ -35,6 +34,7 @@ export function StrandedMessages({ channels }) {
                 className="min-w-11 items-center"
                 onPress={() => discard(entry)}
               />
+              <TextButton title={commonText.retry} onPress={() => retry(entry)} />
             </View>
           </View>
         ))}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { channel, chatMessage, historyPage } from '@turna/common/schemas/chat';
+import { colleague } from '@turna/common/schemas/users';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { createFakeServer } from './support/fakeServer';
+import { aSession } from './support/fixtures';
+import { press, renderSignedIn } from './support/renderApp';
+
+const { user: me } = aSession;
+const ayse = colleague.parse({
+  ...me,
+  id: randomUUID(),
+  displayName: 'Ayşe Demir',
+  email: 'ayse@kuzey.example',
+});
+const createdAt = '2027-01-07T06:00:00.000Z';
+
+const aChannel = channel.parse({
+  id: randomUUID(),
+  orgId: me.orgId,
+  type: 'channel',
+  name: 'operasyon',
+  description: null,
+  memberIds: [me.id, ayse.id],
+  createdBy: me.id,
+  createdAt,
+  changeNo: 0,
+  lastMessage: null,
+  muted: false,
+  readPosition: 0,
+  unreadCount: 0,
+  unreadMentions: [],
+});
+
+const messageAt = (position, given) =>
+  chatMessage.parse({
+    id: randomUUID(),
+    channelId: aChannel.id,
+    authorId: me.id,
+    parentId: null,
+    position,
+    changeNo: position,
+    attachments: [],
+    reactions: {},
+    replyCount: 0,
+    replierIds: [],
+    lastReplyAt: null,
+    createdAt,
+    editedAt: null,
+    deleted: false,
+    ...given,
+  });
+
+test('a conversation takes live messages, keeps a refused one, and offers actions on a long press', async () => {
+  const server = createFakeServer();
+  const path = `/channels/${aChannel.id}`;
+  const nothing = { items: [], nextCursor: null, changeNo: 0 };
+  Object.assign(server.answers, {
+    'GET /directory': { items: [ayse, me], nextCursor: null },
+    'GET /channels': { items: [aChannel], nextCursor: null },
+    [`GET ${path}/messages`]: historyPage.parse({ ...nothing, hasNewer: false, parent: null }),
+    [`GET ${path}/changes`]: { ...nothing, reload: false },
+    [`POST ${path}/read`]: '',
+  });
+  await renderSignedIn(server);
+  await press('Sohbet', 'tab');
+  await press(/^operasyon/);
+  await screen.findByText('İlk mesajı siz yazın.');
+  await act(async () =>
+    server.socket.receive('message:new', messageAt(1, { authorId: ayse.id, text: 'Araç çıktı' })),
+  );
+
+  server.socket.once('message:send', (_, answer) =>
+    answer({ error: { status: 400, code: 'invalid', message: 'Olmadı' } }),
+  );
+  await fireEventAsync.changeText(screen.getByLabelText('Mesaj yazın'), 'Sağ ol');
+  await press('Gönder');
+  await screen.findByText('Gönderilemedi: Olmadı');
+  server.socket.once('message:send', (sent, answer) =>
+    answer(messageAt(2, { ...sent, reactions: { '🎉': [ayse.id] } })),
+  );
+  await press('Tekrar dene');
+  await screen.findByRole('button', { name: '🎉 1 tepki' });
+
+  await fireEventAsync(screen.getByText('Araç çıktı'), 'longPress');
+  await press('Tüm emojiler');
+  expect(await screen.findByLabelText('Emoji ara')).toBeOnTheScreen();
+});
