@@ -1,5 +1,5 @@
 import { addDays } from '@turna/common/days';
-import { test } from '../support/screenshots.js';
+import { PHONES, test } from '../support/screenshots.js';
 import { button, shown } from '../support/steps.js';
 
 const region = (page, name) => page.getByRole('region', { name });
@@ -39,9 +39,9 @@ test('a suspicious mail and a priority', async ({ page, demo, enterAs, shoot }) 
 
   await button(page, 'İlgili e-postayı aç').first().click();
   await button(page, /^Öncelik:/).click();
-  await shoot('today-priority', page.getByRole('switch'));
+  await shoot('today-priority', page.getByRole('switch'), PHONES);
   await button(page, 'Bekleyebilir').click();
-  await shoot('today-priority-offer', button(page, 'Bu gönderen için her zaman'));
+  await shoot('today-priority-offer', button(page, 'Bu gönderen için her zaman'), PHONES);
 });
 
 test('a summary that is pending or failed, above a long list', async ({

@@ -5,7 +5,7 @@ import { useWarnings } from '../../../api/today/hooks';
 import { TextButton } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Icon } from '../../../components/Icon';
-import { Span, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { warningText } from '../../../strings/assistant';
 
 // Set close together, "rn" passes for "m".
@@ -29,9 +29,9 @@ export function FraudWarning({ message }) {
       </View>
       <Text size="secondary" tone="textSoft" selectable>
         {warningText.sender}
-        <Span weight="semibold" tone="text" style={SPELLED_OUT}>
+        <Text size="secondary" weight="semibold" style={SPELLED_OUT}>
           {message.from.email}
-        </Span>
+        </Text>
       </Text>
       {warnings.map((warning) => (
         <View key={warning.kind} className="flex-row gap-2">

@@ -1,7 +1,7 @@
 import { assistantLimits } from '@turna/common/limits';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useRegenerateSummary } from '../../../api/today/hooks';
 import { TextButton } from '../../../components/Button';
 import { AssistantCard } from '../../../components/Card';
@@ -15,6 +15,8 @@ import { useToast } from '../../../hooks/useToast';
 import { commonText } from '../../../strings/common';
 import { summaryText } from '../../../strings/today';
 import { SummaryLine } from './SummaryLine';
+
+const ROOM_FOR_ICON = 380;
 
 function Lines({ summary }) {
   const { bullets, bulletLeads, bulletSources, sources, arrivedCount, newCount } = summary;
@@ -47,6 +49,7 @@ function Lines({ summary }) {
 
 export function SummaryCard({ summary }) {
   const { status, bullets, sourceMessageIds, regenCount } = summary;
+  const { width } = useWindowDimensions();
   const toast = useToast();
   const { mutate, isPending } = useRegenerateSummary();
   const regenerate = () => mutate(undefined, { onError: toast.showError });
@@ -64,30 +67,28 @@ export function SummaryCard({ summary }) {
 
   return (
     <AssistantCard role="region" aria-label={summaryText.title} aria-busy={pending}>
-      <View className="mb-2 flex-row items-end gap-2.5">
+      <View className="mb-2 flex-row items-center gap-2.5">
         <IconTile primary icon={Sparkles} />
-        <View className="-mt-2 flex-1">
-          <View className="flex-row items-end justify-between gap-2">
-            <Text role="heading" aria-level={2} size="heading" className="shrink">
-              {summaryText.title}
-            </Text>{' '}
-            {hasLines && (
-              <Chip
-                active
-                icon={RefreshCw}
-                title={summaryText.regenerate}
-                note={summaryText.triesLeft(triesLeft)}
-                disabled={pending || triesLeft === 0}
-                onPress={regenerate}
-              />
-            )}
-          </View>
+        <View className="flex-1">
+          <Text role="heading" aria-level={2} size="heading">
+            {summaryText.title}
+          </Text>
           {(pending || hasLines) && (
             <Text size="meta" tone="textMuted">
               {pending ? summaryText.pending : summaryText.covers(sourceMessageIds.length)}
             </Text>
           )}
         </View>
+        {hasLines && (
+          <Chip
+            active
+            icon={width >= ROOM_FOR_ICON ? RefreshCw : undefined}
+            title={summaryText.regenerate}
+            note={summaryText.triesLeft(triesLeft)}
+            disabled={pending || triesLeft === 0}
+            onPress={regenerate}
+          />
+        )}
       </View>
       {pending ? <TextSkeleton lines={5} /> : <Lines summary={summary} />}
       {status === 'failed' && !pending && (
