@@ -56,10 +56,13 @@ test('acceptance 6: 30 MB of files block sending until one is taken out', async 
 }) => {
   const hans = `hans@kunde.${company.domain}`;
   await writeMail(app, { Kime: hans, Konu: 'Katalog' });
+  const heldUpload = new Promise((resolve) => app.route('**/uploads/*', resolve, { times: 1 }));
   await attach(app, {
     'Liste.pdf': Buffer.alloc(MEGABYTE),
     'Katalog.pdf': Buffer.alloc(29 * MEGABYTE),
   });
+  await expect(shown(app, /^Yükleniyor %/)).toBeVisible();
+  await (await heldUpload).continue();
   await expect(app.getByRole('alert')).toHaveText('Eklerin toplamı 25 MB’ı aşamaz');
   await button(app, 'Gönder').click();
   await expect(app.getByRole('status')).toHaveText('Eklerin toplamı 25 MB’ı aşamaz');
@@ -146,6 +149,10 @@ test('a draft left offline survives a restart, and is sent whole from another de
   await app.reload();
   await openFolder(app, 'Taslaklar');
   await expect(button(app, /Yarım kalan/)).toHaveCount(1);
+  await button(app, /Yarım kalan/).click();
+  await expect(button(app, `${hans}, kaldır`)).toBeVisible();
+  await button(app, 'Kapat').click();
+  await expect(button(app, /Yarım kalan/)).toBeVisible();
   regainServer();
   await app.reload();
   await expect.poll(() => deniz.mailIn('drafts')).toMatchObject([{ to: [{ email: hans }] }]);
@@ -183,6 +190,13 @@ test('a draft is saved every ten seconds, reopens after a reload, and can be dis
   await expect
     .poll(() => deniz.mailIn('drafts'))
     .toMatchObject([{ attachments: [{ fileName: 'Not.txt' }] }]);
+
+  const choosing = app.waitForEvent('filechooser');
+  await button(app, 'Fotoğraf').click();
+  await (
+    await choosing
+  ).setFiles({ name: 'Rampa.png', mimeType: 'image/png', buffer: await app.screenshot() });
+  await expect(button(app, 'Rampa.png, kaldır')).toBeVisible();
 
   await button(app, 'Taslağı sil').click();
   await button(app.getByRole('dialog'), 'Taslağı sil').click();

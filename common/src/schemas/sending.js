@@ -57,6 +57,11 @@ export const draft = messageRow.extend({
   undelivered: z.array(z.object({ email: z.string(), reason: z.string() })),
 });
 
+export const sentMail = draft.extend({
+  /** Another version went out under this id earlier, and this one was not sent. */
+  sentOtherwise: z.boolean(),
+});
+
 export const outOfOffice = z
   .object({
     enabled: z.boolean(),

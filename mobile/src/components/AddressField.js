@@ -9,11 +9,13 @@ import { Text } from './Text';
 
 // A browser's e-mail input drops spaces, which names need.
 const INPUT_MODE = Platform.OS === 'web' ? 'text' : 'email';
+// Longer text moves to a line of its own if the chips leave it too little room.
+const SHORT_TEXT = 4;
 
 /**
  * A list of Addresses as chips, typed, pasted or picked from suggestions. `value` also holds wrong
  * addresses and the one being typed (marked `typing`), so a form never misses either.
- * It is a line of a mail's head or, with `framed`, a field of a form. `end` stands at its right.
+ * It is a line of a mail's head or, with `framed`, a field of a form. `end` stands after the input.
  */
 export function AddressField({ label, value, onChange, framed, end, error, ...input }) {
   const entry = useAddressEntry(value, onChange);
@@ -24,7 +26,7 @@ export function AddressField({ label, value, onChange, framed, end, error, ...in
       {framed && <GroupLabel>{label}</GroupLabel>}
       <View className={`flex-row gap-1 ${frame} ${error ? 'border-danger' : 'border-border'}`}>
         {!framed && (
-          <Text size="secondary" tone="textMuted" className="min-w-11 pt-3.5">
+          <Text size="secondary" tone="textMuted" className="min-w-11 pt-[15px]">
             {label}
           </Text>
         )}
@@ -38,24 +40,26 @@ export function AddressField({ label, value, onChange, framed, end, error, ...in
               onRemove={() => entry.remove(person)}
             />
           ))}
-          <Input
-            label={label}
-            aria-invalid={Boolean(error)}
-            inputMode={INPUT_MODE}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            blurOnSubmit={false}
-            className="-my-1.5 min-h-11 w-12 grow"
-            value={entry.text}
-            onChangeText={entry.type}
-            onKeyPress={entry.pressKey}
-            onSubmitEditing={entry.submit}
-            {...input}
-            onBlur={entry.leave}
-          />
+          <View className="-my-1.5 grow flex-row">
+            <Input
+              label={label}
+              aria-invalid={Boolean(error)}
+              inputMode={INPUT_MODE}
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              blurOnSubmit={false}
+              className={`min-h-11 grow ${entry.text.length > SHORT_TEXT ? 'w-40' : 'w-11'}`}
+              value={entry.text}
+              onChangeText={entry.type}
+              onKeyPress={entry.pressKey}
+              onSubmitEditing={entry.submit}
+              {...input}
+              onBlur={entry.leave}
+            />
+            {end}
+          </View>
         </View>
-        {end && <View className="flex-row items-start pt-0.5">{end}</View>}
       </View>
       {entry.suggestions.length > 0 && (
         <AddressSuggestions

@@ -14,7 +14,8 @@ function isFinished(text) {
 export function useAddressEntry(value, onChange) {
   const [text, setText] = useState('');
   const [step, setStep] = useState(0);
-  const chosen = value.filter(({ typing }) => !typing);
+  // A draft can reopen with an address that was being typed when it was saved.
+  const chosen = value.filter(({ typing }) => !typing || !text);
   const suggestions = useAddressSuggestions(text, chosen);
   // A whole address means itself, although a longer one may start with it.
   const marked =
@@ -26,7 +27,7 @@ export function useAddressEntry(value, onChange) {
     setText(typed);
     setStep(0);
     const unfinished = parseAddresses(typed).map((address) => ({ ...address, typing: true }));
-    onChange(withoutRepeats([...people, ...unfinished]));
+    onChange(withoutRepeats([...people.map(({ typing, ...person }) => person), ...unfinished]));
   }
 
   const add = (people) => change([...chosen, ...people]);
@@ -35,6 +36,7 @@ export function useAddressEntry(value, onChange) {
   function pressKey({ nativeEvent: { key } }) {
     if (key === 'ArrowDown') setStep(step + 1);
     if (key === 'ArrowUp') setStep(step - 1);
+    if (key === 'Tab' && marked) add([marked]);
     if (key === 'Backspace' && !text && chosen.length > 0) change(chosen.slice(0, -1));
   }
 

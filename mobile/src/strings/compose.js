@@ -44,6 +44,7 @@ export const composeText = {
   discarded: 'Taslak silindi',
   sending: 'Gönderiliyor…',
   sent: 'İleti gönderildi',
+  sentOtherwise: 'Bu iletinin önceki hâli gönderilmişti. Son hâli Taslaklar’da duruyor.',
   queued: 'İleti sıraya alındı. Bağlantı gelince gönderilecek.',
   queuedHint: 'Bağlantı gelince gönderilecek. Değiştirirseniz yeniden Gönder’e basın.',
   alreadySent: 'Bu ileti gönderildi',
@@ -60,7 +61,7 @@ export const unsentText = {
 export const outOfOfficeText = {
   title: 'Otomatik yanıt',
   away: 'Ofis dışındayım',
-  hint: 'Size yazan her kişiye haftada en çok bir kez gider.',
+  hint: 'Her kişiye haftada en çok bir kez gider.',
   enabled: 'Otomatik yanıt gönder',
   text: 'Yanıt metni',
   example: 'Ofis dışındayım. Döndüğümde size yanıt vereceğim.',

@@ -36,6 +36,7 @@ CREATE TABLE drafts (
 CREATE TABLE sent_ids (
   user_id uuid NOT NULL REFERENCES mailboxes ON DELETE CASCADE,
   message_id uuid NOT NULL,
+  digest text NOT NULL,
   PRIMARY KEY (user_id, message_id)
 );
 

@@ -52,7 +52,7 @@ test('a draft keeps every field, wrong addresses too, and only its owner reaches
 
 test('a late save, discard or repeat never touches a sent mail, even one deleted since', async () => {
   const hans = outsider();
-  const mail = { id: randomUUID(), to: addresses(hans), bodyText: 'Son hâli' };
+  const mail = { id: randomUUID(), to: addresses(hans), subject: 'Teklif', bodyText: 'Son hâli' };
   await send(mail);
   await deniz.put(`/drafts/${mail.id}`, { bodyText: 'Eski hâli' });
   await deniz.delete(`/drafts/${mail.id}`);
@@ -60,6 +60,10 @@ test('a late save, discard or repeat never touches a sent mail, even one deleted
     state: 'sent',
     bodyText: 'Son hâli',
   });
+
+  expect((await deniz.post('/messages/send', mail)).sentOtherwise).toBe(false);
+  const edited = await deniz.post('/messages/send', { ...mail, bodyText: 'Başka hâli' });
+  expect(edited.sentOtherwise).toBe(true);
 
   await deleteForGood(mail.id);
   await deniz.put(`/drafts/${mail.id}`, { bodyText: 'Eski hâli' });

@@ -23,3 +23,13 @@ test('a generated mail reaches a colleague directly and an outsider through the 
   expect(mail.raw.toString()).toMatch(/text\/calendar; charset=utf-8; method=REQUEST/);
   expect(await company.admin.mailIn('inbox')).toMatchObject([{ subject: 'Davet: Bütçe' }]);
 });
+
+test('its sender finds a refusal in the inbox', async () => {
+  turna.catcher.refusals.set('yok@kunde.example', 550);
+  await queue({ to: [{ email: 'yok@kunde.example' }], subject: 'Davet: Fuar', text: 'Bekleriz.' });
+  await expect
+    .poll(() => deniz.mailIn('inbox'))
+    .toMatchObject([{ subject: 'Gönderilemedi: Davet: Fuar' }]);
+  const [{ id }] = await deniz.mailIn('inbox');
+  expect((await deniz.get(`/messages/${id}`)).bodyText).toContain('yok@kunde.example');
+});

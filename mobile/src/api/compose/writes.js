@@ -24,9 +24,15 @@ function showInLists(queryClient, row) {
 function settleDraft({ queryClient }, saved) {
   // Sent earlier, and deleted since.
   if (!saved) return;
-  const { bodyText, signature, original, undelivered, ...row } = saved;
+  const { bodyText, signature, original, undelivered, sentOtherwise, ...row } = saved;
   showInLists(queryClient, row);
   queryClient.setQueryData(draftKey(saved.id), saved);
+}
+
+async function sendOrKeep({ http, services }, draft) {
+  const answer = await http.post('/messages/send', contentOf(draft));
+  if (answer?.sentOtherwise) await http.put(`/drafts/${services.newId()}`, contentOf(draft));
+  return answer;
 }
 
 const ofDraft = { topic: 'mail', lane: ({ draft }) => `message ${draft.id}` };
@@ -47,12 +53,13 @@ export const composeWrites = {
     ...ofDraft,
     authored: true,
     send: (session, { draft }) =>
-      withUploads(session, draft.attachments, () =>
-        session.http.post('/messages/send', contentOf(draft)),
-      ),
+      withUploads(session, draft.attachments, () => sendOrKeep(session, draft)),
     settle(session, saved) {
       settleDraft(session, saved);
-      session.store.dispatch(toastShown({ text: composeText.sent }));
+      const toast = saved?.sentOtherwise
+        ? { tone: 'danger', text: composeText.sentOtherwise }
+        : { text: composeText.sent };
+      session.store.dispatch(toastShown(toast));
     },
   },
 

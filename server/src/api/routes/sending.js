@@ -1,5 +1,11 @@
 import { byId } from '@turna/common/schemas/fields';
-import { draft, draftContent, outgoingMail, outOfOffice } from '@turna/common/schemas/sending';
+import {
+  draft,
+  draftContent,
+  outgoingMail,
+  outOfOffice,
+  sentMail,
+} from '@turna/common/schemas/sending';
 import {
   discardDraft,
   readDraft,
@@ -8,16 +14,14 @@ import {
 } from '../../services/mail/outgoing/drafts.js';
 import { readOutOfOffice, setOutOfOffice } from '../../services/mail/outgoing/outOfOffice.js';
 
-// Null for a mail that was sent and has since been deleted.
-const writtenMail = draft.nullable();
-
+// A send or a save gives null for a mail that was sent earlier and has since been deleted.
 export const sendingRoutes = [
   {
     method: 'post',
     path: '/messages/send',
     summary: 'Send a mail. A repeat succeeds and sends nothing, unless the mail had failed',
     body: outgoingMail,
-    gives: writtenMail,
+    gives: sentMail.nullable(),
     handle: (context, { actor, body }) => sendMail(context, actor, body),
   },
   {
@@ -34,7 +38,7 @@ export const sendingRoutes = [
     summary: 'Save a draft. A mail that has been sent stays as it is',
     params: byId,
     body: draftContent,
-    gives: writtenMail,
+    gives: draft.nullable(),
     handle: (context, { actor, params, body }) => saveDraft(context, actor, params.id, body),
   },
   {

@@ -46,16 +46,18 @@ export const listInlineImages = (space, messageId) =>
     [messageId],
   );
 
-export const isSentId = async (space, userId, messageId) =>
-  Boolean(
-    await space.row('SELECT FROM sent_ids WHERE user_id = $1 AND message_id = $2', [
-      userId,
-      messageId,
-    ]),
-  );
+export const findSentId = (space, userId, messageId) =>
+  space.row('SELECT digest FROM sent_ids WHERE user_id = $1 AND message_id = $2', [
+    userId,
+    messageId,
+  ]);
 
-export const insertSentId = (space, userId, messageId) =>
-  space.run('INSERT INTO sent_ids (user_id, message_id) VALUES ($1, $2)', [userId, messageId]);
+export const insertSentId = (space, userId, messageId, digest) =>
+  space.run('INSERT INTO sent_ids (user_id, message_id, digest) VALUES ($1, $2, $3)', [
+    userId,
+    messageId,
+    digest,
+  ]);
 
 export const deleteTombstone = (space, userId, messageId) =>
   space.run('DELETE FROM removed_messages WHERE user_id = $1 AND message_id = $2', [

@@ -50,7 +50,10 @@ export function useComposeForm(initial, { gone }) {
     async onLeave() {
       if (finished.current || gone || progress === 'untouched') return;
       if (progress === 'unsaved' && !(await store())) return;
-      toast.show(filesError(draft.attachments) ? composeText.savedWithoutSome : composeText.saved);
+      const fitting = filesThatFit(draft.attachments);
+      const excess = draft.attachments.filter((file) => !fitting.includes(file));
+      toast.show(excess.length > 0 ? composeText.savedWithoutSome : composeText.saved);
+      await picker.forget(excess);
     },
   });
 

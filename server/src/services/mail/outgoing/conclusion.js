@@ -6,13 +6,17 @@ import { hint } from '../../hints.js';
 import { notify } from '../../notifications.js';
 import { withNewFiles } from '../../storedFiles.js';
 import { beginMailboxChange } from '../changes.js';
+import { storeMessage } from '../store.js';
 import { storeOwnMail } from './ownMail.js';
+
+const named = (undelivered) =>
+  undelivered.map(({ email, reason }) => `${email}: ${reason}`).join('\n');
 
 const tellSender = (space, { userId, content, undelivered }, target) =>
   notify(space, [userId], {
     module: 'mail',
     title: `Gönderilemedi: ${content.subject}`,
-    body: undelivered.map(({ email, reason }) => `${email} (${reason})`).join(', '),
+    body: named(undelivered),
     target,
   });
 
@@ -58,10 +62,25 @@ async function fileAsFailed(space, outgoing) {
   await returnToDrafts(space, outgoing, messageId);
 }
 
+// There is no draft to go back to, so the news comes as a mail.
 async function closeGenerated(space, outgoing) {
-  const { id, content, undelivered } = outgoing;
-  if ((await deleteOutgoing(space, id)) && undelivered.length > 0 && !content.automatic)
-    await tellSender(space, outgoing, { type: 'undelivered' });
+  const { userId, from, content, undelivered } = outgoing;
+  const wasOpen = await deleteOutgoing(space, outgoing.id);
+  if (!wasOpen || undelivered.length === 0 || content.automatic) return;
+  const id = randomUUID();
+  await storeMessage(space, {
+    id,
+    userId,
+    state: 'received',
+    folderKind: 'inbox',
+    priority: 'important',
+    aiStatus: 'done',
+    from: { name: 'Turna', email: `postmaster@${space.organisation.mailDomain}` },
+    to: [from],
+    subject: `Gönderilemedi: ${content.subject}`,
+    bodyText: `“${content.subject}” şu alıcılara ulaşmadı:\n\n${named(undelivered)}`,
+  });
+  await tellSender(space, outgoing, { type: 'message', id });
 }
 
 /** Ends a mail's journey, and tells the sender of anyone it did not reach. */

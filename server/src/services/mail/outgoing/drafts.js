@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sendingLimits } from '@turna/common/limits';
 import { shorten } from '@turna/common/text';
 import { notFound } from '../../../core/errors.js';
-import { findDraft, insertSentId, isSentId } from '../../../repositories/mail/drafts.js';
+import { findDraft, findSentId, insertSentId } from '../../../repositories/mail/drafts.js';
 import { beginMailboxChange } from '../changes.js';
 import { removeMessages } from '../store.js';
 import { storeOwnMail } from './ownMail.js';
@@ -22,13 +22,13 @@ async function shownDraft(space, userId, id) {
   return { ...draft, original: original && glimpseOf(original) };
 }
 
-/** Runs `write(space, earlier)` unless the mail has been sent, and resolves to the mail as it then is. */
+/** Runs `write(space, earlier)` unless the mail has been `sent`, and gives the `mail` as it then is. */
 const unlessSent = ({ db }, { orgId, userId }, id, write) =>
   db.inSpace(orgId, async (space) => {
     await beginMailboxChange(space, userId);
-    if (!(await isSentId(space, userId, id)))
-      await write(space, await findDraft(space, userId, id));
-    return shownDraft(space, userId, id);
+    const sent = await findSentId(space, userId, id);
+    if (!sent) await write(space, await findDraft(space, userId, id));
+    return { sent, mail: await shownDraft(space, userId, id) };
   });
 
 export async function readDraft({ db }, { orgId, userId }, id) {
@@ -37,10 +37,12 @@ export async function readDraft({ db }, { orgId, userId }, id) {
   return draft;
 }
 
-export const saveDraft = (context, actor, id, content) =>
-  unlessSent(context, actor, id, (space, earlier) =>
+export async function saveDraft(context, actor, id, content) {
+  const { mail } = await unlessSent(context, actor, id, (space, earlier) =>
     storeOwnMail(space, actor.userId, { ...content, id, state: 'draft' }, earlier),
   );
+  return mail;
+}
 
 export const discardDraft = (context, actor, id) =>
   unlessSent(context, actor, id, (space, earlier) => {
@@ -48,10 +50,13 @@ export const discardDraft = (context, actor, id) =>
     return removeMessages(space, actor.userId, [id]);
   });
 
-export const sendMail = (context, actor, { id = randomUUID(), ...content }) =>
-  unlessSent(context, actor, id, async (space, earlier) => {
+export async function sendMail(context, actor, { id = randomUUID(), ...content }) {
+  const digest = context.secrets.digest(JSON.stringify(content)).toString('base64url');
+  const { sent, mail } = await unlessSent(context, actor, id, async (space, earlier) => {
     const written = { ...content, id, state: 'queued', internetId: newInternetId(space) };
-    const mail = await storeOwnMail(space, actor.userId, written, earlier);
-    await insertSentId(space, actor.userId, id);
-    await queueMail(space, actor.userId, mail, { messageId: id });
+    const outgoing = await storeOwnMail(space, actor.userId, written, earlier);
+    await insertSentId(space, actor.userId, id, digest);
+    await queueMail(space, actor.userId, outgoing, { messageId: id });
   });
+  return mail && { ...mail, sentOtherwise: Boolean(sent) && sent.digest !== digest };
+}

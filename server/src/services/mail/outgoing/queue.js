@@ -19,5 +19,5 @@ export async function queueMail(space, userId, mail, { messageId } = {}) {
   const { to, cc = [], bcc = [] } = mail;
   const emails = [...to, ...cc, ...bcc].map(({ email }) => email.toLowerCase());
   await insertOutgoing(space, { id, userId, messageId, emails, content });
-  await addJob(space, 'sendOutgoing', { outgoingId: id }, { key: id });
+  await addJob(space, 'sendOutgoing', { outgoingId: id }, { key: id, turn: 'first' });
 }
