@@ -1,8 +1,9 @@
-import dgram from 'node:dgram';
+import { createHook } from 'node:async_hooks';
 import dns from 'node:dns';
 import net from 'node:net';
 import { hostname } from 'node:os';
 import { lastCodeFor } from '@turna/dev/harness/company';
+import { startScriptedModel } from '@turna/dev/standIns/scriptedModel';
 import { startSenderSite } from '@turna/dev/standIns/senderSite';
 import { afterAll, expect, test, vi } from 'vitest';
 import { createLog } from '../../src/core/log.js';
@@ -13,15 +14,18 @@ const SECRET = 'zencefilli';
 
 // Every TCP client in Node ends up here: http, fetch, TLS, pg and nodemailer alike.
 const connects = vi.spyOn(net.Socket.prototype, 'connect').mock.calls;
-const datagrams = vi.spyOn(dgram.Socket.prototype, 'send').mock.calls;
 const lookUps = vi.spyOn(dns, 'lookup').mock.calls;
+// UDP, and DNS queries other than a plain look-up.
+const datagrams = [];
+createHook({
+  init: (_id, type) => /^(UDPSEND|QUERY|GETNAMEINFO)/.test(type) && datagrams.push(type),
+}).enable();
 
 const logged = [];
-const turna = await serverForThisFile({
-  log: createLog('debug', { write: (line) => logged.push(line) }),
-});
-const site = await startSenderSite();
-afterAll(site.stop);
+const log = createLog('debug', { write: (line) => logged.push(line) });
+const [site, model] = await Promise.all([startSenderSite(), startScriptedModel()]);
+afterAll(() => Promise.all([site.stop(), model.stop()]));
+const turna = await serverForThisFile({ log, settings: { AI_URL: model.url } });
 
 let day;
 const afterTheDay = () => (day ??= workForADay(turna, { secret: SECRET, siteUrl: site.url }));
@@ -33,8 +37,8 @@ function addressOf(call) {
 
 test("through a day's work the server connects only to the addresses in its settings", async () => {
   await afterTheDay();
-  const { DATABASE_URL, SMTP_URL, SMS_URL } = turna.environment;
-  const named = [DATABASE_URL, SMTP_URL, SMS_URL].map((url) => new URL(url));
+  const { DATABASE_URL, SMTP_URL, SMS_URL, AI_URL } = turna.environment;
+  const named = [DATABASE_URL, SMTP_URL, SMS_URL, AI_URL].map((url) => new URL(url));
   const thisTestsOwn = [new URL(turna.url).host, `127.0.0.1:${turna.inboundPort}`];
 
   expect(new Set(connects.map(addressOf))).toEqual(
@@ -47,8 +51,8 @@ test("through a day's work the server connects only to the addresses in its sett
 
 test('the log holds no words, address, code or token of anyone', async () => {
   const deniz = await afterTheDay();
-  const log = logged.map((line) => line.replace(/"(time|requestId)":[^,]+/g, '')).join('');
-  expect(log).toContain('/messages/send');
+  const written = logged.map((line) => line.replace(/"(time|requestId)":[^,]+/g, '')).join('');
+  expect(written).toContain('/messages/send');
   const { email, password, token, phone } = deniz;
   const secrets = [
     SECRET,
@@ -60,7 +64,7 @@ test('the log holds no words, address, code or token of anyone', async () => {
     phone,
     lastCodeFor(turna, deniz),
   ];
-  expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
+  expect(secrets.filter((secret) => written.includes(secret))).toEqual([]);
 });
 
 test('no read receipt goes out, and our mail names no client, program or machine', async () => {

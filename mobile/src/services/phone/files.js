@@ -3,6 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+// The pickers leave a copy of every chosen file in these.
+const PICKERS_FOLDERS = ['DocumentPicker', 'ImagePicker'];
+
 const downloads = () => new Directory(Paths.cache, 'downloads');
 
 export const files = {
@@ -25,7 +28,7 @@ export const files = {
   },
 
   clearDownloads() {
-    const folder = downloads();
-    if (folder.exists) folder.delete();
+    const picked = PICKERS_FOLDERS.map((name) => new Directory(Paths.cache, name));
+    for (const folder of [downloads(), ...picked]) if (folder.exists) folder.delete();
   },
 };

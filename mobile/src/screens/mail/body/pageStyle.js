@@ -22,7 +22,6 @@ const baseStyle = (colors) => `
   :where(a[href]) { color: ${colors.accentText}; overflow-wrap: anywhere; }
   pre { white-space: pre-wrap; font-size: 13px; }
   blockquote { margin: 8px 0; padding-left: 12px; border-left: 2px solid ${colors.outline}; }
-  img:not([data-small]) { max-width: 100%; height: auto !important; }
   [data-wide] { max-width: calc(100vw - 20px); }
   @media (max-width: 700px) {
     [data-wide] { width: 100% !important; min-width: 0 !important; max-width: var(--width) !important;
