@@ -79,6 +79,7 @@ export function demoEvents(today, monday) {
     [lastWeek(3), '16:00-17:00', 'Aday seçimi', 'zeynep', { deniz: MAYBE }],
     [nextWeek(0), '14:00-15:00', 'Gümrük denetimi', 'can', { deniz: SILENT, irem: YES }],
     [nextWeek(1), '11:00-12:00', 'Filo sigortası', 'ayse', { deniz: YES, gokce: YES }],
+    [nextWeek(1), '11:30-13:00', 'Rota denemesi', 'deniz', { irem: YES }],
     [nextWeek(2), null, 'Lojistik fuarı', 'elif', { deniz: YES, emre: YES }, { days: 2 }],
   ];
 }

@@ -14,6 +14,9 @@ test('day, week, event and editor', async ({ page, demo, enterAs, shoot }) => {
   await button(page, 'Katıl').click();
   await shoot('calendar-event', shown(page, 'Yanıtınız düzenleyene iletildi'));
   await button(page, 'Geri').click();
+  await button(page, /^Sevkiyat planlama/).click();
+  await shoot('calendar-own-event', button(page, 'Düzenle'));
+  await button(page, 'Geri').click();
 
   await button(page, /14:00, etkinlik ekle/).press('Enter');
   await page.getByRole('textbox', { name: 'Başlık' }).fill('İlk sevkiyat hazırlığı');

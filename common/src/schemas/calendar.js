@@ -17,7 +17,7 @@ import {
 const { titleLength, locationLength, notesLength, mostAttendees, longestDays, eventsPerPage } =
   calendarLimits;
 
-const moment = z
+export const moment = z
   .union([instant, day], 'Geçerli bir tarih ve saat girin')
   .refine((text) => text >= '1900' && text < '2200', 'Tarih 1900 ile 2199 arasında olmalı');
 

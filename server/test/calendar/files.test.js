@@ -34,11 +34,13 @@ test('an import takes what it can, names the rest, tells nobody and doubles noth
     { UID: '4', SUMMARY: 'Zamansız' },
     { UID: '5', SUMMARY: 'Uzak', 'DTSTART;TZID=Ay/Üssü': '20370112T140000' },
     { ...at, UID: '6', SUMMARY: 'Vazgeçilen', STATUS: 'CANCELLED' },
+    { ...at, UID: '7', SUMMARY: 'Bozuk', RRULE: 'FREQ=BAZEN' },
   ]);
   expect((await upload(deniz, file)).body).toEqual({
     imported: 3,
     alreadyThere: 0,
     skipped: [
+      { title: 'Bozuk', cause: 'Bilgileri okunamadı' },
       { title: 'Zamansız', cause: 'Başlangıç zamanı yok' },
       { title: 'Uzak', cause: 'Saat dilimi tanınmıyor: Ay/Üssü' },
       { title: 'Vazgeçilen', cause: 'İptal edilmiş' },

@@ -141,6 +141,7 @@ test.each([
   { RRULE: 'FREQ=SECONDLY' },
   { RRULE: 'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30' },
   { DTSTART: 'yakında' },
+  { RDATE: '00000101T000000Z' },
   { BEGIN: 'VALARM' },
 ])('an invitation with %j is delivered, and adds nothing', async (wrong) => {
   expect(await mail('REQUEST', { ...INVITATION, ...wrong })).toEqual({

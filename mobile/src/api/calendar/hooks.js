@@ -2,6 +2,7 @@ import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { rangeOfDays, touches } from '@turna/common/calendar/times';
 import { useCallback, useMemo } from 'react';
 import { useWaiting, useWrite } from '../outbox/hooks';
+import { postFile } from '../postFile';
 import { useMe } from '../profile/hooks';
 import { useSession } from '../session/context';
 import { concerns, eventChanges, withWrites } from './changes';
@@ -97,13 +98,7 @@ export function useAvailability(question) {
 
 export function useImportCalendar() {
   const { http } = useSession();
-  return useMutation({
-    mutationFn({ file, uri, fileName }) {
-      const form = new FormData();
-      form.append('file', file ?? { uri, name: fileName, type: 'text/calendar' });
-      return http.postForm('/events/import', form, { timeout: 0 });
-    },
-  });
+  return useMutation({ mutationFn: (picked) => postFile(http, '/events/import', picked) });
 }
 
 export const useSaveEvent = () => useWrite('saveEvent');

@@ -1,13 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { messageOf } from '../ApiError';
+import { postFile } from '../postFile';
 import { useSession } from '../session/context';
 
-function importFile(http, { fileName, mimeType, uri, file }, shared) {
-  const form = new FormData();
-  // React Native sends the file that such a part names.
-  form.append('file', file ?? { uri, name: 'contacts', type: mimeType ?? 'text/plain' });
-  const headers = { 'Content-Type': 'multipart/form-data' };
-  return http.post('/contacts/import', form, { params: { shared }, headers, timeout: 0 }).then(
+function importFile(http, { fileName, ...picked }, shared) {
+  return postFile(http, '/contacts/import', picked, { shared }).then(
     (result) => ({ fileName, result }),
     (error) => ({ fileName, error: messageOf(error) }),
   );

@@ -20,6 +20,8 @@ import { EventFaces } from './EventFaces';
 import { hueOfEvent, keyOfEvent, paramsOfEvent } from './looks';
 import { UnansweredInvitations } from './UnansweredInvitations';
 
+const MOST_IN_GRID = 4;
+
 const isOver = ({ allDay, end }, now) => !allDay && Date.parse(end) <= now;
 
 function EventCard({ event, now, className }) {
@@ -67,7 +69,7 @@ function EventStrip({ events }) {
         className={wide ? 'w-[45%] grow' : 'w-[212px]'}
       />
     ));
-  if (wide) return <View className="flex-row flex-wrap gap-2">{cards}</View>;
+  if (wide) return <View className="flex-row flex-wrap gap-2">{cards.slice(0, MOST_IN_GRID)}</View>;
   return (
     <ScrollView
       horizontal

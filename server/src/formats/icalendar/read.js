@@ -3,11 +3,12 @@ import { calendarLimits } from '@turna/common/limits';
 import { email as emailAddress } from '@turna/common/schemas/fields';
 import { oneLine, shorten, storable } from '@turna/common/text';
 import ICAL from 'ical.js';
-import { momentsOf, repeatOf, timesOf, Unusable } from './readTimes.js';
+import { momentsOf, repeatOf, timesOf, tooManyRepeats, Unusable } from './readTimes.js';
 import { responseOf } from './responses.js';
 import { zoneFinder } from './zones.js';
 
-const { titleLength, locationLength, notesLength, mostAttendees } = calendarLimits;
+const { titleLength, locationLength, notesLength, mostAttendees, mostRepeats } = calendarLimits;
+const UNREADABLE = 'Bilgileri okunamadı';
 const LONGEST_UID = 600;
 const HIGHEST_SEQUENCE = 2 ** 31 - 1;
 const CONFERENCE_FIELDS = ['conference', 'x-google-conference', 'x-microsoft-skypeteamsmeetingurl'];
@@ -19,7 +20,9 @@ const textOf = (component, name) =>
 
 const lineOf = (component, name, length) => shorten(oneLine(textOf(component, name)), length);
 
-const titleOf = (vevent) => lineOf(vevent, 'summary', titleLength) || 'Başlıksız etkinlik';
+const titleFrom = (summary = '') => shorten(oneLine(summary), titleLength) || 'Başlıksız etkinlik';
+
+const titleOf = (vevent) => titleFrom(textOf(vevent, 'summary'));
 
 function uidOf(vevent) {
   const content = ['summary', 'dtstart'].map((name) => vevent.getFirstProperty(name));
@@ -46,19 +49,24 @@ function peopleOf(vevent, field) {
   return [...people.values()];
 }
 
+function listedMoments(vevent, field, zones) {
+  const properties = vevent.getAllProperties(field);
+  if (properties.flatMap((property) => property.toJSON().slice(3)).length > mostRepeats)
+    throw tooManyRepeats();
+  return properties.flatMap((property) => momentsOf(property, zones));
+}
+
 function detailsIn(vevent, zones) {
   const times = timesOf(vevent, zones);
   const links = CONFERENCE_FIELDS.map((field) => textOf(vevent, field));
-  const moments = (field) =>
-    vevent.getAllProperties(field).flatMap((property) => momentsOf(property, zones));
   return {
     ...times,
     location: lineOf(vevent, 'location', locationLength) || null,
     notes: shorten(textOf(vevent, 'description'), notesLength) || null,
     conferenceUrl: links.find((link) => /^https:\/\/\S{1,2000}$/.test(link)) ?? null,
     repeat: vevent.hasProperty('recurrence-id') ? null : repeatOf(vevent, times),
-    leftOut: moments('exdate'),
-    added: moments('rdate'),
+    leftOut: listedMoments(vevent, 'exdate', zones),
+    added: listedMoments(vevent, 'rdate', zones),
   };
 }
 
@@ -84,12 +92,25 @@ function partOf(vevent, method, zones) {
   };
 }
 
-function calendarsIn(bytes) {
+/** One broken line would fail a whole file, so each event is tried alone first. */
+const withoutBrokenEvents = (text, skipped) =>
+  text.replace(/^BEGIN:VEVENT$(?:(?!^BEGIN:VEVENT$).)*?^END:VEVENT$/gms, (vevent) => {
+    try {
+      ICAL.parse(vevent);
+      return vevent;
+    } catch {
+      skipped.push({ title: titleFrom(/^SUMMARY.*?:(.*)/m.exec(vevent)?.[1]), cause: UNREADABLE });
+      return '';
+    }
+  });
+
+function calendarsIn(bytes, skipped) {
   // Unfolded before decoding, as some programs fold in the middle of a letter.
   const unfolded = Buffer.from(bytes)
     .toString('latin1')
     .replace(/\r?\n[ \t]/g, '');
-  const parsed = ICAL.parse(new TextDecoder().decode(Buffer.from(unfolded, 'latin1')));
+  const text = new TextDecoder().decode(Buffer.from(unfolded, 'latin1'));
+  const parsed = ICAL.parse(withoutBrokenEvents(text, skipped));
   const roots = typeof parsed[0] === 'string' ? [parsed] : parsed;
   const calendars = roots.filter(([name]) => name === 'vcalendar');
   if (calendars.length === 0) throw new Error('The file holds no VCALENDAR');
@@ -102,10 +123,10 @@ function calendarsIn(bytes) {
  * Throws if the file is not iCalendar at all.
  */
 export function readCalendar({ bytes, homeZone }) {
-  const calendars = calendarsIn(bytes);
+  const skipped = [];
+  const calendars = calendarsIn(bytes, skipped);
   const method = textOf(calendars[0], 'method').toUpperCase() || null;
   const events = new Map();
-  const skipped = [];
 
   for (const calendar of calendars) {
     const zones = { homeZone, zoneOf: zoneFinder(calendar) };
@@ -118,7 +139,7 @@ export function readCalendar({ bytes, homeZone }) {
         if (!events.has(uid)) events.set(uid, { uid, parts: [] });
         events.get(uid).parts[part.recurrenceId ? 'push' : 'unshift'](part);
       } catch (error) {
-        const cause = error instanceof Unusable ? error.message : 'Bilgileri okunamadı';
+        const cause = error instanceof Unusable ? error.message : UNREADABLE;
         skipped.push({ title: titleOf(vevent), cause });
       }
     }

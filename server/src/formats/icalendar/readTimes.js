@@ -3,8 +3,7 @@ import { KNOWN_RULE, repeatDays } from '@turna/common/calendar/recurrence';
 import { dayIn, isDay, isoOf, msAt, msOf, wholeDays } from '@turna/common/calendar/times';
 import { addDays } from '@turna/common/days';
 import { calendarLimits } from '@turna/common/limits';
-import { eventTimes } from '@turna/common/schemas/calendar';
-import { day as dayText } from '@turna/common/schemas/fields';
+import { eventTimes, moment as usableMoment } from '@turna/common/schemas/calendar';
 
 const DAY_PARTS = ['BYMONTH', 'BYWEEKNO', 'BYYEARDAY', 'BYMONTHDAY', 'BYDAY', 'BYSETPOS'];
 const TIME_PARTS = ['BYHOUR', 'BYMINUTE', 'BYSECOND'];
@@ -13,13 +12,17 @@ const WEEK_STARTS = [null, 'SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 /** Why an event cannot be taken, in Turkish. */
 export class Unusable extends Error {}
 
+export const tooManyRepeats = () =>
+  new Unusable(`Yineleme sayısı ${calendarLimits.mostRepeats} sınırını aşıyor`);
+
 /** A property's values, each as `{ moment, timeZone }`. Times without a zone are in `homeZone`. */
 export function momentsOf(property, { zoneOf, homeZone }) {
   // The values as written: ical.js would read a TZID that the file does not define as no zone at all.
   const [, { tzid }, , ...values] = property.toJSON();
   return values.map((value) => {
     const [, day, time, utc] = /^([\d-]*)(?:T(\d\d:\d\d:\d\d)(Z)?)?/.exec([value].flat()[0]);
-    if (!dayText.safeParse(day).success) throw new Unusable('Tarihi okunamadı');
+    if (!usableMoment.safeParse(day).success)
+      throw new Unusable('Tarihi okunamadı ya da 1900–2199 dışında');
     if (!time) return { moment: day, timeZone: homeZone };
     const localZone = tzid ? zoneOf(tzid, day) : homeZone;
     const timeZone = utc ? 'UTC' : localZone;
@@ -69,8 +72,7 @@ function lastDayOf({ count, until }, rule, times) {
     return addDays(day, startsLater ? -1 : 0);
   }
   if (!count) return null;
-  if (count > calendarLimits.mostRepeats)
-    throw new Unusable(`Yineleme sayısı ${calendarLimits.mostRepeats} sınırını aşıyor`);
+  if (count > calendarLimits.mostRepeats) throw tooManyRepeats();
   const days = [];
   for (const day of repeatDays({ rule }, first, { from: first, to: '2199-12-31' })) {
     if (days.push(day) >= count) break;

@@ -44,7 +44,10 @@ function exceptionsAfter(before, after, moved) {
     ([field, value]) => value !== before[field],
   );
   const kept = Object.entries(before.exceptions)
-    .filter(([day, { added }]) => added || hasOccurrence({ ...after, exceptions: {} }, day))
+    .filter(
+      ([day, { added }]) =>
+        added || before.onlyExceptions || hasOccurrence({ ...after, exceptions: {} }, day),
+    )
     .map(([day, exception]) => {
       const { answers: _answers, askedIn: _askedIn, ...unanswered } = exception;
       const details = exception.details && {

@@ -36,15 +36,21 @@ async function calendarOf({ gateways, mailParser }, mail, homeZone) {
 }
 
 async function applyOne(context, orgId, owner, mail) {
-  const calendar = await calendarOf(context, mail, owner.timeZone);
-  await context.db.inSpace(orgId, async (space) => {
-    await lockCalendar(space, owner.userId);
-    if (!(await lockPendingCalendarMail(space, mail.messageId))) return;
-    const result = calendar
-      ? await applyCalendar(space, owner, mail, calendar)
-      : { outcome: 'unreadable' };
-    await settleCalendarMail(space, mail.messageId, result);
-    hint(space, 'events', [owner.userId]);
+  const settle = (calendar) =>
+    context.db.inSpace(orgId, async (space) => {
+      await lockCalendar(space, owner.userId);
+      if (!(await lockPendingCalendarMail(space, mail.messageId))) return;
+      const result = calendar
+        ? await applyCalendar(space, owner, mail, calendar)
+        : { outcome: 'unreadable' };
+      await settleCalendarMail(space, mail.messageId, result);
+      hint(space, 'events', [owner.userId]);
+    });
+
+  // Left waiting, a mail that cannot be applied would hold up all that came after it.
+  await settle(await calendarOf(context, mail, owner.timeZone)).catch((err) => {
+    context.log.warn({ err }, 'a calendar mail could not be applied');
+    return settle(undefined);
   });
 }
 

@@ -22,7 +22,20 @@ const FOUR_LINES = 84;
 
 const strikeOf = ({ response }) => (response === 'declined' ? 'line-through' : '');
 
-function WeekContent({ event, hours, height, ink, narrow }) {
+/** A lane of a phone's week is a few letters wide, so its title runs down it, as on a book's spine. */
+function SpineContent({ event, height, ink }) {
+  return (
+    <View className="flex-1 items-center justify-center">
+      <View style={{ width: height - 8, transform: [{ rotate: '90deg' }] }}>
+        <Text size="micro" weight="semibold" tone={ink} lines={1} className={strikeOf(event)}>
+          {event.title}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function WeekContent({ event, hours, height, ink, narrow, shared }) {
   const { timeZone } = useMe();
   const size = narrow ? 'micro' : 'meta';
   const room = Math.max(1, Math.floor((height - 6) / textStyles[size].lineHeight));
@@ -41,7 +54,7 @@ function WeekContent({ event, hours, height, ink, narrow }) {
       </Text>
       {timed && (
         <Text size={size} tone="textSoft" lines={1}>
-          {narrow ? formatTime(event.start, timeZone) : hours}
+          {narrow || shared ? formatTime(event.start, timeZone) : hours}
         </Text>
       )}
     </View>
@@ -92,7 +105,8 @@ export function EventBlock({ event, height, shared, measures: { isWeek, narrow }
   const hours = formatEventHours(event, useMe().timeZone);
   const status = statusOf(event, useWritesOf(event.id));
   const { ink, fill } = tonesOf(status === commonText.notSent ? 'danger' : hueOfEvent(event));
-  const Content = isWeek ? WeekContent : DayContent;
+  const InWeek = narrow && shared ? SpineContent : WeekContent;
+  const Content = isWeek ? InWeek : DayContent;
   const face =
     event.response === 'needsAction'
       ? { borderWidth: 1, borderStyle: 'dashed', backgroundColor: colors.bg }
