@@ -1,6 +1,7 @@
 // An event repeats at most once a day and always at the same local time, so a rule only picks days.
 import ICAL from 'ical.js';
 import { addDays, daysBetween } from '../days.js';
+import { isoOf } from './times.js';
 
 const YEARS_AHEAD = 100;
 const PERIOD_DAYS = { DAILY: 1, WEEKLY: 7 };
@@ -26,6 +27,7 @@ export const KNOWN_RULE = new RegExp(
 );
 
 const yearOf = (day) => Number(day.slice(0, 4));
+const monthOf = (day) => 12 * yearOf(day) + Number(day.slice(5, 7)) - 1;
 
 /** A day before `from` that is in step with `first`, so that a series' past costs nothing. */
 function lateStart({ freq, interval }, first, from) {
@@ -33,9 +35,15 @@ function lateStart({ freq, interval }, first, from) {
     const step = PERIOD_DAYS[freq] * interval;
     return addDays(first, Math.max(0, Math.floor(daysBetween(first, from) / step) - 1) * step);
   }
-  if (first.endsWith('-02-29')) return first;
-  const years = Math.max(0, Math.floor((yearOf(from) - yearOf(first) - 1) / interval)) * interval;
-  return `${yearOf(first) + years}${first.slice(4)}`;
+  const step = freq === 'YEARLY' ? 12 * interval : interval;
+  for (let steps = Math.floor((monthOf(from) - monthOf(first)) / step) - 1; steps > 0; steps -= 1) {
+    const day = isoOf(
+      Date.UTC(yearOf(first), (monthOf(first) % 12) + steps * step, first.slice(8)),
+    ).slice(0, 10);
+    // Not every month has a 31st, nor every year a 29 February.
+    if (day.endsWith(first.slice(8))) return day;
+  }
+  return first;
 }
 
 /** The days from `from` to `to`, both included, of a series that starts on `first`. */
