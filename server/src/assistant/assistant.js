@@ -1,22 +1,30 @@
 import { dayOf, DEFAULT_TIME_ZONE } from '@turna/common/days';
+import { assistantLimits } from '@turna/common/limits';
+import { oneLine } from '@turna/common/text';
+import { asksAnything } from './builtIn/analysis.js';
+import { cautiousAssessment, cautiousDrafts } from './caution.js';
 import { checkedAssessment, checkedDigest, checkedDrafts } from './check.js';
-import { findDueDate, findTime } from './dates.js';
-import { languageOf } from './language.js';
-import { newTextOf } from './newText.js';
+import { languageOf } from './text/language.js';
+import { partsOf } from './text/newText.js';
+
+const LONGEST_SUBJECT = 300;
 
 function prepare({ timeZone = DEFAULT_TIME_ZONE, ...received }) {
-  const text = newTextOf(received.text);
+  const parts = partsOf(received.text, received.from.name);
+  const subject = oneLine(received.subject.slice(0, LONGEST_SUBJECT)).normalize('NFC');
   return {
+    to: [],
+    cc: [],
+    headers: {},
+    sender: {},
     ...received,
-    text,
-    language: languageOf(text || received.subject),
+    ...parts,
+    subject,
+    opening: `${parts.text}\n${parts.footer}`.slice(0, assistantLimits.classifierLength),
+    language: languageOf(parts.text || parts.quoted || subject),
     receivedOn: dayOf(received.receivedAt, timeZone),
+    timeZone,
   };
-}
-
-function meetingAt(words, receivedOn) {
-  const day = findDueDate(words, receivedOn);
-  return day && { day, time: findTime(words) };
 }
 
 /**
@@ -33,21 +41,16 @@ export function createAssistant(engine) {
   return {
     async assess(received, options = {}) {
       const mail = prepare(received);
-      const answer = checkedAssessment(await engine.assess(mail, options), mail);
-      return {
-        ...answer,
-        todos: answer.todos.map(({ text, people, when }) => ({
-          text,
-          people,
-          dueDate: findDueDate(when, mail.receivedOn),
-        })),
-        meeting: meetingAt(answer.meeting, mail.receivedOn),
-      };
+      const assessment = checkedAssessment(await engine.assess(mail, options), mail);
+      return mail.sender.suspicious ? cautiousAssessment(assessment, mail) : assessment;
     },
 
-    async drafts(received, options = {}) {
-      const mail = prepare(received);
-      return checkedDrafts(await engine.drafts(mail, options), mail);
+    async drafts(received, { now = Date.now(), ...options } = {}) {
+      const prepared = prepare(received);
+      const mail = { ...prepared, today: dayOf(now, prepared.timeZone) };
+      return mail.sender.suspicious
+        ? cautiousDrafts(mail)
+        : checkedDrafts(await engine.drafts(mail, options), mail);
     },
 
     async digest(mails, { today, timeZone = DEFAULT_TIME_ZONE }, options = {}) {
@@ -56,6 +59,7 @@ export function createAssistant(engine) {
     },
 
     /** Whether a mail that the user sent awaits an answer. Grammar tells, whatever the engine. */
-    asksQuestion: (text) => /\p{L}\?(\s|$)/u.test(newTextOf(text)),
+    asksQuestion: (text) =>
+      asksAnything(prepare({ text, subject: '', from: {}, receivedAt: Date.now() })),
   };
 }

@@ -1,56 +1,88 @@
-import { formatDay } from '@turna/common/format';
 import { assistantLimits } from '@turna/common/limits';
-import { labelOf } from '@turna/common/people';
 import { shorten } from '@turna/common/text';
-import { sentencesOf } from '../sentences.js';
+import { sentencesOf } from '../text/sentences.js';
+import { suffixAfter } from '../text/suffixes.js';
+import { withoutEndMark } from '../text/words.js';
+import { continued } from './casing.js';
+import { bulkLine, line, nameOf, quietDayLines, restLine, suspectLine } from './digestFacts.js';
+import { bareSubject } from './topics.js';
+import { speaksOfWriter } from './turkish/persons.js';
 
 const { fewestBullets, mostBullets } = assistantLimits;
-const LINE_LENGTH = 150;
+const COMFORTABLE_LINE = 125;
+const LONGEST_POINT = 170;
+const REPORTED = /^([^;]*m[ae]n[ıi]z) isteniyor\.$/;
+const ASKING = /(isteniyor|gerekiyor|bekliyor\w*)\.$|\?$|^Please /;
+const NO_DUE_DATE = '9999';
 
-const line = (text, mails) => ({
-  text: shorten(text, LINE_LENGTH),
-  lead: text.match(/^[^:]+(?=: )/)?.[0],
-  sourceIds: mails.map((mail) => mail.id),
-});
+const nearestDue = (mails) =>
+  mails.flatMap((mail) => mail.todos.flatMap((todo) => todo.dueDate ?? [])).sort()[0] ??
+  NO_DUE_DATE;
 
-function mailLine(mail) {
-  const point =
-    sentencesOf(mail.summary ?? '')[0] ?? (mail.subject || 'Konusuz bir e-posta gönderdi.');
-  return line([labelOf(mail.from), point].filter(Boolean).join(': '), [mail]);
+const isImportant = (mail) => mail.priority === 'important';
+const isOpen = (mail) => mail.todos.length > 0 || !mail.answered;
+
+/** Each thread's mails, newest first. Threads that need the reader soonest come first. */
+function threadsOf(mails) {
+  const threads = new Map();
+  for (const mail of mails.toSorted(
+    (left, right) => new Date(right.receivedAt) - new Date(left.receivedAt),
+  )) {
+    const key = mail.threadKey ?? mail.id;
+    threads.set(key, [...(threads.get(key) ?? []), mail]);
+  }
+  const rank = (thread) =>
+    `${Number(!thread.some(isImportant))}${Number(!thread.some(isOpen))}${nearestDue(thread)}`;
+  return [...threads.values()].sort((left, right) => rank(left).localeCompare(rank(right)));
 }
 
-function dueLine(mails, today) {
-  const dated = mails.flatMap((mail) =>
-    mail.todos.filter((todo) => todo.dueDate).map((todo) => ({ ...todo, mail })),
-  );
-  const [nearest] = dated.sort((left, right) => left.dueDate.localeCompare(right.dueDate));
-  if (!nearest) return line('Bu e-postalarda tarihi belli bir iş görünmüyor.', []);
-  const day = nearest.dueDate === today ? 'bugün' : formatDay(nearest.dueDate, 'd MMMM EEEE');
-  return line(`En yakın son tarih: ${day}.`, [nearest.mail]);
+/** The whole summary where it is short, and otherwise the sentence that asks, or the first. */
+function pointOf({ summary, subject, todos }) {
+  const sentences = sentencesOf(summary ?? '');
+  if (sentences.length === 0) return `${bareSubject(subject) || 'Konusuz bir e-posta gönderdi'}.`;
+  const asking = todos.length > 0 && sentences.find((sentence) => ASKING.test(sentence));
+  const isTelling = asking && asking.length > COMFORTABLE_LINE / 2;
+  return summary.length <= COMFORTABLE_LINE && !isTelling
+    ? summary
+    : shorten(asking || sentences[0], LONGEST_POINT);
 }
 
-function countLine(mails) {
-  const important = mails.filter((mail) => mail.priority === 'important').length;
-  const share =
-    important === mails.length
-      ? ''
-      : `; ${important ? `${important} tanesi önemli` : 'önemli olan yok'}`;
-  return line(`Son 24 saatte ${mails.length}${share ? '' : ' önemli'} e-posta geldi${share}.`, []);
+function threadLine(thread) {
+  const mail = thread.find((each) => each.todos.length > 0) ?? thread[0];
+  const [name, point] = [nameOf(mail), pointOf(mail)];
+  const wish = REPORTED.exec(point)?.[1];
+  const told = wish && !speaksOfWriter(wish) && continued(wish, ` ${mail.subject}`);
+  const text = told ? `${name}, ${told}${suffixAfter(told, 'I')} istiyor.` : `${name}: ${point}`;
+  const notes = [
+    thread.length > 1 && `${thread.length} ileti`,
+    thread[0].answered && 'yanıtladınız',
+  ].filter(Boolean);
+  const noted =
+    notes.length > 0
+      ? `${/[?…]$/.test(text) ? text : withoutEndMark(text)} (${notes.join(', ')}).`
+      : text;
+  return line(name, noted.slice(name.length), [...new Set([mail, ...thread])]);
 }
 
-/** A line for each leading mail and one for those that can wait; a quiet day is filled out with its facts. */
+/**
+ * A line for each thread that matters most, and one each for the remaining, the suspicious and
+ * the bulk mail. A quiet day is filled out with its facts.
+ */
 export function digest(mails, { today }) {
-  const waiting = mails.filter((mail) => mail.priority === 'canWait');
-  const senders = [...new Set(waiting.map((mail) => labelOf(mail.from)))].join(', ');
-  const closing =
-    waiting.length > 0
-      ? [line(`Bekleyebilecek ${waiting.length} e-posta: ${senders}`, waiting)]
-      : [];
-  const leading = mails.filter((mail) => mail.priority !== 'canWait').slice(0, mostBullets - 2);
+  const suspect = mails.filter((mail) => mail.suspicious);
+  const bulk = mails.filter((mail) => !mail.suspicious && mail.priority === 'canWait');
+  const closing = [
+    suspect.length > 0 && suspectLine(suspect),
+    bulk.length > 0 && bulkLine(bulk),
+  ].filter(Boolean);
 
-  const lines = [...leading.map(mailLine), ...closing];
-  return [...lines, dueLine(mails, today), countLine(mails)].slice(
-    0,
-    Math.max(lines.length, fewestBullets),
+  const threads = threadsOf(
+    mails.filter((mail) => !suspect.includes(mail) && !bulk.includes(mail)),
   );
+  const room = mostBullets - closing.length;
+  const told = threads.length > room ? threads.slice(0, room - 1) : threads;
+  const rest = threads.slice(told.length).flat();
+
+  const lines = [...told.map(threadLine), ...(rest.length > 0 ? [restLine(rest)] : []), ...closing];
+  return [...lines, ...quietDayLines(mails, today)].slice(0, Math.max(lines.length, fewestBullets));
 }

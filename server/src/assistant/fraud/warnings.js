@@ -1,13 +1,13 @@
 import { fold } from '@turna/common/turkish';
 import { domainOf } from '../../formats/addresses.js';
 import { isBulk } from '../../formats/bulkMail.js';
-import { newTextOf } from '../newText.js';
+import { partsOf } from '../text/newText.js';
 import { announcesNewAccount, ibansIn } from './ibans.js';
 import { MONEY } from './words.js';
 
 const NOTIFIER = /no-?reply|notif|bildirim/;
 
-const ownWords = ({ subject, text }) => `${subject}\n\n${newTextOf(text)}`;
+const ownWords = ({ subject, text }) => `${subject}\n\n${partsOf(text).text}`;
 
 export const namesAnIban = (mail) => ibansIn(ownWords(mail)).length > 0;
 

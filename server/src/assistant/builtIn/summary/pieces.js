@@ -1,0 +1,87 @@
+// The clauses of a mail, each as a summary would say it.
+import { assistantLimits } from '@turna/common/limits';
+import { shorten } from '@turna/common/text';
+import { wordLists } from '../../text/phrases.js';
+import { foldInPlace, tidy } from '../../text/words.js';
+import { topicWordsOf } from '../topics.js';
+import { endsInPast } from '../turkish/verbs.js';
+import { factsIn, rowWorthOf } from './facts.js';
+
+const { pleasantry, preamble, lately, runUpEnd, descriptionEnd, postposition, leaning } =
+  wordLists('summary');
+const { opener } = wordLists('turkishAsks');
+
+// Leaves room for days that are written out later.
+export const LONGEST = assistantLimits.summaryLength - 30;
+const SHORTEST_REST = 30;
+const LONG_CLAUSE = 78;
+const LONGEST_CAPTION = 42;
+const REQUEST_IN_ROW = 120;
+
+/** The text after the first of some words, if what precedes them holds no fact and no subject. */
+function after(list, text, context, telling) {
+  const match = list.firstIn(foldInPlace(text));
+  if (!match || /^\S+( \S+)?,/.test(text.slice(0, match.index))) return text;
+  const end = match.index + match[0].length;
+  const rest = tidy(text.slice(end));
+  const isNeeded =
+    postposition.opens(foldInPlace(rest)) ||
+    factsIn(text.slice(0, end), context).some(([type]) => telling.includes(type));
+  return isNeeded || rest.length < SHORTEST_REST ? text : rest;
+}
+
+/** Turkish keeps its point for the end, so what only leads up to it is dropped. */
+function withoutRunUp(words, context, isTask) {
+  const trimmed = opener.cutFromStart(preamble.cutFromStart(words));
+  const timeless = endsInPast(foldInPlace(trimmed)) ? lately.cutFromStart(trimmed) : trimmed;
+  const text = after(runUpEnd, timeless, context, ['topic', 'money', 'number', 'day']);
+  return isTask || text.length < LONG_CLAUSE
+    ? text
+    : after(descriptionEnd, text, context, ['topic', 'money', 'day', 'trouble']);
+}
+
+/** A short line that is no sentence: a heading, or what is left of a signature. */
+const isCaption = ({ text, isField, isItem }) =>
+  !isField && !isItem && text.length < LONGEST_CAPTION && /^\P{Ll}\D*[^.!?\d]$/u.test(text);
+
+function isFiller({ clause, text, facts }, { isPromotion, tasks }) {
+  const isEmpty =
+    topicWordsOf(text).length < 2 &&
+    facts.every(([type]) => ['word', 'theme', 'name'].includes(type));
+  const asksInVain =
+    (isPromotion || tasks.length > 0) &&
+    clause.asks.some((ask) => ask.verb && ask.strength === 'firm');
+  return isEmpty || asksInVain || isCaption(clause.sentence) || pleasantry.isIn(foldInPlace(text));
+}
+
+function pieceOf(clause, context) {
+  const tasks = context.tasks.filter((each) => each.clauses.includes(clause));
+  const [task] = tasks;
+  const report = tasks.length === 1 && clause.sentence.grammar.asReport(task);
+  // A request of several steps is reported once, at its last.
+  if (report && task.clause !== clause) return [];
+  const text = shorten(withoutRunUp(report || clause.unaddressed, context, Boolean(task)), LONGEST);
+  if (!text || (!task && /https?:|www\./.test(text))) return [];
+
+  const facts = factsIn(text, context);
+  const standsAlone = task && topicWordsOf(task.before ?? task.words).length > 1;
+  return {
+    clause,
+    text,
+    task,
+    facts: [...facts, ...tasks.map((each) => ['task', each])],
+    row: rowWorthOf(facts) + (standsAlone ? REQUEST_IN_ROW : 0),
+    isReported: Boolean(report),
+    isFiller: !task && isFiller({ clause, text, facts }, context),
+    leans: clause.index > 0 && Boolean(leaning.opens(foldInPlace(text)) || (task && !standsAlone)),
+  };
+}
+
+/** `row` is a piece's worth as the summary's first, and one that `leans` needs the clause before it. */
+export function piecesOf(clauses, context) {
+  const pieces = clauses.flatMap((clause) => pieceOf(clause, context));
+  const opening = pieces.find((piece) => !piece.isFiller)?.clause.sentence;
+  for (const piece of pieces)
+    if (piece.clause.sentence === opening) piece.facts.push(['opening', piece]);
+  return pieces;
+}

@@ -1,0 +1,91 @@
+// A Turkish ask, reworded as a to-do, as a line of a summary, and as an answer.
+import { tableOf, wordLists } from '../../text/phrases.js';
+import { inflectName } from '../../text/suffixes.js';
+import { foldInPlace, mapWords, tidy } from '../../text/words.js';
+import { withoutDeadline } from '../dueDates.js';
+import { topicWordsOf } from '../topics.js';
+import { fromOtherSide, inOwnNotes } from './persons.js';
+import { conjugate } from './verbs.js';
+
+const lists = wordLists('turkishAsks');
+const PLACES = tableOf(lists.writersPlaces);
+
+const PARTICLE = /(?<!\bya|\d|\bhem) d[ae](?= |$)/g;
+
+/** Drops "… olduğu için" where what is left still says what to do. */
+function withoutReason(text) {
+  const reason = lists.reasonEnd.firstIn(foldInPlace(text));
+  const rest = reason && tidy(text.slice(reason.index + reason[0].length));
+  return rest && !/^emin/.test(rest) && topicWordsOf(rest).length > 1 ? withoutReason(rest) : text;
+}
+
+const inflected = ({ orVerb, verb }, suffix) =>
+  [orVerb, verb]
+    .filter(Boolean)
+    .map((each) => conjugate(each, suffix))
+    .join(' veya ');
+
+const plain = (text) => lists.opener.cutFromStart(lists.politeness.cutFrom(text));
+
+const core = (ask) => plain(ask.before).replace(PARTICLE, '');
+
+export function asTodo(ask, { receivedOn, writer, isColleague }) {
+  if (ask.kind === 'question') return `Yanıtla: ${lists.opener.cutFromStart(ask.words)}?`;
+  if (ask.action) return ask.action;
+  if (!ask.verb)
+    return lists.opener.cutFromStart(
+      withoutDeadline(
+        (ask.label && lists.haste.cutFrom(ask.label)) ??
+          ask.words.replace(/mekte olup,? .*/, 'mektedir'),
+        receivedOn,
+      ),
+    );
+
+  const needed = withoutReason(
+    lists.haste.cutFrom(withoutDeadline(core(ask), receivedOn, { verb: ask.verb })),
+  );
+  const isWithWriter = ask.verb !== 'paylaş' && writer;
+  const named = mapWords(needed, (word, key) => {
+    if (/^(beni|bizi)$/.test(key)) return writer ? inflectName(writer, '(y)I') : 'göndereni';
+    if (/^(benimle|bizimle)$/.test(key) && isWithWriter) return `${writer} ile`;
+    return (!isColleague && PLACES.get(key)) || inOwnNotes(word, key, isColleague);
+  });
+  const object = lists.toWriter.cutFrom(named).replace(/(^|(?<![dt][ae]) )(acil|bir)$/i, '');
+  return tidy(`${object} ${inflected(ask, ask.kind === 'passive' ? 'mAsI' : '')}`);
+}
+
+/** Null where the mail's own words say it as well. */
+export function asReport(ask) {
+  if (!ask.verb || ask.isImplied || ask.kind === 'joint' || ask.strength === 'dated') return null;
+  if (/\b(beni|benimle)\b/i.test(ask.before)) return null;
+  const action = inflected(ask, ask.kind === 'passive' ? 'mAsI' : 'mAnIz');
+  const object = withoutReason(core(ask)).replace(
+    /(^| )(bana|bize|tarafımıza|tarafıma)(?= |$)/i,
+    '',
+  );
+  return tidy(
+    `${object} ${action} ${ask.obliges || ask.verb === 'iste' ? 'gerekiyor' : 'isteniyor'}`,
+  );
+}
+
+/** "Raporu cumaya kadar size göndereceğim", or null if the ask cannot safely be turned round. */
+export function asPromise(ask, { isLate, receivedOn, ...terms }) {
+  if (!ask.verb) return null;
+  const timely = isLate ? withoutDeadline(core(ask), receivedOn, { keepsClock: false }) : core(ask);
+  const object = fromOtherSide(withoutReason(timely), terms).replace(
+    /masan(ız)?da$/,
+    terms.isFamiliar ? 'sana' : 'size',
+  );
+  if (ask.kind === 'passive') return `${object} ${inflected(ask, 'mAsInI')} sağlayacağım`;
+  return `${object} ${inflected(ask, ask.kind === 'joint' ? '(y)AlIm' : '(y)AcAğIm')}`;
+}
+
+export function asRefusal(ask, terms) {
+  if (!ask.verb) return null;
+  const object = fromOtherSide(withoutReason(lists.haste.cutFrom(core(ask))), terms).replace(
+    / masan(ız)?da$/,
+    '',
+  );
+  if (ask.kind === 'command') return `${object} ${inflected(ask, '(y)AmAyAcAğIm')}`;
+  return `${object} ${inflected(ask, ask.kind === 'joint' ? 'mAmIz' : 'mAsI')} mümkün görünmüyor`;
+}

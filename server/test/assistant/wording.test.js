@@ -1,0 +1,128 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { assess, assistant, mailSaying } from './builtIn.js';
+
+const CONTRACT =
+  'Merhaba Deniz Bey,\n\nUmarım iyisinizdir. Teklifiniz onaylandı. İmzalı sözleşmeyi yarın 17:00’ye kadar bize gönderebilir misiniz?\n\nSaygılarımla,\nSelin Koç';
+
+async function draftsFor(text, more, now) {
+  const mail = mailSaying(text, more);
+  const drafts = await assistant.drafts(mail, { now: now ?? mail.receivedAt });
+  return Object.fromEntries(drafts.map(({ tone, body }) => [tone, body]));
+}
+
+test('a summary puts the request first, writes its day out and leaves courtesies aside', async () => {
+  expect((await assess(CONTRACT)).summary).toBe(
+    'İmzalı sözleşmeyi 6 Ocak Çarşamba 17:00’ye kadar göndermeniz isteniyor. Teklifiniz onaylandı.',
+  );
+});
+
+test('a summary says whose request it is, when not the reader’s', async () => {
+  expect((await assess('Kemal merhaba,\n\nFaturaları dağıtır mısın?')).summary).toBe(
+    'Kemal’e: Faturaları dağıtır mısın?',
+  );
+});
+
+test('drafts answer the request itself, and never promise a day that has passed', async () => {
+  const drafts = await draftsFor(CONTRACT);
+  expect(drafts.short).toBe(
+    'Merhaba Selin Hanım,\n\nGüzel haber için teşekkürler. İmzalı sözleşmeyi yarın 17:00’ye kadar size göndereceğim.',
+  );
+  expect(drafts.decline).toContain(
+    'Ne yazık ki imzalı sözleşmeyi yarın 17:00’ye kadar size gönderemeyeceğim.',
+  );
+  expect((await draftsFor(CONTRACT, {}, '2027-01-06T09:00Z')).short).toContain(
+    '6 Ocak Çarşamba 17:00’ye',
+  );
+  expect((await draftsFor(CONTRACT, {}, '2027-01-09T09:00Z')).short).toContain(
+    'sözleşmeyi size göndereceğim',
+  );
+});
+
+test.each([
+  ['Ayşe Demir', 'Listeyi bana iletir misin?', 'Merhaba Ayşe,\n\nListeyi sana ileteceğim.'],
+  [
+    'Av. Hakan Er',
+    'Planınızı büromuza teslim edin.',
+    'Merhaba Hakan Bey,\n\nPlanımızı büronuza teslim edeceğim.',
+  ],
+  [
+    'Umut Şahin',
+    'Formun imzalanması rica olunur.',
+    'Sayın Umut Şahin,\n\nFormun imzalanmasını sağlayacağım.',
+  ],
+  [
+    'Ege Tekstil',
+    'dogru olcuyu cumaya kadar gonderin',
+    'Merhaba,\n\nTalebinizi aldım; cuma gününe kadar göndereceğim.',
+  ],
+])('the short draft for %s', async (name, text, short) => {
+  expect((await draftsFor(text, { from: { name, email: 'a@b.example' } })).short).toBe(short);
+});
+
+test('an English order with a German footer is answered in English', async () => {
+  const text =
+    'Dear Deniz,\n\nPlease send us your invoice by Friday.\n\nMit freundlichen Grüßen\nHans Müller\nSitz der Gesellschaft: München. Diese E-Mail enthält vertrauliche Informationen.';
+  const drafts = await draftsFor(text, {
+    from: { name: 'Hans Müller', email: 'hans@mueller.example' },
+  });
+  expect(drafts.short).toBe('Hello Hans,\n\nI will send you our invoice by Friday.');
+});
+
+const noted = (id, more) => ({
+  id,
+  threadKey: id,
+  from: { name: 'Selin Koç', email: 'selin@mavikil.example' },
+  subject: 'Sözleşme',
+  receivedAt: '2027-01-05T09:00:00Z',
+  priority: 'important',
+  summary: 'İmzalı sözleşmeyi 6 Ocak’a kadar göndermeniz isteniyor.',
+  todos: [{ text: 'İmzalı sözleşmeyi gönder', dueDate: '2027-01-06' }],
+  expectsReply: true,
+  ...more,
+});
+const digest = (mails) => assistant.digest(mails, { today: '2027-01-05' });
+
+test('one mail still makes three true lines', async () => {
+  expect((await digest([noted('a')])).map((line) => line.text)).toEqual([
+    'Selin Koç, imzalı sözleşmeyi 6 Ocak’a kadar göndermenizi istiyor.',
+    'En yakın son tarih: 6 Ocak Çarşamba.',
+    'Selin Koç yanıtınızı bekliyor.',
+  ]);
+});
+
+test('a thread, the suspicious mail and the bulk mail each take one line', async () => {
+  const bulk = (name) => noted(name, { priority: 'canWait', from: { name }, todos: [] });
+  const lines = await digest([
+    bulk('Bülten'),
+    bulk('Fuar'),
+    noted('a'),
+    noted('b', { threadKey: 'a' }),
+    noted('c', { suspicious: true }),
+  ]);
+  expect(lines).toMatchObject([
+    { lead: 'Selin Koç', sourceIds: ['a', 'b'], text: expect.stringContaining('(2 ileti)') },
+    { lead: 'Şüpheli e-posta', sourceIds: ['c'], text: expect.not.stringContaining('sözleşme') },
+    { text: '2 e-posta bekleyebilir: Bülten ve Fuar.' },
+  ]);
+});
+
+test('any day’s mail makes three to six lines that leave no mail out', async () => {
+  const traits = fc.record({
+    priority: fc.constantFrom('important', 'other', 'canWait'),
+    threadKey: fc.nat(12),
+    suspicious: fc.boolean(),
+    answered: fc.boolean(),
+    summary: fc.constantFrom(null, 'Araç çıktı.'),
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(traits, { minLength: 1, maxLength: 50, size: 'max' }),
+      async (all) => {
+        const lines = await digest(all.map((each, id) => noted(id, each)));
+        expect([3, 4, 5, 6]).toContain(lines.length);
+        expect(new Set(lines.flatMap((line) => line.sourceIds)).size).toBe(all.length);
+      },
+    ),
+  );
+});
