@@ -3,6 +3,7 @@ import { formatNearDay } from '@turna/common/format';
 import { assistantLimits } from '@turna/common/limits';
 import { oneLine, shorten } from '@turna/common/text';
 import { z } from 'zod';
+import { quietDayLines } from '../builtIn/digestFacts.js';
 import { builtInEngine } from '../builtIn/engine.js';
 import { ask, filledUpTo, readPrompt, textUpTo, toInput } from './ask.js';
 import { nameOf } from './describeMail.js';
@@ -77,8 +78,8 @@ export async function digest(modelServer, mails, day, options) {
   const aside = plain.filter(({ sourceIds }) => sourceIds.length > 0 && !sourceIds.some(isTold));
   const count = Math.min(told.length, mostBullets - aside.length);
   const lines = [...(await writeLines(modelServer, told, { ...day, count }, options)), ...aside];
-  const lacking = fewestBullets - lines.length;
-  return lacking > 0
-    ? [...lines, ...plain.filter((fact) => !aside.includes(fact)).slice(-lacking)]
-    : lines;
+  return [...lines, ...quietDayLines(mails, day.today)].slice(
+    0,
+    Math.max(lines.length, fewestBullets),
+  );
 }

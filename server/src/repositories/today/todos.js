@@ -25,6 +25,12 @@ export const moveTodo = (space, todoId, mail, { text, dueDate }) =>
     [todoId, mail.id, mail.receivedAt, text, dueDate],
   );
 
+export const deleteUntouchedTodos = (space, messageId) =>
+  space.run(
+    'DELETE FROM todos WHERE message_id = $1 AND done_at IS NULL AND NOT edited AND NOT dismissed',
+    [messageId],
+  );
+
 export const insertOwnTodo = (space, userId, { id, text, people, dueDate }) =>
   space.run(
     `INSERT INTO todos (id, user_id, text, people, due_date) VALUES ($1, $2, $3, $4, $5)

@@ -31,10 +31,8 @@ export async function hurryAssessment(space, message) {
   }
 }
 
-/** The assistant does not vouch for a suspicious mail, in its priority or in a list's row. */
-const doubting = ({ priority, summary }) => ({
-  priority: priority === 'important' ? 'other' : priority,
-  reason: 'Şüpheli bir ileti',
+/** A list's row shows the summary without the warning. */
+const doubting = ({ summary }) => ({
   summary: summary && shorten(`Şüpheli: ${summary}`, assistantLimits.summaryLength),
 });
 
@@ -49,8 +47,8 @@ async function askAssistant({ assistant, log }, mail, options) {
   }
 }
 
-const raisesNothing = ({ origin, sender }, { folderKind }) =>
-  origin === 'import' || sender.suspicious || ['junk', 'trash'].includes(folderKind);
+const raisesNothing = ({ origin }, { folderKind }) =>
+  origin === 'import' || ['junk', 'trash'].includes(folderKind);
 
 const announce = (space, mail, summary) =>
   notify(space, [mail.userId], {
@@ -75,7 +73,7 @@ export async function assessMessage(context, { orgId, messageId }, options) {
     if (!saved || raisesNothing(mail, saved)) return;
     if (todos.length > 0) await addFoundTodos(space, mail, todos);
     hint(space, 'today', [mail.userId]);
-    if (saved.priority === 'important' && !saved.read) {
+    if (saved.priority === 'important' && !saved.read && !mail.sender.suspicious) {
       await announce(space, mail, assessment.summary);
     }
   });

@@ -12,6 +12,7 @@ import {
   markSenderTrusted,
 } from '../../repositories/today/correspondents.js';
 import { deleteReplyDrafts } from '../../repositories/today/replyDrafts.js';
+import { deleteUntouchedTodos } from '../../repositories/today/todos.js';
 import {
   listTextsWithAccounts,
   markVerified,
@@ -86,6 +87,7 @@ export const verifyMessage = ({ db }, { orgId, userId }, messageId) =>
     if (message.warnings.length === 0) return message;
     await markVerified(space, messageId, changeNo);
     await markSenderTrusted(space, userId, message.from);
+    await deleteUntouchedTodos(space, messageId);
     await deleteReplyDrafts(space, messageId);
     await assessAgain(space, message);
     return findMessageRow(space, userId, messageId);
