@@ -8,7 +8,7 @@ import { fitsForm, termsOf } from './query.js';
 const SNIPPET_LENGTH = 160;
 const SNIPPET_LEAD = 20;
 // A snippet's hit is looked for piece by piece, since it is usually near the top.
-const PIECE = /[^]{1,200}\S*/g;
+const PIECE = /[^]{1,80}\S*/g;
 
 /** A test of whether a text's `lexemesOf` hold every typed word. */
 export function searchFilter(typed) {
@@ -37,24 +37,29 @@ function hitsOf(text, forms) {
 /** The `[start, end]` ranges that a search finds, in order and apart. */
 export const searchHits = (text, typed) => hitsOf(text, longestFormsFirst(typed));
 
-function firstHit(text, forms) {
+function lineFrom(text, start) {
+  const lead = text
+    .slice(Math.max(0, start - SNIPPET_LEAD), start)
+    .split('\n')
+    .at(-1);
+  const opening = lead.length === SNIPPET_LEAD ? `…${lead.replace(/^\S*\s*/, '')}` : lead;
+  return shorten(oneLine(opening + text.slice(start, start + 2 * SNIPPET_LENGTH)), SNIPPET_LENGTH);
+}
+
+export const openingOf = (text) => lineFrom(text.trimStart(), 0);
+
+/** One line of the text from just before its first hit, or nothing if there is none. */
+export function lineOfHit(text, typed) {
+  const forms = longestFormsFirst(typed);
   const starts = forms.map((form) => form.text.split('.')[0]);
   for (const piece of text.slice(0, searchLimits.textLength).matchAll(PIECE)) {
     const folded = fold(piece[0]);
     if (!starts.some((start) => folded.includes(start))) continue;
     const [hit] = hitsOf(piece[0], forms);
-    if (hit) return piece.index + hit[0];
+    if (hit) return lineFrom(text, piece.index + hit[0]);
   }
-  return 0;
+  return undefined;
 }
 
-/** One line of the text from just before its first hit, or its beginning if there is none. */
-export function snippetOf(text, typed) {
-  const hit = firstHit(text, longestFormsFirst(typed));
-  const lead = text
-    .slice(Math.max(0, hit - SNIPPET_LEAD), hit)
-    .split('\n')
-    .at(-1);
-  const opening = lead.length === SNIPPET_LEAD ? `…${lead.replace(/^\S*\s*/, '')}` : lead;
-  return shorten(oneLine(opening + text.slice(hit, hit + 4 * SNIPPET_LENGTH)), SNIPPET_LENGTH);
-}
+/** The line of the first hit, or the text's beginning if there is none. */
+export const snippetOf = (text, typed) => lineOfHit(text, typed) ?? openingOf(text);

@@ -1,4 +1,4 @@
-import { searchHits, snippetOf } from './hits.js';
+import { lineOfHit, openingOf } from './hits.js';
 
 const namesIn = ({ attachments, from, to, cc, bcc }) => [
   ...attachments.map(({ fileName }) => fileName),
@@ -10,8 +10,8 @@ export const searchableText = (mail) => [mail.subject, ...namesIn(mail), mail.bo
 
 /** A row whose `snippet` shows why it was found: a line of its body, a file's name or an address. */
 export function glimpseOf({ bodyText = '', ...row }, typed) {
-  const line = snippetOf(bodyText, typed);
-  const isHit = (text) => searchHits(text, typed).length > 0;
-  const showsHit = isHit([line, row.subject, row.from.name].join('\n'));
-  return { ...row, snippet: showsHit ? line : (namesIn(row).find(isHit)?.trim() ?? line) };
+  const hitIn = (text) => lineOfHit(text, typed);
+  const unshownHit = () =>
+    hitIn([row.subject, row.from.name].join('\n')) ? undefined : namesIn(row).find(hitIn)?.trim();
+  return { ...row, snippet: hitIn(bodyText) ?? unshownHit() ?? openingOf(bodyText) };
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { searchFilter } from '@turna/common/search/hits';
 import { lexemesOf } from '@turna/common/search/lexemes';
 import { tsqueryOf } from '@turna/common/search/query';
@@ -125,6 +126,17 @@ test("filters narrow by folder, attachment, flag and the user's own days, and pa
     expect(await found(user, { q, cursor })).toEqual(['B', 'A']);
   }
   await expect(search(deniz, { folderId })).rejects.toThrow('404');
+});
+
+test("the user's own mail is found by its words and by its recipient", async () => {
+  const to = [{ name: 'Hans Müller', email: 'hans@kunde.example' }];
+  await deniz.post('/messages/send', {
+    id: randomUUID(),
+    to,
+    subject: 'Yükleme',
+    bodyText: 'Konşimentoyu yolladım.',
+  });
+  expect(await found(deniz, { q: 'konsimento muller' })).toEqual(['Yükleme']);
 });
 
 test('a mail with more words than the index holds is still delivered and found', async () => {

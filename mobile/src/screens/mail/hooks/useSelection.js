@@ -19,7 +19,7 @@ export function useSelection(items) {
     ids,
     messages: items.filter(({ id, onDevice }) => ids.has(id) && !onDevice),
     toggle,
-    selectAll: () => setIds(new Set(items.map(({ id }) => id))),
+    selectAll: () => setIds(new Set(items.filter(({ onDevice }) => !onDevice).map(({ id }) => id))),
     clear: useCallback(() => setIds(NONE), []),
   };
 }
