@@ -50,5 +50,3 @@ export function findDuplicates({ id, name, emails, phones }, contacts) {
       .map((contact) => ({ contact, common })),
   );
 }
-
-export const roleOf = ({ title, company }) => [company, title].filter(Boolean).join(' · ');

@@ -21,9 +21,14 @@ test('contacts', async ({ page, demo, enterAs, shoot }) => {
 
   await openExternalContacts(page);
   await shoot('contacts-external', shown(page, 'Hakan Erdem'));
+});
+
+test('contacts: own and unknown', async ({ page, demo, enterAs, shoot }) => {
+  await enterAs(demo.deniz);
+  await openExternalContacts(page);
   await page.getByRole('searchbox').fill('pinar');
   await button(page, /^Pınar Ilgaz, /).click();
-  await shoot('contacts-own', shown(page, 'Kişiyi sil'));
+  await shoot('contacts-own', button(page, 'Kişiyi sil'));
   await button(page, 'Düzenle').click();
   await field(page, 'Telefon').fill('0532');
   await field(page, 'E-posta').fill('hakan@erdemgumruk.example');

@@ -14,6 +14,9 @@ import { ContactRow } from './ContactRow';
 // Otherwise the list would follow its top row to wherever the next search puts it.
 const NO_ANCHOR = { disabled: true };
 
+// Half the usual, since every typed letter draws the rows beyond the edge again too.
+const DRAW_DISTANCE = 120;
+
 const keyOf = ({ groupId, contact }) => `${groupId} ${contact?.id}`;
 const typeOf = ({ contact }) => (contact ? 'contact' : 'heading');
 
@@ -58,6 +61,7 @@ export const ContactList = memo(({ contacts, view }) => {
         data={rows}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderRow}
         maintainVisibleContentPosition={NO_ANCHOR}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,3 @@
-import { roleOf } from '@turna/common/contacts';
 import Copy from 'lucide-react-native/icons/copy';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
@@ -28,7 +27,7 @@ const ButtonFace = memo(({ action, disabled }) => {
 function hintOf(contact) {
   if (contact.waiting?.error) return { text: personText.notSaved, tone: 'danger' };
   if (contact.waiting) return { text: commonText.queued, tone: 'warning' };
-  return { text: roleOf(contact) || contact.emails[0], tone: 'textMuted' };
+  return { text: contact.company ?? contact.title ?? contact.emails[0], tone: 'textMuted' };
 }
 
 /** One row of a group's card. In a `narrow` list the avatar gives its room to the name. */

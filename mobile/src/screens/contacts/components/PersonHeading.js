@@ -1,4 +1,3 @@
-import { roleOf } from '@turna/common/contacts';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Lock from 'lucide-react-native/icons/lock';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
@@ -21,7 +20,7 @@ function standingOf({ kind, disabled, shared }) {
 
 export function PersonHeading({ person }) {
   const groups = useContactGroups().filter(({ id }) => person.groupIds.includes(id));
-  const role = roleOf(person);
+  const role = [person.title, person.company].filter(Boolean).join(' · ');
   return (
     <View className="items-center">
       <ContactAvatar contact={person} size={84} />

@@ -1,4 +1,4 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
@@ -29,7 +29,7 @@ export function TransferMenu({ canExport, onImport }) {
   return (
     <>
       <IconButton
-        icon={ArrowDownUp}
+        icon={Ellipsis}
         label={contactsText.transfer}
         disabled={book.opening}
         onPress={() => setOpen(true)}
