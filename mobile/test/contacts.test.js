@@ -23,7 +23,7 @@ test('a contact that the server refuses stays, marked, and its number opens the 
   await fireEventAsync.changeText(screen.getByLabelText('Telefon'), '0532 000 00 00');
   await press('Kaydet');
 
-  expect(await screen.findByText('Değişikliği at')).toBeOnTheScreen();
+  expect(await screen.findByText('Değişiklikten vazgeç')).toBeOnTheScreen();
   await press('Ara');
   expect(openLink.mock.calls).toEqual([['tel:+905320000000']]);
 });

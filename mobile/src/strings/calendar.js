@@ -42,7 +42,6 @@ export const eventText = {
   deleteWarning: (hasAttendees) =>
     hasAttendees ? 'Katılımcılara iptal bildirimi gönderilir.' : 'Bu işlem geri alınamaz.',
   deleted: 'Etkinlik silindi',
-  discard: 'Değişiklikten vazgeç',
 };
 
 export const answerText = {

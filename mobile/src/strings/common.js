@@ -24,6 +24,7 @@ export const commonText = {
   nextMonth: 'Sonraki ay',
   queued: 'Sırada',
   notSent: 'Gönderilemedi',
+  discardChange: 'Değişiklikten vazgeç',
   remove: (name) => `${name}, kaldır`,
   leaveQuestion: 'Kaydetmeden çıkılsın mı?',
   leaveWarning: 'Yaptığınız değişiklikler kaybolur.',

@@ -57,8 +57,6 @@ export const personText = {
   removeSharedWarning: 'Kurumdaki herkesin listesinden silinir. Bu işlem geri alınamaz.',
   confirmRemove: 'Sil',
   removed: 'Kişi silindi',
-  notSaved: 'Kaydedilemedi',
-  discard: 'Değişikliği at',
 };
 
 export const editorText = {

@@ -5,6 +5,7 @@ import { useEvent, useWritesOf } from '../../api/calendar/hooks';
 import { Button } from '../../components/Button';
 import { AnswerButtons } from '../../components/events/AnswerButtons';
 import { RESPONSE_LOOKS } from '../../components/events/looks';
+import { FailedSave } from '../../components/FailedSave';
 import { Header } from '../../components/Header';
 import { Tag } from '../../components/Labels';
 import { LinkedText } from '../../components/LinkedText';
@@ -18,7 +19,6 @@ import { answerText, eventText } from '../../strings/calendar';
 import { commonText } from '../../strings/common';
 import { AttendeeList } from './components/AttendeeList';
 import { EventFacts } from './components/EventFacts';
-import { FailedSave } from './components/FailedSave';
 import { OrganiserActions } from './components/OrganiserActions';
 import { meetingLinkOf } from './meetingLink';
 

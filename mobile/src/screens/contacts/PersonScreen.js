@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
@@ -7,6 +8,7 @@ import { useDirectory } from '../../api/directory/hooks';
 import { useMe } from '../../api/profile/hooks';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FailedSave } from '../../components/FailedSave';
 import { Header } from '../../components/Header';
 import { Footnote } from '../../components/Labels';
 import { Loaded } from '../../components/Loaded';
@@ -15,11 +17,11 @@ import { GroupLabel } from '../../components/Section';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useOpenFile } from '../../hooks/useOpenFile';
+import { commonText } from '../../strings/common';
 import { personText } from '../../strings/contacts';
 import { DuplicateWarning } from './components/DuplicateWarning';
 import { AddContactButton, RemoveContactButton } from './components/KeepingButtons';
 import { PersonHeading } from './components/PersonHeading';
-import { UnsentNotice } from './components/UnsentNotice';
 import { WaysToReach } from './components/WaysToReach';
 
 function CardButton({ contact: { id, name } }) {
@@ -75,7 +77,12 @@ export function PersonScreen({ route: { params = {} }, navigation }) {
         {(person) => (
           <FormScroll>
             <PersonHeading person={person} />
-            {waiting && <UnsentNotice entry={waiting} />}
+            {waiting &&
+              (waiting.error ? (
+                <FailedSave entry={waiting} />
+              ) : (
+                <Footnote icon={Clock}>{commonText.queued}</Footnote>
+              ))}
             <WaysToReach person={person} />
             {Boolean(person.notes) && <Notes>{person.notes}</Notes>}
             {person.kind === 'unknown' && (

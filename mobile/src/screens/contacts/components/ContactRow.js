@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { commonText } from '../../../strings/common';
-import { contactsText, personText, reachText } from '../../../strings/contacts';
+import { contactsText, reachText } from '../../../strings/contacts';
 import { ContactAvatar } from './ContactAvatar';
 
 const ICONS = { call: Phone, write: Mail, copy: Copy };
@@ -25,7 +25,7 @@ const ButtonFace = memo(({ action, disabled }) => {
 });
 
 function hintOf(contact) {
-  if (contact.waiting?.error) return { text: personText.notSaved, tone: 'danger' };
+  if (contact.waiting?.error) return { text: commonText.notSent, tone: 'danger' };
   if (contact.waiting) return { text: commonText.queued, tone: 'warning' };
   return { text: contact.company ?? contact.title ?? contact.emails[0], tone: 'textMuted' };
 }

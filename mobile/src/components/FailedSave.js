@@ -1,9 +1,8 @@
 import { View } from 'react-native';
-import { useSession } from '../../../api/session/context';
-import { Button } from '../../../components/Button';
-import { Text } from '../../../components/Text';
-import { eventText } from '../../../strings/calendar';
-import { commonText } from '../../../strings/common';
+import { useSession } from '../api/session/context';
+import { Button } from './Button';
+import { Text } from './Text';
+import { commonText } from '../strings/common';
 
 /** What the user wrote stays on screen until they send it again or give it up. */
 export function FailedSave({ entry }) {
@@ -26,7 +25,7 @@ export function FailedSave({ entry }) {
         <Button
           small
           kind="secondary"
-          title={eventText.discard}
+          title={commonText.discardChange}
           onPress={() => outbox.discard(entry)}
         />
       </View>
