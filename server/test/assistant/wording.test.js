@@ -54,7 +54,7 @@ test.each([
   [
     'Ege Tekstil',
     'dogru olcuyu cumaya kadar gonderin',
-    'Merhaba,\n\nTalebinizi aldım; cuma gününe kadar göndereceğim.',
+    'Merhaba,\n\nMesajınızı aldım; cuma gününe kadar göndereceğim.',
   ],
 ])('the short draft for %s', async (name, text, short) => {
   expect((await draftsFor(text, { from: { name, email: 'a@b.example' } })).short).toBe(short);

@@ -21,7 +21,10 @@ export const withCapital = (text, language) =>
 /** Text typed in capitals, as an ordinary sentence. */
 export function calmed(text) {
   if (!isShouted(text)) return text;
-  const lower = hasTurkishLetters(text) ? lowerTurkish : (word) => word.toLowerCase();
+  const lower =
+    hasTurkishLetters(text.replaceAll('İ', '')) || !text.includes('I')
+      ? lowerTurkish
+      : (word) => word.replaceAll('İ', 'I').toLowerCase();
   const calm = mapWords(text, (word, key) => {
     if (KEPT_IN_CAPITALS.test(key.split("'")[0])) return word.replace(/['’].*/, lower);
     return key.includes("'") || months.is(key) ? word[0] + lower(word.slice(1)) : lower(word);

@@ -1,18 +1,19 @@
 import { assistantLimits } from '@turna/common/limits';
 import { shorten } from '@turna/common/text';
+import { languageOf } from '../text/language.js';
 import { sentencesOf } from '../text/sentences.js';
 import { suffixAfter } from '../text/suffixes.js';
-import { withoutEndMark } from '../text/words.js';
-import { continued } from './casing.js';
+import { withoutEndMark, wordsOf } from '../text/words.js';
+import { continued, withCapital } from './casing.js';
 import { bulkLine, line, nameOf, quietDayLines, restLine, suspectLine } from './digestFacts.js';
-import { bareSubject } from './topics.js';
+import { bareSubject, stemOf } from './topics.js';
 import { speaksOfWriter } from './turkish/persons.js';
 
 const { fewestBullets, mostBullets } = assistantLimits;
-const COMFORTABLE_LINE = 125;
-const LONGEST_POINT = 170;
+const COMFORTABLE_LINE = 130;
+const TELLING_POINT = 65;
+const LONGEST_POINT = 210;
 const REPORTED = /^([^;]*m[ae]n[ıi]z) isteniyor\.$/;
-const ASKING = /(isteniyor|gerekiyor|bekliyor\w*)\.$|\?$|^Please /;
 const NO_DUE_DATE = '9999';
 
 const nearestDue = (mails) =>
@@ -36,23 +37,43 @@ function threadsOf(mails) {
   return [...threads.values()].sort((left, right) => rank(left).localeCompare(rank(right)));
 }
 
-/** The whole summary where it is short, and otherwise the sentence that asks, or the first. */
-function pointOf({ summary, subject, todos }) {
-  const sentences = sentencesOf(summary ?? '');
-  if (sentences.length === 0) return `${bareSubject(subject) || 'Konusuz bir e-posta gönderdi'}.`;
-  const asking = todos.length > 0 && sentences.find((sentence) => ASKING.test(sentence));
-  const isTelling = asking && asking.length > COMFORTABLE_LINE / 2;
-  return summary.length <= COMFORTABLE_LINE && !isTelling
-    ? summary
-    : shorten(asking || sentences[0], LONGEST_POINT);
+/** The part of a summary that shares the most words with the mail's to-dos. */
+function askingPart(parts, todos) {
+  const asked = todos.flatMap((todo) => wordsOf(todo.text.replace(/ \(.*\)$/, '')).map(stemOf));
+  const shares = parts.map(
+    (part) => wordsOf(part).filter((word) => asked.includes(stemOf(word))).length,
+  );
+  return parts[shares.indexOf(Math.max(...shares))];
 }
+
+/** What a mail asks, or else its first point. One that says little alone gets the summary's other point too. */
+function pointOf({ summary, subject, todos }) {
+  if (!summary) return `${bareSubject(subject) || 'Konusuz bir e-posta gönderdi'}.`;
+  const parts = sentencesOf(summary).flatMap((sentence) => sentence.split('; '));
+  const main = askingPart(parts, todos) ?? summary;
+  const fits = (part) => part !== main && part.length + main.length <= COMFORTABLE_LINE;
+  const other = main.length < TELLING_POINT && parts.slice(0, 2).find(fits);
+  const asSentence = (part) =>
+    withCapital(part, languageOf(part)) + (/[.?…]$/.test(part) ? '' : '.');
+  return shorten(
+    parts
+      .filter((part) => part === main || part === other)
+      .map(asSentence)
+      .join(' ') || summary,
+    LONGEST_POINT,
+  );
+}
+
+/** "Aramanız, … göndermeniz" as what someone wants: "aramanızı, … göndermenizi". */
+const asObjects = (wish) =>
+  wish.replace(/m[ae]n[ıi]z(?=,|$)/g, (ending) => ending + suffixAfter(ending, 'I'));
 
 function threadLine(thread) {
   const mail = thread.find((each) => each.todos.length > 0) ?? thread[0];
   const [name, point] = [nameOf(mail), pointOf(mail)];
-  const wish = REPORTED.exec(point)?.[1];
+  const wish = sentencesOf(point).length === 1 && REPORTED.exec(point)?.[1];
   const told = wish && !speaksOfWriter(wish) && continued(wish, ` ${mail.subject}`);
-  const text = told ? `${name}, ${told}${suffixAfter(told, 'I')} istiyor.` : `${name}: ${point}`;
+  const text = told ? `${name}, ${asObjects(told)} istiyor.` : `${name}: ${point}`;
   const notes = [
     thread.length > 1 && `${thread.length} ileti`,
     thread[0].answered && 'yanıtladınız',

@@ -108,15 +108,16 @@ export function drafts(mail) {
   const refusal = turnable[0]?.clause.sentence.grammar.asRefusal(turnable[0], terms).trim();
   const quoted = quotable.find((task) => !isVague(task) && task.words.length <= LONGEST_QUOTE);
   const subject = bareSubject(mail.subject);
+  const apology = isComplaint ? wording.apology : '';
+  const opensWithGoodNews = analysis.clauses
+    .slice(0, 2)
+    .some((clause) => goodNews.isIn(clause.folded));
 
   const blanks = {
     about: say(subject ? wording.aboutSubject : wording.aboutMail, { subject }),
     thanks: say(wording.thanksForMail),
-    feeling:
-      (isComplaint && wording.apology) ||
-      (analysis.clauses.slice(0, 2).some((clause) => goodNews.isIn(clause.folded))
-        ? wording.cheer
-        : ''),
+    apology,
+    feeling: apology || (opensWithGoodNews ? wording.cheer : ''),
     promises: promisesOf(turnable, mail, terms),
     refusal: refusal && continued(refusal, mail.text),
     when: deadlineOf(analysis.tasks[0], mail),

@@ -8,9 +8,13 @@ const { deadlineNoun, pointingBack } = wordLists('dates');
 
 // "Toplantıyı cumaya al" moves something to a day, and "cumadan kalan" comes from one.
 const isObject = ({ ending, isDeadline }) =>
-  !isDeadline && /^'?[yn]?[aeiu]$|[dt][ae]n$|[iu]n$/.test(ending);
+  !isDeadline && /^'?(s?[iu]n|[yn])?[ae]$|^'y?[iu]$|[dt][ae]n$|[iu]n$/.test(ending);
 
-const cut = (text, start, end) => `${text.slice(0, start)} ${text.slice(end)}`;
+function cut(text, start, end) {
+  const [before, after] = [text.slice(0, start), text.slice(end)];
+  // No comma is left before a lone predicate: "yazı, yarın lazım".
+  return `${/^ \S+$/.test(after) ? before.replace(/, $/, '') : before} ${after}`;
+}
 
 /** The text without any of its day phrases. */
 export const withoutDays = (text, from) =>

@@ -26,7 +26,7 @@ function needsSubject(task, subject) {
   return (
     topics.length > 0 &&
     !topics.some((topic) => own.includes(topic)) &&
-    (own.length < 2 || !task.verb)
+    (own.length < 2 || !(task.verb || task.clause.sentence.isItem))
   );
 }
 
@@ -57,7 +57,9 @@ function textOf(task, mail) {
   if (!needsSubject(task, subject)) return text;
   const cause = causeOf(task);
   const withCause = cause && `${withCapital(cause, language)}; ${continued(worded)}`;
-  return withCause && withCause.length <= LONGEST ? withCause : `${text} (${subject})`;
+  return (
+    [withCause, `${text} (${subject})`].find((longer) => longer && longer.length <= LONGEST) ?? text
+  );
 }
 
 function peopleOf(task, tasks, { from, to, cc, owner }) {

@@ -4,7 +4,7 @@ import { foldInPlace } from '../text/words.js';
 import { findDays } from './findDays.js';
 
 const RELATIVE =
-  /\b(?:bu ?gun|yarin|yrn|dun|obur gun|bu (?=sabah|aksam|gece|ogle)|(?<week>(?:haftaya|bu|gelecek|onumuzdeki)(?: hafta)?) (?=pazar|sali|carsamba|persembe|cuma)|(?<english>today|tonight|tomorrow|yesterday|this (?:morning|afternoon|evening)|next [a-z]+day))/;
+  /\b(?:bu ?gun|yarin|yrn|dun|obur gun|bu (?=sabah|aksam|gece|ogle)|(?<week>(?:haftaya|bu|gelecek|onumuzdeki)(?: hafta)?) (?=pazar|sali|carsamba|persembe|cuma)|(?<english>(?:the )?day after tomorrow|today|tonight|tomorrow|yesterday|this (?:morning|afternoon|evening)|next [a-z]+day))/;
 const PART_OF_DAY = /^(?:bu|\S+) (sabah|aksam|gece)(y?[ae]|ki|[dt][ae]n)?\b/;
 const PARTS = { sabah: 'sabahı', aksam: 'akşamı', gece: 'gecesi' };
 const PART_ENDINGS = { a: 'na', ye: 'ne', tan: 'ndan', dan: 'ndan', den: 'nden' };

@@ -64,8 +64,8 @@ const RULES = [
     (from, day, month) => nearestDay(from, month, day),
   ],
   [["{month}(')In {n}", '{month} ayının {n}', '{month} (the) {nth}'], nearestDay],
-  [['gelecek/önümüzdeki ayın {n}*'], (from, day) => inMonth(from, 1, day)],
-  [['(bu) ayın {n}*', "{n}(')(s)InA{until}", 'the {ordinal}'], comingDayOfMonth],
+  [['gelecek/önümüzdeki ayın {n}(s)(I)'], (from, day) => inMonth(from, 1, day)],
+  [['(bu) ayın {n}(s)(I)', "{n}(')(s)InA{until}", 'the {ordinal}'], comingDayOfMonth],
 
   [
     ['{count} iş_günü', '(within/in) (the) (next) {count} business/working day(s)'],
@@ -137,6 +137,7 @@ const RULES = [
       '(the) end of (the/this) week',
       'this week',
       'eow',
+      'the week is out',
     ],
     (from) => inWeek(from, 0, Math.max(FRIDAY, weekdayOf(from))),
   ],

@@ -14,7 +14,11 @@ const TITLE = new RegExp(
   `^(${lists.titleAfter.pattern})'?(?:y?[aeiu]|n?[iu]n|[dt][ae]n?|y?l[ae])?$`,
 );
 
-export const isFirstName = (key) => WOMEN.has(key) || MEN.has(key) || OTHERS.has(key);
+const isListed = (key) => WOMEN.has(key) || MEN.has(key) || OTHERS.has(key);
+
+/** A listed name, or one made from it: Mertcan, Elifnur. */
+export const isFirstName = (key) =>
+  isListed(key) || isListed(key.replace(/(can|han|nur|gul|naz)$/, ''));
 
 /** "Hanım" or "Bey" for a folded first name that only one sex bears. */
 export const titleFor = (key) => (WOMEN.has(key) && 'Hanım') || (MEN.has(key) && 'Bey') || null;

@@ -9,7 +9,7 @@ const BULLET =
   /^(?:[-–—*•·▪►→✓]+ ?(?!\d+ )|[-–*•] |\d{1,2}\) ?|\d{1,2}\.\d\.? (?=\p{Lu}\p{Ll})|\d{1,2} ?- |[a-h]\) )/u;
 const NUMBERED = /^\d{1,2}\. /;
 const FIELD = /^[^:.!?,]{2,32}(:| →| ->) \S/;
-const POSSIBLE_END = /(?<![.!?…])[.!?…]+["”)]? | (?=\d\) )/g;
+const POSSIBLE_END = /(?<![.!?…])[.!?…]+["”)]? | (?=\d\) )|\p{Extended_Pictographic} (?=\p{Lu})/gu;
 // Mail programs wrap plain text at about 70 columns, so a shorter line was ended on purpose.
 const WRAPPED_LINE = 55;
 

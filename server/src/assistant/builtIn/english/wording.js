@@ -7,7 +7,10 @@ const { haste, swapped, filler } = wordLists('englishAsks');
 const SWAPPED = tableOf(swapped);
 
 const withoutPurpose = (words) =>
-  words.replace(/,? (so that|so (we|i)|in order to|because|otherwise|as (we|i|our|the)) .*/i, '');
+  words.replace(
+    /,? (so that|so (we|i)|in order to|because|otherwise|failing which|as (we|i|our|the)) .*/i,
+    '',
+  );
 
 export function asTodo(ask, { receivedOn, writer }) {
   if (ask.kind === 'question') return `Answer: ${ask.words}?`;

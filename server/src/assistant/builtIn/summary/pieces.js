@@ -42,7 +42,10 @@ function withoutRunUp(words, context, isTask) {
 
 /** A short line that is no sentence: a heading, or what is left of a signature. */
 const isCaption = ({ text, isField, isItem }) =>
-  !isField && !isItem && text.length < LONGEST_CAPTION && /^\P{Ll}\D*[^.!?\d]$/u.test(text);
+  !isField &&
+  !isItem &&
+  text.length < LONGEST_CAPTION &&
+  (/^\P{Ll}\D*[^.!?\d]$/u.test(text) || !/(^| )[\p{Ll}\d]/u.test(text));
 
 function isFiller({ clause, text, facts }, { isPromotion, tasks }) {
   const isEmpty =
@@ -61,7 +64,8 @@ function pieceOf(clause, context) {
   // A request of several steps is reported once, at its last.
   if (report && task.clause !== clause) return [];
   const text = shorten(withoutRunUp(report || clause.unaddressed, context, Boolean(task)), LONGEST);
-  if (!text || (!task && /https?:|www\./.test(text))) return [];
+  const isLinkOrCode = /https?:|www\./.test(text) || !/\p{Ll}/u.test(text);
+  if (!text || (!task && isLinkOrCode)) return [];
 
   const facts = factsIn(text, context);
   const standsAlone = task && topicWordsOf(task.before ?? task.words).length > 1;

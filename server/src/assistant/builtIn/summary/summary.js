@@ -18,7 +18,9 @@ function written(passage, context) {
     // "… göndermeniz isteniyor" twice over is said once, at the end.
     const shared = piece.isReported ? sofar.replace(/ (isteniyor|gerekiyor)$/, '') : sofar;
     const separator =
-      shared !== sofar || piece.clause.sentence.isField || piece.text.length < 30 ? ',' : ';';
+      shared !== sofar || piece.clause.sentence.isField || passage[0].clause.items.length > 0
+        ? ','
+        : ';';
     return `${shared}${items.length > 0 ? ':' : separator} ${continued(piece.text, context)}`;
   }, '');
   return withCapital(text, passage[0].clause.sentence.language);

@@ -2,10 +2,11 @@ import { wordLists } from '../../text/phrases.js';
 import { foldInPlace, tidy, wordsOf } from '../../text/words.js';
 import { inflectedAsks, plainCommand } from './commands.js';
 import { awaitedThing, statedNeed, thingInHand } from './statements.js';
-import { isPast, verbOf } from './verbs.js';
+import { isPast, isSurelyFinite, verbOf } from './verbs.js';
 
 const { courtesy, inEarnest, offering, askingFrom, smallTalk, fromReader } =
   wordLists('turkishAsks');
+const { embedding } = wordLists('verbs');
 
 const STRESSED_YOU = /(^| )(bizzat )?s(iz|en)in( de| bizzat)?$/i;
 const DECIDED = /\b([a-z]+?)m[ae]s[iu](?:n[aeiu])? (?:rica|karar|gerek|bekl|ist[ei]|uygun)/;
@@ -17,6 +18,16 @@ const isOnlyPolite = (folded) =>
   (offering.isIn(folded)
     ? !askingFrom.isIn(folded)
     : folded.length < LONGEST_SMALL_TALK && smallTalk.isIn(folded));
+
+/** What belongs to the asking verb, without an earlier clause that ran into it for want of a comma. */
+function ownWords(before) {
+  const words = wordsOf(before);
+  const earlier = words.findLast(
+    ({ key, mark }, at) =>
+      mark === ';' || (isSurelyFinite(key) && !embedding.is(words[at + 1]?.key ?? '')),
+  );
+  return tidy(before.slice(earlier?.end)).replace(STRESSED_YOU, '');
+}
 
 /**
  * What a clause asks of its reader. An ask with a `verb` also has the words `before` it, and can be
@@ -38,7 +49,7 @@ export function asksIn(text, { isQuestion, receivedOn }) {
   return asks.map((ask) => ({
     words: text,
     ...ask,
-    before: ask.verb && tidy(ask.before).replace(STRESSED_YOU, ''),
+    before: ask.verb && ownWords(ask.before),
     strength: ask.strength === 'soft' && fromReader.isIn(folded) ? 'firm' : ask.strength,
   }));
 }

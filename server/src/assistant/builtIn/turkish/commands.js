@@ -32,7 +32,7 @@ function linkedAsks(before, last) {
   for (const { 0: words, 1: stem, 2: ending, index } of foldInPlace(before).matchAll(LINKED)) {
     const isPassive = ending[2] === 's';
     const verb = isPassive
-      ? /([iu]l|[aeiu]n)$/.test(stem) && verbAt(before, index, stem, true)
+      ? /((?<!b)[iu]l|[aeiu]n)$/.test(stem) && verbAt(before, index, stem, true)
       : verbOf(stem);
     if (verb && isPassive === (last.kind === 'passive')) {
       asks.push({ ...last, before: before.slice(from, index), verb });
@@ -93,6 +93,7 @@ export function inflectedAsks(text, folded) {
       if (!verb || isFalseMatch(words, stem, folded.slice(pattern.lastIndex))) continue;
       // "Görürseniz" only supposes.
       if (verb === 'gör' && ask.strength === 'dated') continue;
+      if (ask.kind === 'joint' && folded.startsWith(' diye', index + words.length)) continue;
       if (quoted)
         return [{ kind: 'quote', strength: pending.isIn(folded) ? 'firm' : ask.strength }];
       const moved = inverts ? afterthought(text.slice(index + words.length)) : '';

@@ -98,7 +98,7 @@ export const FORMS = [
     ],
     { anyVerb: true },
   ),
-  form('passive', 'soft', ['{passive}mAsI … {necessary}', '{passive}mAsInA bağlı*/ihtiya*'], {
+  form('passive', 'soft', ['{passive}mAsI … {necessary}'], {
     anyVerb: true,
     obliges: true,
   }),
@@ -107,6 +107,7 @@ export const FORMS = [
     'soft',
     [
       '{passive}Abilir_mI$',
+      '{passive}mAsInA bağlı*/ihtiya*',
       '{passive}Abil(ir)sA',
       '{passive}(Ir)sA … {welcome}',
       '{passive}mAsIndA fayda/yarar',

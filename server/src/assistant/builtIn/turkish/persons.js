@@ -1,9 +1,10 @@
 // The writer's "I" and "you", as the reader would say them.
 import { tableOf, wordLists } from '../../text/phrases.js';
 import { suffixAfter } from '../../text/suffixes.js';
-import { mapWords, wordsOf } from '../../text/words.js';
+import { isCapitalised, mapWords, wordsOf } from '../../text/words.js';
+import { verbOf } from './verbs.js';
 
-const { swapped, familiar, notPossessed, shared, personal } = wordLists('turkishAsks');
+const { swapped, familiar, notPossessed, shared, personal, nounsInIm } = wordLists('turkishAsks');
 const SWAPPED = tableOf(swapped);
 const FAMILIAR = tableOf(familiar);
 
@@ -47,3 +48,18 @@ export const speaksOfWriter = (text) =>
       !notPossessed.is(key) &&
       (OUR.test(word) || THAT_I_DID.test(word) || (SWAPPED.has(key) && !key.startsWith('si'))),
   );
+
+/** Whether "my" or a familiar "your" may be left, which no rule tells from a plain noun: kâtibim, teslim. */
+export const mayHidePerson = (text) =>
+  wordsOf(text).some(({ text: word, key }) => {
+    if (key === 'kendi') return true;
+    const stem = /^(.{3,}?)(?:[iu]m|m[ae]m)(?:[aeiu]|[iu]n|d[ae]n?|l[ae])?$/.exec(key)?.[1];
+    return (
+      stem &&
+      !isCapitalised(word) &&
+      !SWAPPED.has(key) &&
+      !THAT_I_DID.test(word) &&
+      !verbOf(stem) &&
+      !nounsInIm.is(key.slice(0, stem.length + 2))
+    );
+  });

@@ -16,7 +16,15 @@ const FROM_SOMEONE = /[a-z]'?[dt][ae]n /;
 export function thingInHand(text, folded) {
   const { 0: words, index } = lists.inHand.firstIn(folded) ?? {};
   const label = words?.endsWith('olmasi') ? 'iletilmesi' : 'bekleniyor';
-  return index ? [{ kind: 'quote', strength: 'dated', label: text.slice(0, index) + label }] : null;
+  return index
+    ? [
+        {
+          kind: 'quote',
+          strength: words.endsWith('olsun') ? 'soft' : 'dated',
+          label: text.slice(0, index) + label,
+        },
+      ]
+    : null;
 }
 
 /** The verb that an awaited thing implies, with the words before it. */

@@ -37,6 +37,7 @@ const TENSES = new RegExp(
     '(A)(I)r(Im)(Iz)(sIn)(sInIz)(lAr)(dI)(dIm)',
     'z(dI)(dIm)',
     '(y)AlIm',
+    '(y)AyIm',
     'sIn(lAr)',
     '(y)Iver(in)',
     'sAn(Iz)A',
@@ -79,7 +80,7 @@ const isSpeltOtherwise = (word, verb) =>
   );
 
 /** The verb, if the word is a command (gönder, gönderin, gönderiniz) after the word `previous`. */
-export function commandOf({ text, key }, previous) {
+export function commandOf({ text, key, mark }, previous) {
   const verb =
     VERBS.get(key) ??
     [/y[iu]n([iu]z)?$/, /[iu]n([iu]z)?$/]
@@ -87,7 +88,8 @@ export function commandOf({ text, key }, previous) {
       .map((ending) => verbOf(key.replace(ending, '')))
       .find(Boolean);
   const isInName = previous && !previous.mark && /^\p{Lu}\p{Ll}/u.test(text);
-  if (!verb || isInName || isSpeltOtherwise(text, verb)) return undefined;
+  if (!verb || isInName || isSpeltOtherwise(text, verb) || text + mark === 'soyle:')
+    return undefined;
   if (/^(cikar|gider)$/.test(key) && !/[iu]$|[dt][ae]n$|^kadar$/.test(previous?.key))
     return undefined; // Also "it leaves", "it goes".
   if (!alsoNouns.is(key)) return verb;

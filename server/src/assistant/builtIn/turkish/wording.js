@@ -4,7 +4,7 @@ import { inflectName } from '../../text/suffixes.js';
 import { foldInPlace, mapWords, tidy } from '../../text/words.js';
 import { withoutDeadline } from '../dueDates.js';
 import { topicWordsOf } from '../topics.js';
-import { fromOtherSide, inOwnNotes } from './persons.js';
+import { fromOtherSide, inOwnNotes, mayHidePerson } from './persons.js';
 import { conjugate } from './verbs.js';
 
 const lists = wordLists('turkishAsks');
@@ -13,10 +13,15 @@ const PLACES = tableOf(lists.writersPlaces);
 const PARTICLE = /(?<!\bya|\d|\bhem) d[ae](?= |$)/g;
 
 /** Drops "… olduğu için" where what is left still says what to do. */
-function withoutReason(text) {
+function withoutReason(text, fewestTopics = 2) {
   const reason = lists.reasonEnd.firstIn(foldInPlace(text));
   const rest = reason && tidy(text.slice(reason.index + reason[0].length));
-  return rest && !/^emin/.test(rest) && topicWordsOf(rest).length > 1 ? withoutReason(rest) : text;
+  // A passive's subject may stand in its reason: "hakedişin ödenebilmesi için onaylanması".
+  const holdsSubject =
+    fewestTopics === 0 && reason?.[0].includes('bilmesi') && topicWordsOf(rest).length === 0;
+  return rest && !holdsSubject && !/^emin/.test(rest) && topicWordsOf(rest).length >= fewestTopics
+    ? withoutReason(rest, fewestTopics)
+    : text;
 }
 
 const inflected = ({ orVerb, verb }, suffix) =>
@@ -68,11 +73,10 @@ export function asReport(ask) {
   );
 }
 
-/** "Raporu cumaya kadar size göndereceğim", or null if the ask cannot safely be turned round. */
+/** "Raporu cumaya kadar size göndereceğim". */
 export function asPromise(ask, { isLate, receivedOn, ...terms }) {
-  if (!ask.verb) return null;
   const timely = isLate ? withoutDeadline(core(ask), receivedOn, { keepsClock: false }) : core(ask);
-  const object = fromOtherSide(withoutReason(timely), terms).replace(
+  const object = fromOtherSide(withoutReason(timely, 0), terms).replace(
     /masan(ız)?da$/,
     terms.isFamiliar ? 'sana' : 'size',
   );
@@ -80,9 +84,10 @@ export function asPromise(ask, { isLate, receivedOn, ...terms }) {
   return `${object} ${inflected(ask, ask.kind === 'joint' ? '(y)AlIm' : '(y)AcAğIm')}`;
 }
 
+/** Null if the ask cannot safely be turned round. */
 export function asRefusal(ask, terms) {
-  if (!ask.verb) return null;
-  const object = fromOtherSide(withoutReason(lists.haste.cutFrom(core(ask))), terms).replace(
+  if (!ask.verb || mayHidePerson(withoutReason(ask.before, 0))) return null;
+  const object = fromOtherSide(withoutReason(lists.haste.cutFrom(core(ask)), 0), terms).replace(
     / masan(ız)?da$/,
     '',
   );
