@@ -58,3 +58,14 @@ test('no conversations, and one with no messages', async ({ page, demo, enterAs,
   await button(page, 'Kerem Uysal').click();
   await shoot('chat-empty', shown(page, 'İlk mesajı siz yazın.'));
 });
+
+test('a conversation that is loading, and failed', async ({ page, demo, enterAs, shoot }) => {
+  await enterAs(demo.esra);
+  const held = [];
+  await page.route(/channels\/.+\/messages/, (route) => held.push(route));
+  await openTab(page, 'Sohbet');
+  await button(page, /^genel/).click();
+  await shoot('chat-loading', page.getByRole('progressbar'));
+  await Promise.all(held.map((route) => route.fulfill({ status: 500 })));
+  await shoot('chat-failed', shown(page, 'Yüklenemedi'));
+});

@@ -78,3 +78,4 @@ CREATE TABLE unread_mentions (
 CREATE INDEX ON unread_mentions (message_id);
 
 CREATE INDEX ON notifications ((target ->> 'messageId')) WHERE module = 'chat';
+CREATE INDEX ON users (id) WHERE disabled;

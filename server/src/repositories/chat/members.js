@@ -1,6 +1,3 @@
-const ACTIVE_MEMBERS = `
-  channel_members m JOIN users u ON u.id = m.user_id WHERE m.channel_id = $1 AND NOT u.disabled`;
-
 export const countUsers = async (space, userIds) =>
   (await space.row('SELECT count(*) FROM users WHERE id = ANY($1)', [userIds])).count;
 
@@ -20,14 +17,20 @@ export const deleteMember = (space, channelId, userId) =>
   ]);
 
 export const listActiveMembers = (space, channelId) =>
-  space.rows(`SELECT u.id, u.display_name, m.muted FROM ${ACTIVE_MEMBERS}`, [channelId]);
+  space.rows(
+    `SELECT u.id, u.display_name, m.muted FROM channel_members m JOIN users u ON u.id = m.user_id
+      WHERE m.channel_id = $1 AND NOT u.disabled`,
+    [channelId],
+  );
 
 /** Read for every live event, so the ids come as one value rather than a row each. */
 export async function listActiveMemberIds(space, channelId) {
-  const { ids } = await space.row(`SELECT json_agg(m.user_id) AS ids FROM ${ACTIVE_MEMBERS}`, [
-    channelId,
-  ]);
-  return ids ?? [];
+  const { ids } = await space.row(
+    `SELECT string_agg(user_id::text, ' ') AS ids FROM channel_members
+      WHERE channel_id = $1 AND user_id NOT IN (SELECT id FROM users WHERE disabled)`,
+    [channelId],
+  );
+  return ids?.split(' ') ?? [];
 }
 
 export const setMuted = (space, channelId, userId, muted) =>
