@@ -1,3 +1,4 @@
+import './support/zonedDates';
 import { randomUUID } from 'node:crypto';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { isoOf, MINUTE_MS, rangeOfDays } from '@turna/common/calendar/times';
@@ -10,6 +11,9 @@ import { press, renderSignedIn } from './support/renderApp';
 
 const { id: userId, orgId, email, timeZone } = aSession.user;
 const MEETING_LINK = 'https://us02web.zoom.us/j/123';
+
+// Queries by role are slow beside the week's 168 slots.
+const pressLabelled = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
 
 const anEvent = {
   id: randomUUID(),
@@ -49,9 +53,9 @@ test('an event opens from the week, joins its meeting, and is moved to another d
     /^Başlangıç tarihi/,
     '11 Ocak 2027 Pazartesi',
   ])
-    await press(name);
+    await pressLabelled(name);
   await fireEventAsync.changeText(screen.getByLabelText('Yer'), 'Tuzla');
-  await press('Kaydet');
+  await pressLabelled('Kaydet');
   await screen.findByText(/^Etkinlik kaydedildi/);
   expect(openLink.mock.calls).toEqual([[MEETING_LINK]]);
   expect(moved.mock.calls).toEqual([
