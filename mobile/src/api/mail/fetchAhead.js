@@ -2,6 +2,7 @@
 import { mailboxLimits } from '@turna/common/limits';
 import { pause } from '../pause';
 import { bodyKeyOf, keepBody, listBodyKeys } from './keptBodies';
+import { mailKeys } from './keys';
 import { belongsIn, newestFirst, rowsOf } from './listRules';
 import { foldersQuery, listFiltersOf, listQuery } from './queries';
 
@@ -17,7 +18,11 @@ const touches = (changes, filter, list) =>
 
 async function keepBodies(session, rows) {
   const kept = new Set(await listBodyKeys(session));
-  const wanted = new Set(rows.map(bodyKeyOf));
+  // A message opened from a link or a notification can be newer than the lists.
+  const open = session.queryClient
+    .getQueriesData({ queryKey: mailKeys.bodies, type: 'active' })
+    .flatMap(([, message]) => message ?? []);
+  const wanted = new Set([...rows, ...open].map(bodyKeyOf));
   for (const key of kept) if (!wanted.has(key)) await session.cacheStorage.removeItem(key);
 
   let missing = rows.filter((row) => !kept.has(bodyKeyOf(row))).map(({ id }) => id);

@@ -10,4 +10,5 @@ export const mailKeys = {
   search: (params) => ['mail', 'search', params],
   // Outside the "mail" topic: a body does not change, so hints need not fetch it again.
   body: (id) => ['mailBody', id],
+  bodies: ['mailBody'],
 };
