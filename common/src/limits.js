@@ -33,6 +33,8 @@ export const mailboxLimits = {
 
 export const searchLimits = {
   queryLength: 200,
+  people: 50,
+  peopleLength: 4000,
   queryWords: 8,
   textLength: 100_000,
 };

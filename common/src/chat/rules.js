@@ -17,8 +17,9 @@ export const mayRemoveMembers = (userId, { createdBy }, activeMemberIds) =>
   userId === createdBy || !activeMemberIds.includes(createdBy);
 
 /** A message on one line, for lists and notifications. */
-export const gistOf = ({ text, attachments }) =>
-  oneLine(text) || attachments.map(({ fileName }) => `📎 ${fileName}`).join(' ');
+export const gistOf = ({ text, attachments, mail }) =>
+  oneLine(mail ? `✉️ ${[mail.subject, text].filter(Boolean).join(' · ')}` : text) ||
+  attachments.map(({ fileName }) => `📎 ${fileName}`).join(' ');
 
 /** An emoji is one character to its writer, although JavaScript counts two. */
 export const lengthOf = (text) => [...text].length;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { KNOWN_RULE } from '../calendar/recurrence.js';
 import { DAY_MS, dayIn, isDay } from '../calendar/times.js';
-import { calendarLimits } from '../limits.js';
+import { calendarLimits, searchLimits } from '../limits.js';
 import {
   day,
   email,
@@ -121,6 +121,8 @@ export const eventsQuery = pageQuery
     path: ['to'],
     error: 'Bitiş, başlangıçtan sonra olmalı',
   });
+
+export const eventSearch = z.object({ q: line(searchLimits.queryLength).min(1) });
 
 export const eventPage = listOf(event);
 

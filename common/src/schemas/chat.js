@@ -4,6 +4,7 @@ import { lengthOf } from '../chat/rules.js';
 import { chatLimits } from '../limits.js';
 import { storable } from '../text.js';
 import { changeNo, id, instant, line, listOf, pageQuery, paragraphs } from './fields.js';
+import { message as mail } from './mail.js';
 
 const text = z
   .string()
@@ -15,6 +16,26 @@ const text = z
 
 const chatFile = z.object({ id, fileName: z.string(), mimeType: z.string(), sizeBytes: z.int() });
 
+const mailHeading = mail.pick({ subject: true, from: true }).extend({
+  /** It bore a fraud warning when it was shared. */
+  suspicious: z.boolean(),
+});
+
+/** Its id is that of the chat message. */
+export const sharedMail = mail
+  .pick({
+    id: true,
+    to: true,
+    cc: true,
+    receivedAt: true,
+    bodyHtml: true,
+    bodyText: true,
+    remoteImageCount: true,
+    trackers: true,
+    inlineImages: true,
+  })
+  .extend({ ...mailHeading.shape, sharedBy: id, attachments: z.array(chatFile) });
+
 export const chatMessage = z.object({
   id,
   channelId: id,
@@ -25,6 +46,7 @@ export const chatMessage = z.object({
   changeNo,
   text: z.string(),
   attachments: z.array(chatFile),
+  mail: mailHeading.extend({ fileCount: z.int() }).nullable().default(null),
   reactions: z.record(z.string(), z.array(id)),
   replyCount: z.int(),
   /** The first few who replied. */
@@ -100,6 +122,8 @@ export const newChatMessage = z.object({
   parentId: id.nullish(),
   text,
   attachmentIds: z.array(id).max(chatLimits.files).default([]),
+  /** A mail of the sender's, to share. */
+  mailId: id.optional(),
 });
 
 export const chatMessageEdit = z.object({ text });

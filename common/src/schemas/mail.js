@@ -114,6 +114,13 @@ export const searchQuery = pageQuery.extend({
   to: day.optional(),
   hasAttachment: z.stringbool().default(false),
   flagged: z.stringbool().default(false),
+  /** Addresses, with commas between: only mail from one of them, or that I sent to one. */
+  people: line(searchLimits.peopleLength)
+    .toLowerCase()
+    .min(1)
+    .transform((text) => text.split(/ ?, ?/))
+    .pipe(z.array(z.string()).max(searchLimits.people))
+    .optional(),
 });
 
 export const messageGlimpse = messageRow.extend({ snippet: z.string() });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { assistantLimits } from '../limits.js';
 import { event } from './calendar.js';
+import { chatMessage } from './chat.js';
 import { day, id, instant, line } from './fields.js';
 import { messageRow } from './mail.js';
 
@@ -31,8 +32,14 @@ export const todo = z.object({
   id,
   userId: id,
   messageId: id.nullable(),
+  chatMessage: chatMessage
+    .pick({ id: true, channelId: true, parentId: true })
+    .nullable()
+    .default(null),
   text: z.string(),
   people: z.array(z.string()),
+  /** The addresses of those `people` whom its mail or chat message identifies. */
+  addresses: messageRow.shape.to.default([]),
   dueDate: day.nullable(),
   done: z.boolean(),
 });
@@ -58,6 +65,7 @@ export const todoFields = z.object({
 
 export const newTodo = todoFields.extend({
   id: id.optional(),
+  chatMessageId: id.optional(),
   people: todoFields.shape.people.default([]),
   dueDate: todoFields.shape.dueDate.default(null),
 });

@@ -2,29 +2,33 @@ import { Readable } from 'node:stream';
 import { notFound, Refusal } from '../core/errors.js';
 import { describeFile } from '../formats/fileNames.js';
 import { rasterTypeOf } from '../formats/rasterImages.js';
+import { findSharedRemoteImage } from '../repositories/chat/sharedMails.js';
 import { countTrackers, findRemoteImage } from '../repositories/mail/bodies.js';
 
 const IMAGE_FETCHES = { name: 'remoteImages', points: 2000, seconds: 600 };
 const MOST_TRACKERS_NAMED = 5;
 
-/** Fetches one of the images that a mail of the user's names. No address ever comes from the caller. */
-export async function readRemoteImage({ db, gateways, rateLimits }, actor, { id, number }) {
-  const url = await db.inSpace(actor.orgId, (space) =>
-    findRemoteImage(space, actor.userId, id, number),
-  );
-  if (!url) throw notFound('Görsel bulunamadı');
-  await rateLimits.spend(IMAGE_FETCHES, `${actor.orgId}:${actor.userId}`);
+/** Fetches one of the images that a mail names. No address ever comes from the caller. */
+const imageReader =
+  (findUrl) =>
+  async ({ db, gateways, rateLimits }, actor, { id, number }) => {
+    const url = await db.inSpace(actor.orgId, (space) => findUrl(space, actor.userId, id, number));
+    if (!url) throw notFound('Görsel bulunamadı');
+    await rateLimits.spend(IMAGE_FETCHES, `${actor.orgId}:${actor.userId}`);
 
-  // One answer for every failure, so that it tells nothing of the network around the server.
-  const bytes = await gateways.remoteImages.fetch(url).catch(() => null);
-  const mimeType = bytes && (await rasterTypeOf(bytes));
-  if (!mimeType) throw new Refusal(422, 'imageUnavailable', 'Görsel yüklenemedi');
-  return {
-    ...describeFile(null, mimeType),
-    sizeBytes: bytes.length,
-    content: Readable.from(bytes),
+    // One answer for every failure, so that it tells nothing of the network around the server.
+    const bytes = await gateways.remoteImages.fetch(url).catch(() => null);
+    const mimeType = bytes && (await rasterTypeOf(bytes));
+    if (!mimeType) throw new Refusal(422, 'imageUnavailable', 'Görsel yüklenemedi');
+    return {
+      ...describeFile(null, mimeType),
+      sizeBytes: bytes.length,
+      content: Readable.from(bytes),
+    };
   };
-}
+
+export const readRemoteImage = imageReader(findRemoteImage);
+export const readSharedRemoteImage = imageReader(findSharedRemoteImage);
 
 export async function readPrivacyReport({ db, settings }, actor) {
   const trackers = await db.inSpace(actor.orgId, (space) => countTrackers(space, actor.userId));

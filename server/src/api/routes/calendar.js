@@ -7,6 +7,7 @@ import { exportCalendar, importCalendar } from '../../services/calendar/files.js
 import { readInvitation } from '../../services/calendar/incomingMail.js';
 import { changeEvent, createEvent, deleteEvent } from '../../services/calendar/organising.js';
 import { listEvents, readEvent, readHolidays } from '../../services/calendar/reading.js';
+import { searchEvents } from '../../services/calendar/search.js';
 import { readFormFile } from '../formFile.js';
 
 export const calendarRoutes = [
@@ -42,6 +43,14 @@ export const calendarRoutes = [
     gives: schemas.calendarImport,
     handle: async (context, { actor, request }) =>
       importCalendar(context, actor, await readFormFile(request, calendarLimits.importBytes)),
+  },
+  {
+    method: 'get',
+    path: '/events/search',
+    summary: 'Search my calendar: coming events first, then past ones',
+    query: schemas.eventSearch,
+    gives: schemas.eventPage,
+    handle: (context, { actor, query }) => searchEvents(context, actor, query),
   },
   {
     method: 'get',

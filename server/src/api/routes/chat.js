@@ -11,6 +11,7 @@ import {
   newChannel,
   newMembers,
   readMark,
+  sharedMail,
 } from '@turna/common/schemas/chat';
 import { byId, listOf } from '@turna/common/schemas/fields';
 import { changesQuery } from '@turna/common/schemas/mail';
@@ -27,6 +28,8 @@ import {
   readChatChanges,
   readChatFile,
   readHistory,
+  readMentions,
+  readSharedMail,
   searchChat,
 } from '../../services/chat/history.js';
 import { deleteChatMessage, editChatMessage } from '../../services/chat/messages.js';
@@ -115,6 +118,21 @@ export const chatRoutes = [
     query: chatSearchQuery,
     gives: listOf(chatMessage),
     handle: (context, { actor, query }) => searchChat(context, actor, query),
+  },
+  {
+    method: 'get',
+    path: '/chat/mentions',
+    summary: 'The newest unread messages that mention me',
+    gives: listOf(chatMessage),
+    handle: (context, { actor }) => readMentions(context, actor),
+  },
+  {
+    method: 'get',
+    path: '/chat/messages/:id/mail',
+    summary: 'The mail that a chat message shares',
+    params: byId,
+    gives: sharedMail,
+    handle: (context, { actor, params }) => readSharedMail(context, actor, params.id),
   },
   {
     method: 'patch',

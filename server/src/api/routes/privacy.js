@@ -1,5 +1,9 @@
 import { privacyReport, remoteImageParams } from '@turna/common/schemas/privacy';
-import { readPrivacyReport, readRemoteImage } from '../../services/privacy.js';
+import {
+  readPrivacyReport,
+  readRemoteImage,
+  readSharedRemoteImage,
+} from '../../services/privacy.js';
 
 export const privacyRoutes = [
   {
@@ -9,6 +13,14 @@ export const privacyRoutes = [
     params: remoteImageParams,
     gives: 'download',
     handle: (context, { actor, params }) => readRemoteImage(context, actor, params),
+  },
+  {
+    method: 'get',
+    path: '/chat/messages/:id/mail/images/:number',
+    summary: "One of a shared mail's remote images, fetched by the server",
+    params: remoteImageParams,
+    gives: 'download',
+    handle: (context, { actor, params }) => readSharedRemoteImage(context, actor, params),
   },
   {
     method: 'get',

@@ -3,7 +3,7 @@ const SHOWN_REPLIERS = 3;
 /** A ChatMessage from `chat_messages m`, under the API's field names. */
 const MESSAGE = `
   m.id, m.channel_id, m.author_id, m.parent_id, m.position, m.change_no, m.text, m.reactions,
-  m.reply_count, m.replier_ids, m.last_reply_at, m.created_at, m.edited_at, m.deleted,
+  m.reply_count, m.replier_ids, m.last_reply_at, m.created_at, m.edited_at, m.deleted, m.mail,
   (SELECT coalesce(json_agg(json_build_object(
             'id', f.id, 'fileName', f.file_name, 'mimeType', f.mime_type, 'sizeBytes', f.size_bytes)
             ORDER BY f.position), '[]')
@@ -12,7 +12,7 @@ const MESSAGE = `
 /** Resolves to nothing when the id is taken. The clock is read under the channel's lock, so times keep the order. */
 export const insertChatMessage = (
   space,
-  { id, channelId, authorId, parentId, text, lexemes, createdAt },
+  { id, channelId, authorId, parentId, text, lexemes, createdAt, mail },
 ) =>
   space.row(
     `WITH raised AS (
@@ -22,12 +22,12 @@ export const insertChatMessage = (
        RETURNING change_no, message_count
      )
      INSERT INTO chat_messages AS m
-       (id, channel_id, author_id, parent_id, position, change_no, ordinal, text, words, created_at)
+       (id, channel_id, author_id, parent_id, position, change_no, ordinal, text, words, created_at, mail)
      SELECT $1, $2, $3, $4, change_no, change_no, message_count, $5, array_to_tsvector($6),
-            coalesce($7, clock_timestamp())
+            coalesce($7, clock_timestamp()), $8
        FROM raised
      ON CONFLICT DO NOTHING RETURNING ${MESSAGE}`,
-    [id, channelId, authorId, parentId, text, lexemes, createdAt],
+    [id, channelId, authorId, parentId, text, lexemes, createdAt, mail],
   );
 
 /** Gives the row its channel's next change number. The values of `assignments` start at $3. */
@@ -51,7 +51,12 @@ export const setReactions = (space, message, reactions) =>
   change(space, message, 'reactions = $3, reacted_no = raised.change_no', [reactions]);
 
 export const setDeleted = (space, message) =>
-  change(space, message, `deleted = true, text = '', words = '', reactions = '{}'`, []);
+  change(
+    space,
+    message,
+    `deleted = true, text = '', words = '', reactions = '{}', mail = NULL`,
+    [],
+  );
 
 /** Those with a reply in the thread, in the order that they joined it. */
 export const listRepliers = (space, parentId) =>
@@ -114,4 +119,11 @@ export const searchChatMessages = (space, userId, { tsquery, before = [], limit 
         AND ($3::timestamptz IS NULL OR (m.created_at, m.id) < ($3, $4::uuid))
       ORDER BY m.created_at DESC, m.id DESC LIMIT $5`,
     [userId, tsquery, before[0], before[1], limit],
+  );
+
+export const listUnreadMentions = (space, userId, limit) =>
+  space.rows(
+    `SELECT ${MESSAGE} FROM unread_mentions u JOIN chat_messages m ON m.id = u.message_id
+      WHERE u.user_id = $1 ORDER BY m.created_at DESC LIMIT $2`,
+    [userId, limit],
   );

@@ -16,7 +16,10 @@ const IN_RANGE = `
 
 const PASSES_FILTERS = `
   m.id = w.message_id AND ($6::uuid IS NULL OR m.folder_id = $6) AND (NOT $7 OR m.flagged)
-  AND (NOT $8 OR EXISTS (SELECT FROM attachments a WHERE a.message_id = m.id AND NOT a.inline))`;
+  AND (NOT $8 OR EXISTS (SELECT FROM attachments a WHERE a.message_id = m.id AND NOT a.inline))
+  AND ($10::text[] IS NULL OR lower(m.from_email) = ANY($10) OR m.state IN ('sent', 'queued') AND EXISTS (
+         SELECT FROM jsonb_array_elements(m.to_list || m.cc_list || m.bcc_list) recipient
+          WHERE lower(recipient ->> 'email') = ANY($10)))`;
 
 // OFFSET 0 makes PostgreSQL test candidates one by one, and so stop once the page is full.
 const pageOf = (candidates) => `
@@ -31,11 +34,11 @@ const BY_FILTERS = `
 const AMONG_NEWEST = pageOf(`
   SELECT * FROM (SELECT * FROM message_words w WHERE user_id = $1 AND ${IN_RANGE}
                   ${NEWEST_FIRST} LIMIT ${NEWEST_SCANNED}) newest
-   WHERE words @@ $10::tsquery`);
+   WHERE words @@ $11::tsquery`);
 
 const BY_INDEX = pageOf(`
   WITH found AS MATERIALIZED (
-    SELECT message_id, received_at FROM message_words WHERE user_id = $1 AND words @@ $10::tsquery)
+    SELECT message_id, received_at FROM message_words WHERE user_id = $1 AND words @@ $11::tsquery)
   SELECT * FROM found w WHERE ${IN_RANGE} ${NEWEST_FIRST}`);
 
 /**
@@ -54,6 +57,7 @@ export async function findMatches(space, userId, search) {
     Boolean(flagged),
     Boolean(hasAttachment),
     limit,
+    search.people,
   ];
   if (!tsquery) return space.rows(BY_FILTERS, values);
 

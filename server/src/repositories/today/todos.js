@@ -1,4 +1,19 @@
-const COLUMNS = 'id, user_id, message_id, text, people, due_date, done_at IS NOT NULL AS done';
+const SOURCE_ADDRESSES = `
+  SELECT m.from_name AS name, m.from_email AS email FROM messages m WHERE m.id = message_id
+  UNION SELECT a.name, a.email
+    FROM messages m, jsonb_to_recordset(m.to_list || m.cc_list) AS a (name text, email text)
+   WHERE m.id = message_id
+  UNION SELECT u.display_name, u.email
+    FROM chat_messages c JOIN users u ON u.id = c.author_id WHERE c.id = chat_message_id`;
+
+const COLUMNS = `
+  id, user_id, message_id, text, people, due_date, done_at IS NOT NULL AS done,
+  (SELECT json_build_object('id', c.id, 'channelId', c.channel_id, 'parentId', c.parent_id)
+     FROM chat_messages c WHERE c.id = chat_message_id) AS chat_message,
+  (SELECT coalesce(json_agg(identified), '[]') FROM (
+     SELECT person AS name, min(a.email) AS email FROM unnest(people) person, (${SOURCE_ADDRESSES}) a
+      WHERE strpos(concat(' ', a.name, ' ', a.email, ' '), ' ' || person || ' ') > 0
+      GROUP BY person HAVING count(DISTINCT a.email) = 1) identified) AS addresses`;
 
 export const insertFoundTodos = (space, mail, todos) =>
   space.run(
@@ -31,11 +46,11 @@ export const deleteUntouchedTodos = (space, messageId) =>
     [messageId],
   );
 
-export const insertOwnTodo = (space, userId, { id, text, people, dueDate }) =>
+export const insertOwnTodo = (space, userId, { id, text, people, dueDate, chatMessageId }) =>
   space.run(
-    `INSERT INTO todos (id, user_id, text, people, due_date) VALUES ($1, $2, $3, $4, $5)
-     ON CONFLICT (id) DO NOTHING`,
-    [id, userId, text, people, dueDate],
+    `INSERT INTO todos (id, user_id, text, people, due_date, chat_message_id)
+     VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (id) DO NOTHING`,
+    [id, userId, text, people, dueDate, chatMessageId],
   );
 
 export const findTodo = (space, userId, todoId) =>

@@ -13,7 +13,7 @@ export const noSuchEvent = () => notFound('Etkinlik bulunamadı');
 const byPosition = (left, right) => (left.position < right.position ? -1 : 1);
 
 /** The first `count` occurrences past the position `after`. No series is followed further than that needs. */
-function firstOccurrences(list, range, { count, after = '' }) {
+export function firstOccurrences(list, range, { count, after = '' }) {
   let found = [];
   let cutOff;
   for (const series of list) {

@@ -29,3 +29,9 @@ export async function requireMessageIn(space, channelId, messageId) {
   if (message?.channelId !== channelId) throw noSuchMessage();
   return message;
 }
+
+export async function requireReadableMessage(space, userId, messageId) {
+  const message = await findChatMessage(space, messageId);
+  if (!message || !(await findJoinedChannel(space, userId, message.channelId)))
+    throw noSuchMessage();
+}

@@ -1,3 +1,4 @@
+import { listLimits } from '@turna/common/limits';
 import { changeNo as counter, id, instant } from '@turna/common/schemas/fields';
 import { tsqueryOf } from '@turna/common/search/query';
 import { z } from 'zod';
@@ -8,8 +9,10 @@ import {
   listChatChanges,
   listMessagesAfter,
   listMessagesBefore,
+  listUnreadMentions,
   searchChatMessages,
 } from '../../repositories/chat/messages.js';
+import { findSharedMail } from '../../repositories/chat/sharedMails.js';
 import { requireChannel, requireMessageIn } from './access.js';
 
 const MOST_CHANGES = 500;
@@ -73,3 +76,16 @@ export async function readChatFile({ db, gateways }, actor, fileId) {
   if (!file) throw notFound('Dosya bulunamadı');
   return { ...file, content: await gateways.files.read(file.storageKey) };
 }
+
+export async function readSharedMail({ db }, actor, messageId) {
+  const mail = await db.inSpace(actor.orgId, (space) =>
+    findSharedMail(space, actor.userId, messageId),
+  );
+  if (!mail) throw notFound('Paylaşılan e-posta bulunamadı');
+  return mail;
+}
+
+export const readMentions = ({ db }, actor) =>
+  db.inSpace(actor.orgId, async (space) =>
+    wholeList(await listUnreadMentions(space, actor.userId, listLimits.usualPage)),
+  );

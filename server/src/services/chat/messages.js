@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { withReaction } from '@turna/common/chat/rules';
 import { chatLimits } from '@turna/common/limits';
 import { lexemesOf } from '@turna/common/search/lexemes';
-import { conflict, invalid, Refusal } from '../../core/errors.js';
+import { conflict, invalid, notFound, Refusal } from '../../core/errors.js';
 import { standardEmoji } from '../../formats/emoji.js';
 import { deleteChatFiles, insertChatFiles } from '../../repositories/chat/files.js';
 import {
@@ -14,6 +14,11 @@ import {
   setRepliers,
   setText,
 } from '../../repositories/chat/messages.js';
+import {
+  deleteSharedMail,
+  insertSharedMail,
+  lockMailToShare,
+} from '../../repositories/chat/sharedMails.js';
 import { deleteChatNotifications } from '../../repositories/notifications.js';
 import { releaseFiles } from '../storedFiles.js';
 import { claimUploads } from '../uploads.js';
@@ -21,12 +26,18 @@ import { lockChannel, lockMessage, noSuchMessage, requireMessageIn } from './acc
 import { drawAttention, redrawAttention } from './attention.js';
 import { announceChange } from './live.js';
 
-function refuseIfEmpty(text, files) {
-  if (!text.trim() && files.length === 0) throw invalid('text', 'Mesaj boş olamaz');
+function refuseIfEmpty(text, files, mail) {
+  if (!text.trim() && files.length === 0 && !mail) throw invalid('text', 'Mesaj boş olamaz');
 }
 
-const lexemesFor = (text, files) =>
-  lexemesOf([text, ...files.map(({ fileName }) => fileName)].join('\n'));
+const lexemesFor = (text, files, mail) =>
+  lexemesOf([text, mail?.subject, ...files.map(({ fileName }) => fileName)].join('\n'));
+
+async function requireMailCard(space, actor, mailId) {
+  const card = await lockMailToShare(space, actor.userId, mailId);
+  if (!card) throw notFound('Paylaşılacak e-posta bulunamadı');
+  return card;
+}
 
 async function requireParent(space, channelId, parentId) {
   const parent = await requireMessageIn(space, channelId, parentId);
@@ -59,21 +70,23 @@ async function lockOwnMessage(space, actor, messageId) {
 export const sendChatMessage = (
   { db },
   actor,
-  { id = randomUUID(), attachmentIds = [], ...given },
+  { id = randomUUID(), attachmentIds = [], mailId, ...given },
 ) =>
   db.inSpace(actor.orgId, async (space) => {
     const wanted = { ...given, id, authorId: actor.userId };
-    refuseIfEmpty(wanted.text, attachmentIds);
+    refuseIfEmpty(wanted.text, attachmentIds, mailId);
     const channel = await lockChannel(space, actor, wanted.channelId);
     const parent = wanted.parentId && (await requireParent(space, channel.id, wanted.parentId));
-    // The first try has used up the uploads, so here a repeat must be spotted before the insert.
-    const repeated = attachmentIds.length > 0 && (await repeatOf(space, actor, wanted));
+    // The uploads or the mail may be gone since the first try, so here a repeat is spotted early.
+    const repeated = (attachmentIds.length > 0 || mailId) && (await repeatOf(space, actor, wanted));
     if (repeated) return repeated;
 
     const files = await claimUploads(space, actor.userId, attachmentIds);
-    const lexemes = lexemesFor(wanted.text, files);
-    let message = await insertChatMessage(space, { ...wanted, lexemes });
+    const mail = mailId && (await requireMailCard(space, actor, mailId));
+    const lexemes = lexemesFor(wanted.text, files, mail);
+    let message = await insertChatMessage(space, { ...wanted, lexemes, mail });
     if (!message) return repeatOf(space, actor, wanted);
+    if (mail) await insertSharedMail(space, id, mailId);
     if (files.length > 0) {
       await insertChatFiles(space, id, files);
       message = await findChatMessage(space, id);
@@ -89,9 +102,10 @@ export const editChatMessage = ({ db }, actor, messageId, { text }) =>
   db.inSpace(actor.orgId, async (space) => {
     const { channel, message } = await lockOwnMessage(space, actor, messageId);
     if (message.deleted) throw noSuchMessage();
-    refuseIfEmpty(text, message.attachments);
+    refuseIfEmpty(text, message.attachments, message.mail);
     if (text === message.text) return message;
-    const edited = await setText(space, message, text, lexemesFor(text, message.attachments));
+    const lexemes = lexemesFor(text, message.attachments, message.mail);
+    const edited = await setText(space, message, text, lexemes);
     announceChange(space, edited);
     await redrawAttention(space, channel, message, edited);
     return edited;
@@ -106,6 +120,7 @@ export const deleteChatMessage = ({ db }, actor, messageId) =>
       space,
       files.map(({ storageKey }) => storageKey),
     );
+    if (message.mail) await releaseFiles(space, await deleteSharedMail(space, messageId));
     await deleteChatNotifications(space, messageId);
     const deleted = await setDeleted(space, message);
     if (message.parentId) await recountThread(space, message);

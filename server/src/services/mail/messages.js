@@ -4,6 +4,7 @@ import { glimpseOf } from '@turna/common/search/mail';
 import { z } from 'zod';
 import { notFound } from '../../core/errors.js';
 import { readCursor, toPage, wholeList } from '../../core/paging.js';
+import { findSharedAttachment } from '../../repositories/chat/sharedMails.js';
 import { findAttachment } from '../../repositories/mail/attachments.js';
 import { readChangeNo } from '../../repositories/mail/mailboxes.js';
 import {
@@ -90,8 +91,11 @@ export const listConversation = ({ db }, actor, messageId) =>
   });
 
 export async function readAttachment({ db, gateways }, actor, attachmentId) {
-  const attachment = await db.inSpace(actor.orgId, (space) =>
-    findAttachment(space, actor.userId, attachmentId),
+  const attachment = await db.inSpace(
+    actor.orgId,
+    async (space) =>
+      (await findAttachment(space, actor.userId, attachmentId)) ??
+      findSharedAttachment(space, actor.userId, attachmentId),
   );
   if (!attachment) throw notFound('Ek bulunamadı');
   return { ...attachment, content: await gateways.files.read(attachment.storageKey) };

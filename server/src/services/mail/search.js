@@ -11,8 +11,11 @@ const SNIPPET_REACH = 20_000;
 
 /** With nothing typed, the filters alone decide. */
 export async function searchMessages({ db }, actor, { q, limit, cursor, ...filters }) {
-  const tsquery = tsqueryOf(q);
-  if (q && !tsquery) return wholeList([]);
+  const typed = tsqueryOf(q);
+  if (q && !typed) return wholeList([]);
+  // Addresses are among a mail's words, so the index narrows that filter too.
+  const anyPerson = filters.people?.map(tsqueryOf).filter(Boolean).join('|');
+  const tsquery = [typed, anyPerson && `(${anyPerson})`].filter(Boolean).join('&');
   const search = { ...filters, tsquery, before: readCursor(cursor, position), limit: limit + 1 };
 
   return db.inSpace(actor.orgId, async (space) => {

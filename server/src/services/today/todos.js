@@ -9,6 +9,7 @@ import {
   moveTodo,
   updateTodo,
 } from '../../repositories/today/todos.js';
+import { requireReadableMessage } from '../chat/access.js';
 import { hint } from '../hints.js';
 
 /** What to do with a to-do that the thread already has: 'skip', 'move' its date, or 'add' it anew. */
@@ -35,6 +36,7 @@ export async function addFoundTodos(space, mail, found) {
 
 export const createTodo = ({ db }, { orgId, userId }, { id = randomUUID(), ...fields }) =>
   db.inSpace(orgId, async (space) => {
+    if (fields.chatMessageId) await requireReadableMessage(space, userId, fields.chatMessageId);
     await insertOwnTodo(space, userId, { id, ...fields });
     const todo = await findTodo(space, userId, id);
     if (!todo) throw conflict('Bu kimlik başka bir kayda ait');

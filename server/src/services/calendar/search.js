@@ -1,0 +1,32 @@
+import { occurrenceOf } from '@turna/common/calendar/occurrences';
+import { DAY_MS, isoOf, rangeOf } from '@turna/common/calendar/times';
+import { listLimits } from '@turna/common/limits';
+import { eventFilter, nearestFirst } from '@turna/common/search/events';
+import { wholeList } from '../../core/paging.js';
+import { listWholeCalendar } from '../../repositories/calendar/events.js';
+import { firstOccurrences } from './reading.js';
+import { eventFor } from './series.js';
+
+const AHEAD_MS = 366 * DAY_MS;
+
+/** A series stands for itself unless it has a coming occurrence. A changed one has words of its own. */
+function matchesIn(series, matches, ahead) {
+  const fits = (shown) => matches({ ...series, ...shown });
+  const changed = Object.entries(series.exceptions)
+    .flatMap(([day, { details }]) => (details ? occurrenceOf(series, day) : []))
+    .filter(fits);
+  if (series.onlyExceptions || !matches(series)) return changed;
+  const [next] = series.repeat ? firstOccurrences([series], ahead, { count: 1 }) : [];
+  return [...changed, next?.shown ?? occurrenceOf(series)];
+}
+
+export async function searchEvents({ db }, actor, { q }) {
+  const calendar = await db.inSpace(actor.orgId, (space) => listWholeCalendar(space, actor.userId));
+  const now = Date.now();
+  const ahead = rangeOf(isoOf(now), isoOf(now + AHEAD_MS), actor.timeZone);
+  const matches = eventFilter(q);
+  const found = calendar.flatMap((series) =>
+    matchesIn(series, matches, ahead).map((shown) => eventFor(actor, series, shown)),
+  );
+  return wholeList(nearestFirst(found, now, actor.timeZone).slice(0, listLimits.usualPage));
+}
