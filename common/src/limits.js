@@ -97,6 +97,12 @@ export const contactLimits = {
   listedProblems: 500,
 };
 
+export const importLimits = {
+  fileBytes: 100 * 1024 * MEGABYTE,
+  partBytes: 8 * MEGABYTE,
+  listedSkips: 100,
+};
+
 export const listLimits = {
   usualPage: 50,
   largestPage: 200,

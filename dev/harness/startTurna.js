@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { builtPages } from '@turna/server/api/builtPages';
+import { createContext } from '@turna/server/context';
 import { readSettings } from '@turna/server/core/settings';
 import { createGateways } from '@turna/server/gateways/createGateways';
 import { createServer } from '@turna/server/server';
@@ -71,6 +72,13 @@ export async function startTurna({
     /** Sends a nodemailer message in over SMTP. */
     deliver: (message) =>
       sendToTurna(first.inboundPort, { from: 'Selin Koç <selin@mavikil.example>', ...message }),
+
+    /** Leaves the ports and the jobs to another process. `context` still reaches the data. */
+    async stopServers() {
+      await Promise.all(servers.splice(0).map((server) => server.stop()));
+      turna.context = createContext(first.context);
+      servers.push({ stop: turna.context.close });
+    },
 
     async stop() {
       await Promise.all([catcher, sms, ...servers].map((part) => part.stop()));

@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { SetupError } from './errors.js';
 
@@ -16,6 +17,13 @@ const countUpTo = (most) => {
   const error = `must be a whole number from 1 to ${most}`;
   return z.coerce.number({ error }).int({ error }).min(1, { error }).max(most, { error });
 };
+const networks = text
+  .transform((list) => list.split(',').map((network) => network.trim()))
+  .refine(
+    (list) => list.every((network) => ipaddr.isValidCIDR(network)),
+    'must be subnets such as 10.0.0.0/8,192.168.1.5/32',
+  )
+  .transform((list) => list.map((network) => ipaddr.parseCIDR(network)));
 
 const modelSchema = z.object({
   AI_URL: url(/^https?$/, 'http://127.0.0.1:8080/v1')
@@ -46,6 +54,7 @@ const schema = z.object({
   INBOUND_PORT: port(2525),
   TRUSTED_PROXIES: text.optional(),
   MAIL_GATEWAY_ID: text.optional(),
+  IMPORT_NETWORKS: networks.default([]),
   SMS_URL: url(/^https?$/, 'http://127.0.0.1:13013/cgi-bin/sendsms?username=u&password=p')
     .refine(
       (address) => /\/send(sms)?(\?|$)/.test(address),

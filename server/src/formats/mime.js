@@ -58,6 +58,7 @@ function envelopeOf(raw, email) {
     from: toAddresses(email.from && [email.from])[0] ?? { name: null, email: '' },
     to: toAddresses(email.to),
     cc: toAddresses(email.cc),
+    writtenBcc: toAddresses(email.bcc),
     replyTo: toAddresses(email.replyTo),
     subject: headerText(subjectOf(email.headerLines)),
     headers: Object.fromEntries(kept.map(({ key, value }) => [key, headerText(value)])),

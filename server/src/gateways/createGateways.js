@@ -1,4 +1,5 @@
 import { createFolderStore } from './folderStore.js';
+import { createImapReader } from './imap.js';
 import { createModelServer } from './modelServer.js';
 import { createImageFetcher } from './remoteImages.js';
 import { createSmsGateway } from './sms.js';
@@ -8,6 +9,7 @@ import { createSmtpRelay } from './smtpRelay.js';
 export function createGateways(settings) {
   return {
     files: createFolderStore(settings.STORAGE_DIR),
+    imap: createImapReader(settings.IMPORT_NETWORKS),
     modelServer: settings.AI_URL ? createModelServer(settings) : null,
     relay: createSmtpRelay(settings),
     remoteImages: createImageFetcher(),

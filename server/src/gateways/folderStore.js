@@ -45,5 +45,9 @@ export function createFolderStore(storageDir) {
     read: async (key) => (await open(join(root, key))).createReadStream(),
 
     remove: (key) => rm(join(root, key), { force: true }),
+
+    /** Removes every file of one organisation. */
+    removeSpace: (storageSpaceId) =>
+      rm(join(root, storageSpaceId), { recursive: true, force: true, maxRetries: 3 }),
   };
 }

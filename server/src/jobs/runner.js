@@ -1,10 +1,11 @@
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import { openPool, UnknownOrganisation } from '../core/database.js';
 import { ServerStopping } from '../core/errors.js';
-import { assistantTasks, atStart, schedule, tasks } from './tasks.js';
+import { assistantTasks, atStart, importTasks, schedule, tasks } from './tasks.js';
 
 const CONCURRENCY = 6;
 const FEWEST_ASSISTANT_WORKERS = 4;
+const IMPORT_WORKERS = 3;
 
 export async function startJobs(context) {
   const { settings, log } = context;
@@ -41,11 +42,14 @@ export async function startJobs(context) {
     assistantTasks,
     Math.max(FEWEST_ASSISTANT_WORKERS, settings.AI_CONCURRENCY),
   );
+  const stopping = new AbortController();
+  const imports = await startRunner(importTasks(stopping.signal), IMPORT_WORKERS);
   for (const task of atStart) await usual.addJob(task, {}, { jobKey: task });
 
   return {
     async stop() {
-      await Promise.all([usual.stop(), assistant.stop()]);
+      stopping.abort();
+      await Promise.all([usual.stop(), assistant.stop(), imports.stop()]);
       await pgPool.end();
     },
   };

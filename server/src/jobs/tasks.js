@@ -1,6 +1,7 @@
 import { applyCalendarMails } from '../services/calendar/incomingMail.js';
 import { sendReminders } from '../services/calendar/reminders.js';
 import { clearOutExpired } from '../services/housekeeping.js';
+import { continueImport } from '../services/imports/turns.js';
 import { sendOutgoing } from '../services/mail/outgoing/attempts.js';
 import { removeUnusedFiles } from '../services/storedFiles.js';
 import { assessMessage } from '../services/today/assessment.js';
@@ -23,6 +24,11 @@ export const tasks = {
 
 /** Jobs that may wait long for a language model. They have workers of their own, and so hold up no others. */
 export const assistantTasks = { assessMessage, buildMorningSummary, buildSummary };
+
+/** Imports have workers of their own too, and break off once the `stopping` signal is aborted. */
+export const importTasks = (stopping) => ({
+  continueImport: (context, ids) => continueImport(context, ids, stopping),
+});
 
 /** Jobs that also run when a server starts, to make up for downtime. */
 export const atStart = ['startMorningSummaries'];

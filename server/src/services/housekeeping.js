@@ -2,6 +2,7 @@ import { deleteExpiredChallenges } from '../repositories/accounts/challenges.js'
 import { deleteOldNotifications } from '../repositories/notifications.js';
 import { deleteOldSummaries } from '../repositories/today/dailySummaries.js';
 import { inEverySpace } from './accounts/organisations.js';
+import { sweepImportUploads } from './imports/parts.js';
 import { sweepUploads } from './uploads.js';
 
 const NOTIFICATION_DAYS = 30;
@@ -13,4 +14,5 @@ export const clearOutExpired = (context) =>
     await deleteOldNotifications(space, NOTIFICATION_DAYS);
     await deleteOldSummaries(space, SUMMARY_DAYS);
     await sweepUploads(space);
+    await sweepImportUploads(space);
   });

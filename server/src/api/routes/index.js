@@ -5,6 +5,7 @@ import { chatRoutes } from './chat.js';
 import { contactRoutes } from './contacts.js';
 import { folderRoutes } from './folders.js';
 import { healthRoutes } from './health.js';
+import { importRoutes } from './imports.js';
 import { mailRoutes } from './mail.js';
 import { privacyRoutes } from './privacy.js';
 import { profileRoutes } from './profile.js';
@@ -20,6 +21,7 @@ export const routes = [
   ...profileRoutes,
   ...privacyRoutes,
   ...adminRoutes,
+  ...importRoutes,
   ...contactRoutes,
   ...uploadRoutes,
   ...sendingRoutes,

@@ -1,14 +1,7 @@
 import { byId } from '@turna/common/schemas/fields';
 import { upload, uploadQuery } from '@turna/common/schemas/uploads';
-import { invalid } from '../../core/errors.js';
 import { receiveUpload } from '../../services/uploads.js';
-
-function bytesOf(request) {
-  const sizeBytes = Number(request.get('Content-Length'));
-  if (request.get('Content-Type') !== 'application/octet-stream' || Number.isNaN(sizeBytes))
-    throw invalid('file', 'Dosya, boyutuyla birlikte application/octet-stream olarak gönderilmeli');
-  return { sizeBytes, content: request };
-}
+import { bytesOf } from '../rawBody.js';
 
 export const uploadRoutes = [
   {

@@ -25,9 +25,10 @@ export const upsertMessage = (space, message) =>
     `INSERT INTO messages AS m
        (id, user_id, folder_id, change_no, state, origin, authentication, fingerprint, internet_id,
         thread_key, from_name, from_email, to_list, cc_list, bcc_list, subject, received_at,
-        size_bytes, raw_key, read, priority, priority_manual, ai_status)
+        size_bytes, raw_key, read, priority, priority_manual, ai_status, flagged)
      VALUES ($1, $2, coalesce($24, (SELECT id FROM folders WHERE user_id = $2 AND kind = $3)),
-             $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $22, $23)
+             $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $22, $23,
+             $25)
      ON CONFLICT (id) DO UPDATE
         SET folder_id = excluded.folder_id, change_no = $4, state = $5, fingerprint = $8,
             internet_id = $9, thread_key = $10, from_name = $11, from_email = $12, to_list = $13,
@@ -60,6 +61,7 @@ export const upsertMessage = (space, message) =>
       message.priorityManual,
       message.aiStatus,
       message.folderId,
+      message.flagged,
     ],
   );
 

@@ -7,6 +7,8 @@ import {
   insertOrganisation,
   listOrganisations,
 } from '../../repositories/accounts/organisations.js';
+import { readSpaceSize } from '../../repositories/exports.js';
+import { deleteJobsOf } from '../../repositories/jobs.js';
 import { domainOf } from '../../formats/addresses.js';
 import { addUser } from './users.js';
 
@@ -49,4 +51,18 @@ export async function createOrganisation(context, { name, domain }, administrato
     await dropOrganisation(db.registry, organisation);
     throw error;
   }
+}
+
+export async function describeOrganisations({ db }) {
+  const described = [];
+  for (const organisation of await listOrganisations(db.registry))
+    described.push({ ...organisation, ...(await db.inSpace(organisation.id, readSpaceSize)) });
+  return described;
+}
+
+/** The files go last, when no server can write any more of them. */
+export async function deleteOrganisation({ db, gateways }, organisation) {
+  await dropOrganisation(db.registry, organisation);
+  await deleteJobsOf(db.registry, organisation.id);
+  await gateways.files.removeSpace(organisation.storageSpaceId);
 }

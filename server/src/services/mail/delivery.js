@@ -34,27 +34,25 @@ async function fileInMailbox(space, userId, mail) {
   return true;
 }
 
-// An organisation's recipients share one copy of the files, in that organisation's own space.
-function storeForOrganisation(context, organisation, userIds, { raw, ...mail }) {
+/** Keeps a parsed mail's bytes and attachments, and runs `work(space, mail)` with the stored files in their place. */
+export function withMailFiles(context, organisation, { raw, ...mail }, work) {
   const contents = [raw, ...mail.attachments.map((attachment) => attachment.content)];
-  return withNewFiles(
-    context,
-    organisation,
-    contents,
-    async (space, [rawFile, ...attachedFiles]) => {
-      const attachments = mail.attachments.map(({ content: _, ...described }, index) => ({
-        ...described,
-        ...attachedFiles[index],
-      }));
-      let filed = false;
-      for (const userId of userIds) {
-        if (await fileInMailbox(space, userId, { ...mail, attachments, raw: rawFile }))
-          filed = true;
-      }
-      if (!filed) throw new AlreadyDelivered();
-    },
-  );
+  return withNewFiles(context, organisation, contents, (space, [rawFile, ...attachedFiles]) => {
+    const attachments = mail.attachments.map(({ content: _, ...described }, index) => ({
+      ...described,
+      ...attachedFiles[index],
+    }));
+    return work(space, { ...mail, attachments, raw: rawFile });
+  });
 }
+
+// An organisation's recipients share one copy of the files, in that organisation's own space.
+const storeForOrganisation = (context, organisation, userIds, parsed) =>
+  withMailFiles(context, organisation, parsed, async (space, mail) => {
+    let filed = false;
+    for (const userId of userIds) if (await fileInMailbox(space, userId, mail)) filed = true;
+    if (!filed) throw new AlreadyDelivered();
+  });
 
 /**
  * The one path by which mail enters mailboxes: parse, sanitise, keep the bytes, commit.

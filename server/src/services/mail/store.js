@@ -20,6 +20,7 @@ const BLANK = {
   authentication: 'unknown',
   priority: 'other',
   priorityManual: false,
+  flagged: false,
   cc: [],
   bcc: [],
   replyTo: [],
