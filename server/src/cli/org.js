@@ -7,9 +7,12 @@ import { runProgram } from '../core/program.js';
 import { readSettings } from '../core/settings.js';
 import { createGateways } from '../gateways/createGateways.js';
 import { create } from './org/create.js';
+import { deleteAll } from './org/delete.js';
+import { exportAll } from './org/export.js';
+import { list } from './org/list.js';
 
 // A command is `{ options: { flag: 'PLACEHOLDER' }, run(context, values) }`. Every option is required.
-const commands = { create };
+const commands = { create, list, export: exportAll, delete: deleteAll };
 
 const usageOf = (name) =>
   [
