@@ -1,0 +1,3 @@
+import usual from '../../vitest.config.js';
+
+export default { test: { ...usual.test, include: ['server/interop/*.test.js'] } };
