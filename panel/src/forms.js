@@ -6,6 +6,12 @@ export const ruleOf = (schema) => ({
   },
 });
 
-/** Puts a refusal's messages beside the fields that it names. */
-export const showFieldErrors = (form, { fields = {} }) =>
-  form.setFields(Object.entries(fields).map(([name, message]) => ({ name, errors: [message] })));
+/** Puts a refusal's messages beside the fields that it names, and tells whether it named any. */
+export function showFieldErrors(form, { fields = {} }) {
+  const shown = form.getFieldsValue();
+  const wrong = Object.entries(fields)
+    .map(([path, message]) => ({ name: path.split('.')[0], errors: [message] }))
+    .filter(({ name }) => name in shown);
+  form.setFields(wrong);
+  return wrong.length > 0;
+}

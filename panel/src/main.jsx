@@ -1,20 +1,14 @@
 import '@fontsource-variable/inter';
 import './styles.css';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import logo from '@turna/common/look/logo.svg';
 import { App, ConfigProvider } from 'antd';
 import turkish from 'antd/es/locale/tr_TR';
 import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router';
+import { queryClient } from './api/hooks.js';
 import { router } from './router.jsx';
 import { theme } from './theme.js';
-
-const queryClient = new QueryClient({
-  defaultOptions: {
-    queries: { retry: false, networkMode: 'always' },
-    mutations: { networkMode: 'always' },
-  },
-});
 
 createRoot(document.getElementById('root')).render(
   <QueryClientProvider client={queryClient}>

@@ -2,10 +2,10 @@ import { ShieldCheck } from 'lucide-react';
 import { Brand } from './Brand.jsx';
 
 /** One centred card, for the pages that come before a sign-in. */
-export function EntryLayout({ children }) {
+export function EntryLayout({ caption = 'Hesabım', children }) {
   return (
     <main className="flex min-h-dvh flex-col items-center justify-center gap-6 bg-gradient-to-b from-accentSoft to-bg to-[260px] p-4">
-      <Brand caption="Hesabım" />
+      <Brand caption={caption} />
       <div className="w-full max-w-[440px] rounded-[18px] border border-border bg-surface p-6">
         {children}
       </div>

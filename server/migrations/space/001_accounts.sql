@@ -51,6 +51,8 @@ CREATE TABLE sessions (
   token_hash bytea NOT NULL UNIQUE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   created_at timestamptz NOT NULL DEFAULT now(),
+  -- Such as "Chrome · Windows", so that its owner can tell it from their others.
+  device text,
   expires_at timestamptz NOT NULL,
   revoked_at timestamptz
 );
@@ -62,5 +64,7 @@ CREATE TABLE audit_entries (
   -- Null when the operator acted from the command line.
   actor_id uuid REFERENCES users,
   subject_id uuid REFERENCES users,
+  detail text,
   created_at timestamptz NOT NULL DEFAULT now()
 );
+CREATE INDEX ON audit_entries (subject_id, id);

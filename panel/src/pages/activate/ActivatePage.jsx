@@ -1,8 +1,9 @@
 import { Button, Skeleton } from 'antd';
-import { CircleCheck, CloudOff, Link2Off } from 'lucide-react';
+import { CircleCheck, Link2Off } from 'lucide-react';
 import { useSearchParams } from 'react-router';
 import { useActivate, useActivationOffer } from '../../api/activation.js';
 import { EntryLayout } from '../../components/EntryLayout.jsx';
+import { LoadFailure } from '../../components/Loaded.jsx';
 import { Outcome } from '../../components/Outcome.jsx';
 import { ActivationForm } from './ActivationForm.jsx';
 
@@ -34,11 +35,7 @@ function Activation({ token }) {
       />
     );
   }
-  return (
-    <Outcome icon={CloudOff} title="Yüklenemedi" hint={error.message}>
-      <Button onClick={() => refetch()}>Tekrar dene</Button>
-    </Outcome>
-  );
+  return <LoadFailure error={error} refetch={refetch} />;
 }
 
 export function ActivatePage() {

@@ -1,26 +1,10 @@
-import { byId } from '@turna/common/schemas/fields';
-import { colleague, createdUser, newUser, userChange } from '@turna/common/schemas/users';
-import { changeUser, createUser } from '../../services/accounts/users.js';
+import { adminMailboxRoutes } from './adminMailboxes.js';
+import { adminOrganisationRoutes } from './adminOrganisation.js';
+import { adminUserRoutes } from './adminUsers.js';
 
+/** The panel's calls. All need an administrator, and none reads mail or chat. */
 export const adminRoutes = [
-  {
-    method: 'post',
-    path: '/admin/users',
-    summary: 'Add a user with a mailbox',
-    access: 'admin',
-    body: newUser,
-    gives: createdUser,
-    status: 201,
-    handle: (context, { actor, body }) => createUser(context, actor, body),
-  },
-  {
-    method: 'patch',
-    path: '/admin/users/:id',
-    summary: 'Disable or enable a user',
-    access: 'admin',
-    params: byId,
-    body: userChange,
-    gives: colleague,
-    handle: (context, { actor, params, body }) => changeUser(context, actor, params.id, body),
-  },
-];
+  ...adminUserRoutes,
+  ...adminMailboxRoutes,
+  ...adminOrganisationRoutes,
+].map((route) => ({ ...route, access: 'admin' }));

@@ -1,0 +1,3 @@
+import { useRead } from './hooks.js';
+
+export const useStorageUse = () => useRead('/admin/storage');
