@@ -53,6 +53,14 @@ export function withoutRepeats(addresses) {
 export const parseAddresses = (text) =>
   withoutRepeats((text.match(ENTRY) ?? []).flatMap(addressesIn).filter(({ email }) => email));
 
+/** Addresses as `parseAddresses` reads them. */
+export const formatAddresses = (addresses) =>
+  addresses
+    .map(({ name, email }) =>
+      name && name !== email ? `"${name.replaceAll('"', '')}" <${email}>` : email,
+    )
+    .join(', ');
+
 /** The `to`, `cc`, `subject` and `body` that a mailto: link gives (RFC 6068). */
 export function readMailto(link) {
   const [, path, query] = link.match(/^mailto:([^?]*)\??(.*)$/is);

@@ -8,6 +8,12 @@ export function subjectFor(mode, subject) {
   return mark.test(subject) ? subject : `${prefix} ${subject}`.trim();
 }
 
+/** A subject without its "Ynt:" and "İlt:". */
+export function topicOf(subject) {
+  const shorter = subject.replace(ANSWERED, '').replace(FORWARDED, '').trim();
+  return shorter === subject ? subject : topicOf(shorter);
+}
+
 /** The `to` and `cc` of an answer to `message`. An answer to one's own mail goes where that went. */
 export function recipientsFor(mode, message, myEmail) {
   if (mode === 'forward') return { to: [], cc: [] };

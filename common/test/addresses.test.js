@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseAddresses, readMailto } from '../src/addresses.js';
-import { recipientsFor, subjectFor } from '../src/replies.js';
+import { formatAddresses, parseAddresses, readMailto } from '../src/addresses.js';
+import { recipientsFor, subjectFor, topicOf } from '../src/replies.js';
 
 const ME = 'deniz@kuzey.example';
 const list = (...emails) => emails.map((email) => ({ name: null, email }));
@@ -85,4 +85,20 @@ test('a subject gets its prefix once', () => {
   expect(subjectFor('reply', 'Teklif')).toBe('Ynt: Teklif');
   expect(subjectFor('replyAll', 'RE: Teklif')).toBe('RE: Teklif');
   expect(subjectFor('forward', subjectFor('forward', 'Ynt: Teklif'))).toBe('İlt: Ynt: Teklif');
+});
+
+test('no name can add, drop or change an address in a formatted list', () => {
+  const name = fc.string({ unit: fc.constantFrom(...'ş ,;"<>\\\n', 'x@y.example') });
+  fc.assert(
+    fc.property(fc.array(name), (names) => {
+      const given = names.map((written, at) => ({ name: written, email: `k${at}@a.example` }));
+      expect(parseAddresses(formatAddresses(given))).toMatchObject(
+        given.map(({ email }) => ({ email })),
+      );
+    }),
+  );
+});
+
+test('a topic is a subject without its marks of answering and forwarding', () => {
+  expect(topicOf('Ynt: İlt: RE: Rezervasyon: salon')).toBe('Rezervasyon: salon');
 });

@@ -1,14 +1,25 @@
 import { createChannel, listChannels, markRead } from '@turna/server/services/chat/channels';
 import { sendChatMessage, toggleReaction } from '@turna/server/services/chat/messages';
+import { searchMessages } from '@turna/server/services/mail/search';
 import { demoConversations } from './conversations.js';
 
 export async function seedChat(context, people) {
   if ((await listChannels(context, people.deniz)).items.length > 0) return;
   const named = (names) => names.split(' ').map((name) => people[name]);
 
-  async function write(place, [minutesAgo, author, text, { reactions = {}, replies = [] } = {}]) {
+  const findMailId = async (owner, q) =>
+    (await searchMessages(context, owner, { q, limit: 1 })).items[0].id;
+
+  async function write(place, [minutesAgo, author, text, more = {}]) {
+    const { reactions = {}, replies = [], mail } = more;
+    const mailId = mail && (await findMailId(people[author], mail));
     const createdAt = new Date(Date.now() - minutesAgo * 60_000);
-    const message = await sendChatMessage(context, people[author], { ...place, text, createdAt });
+    const message = await sendChatMessage(context, people[author], {
+      ...place,
+      text,
+      mailId,
+      createdAt,
+    });
     for (const [emoji, givers] of Object.entries(reactions)) {
       for (const giver of named(givers))
         await toggleReaction(context, giver, { messageId: message.id, emoji });

@@ -58,6 +58,7 @@ export const demoConversations = [
       [70, 'emre', 'İzmir hattı için iki yeni müşteri fiyat istedi.'],
       [64, 'elif', '@Deniz Aksoy haftada iki ek sefere yerimiz var mı?'],
       [40, 'ayse', 'Vade 45 günü geçmesin lütfen.', { reactions: { '👌': 'elif emre' } }],
+      [22, 'elif', 'Sözleşmenin son hâli geldi.', { mail: 'Selin taşıma sözleşmesi onaylandı' }],
       [21, 'elif', 'Mavi Kil teklifi onayladı 🎉', { reactions: { '👏': 'emre ayse gokce' } }],
     ],
   },

@@ -21,5 +21,8 @@ export const gistOf = ({ text, attachments, mail }) =>
   oneLine(mail ? `✉️ ${[mail.subject, text].filter(Boolean).join(' · ')}` : text) ||
   attachments.map(({ fileName }) => `📎 ${fileName}`).join(' ');
 
+export const searchableText = ({ text, attachments, mail }) =>
+  [text, mail?.subject, ...attachments.map(({ fileName }) => fileName)].join('\n');
+
 /** An emoji is one character to its writer, although JavaScript counts two. */
 export const lengthOf = (text) => [...text].length;

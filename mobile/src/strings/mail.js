@@ -42,7 +42,6 @@ export const messageText = {
   date: 'Tarih',
   me: 'ben',
   openSender: 'Gönderenin kişi sayfası',
-  senderPage: 'Kişi sayfasını aç',
   hiddenRecipients: 'gizli alıcılar',
   details: 'Gönderen ve alıcılar',
   summary: 'Yapay zekâ özeti',

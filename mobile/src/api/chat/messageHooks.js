@@ -1,12 +1,14 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { chatLimits, listLimits } from '@turna/common/limits';
 import { useEffect, useMemo } from 'react';
 import { useWaiting } from '../outbox/hooks';
 import { useSession } from '../session/context';
+import { useChannels } from './channelHooks';
 import { EMPTY_HISTORY, newestOf } from './historyRules';
 import { chatKeys } from './keys';
 import { syncHistory } from './syncHistory';
 import { MESSAGE_WRITES, withWaitingMessages } from './waitingMessages';
+import { unlessGone } from './writes';
 
 /**
  * The newest messages of a channel or, with `parentId`, of a thread; with `around`, those about
@@ -57,18 +59,31 @@ export function useHistory({ id: channelId, ...channel }, parentId, around) {
   return { data: showable ? shown : undefined, error, isFetching, refetch, loadMore };
 }
 
-export function useChatSearch(typed) {
+/** Shaped like a query. The copy on the device is not shown once the server has withdrawn it. */
+export function useSharedMail(messageId) {
   const { http } = useSession();
-  return useInfiniteQuery({
-    queryKey: chatKeys.search(typed),
-    queryFn: ({ pageParam: cursor, signal }) =>
-      http.get('/chat/search', { params: { q: typed, cursor }, signal }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    enabled: Boolean(typed),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-    meta: { transient: true },
+  const path = `/chat/messages/${encodeURIComponent(messageId)}/mail`;
+  const { data, error, refetch } = useQuery({
+    queryKey: chatKeys.sharedMail(messageId),
+    queryFn: () => unlessGone(http.get(path)),
+    staleTime: 0,
   });
+  return data === null
+    ? { error: { status: 404 } }
+    : { data: data && { ...data, path }, error, refetch };
+}
+
+/** The list of channels says which are unread, since it also follows what was read offline. */
+export function useUnreadMentions() {
+  const { http } = useSession();
+  const unreadIds = new Set(
+    useChannels().data?.flatMap(({ unreadMentions }) => unreadMentions.map(({ id }) => id)),
+  );
+  const { data = [] } = useQuery({
+    queryKey: chatKeys.mentions,
+    queryFn: async () => (await http.get('/chat/mentions')).items,
+    enabled: unreadIds.size > 0,
+    staleTime: 0,
+  });
+  return data.filter(({ id }) => unreadIds.has(id));
 }

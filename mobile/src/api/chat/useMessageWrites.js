@@ -48,7 +48,10 @@ function messageWrites(session, userId) {
   };
 }
 
-/** All that a user can do to chat messages. `send` takes `{ channelId, text, parentId?, attachments? }`. */
+/**
+ * All that a user can do to chat messages. `send` takes `{ channelId, text, parentId?, attachments? }`
+ * and, to share a mail, its `mailId` and the card `mail` to show meanwhile.
+ */
 export function useMessageWrites() {
   const session = useSession();
   const { id } = useMe();

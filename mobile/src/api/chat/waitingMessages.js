@@ -4,7 +4,13 @@ const UNSTORED = { position: null, reactions: {}, replyCount: 0, editedAt: null,
 
 const EDITS = {
   editChatMessage: (_, entry) => ({ text: entry.payload.text, entry }),
-  deleteChatMessage: () => ({ deleted: true, text: '', attachments: [], reactions: {} }),
+  deleteChatMessage: () => ({
+    deleted: true,
+    text: '',
+    attachments: [],
+    mail: null,
+    reactions: {},
+  }),
   reactToChatMessage: ({ reactions }, { payload }) => ({
     reactions: withReaction(reactions, payload),
   }),

@@ -6,8 +6,8 @@ import { channelEffects } from './waitingChannels';
 
 const inConversation = { topic: 'chat', lane: ({ channelId }) => `chat ${channelId}` };
 
-/** For a call whose aim is met if its subject is gone. */
-const unlessGone = (call) =>
+/** Resolves to null if the call's subject is gone. */
+export const unlessGone = (call) =>
   call.catch((error) => (error.status === 404 ? null : Promise.reject(error)));
 
 const removeMember = ({ http }, { channelId, userId }) =>
@@ -45,10 +45,17 @@ export const chatWrites = {
   sendChatMessage: {
     ...onMessage,
     authored: true,
-    send(session, { id, channelId, parentId, text, attachments }) {
+    send(session, { id, channelId, parentId, text, attachments, mailId }) {
       const attachmentIds = attachments.map((file) => file.id);
       return withUploads(session, attachments, () =>
-        askSocket(session.socket, 'message:send', { id, channelId, parentId, text, attachmentIds }),
+        askSocket(session.socket, 'message:send', {
+          id,
+          channelId,
+          parentId,
+          text,
+          attachmentIds,
+          mailId,
+        }),
       );
     },
   },

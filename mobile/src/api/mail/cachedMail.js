@@ -1,5 +1,4 @@
-import { selectOnline } from '../../store/connection';
-import { isUnreachable } from '../ApiError';
+import { askOrElse } from '../askOrElse';
 import { newestFirst } from './listRules';
 import { foldersQuery, listFiltersOf, listQuery } from './queries';
 
@@ -22,11 +21,5 @@ async function cachedRows(session) {
 }
 
 /** The server's answer or, without a server, what `fromRows` makes of all the rows on the device. */
-export async function askOrRecall(session, ask, fromRows) {
-  try {
-    if (selectOnline(session.store.getState())) return await ask();
-  } catch (error) {
-    if (!isUnreachable(error)) throw error;
-  }
-  return fromRows(await cachedRows(session));
-}
+export const askOrRecall = (session, ask, fromRows) =>
+  askOrElse(session, ask, () => cachedRows(session).then(fromRows));

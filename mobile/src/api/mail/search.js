@@ -16,14 +16,18 @@ import { mailKeys } from './keys';
 // Saves reading every body again for each letter typed.
 const lexemesByRow = new WeakMap();
 
-function passesFilters(row, { folderId, from, to, hasAttachment, flagged }, timeZone) {
+const partiesTo = ({ state, from, to, cc, bcc }) =>
+  ['sent', 'queued'].includes(state) ? [from, ...to, ...cc, ...bcc] : [from];
+
+function passesFilters(row, { folderId, from, to, hasAttachment, flagged, people }, timeZone) {
   const day = (from || to) && dayOf(row.receivedAt, timeZone);
   return (
     (!folderId || row.folderId === folderId) &&
     (!from || day >= from) &&
     (!to || day <= to) &&
     (!hasAttachment || row.attachments.length > 0) &&
-    (!flagged || row.flagged)
+    (!flagged || row.flagged) &&
+    (!people || partiesTo(row).some(({ email }) => people.split(',').includes(email.toLowerCase())))
   );
 }
 
@@ -43,7 +47,7 @@ async function searchDevice(session, rows, typed) {
   return { items, nextCursor: null, onDevice: true };
 }
 
-/** A query of `{ items, onDevice }` for `{ q, folderId?, from?, to?, hasAttachment?, flagged? }`. */
+/** A query of `{ items, onDevice }` for `{ q, folderId?, from?, to?, hasAttachment?, flagged?, people? }`. */
 export function useMailSearch(params) {
   const session = useSession();
   const { timeZone } = useMe();

@@ -49,7 +49,8 @@ export const todayWrites = {
   addTodo: {
     ...todoWrite('addTodo'),
     authored: true,
-    send: ({ http }, { todo }) => http.post('/todos', todo),
+    send: ({ http }, { todo }) =>
+      http.post('/todos', { ...todo, chatMessageId: todo.chatMessage?.id }),
   },
   editTodo: { ...todoWrite('editTodo'), authored: true },
   markTodo: todoWrite('markTodo'),

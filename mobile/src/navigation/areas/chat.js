@@ -6,8 +6,10 @@ import { ChatListScreen } from '../../screens/chat/ChatListScreen';
 import { ConversationScreen } from '../../screens/chat/ConversationScreen';
 import { NewChannelScreen } from '../../screens/chat/NewChannelScreen';
 import { NewDirectScreen } from '../../screens/chat/NewDirectScreen';
+import { ShareMailScreen } from '../../screens/chat/ShareMailScreen';
 import { ThreadScreen } from '../../screens/chat/ThreadScreen';
 import { channelText, chatText, conversationText } from '../../strings/chat';
+import { shareText } from '../../strings/joins';
 
 export const chatArea = {
   tab: {
@@ -55,6 +57,12 @@ export const chatArea = {
       path: 'yeni-mesaj',
       title: chatText.newDirect,
       component: NewDirectScreen,
+    },
+    {
+      name: 'ShareMail',
+      path: 'sohbette-paylas/:id',
+      title: shareText.title,
+      component: ShareMailScreen,
     },
   ],
   targets: { conversation: 'Conversation', thread: 'Thread' },

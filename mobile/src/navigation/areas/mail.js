@@ -4,6 +4,8 @@ import { MailListScreen } from '../../screens/mail/MailListScreen';
 import { MessageScreen } from '../../screens/mail/MessageScreen';
 import { SearchScreen } from '../../screens/mail/SearchScreen';
 import { SenderRulesScreen } from '../../screens/mail/SenderRulesScreen';
+import { SharedMailScreen } from '../../screens/mail/SharedMailScreen';
+import { shareText } from '../../strings/joins';
 import { mailText, messageText, searchText, senderRuleText } from '../../strings/mail';
 
 const useUnreadMail = () =>
@@ -21,6 +23,12 @@ export const mailArea = {
   },
   screens: [
     { name: 'Message', path: 'ileti/:id', title: messageText.title, component: MessageScreen },
+    {
+      name: 'SharedMail',
+      path: 'paylasilan-ileti/:id',
+      title: shareText.shared,
+      component: SharedMailScreen,
+    },
     {
       name: 'MailSearch',
       path: 'postada-ara',

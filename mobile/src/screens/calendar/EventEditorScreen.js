@@ -1,12 +1,15 @@
-import { parseAddresses } from '@turna/common/addresses';
+import { formatAddresses, parseAddresses } from '@turna/common/addresses';
 import { detailsOf, lengthOf } from '@turna/common/calendar/occurrences';
 import { DAY_MS } from '@turna/common/calendar/times';
 import { calendarLimits } from '@turna/common/limits';
+import { capitalise } from '@turna/common/turkish';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useEvent } from '../../api/calendar/hooks';
+import { useChannel } from '../../api/chat/channelHooks';
+import { useDirectory } from '../../api/directory/hooks';
 import { useMe } from '../../api/profile/hooks';
 import { AddressField } from '../../components/AddressField';
 import { Button } from '../../components/Button';
@@ -20,6 +23,7 @@ import { RowsSkeleton } from '../../components/Skeleton';
 import { useServices } from '../../services/context';
 import { eventEditorText as words, eventText } from '../../strings/calendar';
 import { commonText } from '../../strings/common';
+import { joinText } from '../../strings/joins';
 import { Availability } from './components/Availability';
 import { TimeFields } from './components/TimeFields';
 import { firstTimes, onClock, timesOf } from './eventForm';
@@ -127,6 +131,35 @@ function SavedEvent({ id, occurrence }) {
   );
 }
 
-/** Takes `{ id, occurrence? }` to edit; else any of `day`, `time`, `title` and `attendees` to start from. */
-export const EventEditorScreen = ({ route: { params = {} } }) =>
-  params.id ? <SavedEvent {...params} /> : <NewEvent {...params} />;
+function ChannelEvent({ channelId }) {
+  const me = useMe();
+  const channel = useChannel(channelId);
+  const directory = useDirectory();
+  if (!channel.data || !directory.data)
+    return (
+      <Screen header={<Header closes title={words.newTitle} />}>
+        <Loaded
+          query={channel.data ? directory : channel}
+          skeleton={<RowsSkeleton rows={5} lines={2} />}
+        />
+      </Screen>
+    );
+  const { type, name, memberIds } = channel.data;
+  const invited = new Set(memberIds);
+  const others = directory.data.active.filter(({ id }) => id !== me.id && invited.has(id));
+  return (
+    <NewEvent
+      title={type === 'channel' ? joinText.meetingOf(capitalise(name)) : ''}
+      attendees={formatAddresses(others)}
+    />
+  );
+}
+
+/**
+ * Takes `{ id, occurrence? }` to edit, or `{ channelId }` to invite a conversation's members;
+ * else any of `day`, `time`, `title` and `attendees` to start from.
+ */
+export function EventEditorScreen({ route: { params = {} } }) {
+  if (params.id) return <SavedEvent {...params} />;
+  return params.channelId ? <ChannelEvent {...params} /> : <NewEvent {...params} />;
+}

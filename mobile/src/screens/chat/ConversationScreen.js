@@ -1,6 +1,8 @@
-import { Avatar } from '../../components/Avatar';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { FacePile } from '../../components/FacePile';
 import { Header } from '../../components/Header';
+import { Icon } from '../../components/Icon';
+import { FaceLink } from '../../components/PersonLink';
 import { Tap } from '../../components/Tap';
 import { Span } from '../../components/Text';
 import { channelText, chatText } from '../../strings/chat';
@@ -24,7 +26,8 @@ function ConversationHeader({ channel, onOpenDetails }) {
     const partner = partnerIn(channel);
     return (
       <Header title={channel.name} subtitle={partner.disabled ? channelText.closed : partner.title}>
-        {detailsButton(<Avatar {...partner} />)}
+        <FaceLink person={partner} size={40} />
+        {detailsButton(<Icon as={EllipsisVertical} tone="textMuted" />)}
       </Header>
     );
   }

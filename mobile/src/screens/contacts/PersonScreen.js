@@ -19,6 +19,7 @@ import { Text } from '../../components/Text';
 import { useOpenFile } from '../../hooks/useOpenFile';
 import { commonText } from '../../strings/common';
 import { personText } from '../../strings/contacts';
+import { Dealings } from './components/Dealings';
 import { DuplicateWarning } from './components/DuplicateWarning';
 import { AddContactButton, RemoveContactButton } from './components/KeepingButtons';
 import { PersonHeading } from './components/PersonHeading';
@@ -55,7 +56,8 @@ function WhoEdits({ ownerId }) {
 export function PersonScreen({ route: { params = {} }, navigation }) {
   const query = usePerson(params);
   const { id, ownerId, waiting } = query.data ?? {};
-  const mine = ownerId === useMe().id;
+  const me = useMe();
+  const mine = ownerId === me.id;
 
   function edit() {
     // The address that led here may be edited away.
@@ -91,6 +93,7 @@ export function PersonScreen({ route: { params = {} }, navigation }) {
                 <AddContactButton person={person} />
               </>
             )}
+            {id !== me.id && person.emails.length > 0 && <Dealings emails={person.emails} />}
             {!mine && Boolean(id) && <WhoEdits ownerId={ownerId} />}
           </FormScroll>
         )}

@@ -11,6 +11,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { Alerts } from './components/Alerts';
 import { FollowUps } from './components/FollowUps';
 import { Greeting } from './components/Greeting';
+import { Mentions } from './components/Mentions';
 import { SummaryCard } from './components/SummaryCard';
 import { TodoList } from './components/TodoList';
 
@@ -52,11 +53,13 @@ export function TodayScreen() {
               <View className={column}>
                 <SummaryCard summary={summary} />
                 <Alerts alerts={alerts} />
+                {wide && <Mentions />}
                 {wide && <FollowUps toAnswer={toAnswer} awaited={awaited} />}
               </View>
               <View className={column}>
                 <TodaysEvents events={events} />
                 <TodoList todos={todos} today={today} />
+                {!wide && <Mentions />}
                 {!wide && <FollowUps toAnswer={toAnswer} awaited={awaited} />}
               </View>
             </View>

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { withReaction } from '@turna/common/chat/rules';
+import { searchableText, withReaction } from '@turna/common/chat/rules';
 import { chatLimits } from '@turna/common/limits';
 import { lexemesOf } from '@turna/common/search/lexemes';
 import { conflict, invalid, notFound, Refusal } from '../../core/errors.js';
@@ -30,8 +30,8 @@ function refuseIfEmpty(text, files, mail) {
   if (!text.trim() && files.length === 0 && !mail) throw invalid('text', 'Mesaj boş olamaz');
 }
 
-const lexemesFor = (text, files, mail) =>
-  lexemesOf([text, mail?.subject, ...files.map(({ fileName }) => fileName)].join('\n'));
+const lexemesFor = (text, attachments, mail) =>
+  lexemesOf(searchableText({ text, attachments, mail }));
 
 async function requireMailCard(space, actor, mailId) {
   const card = await lockMailToShare(space, actor.userId, mailId);

@@ -8,6 +8,7 @@ import { TextButton } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
 import { RESPONSE_LOOKS } from '../../../components/events/looks';
 import { Tag } from '../../../components/Labels';
+import { PersonLink } from '../../../components/PersonLink';
 import { GroupLabel } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { answerText, eventText } from '../../../strings/calendar';
@@ -23,15 +24,20 @@ function PersonRow({ person, hint }) {
       aria-label={label}
       className="min-h-14 flex-row items-center gap-3 px-3.5 py-2"
     >
-      <Avatar name={person.name} email={person.email} size={32} />
-      <View className="flex-1">
-        <Text weight="medium" lines={1}>
-          {isMe ? eventText.me(label) : label}
-        </Text>
-        <Text size="caption" tone="textMuted" lines={2} selectable>
-          {hint}
-        </Text>
-      </View>
+      <PersonLink
+        person={person}
+        className="-my-1 min-h-11 flex-1 flex-row items-center gap-3 rounded-thumb"
+      >
+        <Avatar name={person.name} email={person.email} size={32} />
+        <View className="flex-1">
+          <Text weight="medium" lines={1}>
+            {isMe ? eventText.me(label) : label}
+          </Text>
+          <Text size="caption" tone="textMuted" lines={2} selectable>
+            {hint}
+          </Text>
+        </View>
+      </PersonLink>
       {person.response && (
         <Tag {...RESPONSE_LOOKS[person.response]}>{answerText.theirs[person.response]}</Tag>
       )}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -15,6 +16,7 @@ import { Text } from '../../../components/Text';
 import { SwitchRow } from '../../../components/Toggles';
 import { channelText } from '../../../strings/chat';
 import { commonText } from '../../../strings/common';
+import { joinText } from '../../../strings/joins';
 import { usePeople } from '../hooks/usePeople';
 import { ChannelFace } from './ChannelFace';
 import { ChannelFields, useChannelForm } from './ChannelFields';
@@ -69,6 +71,11 @@ export function ChannelSettings({ channel }) {
         )}
       </View>
       <CardList>
+        <CardRow
+          icon={CalendarPlus}
+          title={joinText.planMeeting}
+          onPress={() => navigation.push('EventEditor', { channelId })}
+        />
         <SwitchRow
           icon={BellOff}
           title={channelText.mute}

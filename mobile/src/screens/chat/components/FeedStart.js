@@ -2,6 +2,7 @@ import { formatMoment } from '@turna/common/format';
 import { ActivityIndicator, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { TextButton } from '../../../components/Button';
+import { PersonLink } from '../../../components/PersonLink';
 import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import { conversationText } from '../../../strings/chat';
@@ -24,13 +25,18 @@ function ParentCard({ message }) {
         className="gap-2 rounded-card border border-border bg-surface p-3.5"
       >
         <View className="flex-row items-center gap-2.5">
-          <Avatar {...author} size={36} />
-          <View className="flex-1">
-            <Text weight="semibold">{author.name}</Text>
-            <Text size="meta" tone="textMuted">
-              {formatMoment(message.createdAt, clock)}
-            </Text>
-          </View>
+          <PersonLink
+            person={author}
+            className="-my-1 min-h-11 flex-1 flex-row items-center gap-2.5 rounded-thumb"
+          >
+            <Avatar {...author} size={36} />
+            <View className="flex-1">
+              <Text weight="semibold">{author.name}</Text>
+              <Text size="meta" tone="textMuted">
+                {formatMoment(message.createdAt, clock)}
+              </Text>
+            </View>
+          </PersonLink>
           {!message.deleted && <MoreButton message={message} className="-my-1 -mr-2" />}
         </View>
         <MessageContent message={message} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { mayRemoveMembers } from '@turna/common/chat/rules';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
@@ -15,6 +16,7 @@ import { PersonRow } from './PersonRow';
 
 /** A channel's members. The children scroll above them. */
 export function MemberList({ channel, children }) {
+  const navigation = useNavigation();
   const { myId, membersOf } = usePeople();
   const { listEnd } = useLayout();
   const removeMember = useWrite('removeChatMember');
@@ -24,29 +26,45 @@ export function MemberList({ channel, children }) {
   const isChannel = channel.type === 'channel';
   const mayRemove = isChannel && mayRemoveMembers(myId, channel, activeIds);
 
-  const endOf = (person) => (
-    <>
-      {isChannel && person.id === channel.createdBy && (
-        <Tag hue="accent">{channelText.creator}</Tag>
-      )}
-      {person.id === myId && <Tag>{chatText.you}</Tag>}
-      {mayRemove && person.id !== myId && (
-        <IconButton
-          kind="quiet"
-          icon={UserRoundMinus}
-          label={channelText.removePerson(person.name)}
-          onPress={() => setUnwanted(person)}
+  // The button lies over the row, since a control cannot hold another.
+  function renderItem({ item: person }) {
+    const removable = mayRemove && person.id !== myId;
+    const tags = (
+      <>
+        {isChannel && person.id === channel.createdBy && (
+          <Tag hue="accent">{channelText.creator}</Tag>
+        )}
+        {person.id === myId && <Tag>{chatText.you}</Tag>}
+        {removable && <View className="w-11" />}
+      </>
+    );
+    return (
+      <View className="justify-center">
+        <PersonRow
+          person={person}
+          role="link"
+          end={tags}
+          onPress={() => navigation.push('Person', { id: person.id })}
         />
-      )}
-    </>
-  );
+        {removable && (
+          <IconButton
+            kind="quiet"
+            icon={UserRoundMinus}
+            label={channelText.removePerson(person.name)}
+            className="absolute right-4"
+            onPress={() => setUnwanted(person)}
+          />
+        )}
+      </View>
+    );
+  }
 
   return (
     <View className="w-full max-w-[560px] flex-1 self-center">
       <FlashList
         data={members}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <PersonRow person={item} end={endOf(item)} />}
+        renderItem={renderItem}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: listEnd }}
         ListHeaderComponent={

@@ -5,6 +5,7 @@ import { Span, Text } from '../../../components/Text';
 import { conversationText } from '../../../strings/chat';
 import { usePane } from '../hooks/pane';
 import { ChatFile } from './ChatFile';
+import { MailCard } from './MailCard';
 
 function Words({ message: { text, editedAt, authorId } }) {
   const { members, people } = usePane();
@@ -31,6 +32,7 @@ export function MessageContent({ message }) {
   if (message.deleted) return <Text tone="textMuted">{conversationText.deleted}</Text>;
   return (
     <>
+      {message.mail && <MailCard message={message} />}
       {message.attachments.map((file) => (
         <ChatFile key={file.id} file={file} message={message} />
       ))}

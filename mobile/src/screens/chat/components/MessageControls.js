@@ -17,7 +17,7 @@ export function Holdable({ message, className, children }) {
   const open = () => message.deleted || openSheet('actions', message);
   return (
     <Pressable
-      accessible={message.attachments.length === 0}
+      accessible={message.attachments.length === 0 && !message.mail}
       accessibilityActions={[{ name: 'longpress', label: messageActionText.more }]}
       onAccessibilityAction={open}
       tabIndex={hasMouse ? -1 : undefined}

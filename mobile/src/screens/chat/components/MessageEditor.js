@@ -24,7 +24,7 @@ export function MessageEditor({ message, onDone }) {
         autoFocus
         label={composerText.editing}
         text={text}
-        withFiles={message.attachments.length > 0}
+        withFiles={message.attachments.length > 0 || Boolean(message.mail)}
         end={<IconButton kind="quiet" icon={X} label={commonText.cancel} onPress={onDone} />}
         submit={{ icon: Check, label: commonText.save }}
         onChange={setText}

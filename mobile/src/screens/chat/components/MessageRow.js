@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { formatNearDay, formatTime } from '@turna/common/format';
 import { hueOf } from '@turna/common/people';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
+import { FaceLink } from '../../../components/PersonLink';
 import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import { chatText, conversationText } from '../../../strings/chat';
@@ -47,6 +48,7 @@ function Footer({ message, mine, stamped }) {
 }
 
 function Row({ message, newDay, firstUnread, opens, closes, sought }) {
+  const navigation = useNavigation();
   const { people, clock } = usePane();
   const { wide, gutter } = useLayout();
   const author = people.personOf(message.authorId);
@@ -63,13 +65,14 @@ function Row({ message, newDay, firstUnread, opens, closes, sought }) {
         className={`group flex-row gap-2 py-0.5 ${opens ? 'mt-1.5' : ''} ${mine ? 'justify-end' : ''}`}
       >
         {sought && <View className="absolute -inset-x-2 -inset-y-0.5 rounded-field bg-accent/15" />}
-        {!mine && <View className="w-8">{opens && <Avatar {...author} size={32} />}</View>}
+        {!mine && <View className="w-8">{opens && <FaceLink person={author} size={32} />}</View>}
         <View
           className={`max-w-[560px] shrink ${wide ? 'w-[65%]' : 'w-[82%]'} ${mine ? 'items-end' : 'items-start'}`}
         >
           {opens && !mine && (
             <View className="mb-1 max-w-full flex-row items-center gap-1.5">
               <Text
+                onPress={() => navigation.push('Person', { id: author.id })}
                 size="caption"
                 weight="semibold"
                 tone={tonesOf(hueOf(author.email)).ink}

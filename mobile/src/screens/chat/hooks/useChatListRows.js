@@ -1,5 +1,5 @@
 import { nameFilter, nameKey } from '@turna/common/turkish';
-import { useChatSearch } from '../../../api/chat/messageHooks';
+import { useChatSearch } from '../../../api/chat/search';
 import { useDirectory } from '../../../api/directory/hooks';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { chatText } from '../../../strings/chat';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatAddresses } from '@turna/common/addresses';
 import { formatPhone } from '@turna/common/phone';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
@@ -38,8 +39,7 @@ export function useReach() {
       const [{ value, title }] = choices;
       if (action === 'call') return openLink(`tel:${value}`);
       if (action === 'copy') return copy(title);
-      const to =
-        contact.name === value ? value : `"${contact.name.replaceAll('"', '')}" <${value}>`;
+      const to = formatAddresses([{ name: contact.name, email: value }]);
       return navigation.push('Compose', { to });
     },
     [navigation, openLink, copy],

@@ -24,11 +24,8 @@ function remoteStyle(html, number, uri) {
 }
 
 /** A mail's remote images. Nothing is asked for before `show()`, and then only of our own server. */
-export function useRemoteImages({ id, bodyHtml, remoteImageCount }) {
-  const paths = Array.from(
-    { length: remoteImageCount },
-    (_, number) => `/messages/${id}/images/${number}`,
-  );
+export function useRemoteImages({ id, path = `/messages/${id}`, bodyHtml, remoteImageCount }) {
+  const paths = Array.from({ length: remoteImageCount }, (_, number) => `${path}/images/${number}`);
   const [wanted, setWanted] = useState(false);
   const queries = useFileImages(paths, { enabled: wanted, meta: { transient: true } });
   const failed = queries.filter((query) => query.isError);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { withoutRepeats } from '@turna/common/addresses';
 import { dayOf } from '@turna/common/days';
 import { formatDay, formatMoment, formatTime } from '@turna/common/format';
 import { labelOf } from '@turna/common/people';
@@ -8,43 +9,53 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useMe } from '../../../api/profile/hooks';
 import { Avatar } from '../../../components/Avatar';
-import { TextButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { PersonLink } from '../../../components/PersonLink';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { useClock } from '../../../hooks/useClock';
 import { useLayout } from '../../../hooks/useLayout';
 import { mailText, messageText } from '../../../strings/mail';
 
-const inFull = (addresses) =>
-  addresses.map(({ name, email }) => [name, email].filter(Boolean).join(' · ')).join('\n');
-
 const fullMoment = (instant, timeZone) =>
   `${formatDay(dayOf(instant, timeZone))} ${formatTime(instant, timeZone)}`;
 
-function Details({ message: { from, to, cc, bcc, receivedAt }, timeZone }) {
-  const rows = [
-    [messageText.from, inFull([from])],
-    [messageText.to, inFull(to)],
-    [messageText.cc, inFull(cc)],
-    [messageText.bcc, inFull(bcc)],
-    [messageText.date, fullMoment(receivedAt, timeZone)],
-  ];
+const Fact = ({ label, children }) => (
+  <View className="flex-row gap-2">
+    <Text size="caption" tone="textMuted" className="min-w-14 py-[13px]">
+      {label}
+    </Text>
+    <View className="flex-1 justify-center">{children}</View>
+  </View>
+);
+
+function Details({ message: { from, to, cc, bcc = [], receivedAt }, timeZone }) {
+  const lists = Object.entries({ from: [from], to, cc, bcc }).filter(([, people]) =>
+    people.some(labelOf),
+  );
   return (
-    <Card className="gap-1.5 p-3.5">
-      {rows
-        .filter(([, value]) => value)
-        .map(([label, value]) => (
-          <View key={label} className="flex-row gap-2">
-            <Text size="caption" tone="textMuted" className="min-w-14">
-              {label}
-            </Text>
-            <Text size="caption" tone="textSoft" selectable className="flex-1">
-              {value}
-            </Text>
-          </View>
-        ))}
+    <Card className="px-3.5">
+      {lists.map(([field, people]) => (
+        <Fact key={field} label={messageText[field]}>
+          {withoutRepeats(people).map((person) => (
+            <PersonLink
+              key={person.email}
+              person={person}
+              className="min-h-11 justify-center rounded-thumb"
+            >
+              <Text size="caption" tone="accentText" selectable>
+                {[person.name, person.email].filter(Boolean).join(' · ')}
+              </Text>
+            </PersonLink>
+          ))}
+        </Fact>
+      ))}
+      <Fact label={messageText.date}>
+        <Text size="caption" tone="textSoft" selectable>
+          {fullMoment(receivedAt, timeZone)}
+        </Text>
+      </Fact>
     </Card>
   );
 }
@@ -101,13 +112,6 @@ export function SenderBlock({ message }) {
         </Tap>
       </View>
       {open && <Details message={message} timeZone={clock.timeZone} />}
-      {open && Boolean(message.from.email) && (
-        <TextButton
-          title={messageText.senderPage}
-          className="-my-3 self-start"
-          onPress={openSender}
-        />
-      )}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { View } from 'react-native';
 import { IconTile } from '../../../components/Icon';
+import { ShortList } from '../../../components/ShortList';
 import { Span, Text } from '../../../components/Text';
 import { warningText } from '../../../strings/assistant';
 import { alertText } from '../../../strings/today';
 import { DismissibleMail } from './DismissibleMail';
-import { ShortList } from './ShortList';
 
 export function Alerts({ alerts }) {
   if (alerts.length === 0) return null;

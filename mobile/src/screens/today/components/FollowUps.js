@@ -1,15 +1,15 @@
 import { dayOf, daysBetween } from '@turna/common/days';
 import { labelOf } from '@turna/common/people';
 import { View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
 import { Tag } from '../../../components/Labels';
+import { FaceLink } from '../../../components/PersonLink';
 import { Section } from '../../../components/Section';
+import { ShortList } from '../../../components/ShortList';
 import { Text } from '../../../components/Text';
 import { useClock } from '../../../hooks/useClock';
 import { mailText } from '../../../strings/mail';
 import { followUpText } from '../../../strings/today';
 import { DismissibleMail } from './DismissibleMail';
-import { ShortList } from './ShortList';
 
 const LONG_WAIT_DAYS = 2;
 const HIDDEN = { name: followUpText.hiddenRecipients, email: '' };
@@ -25,8 +25,7 @@ function FollowUpRow({ list, mail }) {
   const days = daysBetween(dayOf(mail.receivedAt, timeZone), today);
 
   return (
-    <DismissibleMail list={list} mail={mail}>
-      <Avatar {...others[0]} size={36} />
+    <DismissibleMail list={list} mail={mail} face={<FaceLink person={others[0]} size={36} />}>
       <View className="flex-1">
         <Text weight="medium" lines={1}>
           {others.map(labelOf).join(', ')}

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { dayOf, inZone } from '@turna/common/days';
 import { formatDay } from '@turna/common/format';
+import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
 import { useMe } from '../../../api/profile/hooks';
+import { IconButton } from '../../../components/Button';
+import { SearchButton } from '../../../components/SearchField';
 import { SettingsButton } from '../../../components/SettingsButton';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useClock';
 import { useLayout } from '../../../hooks/useLayout';
+import { everywhereText } from '../../../strings/joins';
 import { todayText } from '../../../strings/today';
 
 export function Greeting() {
@@ -14,10 +18,11 @@ export function Greeting() {
   const { displayName, timeZone } = useMe();
   const { wide, gutter } = useLayout();
   const now = useNow();
+  const search = { label: everywhereText.field, onPress: () => navigation.navigate('Search') };
 
   return (
     <View
-      className={`flex-row items-center gap-3 ${wide ? 'pb-4 pt-6' : 'py-3'}`}
+      className={`flex-row items-center ${wide ? 'pb-4 pt-6' : 'py-3'}`}
       style={{ paddingHorizontal: gutter }}
     >
       <View className="flex-1">
@@ -28,6 +33,13 @@ export function Greeting() {
           {todayText.greeting(inZone(now, timeZone).getHours(), displayName.split(' ')[0])}
         </Text>
       </View>
+      {wide ? (
+        <View className="w-72">
+          <SearchButton {...search} />
+        </View>
+      ) : (
+        <IconButton kind="quiet" icon={Search} {...search} />
+      )}
       {!wide && <SettingsButton onPress={() => navigation.navigate('Settings')} />}
     </View>
   );

@@ -7,11 +7,11 @@ import { useTodoWrites } from '../../../api/today/hooks';
 import { Card, CardRow } from '../../../components/Card';
 import { Chip } from '../../../components/Labels';
 import { Section } from '../../../components/Section';
+import { ShortList } from '../../../components/ShortList';
 import { Text } from '../../../components/Text';
 import { todoText } from '../../../strings/today';
 import { useTodoEditor } from '../hooks/useTodoEditor';
 import { groupTodos } from '../todoGroups';
-import { ShortList } from './ShortList';
 import { TodoRow } from './TodoRow';
 import { TodoSheet } from './TodoSheet';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatNearDay } from '@turna/common/format';
 import Clock from 'lucide-react-native/icons/clock';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import User from 'lucide-react-native/icons/user';
+import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import { View } from 'react-native';
 import { useUnsavedTodo } from '../../../api/today/hooks';
 import { IconButton, TextButton } from '../../../components/Button';
@@ -10,8 +10,11 @@ import { Tag } from '../../../components/Labels';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { CheckMark } from '../../../components/Toggles';
+import { useOpenChatMessage } from '../../../hooks/useOpenChatMessage';
 import { commonText } from '../../../strings/common';
+import { joinText } from '../../../strings/joins';
 import { todoText } from '../../../strings/today';
+import { TodoPeople } from './TodoPeople';
 
 function DueTag({ todo: { dueDate, done }, today }) {
   const day = formatNearDay(dueDate, today);
@@ -43,7 +46,9 @@ function UnsavedNote({ id }) {
 
 export function TodoRow({ todo, today, onTick, onEdit }) {
   const navigation = useNavigation();
-  const { id, text, people, dueDate, done, messageId } = todo;
+  const openChatMessage = useOpenChatMessage();
+  const { id, text, people, dueDate, done, messageId, chatMessage } = todo;
+  const tagged = dueDate !== null || people.length > 0;
 
   return (
     <View role="group" aria-label={text}>
@@ -57,29 +62,35 @@ export function TodoRow({ todo, today, onTick, onEdit }) {
         >
           <CheckMark checked={done} />
         </Tap>
-        <Tap
-          accessibilityHint={todoText.edit}
-          className="min-h-[52px] flex-1 justify-center gap-1 rounded-thumb py-2.5 pr-1"
-          onPress={() => onEdit(todo)}
-        >
-          <Text
-            weight="medium"
-            tone={done ? 'textMuted' : 'text'}
-            className={done ? 'line-through' : ''}
+        <View className="flex-1 pr-1">
+          <Tap
+            accessibilityHint={todoText.edit}
+            className={`justify-center rounded-thumb ${tagged ? '-mb-2.5 pb-3.5 pt-2.5' : 'min-h-[52px] py-2.5'}`}
+            onPress={() => onEdit(todo)}
           >
-            {text}
-          </Text>
-          {(dueDate !== null || people.length > 0) && (
-            <View className="flex-row flex-wrap gap-1.5">
+            <Text
+              weight="medium"
+              tone={done ? 'textMuted' : 'text'}
+              className={done ? 'line-through' : ''}
+            >
+              {text}
+            </Text>
+          </Tap>
+          {tagged && (
+            <View className="flex-row flex-wrap gap-1.5 pb-2.5">
               {dueDate && <DueTag todo={todo} today={today} />}
-              {people.map((name) => (
-                <Tag key={name} icon={User}>
-                  {name}
-                </Tag>
-              ))}
+              <TodoPeople todo={todo} />
             </View>
           )}
-        </Tap>
+        </View>
+        {chatMessage && (
+          <IconButton
+            kind="quiet"
+            icon={MessageSquareMore}
+            label={joinText.openChatSource}
+            onPress={() => openChatMessage(chatMessage)}
+          />
+        )}
         {messageId && (
           <IconButton
             kind="quiet"

@@ -1,12 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CardList } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { GroupLabel } from '../../../components/Section';
-import { Tap } from '../../../components/Tap';
-import { Text } from '../../../components/Text';
-import { todayText } from '../../../strings/today';
+import { CardList } from './Card';
+import { Icon } from './Icon';
+import { GroupLabel } from './Section';
+import { Tap } from './Tap';
+import { Text } from './Text';
+import { todayText } from '../strings/today';
 
 const STEP = 20;
 

@@ -1,0 +1,33 @@
+import { test } from '../support/screenshots.js';
+import { button, shown } from '../support/steps.js';
+
+const link = (scope, name) => scope.getByRole('link', { name }).first();
+
+test('a mention, a shared mail, the search and a person', async ({
+  page,
+  demo,
+  enterAs,
+  shoot,
+}) => {
+  await enterAs(demo.deniz);
+  const mentions = page.getByRole('region', { name: 'Sizden söz edenler' });
+  await mentions.scrollIntoViewIfNeeded();
+  await shoot('joins-mentions', mentions);
+  await link(mentions).click();
+  await shoot('joins-card', link(page, 'Paylaşılan e-posta'));
+  await link(page, 'Paylaşılan e-posta').click();
+  await button(page, /Gönderen ve alıcılar/).click();
+  await shoot('joins-shared-mail', shown(page, 'Sözleşme.pdf'));
+
+  await page.goto('/app/bugun/ara?q=mavi');
+  await shoot('joins-search', link(page, 'taşıma sözleşmesi'));
+  await link(page, /^Selin Koç/).click();
+  await shown(page, 'Son e-postalar').scrollIntoViewIfNeeded();
+  await shoot('joins-person', shown(page, 'Son e-postalar'));
+
+  await link(page.getByRole('region', { name: 'Son e-postalar' })).click();
+  await button(page, 'İleti işlemleri').click();
+  await button(page, 'Sohbette paylaş').click();
+  await page.getByRole('radio', { name: 'operasyon' }).click();
+  await shoot('joins-share', button(page, 'Paylaş: #operasyon'));
+});
