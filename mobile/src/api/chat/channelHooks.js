@@ -7,12 +7,15 @@ import { chatKeys } from './keys';
 import { channelEffects, withWaitingChannels } from './waitingChannels';
 import { MESSAGE_WRITES } from './waitingMessages';
 
+export const channelsQuery = ({ http }) => ({
+  queryKey: chatKeys.channels,
+  queryFn: async () => (await http.get('/channels')).items,
+});
+
 export function useChannels() {
-  const { http } = useSession();
   const waiting = useWaiting(...Object.keys(channelEffects), ...MESSAGE_WRITES);
   return useQuery({
-    queryKey: chatKeys.channels,
-    queryFn: async () => (await http.get('/channels')).items,
+    ...channelsQuery(useSession()),
     select: useCallback((channels) => withWaitingChannels(channels, waiting), [waiting]),
   });
 }

@@ -5,6 +5,7 @@ import { searchFilter } from '@turna/common/search/hits';
 import { lexemesOf } from '@turna/common/search/lexemes';
 import { askOrElse } from '../askOrElse';
 import { useSession } from '../session/context';
+import { channelsQuery } from './channelHooks';
 import { chatKeys } from './keys';
 import { syncHistory } from './syncHistory';
 
@@ -21,7 +22,7 @@ async function keptMessages({ http, queryClient }, scopes) {
 }
 
 async function searchDevice(session, typed) {
-  const channels = session.queryClient.getQueryData(chatKeys.channels) ?? [];
+  const channels = await session.queryClient.ensureQueryData(channelsQuery(session));
   const messages = await keptMessages(
     session,
     channels.map(({ id }) => ({ channelId: id, parentId: null })),
