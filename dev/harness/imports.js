@@ -25,6 +25,9 @@ export const mailWithFile = (subject, bytes) =>
     body: bytes.toString('base64').replace(/.{76}/g, '$&\r\n'),
   });
 
+export const mboxOf = (...mails) =>
+  mails.map((mail) => `From x@y Mon Mar  4 07:05:00 2019\n${mail.replaceAll('\r', '')}\n`).join('');
+
 export const importNow = async (admin, { id, userId }) =>
   (await admin.get(`/admin/mailboxes/${userId}/imports`)).items.find((job) => job.id === id);
 

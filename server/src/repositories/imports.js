@@ -33,8 +33,16 @@ export const listStaleUploads = (space, hours) =>
     [hours],
   );
 
+export const addUploadedBytes = async (space, id, bytes) =>
+  (
+    await space.row('UPDATE imports SET passed = passed + $2 WHERE id = $1 RETURNING passed', [
+      id,
+      bytes,
+    ])
+  ).passed;
+
 export const markImportRunning = (space, id) =>
-  space.run(`UPDATE imports SET state = 'running' WHERE id = $1`, [id]);
+  space.run(`UPDATE imports SET state = 'running', passed = 0 WHERE id = $1`, [id]);
 
 export const beginTurn = (space, id) =>
   space.row(

@@ -5,6 +5,7 @@ import {
   importMbox,
   importNow,
   mailWithFile,
+  mboxOf,
   oldMail,
   subjectsByFolder,
   uploadMbox,
@@ -18,8 +19,6 @@ import { serverForThisFile } from '../support.js';
 const turna = await serverForThisFile();
 const { admin, addUser, sql, organisation } = await turna.createCompany();
 
-const mboxOf = (...mails) =>
-  mails.map((mail) => `From x@y Mon Mar  4 07:05:00 2019\n${mail.replaceAll('\r', '')}\n`).join('');
 const meeting = {
   UID: 'eski-1',
   SUMMARY: 'Bütçe',

@@ -4,6 +4,7 @@ import { ListCard } from '../../components/ListCard.jsx';
 import { Person } from '../../components/Person.jsx';
 import { matching, SearchBox } from '../../components/SearchBox.jsx';
 import { Tags } from '../../components/Tag.jsx';
+import { LatestImport } from './import/ImportState.jsx';
 import { MailboxActions } from './MailboxActions.jsx';
 import { UseBar } from './UseBar.jsx';
 
@@ -23,7 +24,18 @@ const columns = [
     responsive: ['md'],
     render: ({ aliases }) => <Tags labels={aliases} most={1} />,
   },
-  { title: 'İşlemler', width: 100, render: (mailbox) => <MailboxActions mailbox={mailbox} /> },
+  {
+    title: 'Aktarım',
+    width: 160,
+    responsive: ['lg'],
+    render: (mailbox) => <LatestImport mailbox={mailbox} />,
+  },
+  {
+    key: 'actions',
+    title: 'İşlemler',
+    width: 100,
+    render: (mailbox) => <MailboxActions mailbox={mailbox} />,
+  },
 ];
 
 export function MailboxList() {

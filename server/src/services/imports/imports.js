@@ -20,8 +20,8 @@ const forOwner = ({ db }, actor, userId, work) =>
     return work ? work(space) : owner;
   });
 
-const audit = (space, actor, action, subjectId) =>
-  insertAuditEntry(space, { action, actorId: actor.userId, subjectId });
+const audit = (space, actor, action, subjectId, detail) =>
+  insertAuditEntry(space, { action, actorId: actor.userId, subjectId, detail });
 
 export async function requireImport(space, importId) {
   const job = await lockImport(space, importId);
@@ -33,7 +33,7 @@ const addImport = (context, actor, wanted) =>
   forOwner(context, actor, wanted.userId, async (space) => {
     const job = await insertImport(space, wanted);
     if (!job) throw conflict('Bu posta kutusuna bir sunucudan aktarım zaten sürüyor');
-    await audit(space, actor, 'importStarted', job.userId);
+    await audit(space, actor, 'importStarted', job.userId, job.source.host ?? job.source.fileName);
     if (job.state === 'running') await queueTurn(space, job.id);
     return job;
   });

@@ -3,8 +3,8 @@ import { importLimits, uploadLimits } from '@turna/common/limits';
 import { conflict, invalid } from '../../core/errors.js';
 import { startsLikeMbox } from '../../formats/mbox/read.js';
 import {
+  addUploadedBytes,
   insertPart,
-  listPartKeys,
   listStaleUploads,
   markImportRunning,
 } from '../../repositories/imports.js';
@@ -22,7 +22,7 @@ async function addPart(space, importId, part) {
   if (['stopped', 'failed'].includes(state)) throw conflict('Bu aktarım durduruldu');
   if (state !== 'uploading' || !(await insertPart(space, importId, part))) {
     await releaseFiles(space, [part.storageKey]);
-  } else if ((await listPartKeys(space, importId)).length * partBytes >= source.sizeBytes) {
+  } else if ((await addUploadedBytes(space, importId, part.sizeBytes)) === source.sizeBytes) {
     await markImportRunning(space, importId);
     await queueTurn(space, importId);
   }
@@ -46,8 +46,8 @@ export async function receivePart(context, actor, { id, number, sizeBytes, conte
     await inSpace((space) => endImport(space, id, { state: 'failed', failure: NOT_MBOX }));
     throw invalid('file', NOT_MBOX);
   }
-  return withNewFiles(context, organisation, [bytes], (space, [{ storageKey }]) =>
-    addPart(space, id, { number, storageKey }),
+  return withNewFiles(context, organisation, [bytes], (space, [file]) =>
+    addPart(space, id, { number, ...file }),
   );
 }
 

@@ -1,0 +1,44 @@
+import { randomBytes } from 'node:crypto';
+import { mailWithFile, mboxOf, oldMail } from '@turna/dev/harness/imports';
+import { calendarText, utcStamp } from '@turna/dev/harness/invitations';
+import { expect, test } from '../support/fixtures.js';
+import { chooseFile, openImports } from '../support/imports.js';
+import { DESKTOP } from '../support/panel.js';
+import { button, openTab, shown } from '../support/steps.js';
+
+test.use({ viewport: DESKTOP });
+
+test('an administrator brings mail and a calendar over, and the user reads the mail', async ({
+  page,
+  turna,
+  company,
+  deniz,
+  openAs,
+}) => {
+  const drawer = await openImports(page, turna, company.admin, 'Deniz Aksoy');
+  await drawer.getByLabel('IMAP sunucusu').fill('127.0.0.1');
+  await drawer.getByLabel('Bağlantı noktası').fill(String(turna.inboundPort));
+  await drawer.getByLabel('Eski hesabın şifresi').fill('eski');
+  await button(drawer, 'Aktarımı başlat').click();
+  await expect(drawer.getByText('Bu bir iç ağ adresi')).toBeVisible();
+
+  await chooseFile(drawer, 'mbox dosyası', 'yedek.pst', '!BDN');
+  await expect(drawer.getByLabel('yedek.pst')).toContainText('mbox dosyası değil');
+
+  const scan = mailWithFile('Tarama', randomBytes(6.5 * 1024 * 1024));
+  const offer = oldMail('Eski teklif', { body: 'Fiyatlarımız değişmedi.' });
+  await chooseFile(drawer, 'mbox dosyası', 'Inbox.mbox', mboxOf(scan, offer));
+  await expect(drawer.getByLabel('Inbox.mbox')).toContainText(/Tamamlandı.*2 ileti aktarıldı/);
+
+  const meeting = { UID: '1', SUMMARY: 'Bütçe', DTSTART: utcStamp(Date.now()), DURATION: 'PT1H' };
+  await chooseFile(drawer, 'Takvim', 'takvim.ics', calendarText('PUBLISH', [meeting]));
+  await expect(drawer.getByText('1 etkinlik aktarıldı')).toBeVisible();
+  await button(drawer, 'Kapat').click();
+  await expect(page.getByRole('row', { name: /Deniz Aksoy/ })).toContainText('Tamamlandı');
+
+  const app = await openAs(deniz);
+  await openTab(app, 'Posta');
+  await shown(app, 'Diğer').click();
+  await button(app, /Eski teklif/).click();
+  await expect(button(app, 'Taslak öner')).toBeVisible();
+});
