@@ -126,3 +126,9 @@ test('any day’s mail makes three to six lines that leave no mail out', async (
     ),
   );
 });
+
+test('on a crowded day bulk mail gives its line to an important thread', async () => {
+  const bulk = noted('bulk', { priority: 'canWait' });
+  const lines = await digest([...[...'abcdef'].map((id) => noted(id)), bulk]);
+  expect(lines.map((line) => line.sourceIds.join())).toEqual([...'abcde', 'f,bulk']);
+});

@@ -38,10 +38,8 @@ function opensWithName([first, second], context) {
   if (isFirstName(first.key) && !alsoWords.is(first.key)) return true;
   if (months.is(first.key) || places.is(first.key) || /[qwx]/.test(first.key)) return true;
   if (second && !first.mark && /^\p{Lu}\p{Ll}/u.test(second.text)) return true;
-  return (
-    context.includes(` ${first.text}`) &&
-    new RegExp(`[\\p{Ll},] ${first.text}(?!\\p{L})`, 'u').test(context)
-  );
+  const isMidSentence = (before) => /[\p{Ll},]/u.test(before.slice(-1));
+  return context.split(` ${first.text}`).slice(0, -1).some(isMidSentence);
 }
 
 /** A sentence as the second half of another. It keeps its capital for a name, which `context` may reveal. */

@@ -85,25 +85,31 @@ function threadLine(thread) {
   return line(name, noted.slice(name.length), [...new Set([mail, ...thread])]);
 }
 
+const isBulk = (mail) => !mail.suspicious && mail.priority === 'canWait';
+
+/** One line for the suspicious mail and one for the bulk mail, where there is any. */
+export function closingLines(mails) {
+  const [suspect, bulk] = [mails.filter((mail) => mail.suspicious), mails.filter(isBulk)];
+  return [suspect.length > 0 && suspectLine(suspect), bulk.length > 0 && bulkLine(bulk)].filter(
+    Boolean,
+  );
+}
+
 /**
  * A line for each thread that matters most, and one each for the remaining, the suspicious and
  * the bulk mail. A quiet day is filled out with its facts.
  */
 export function digest(mails, { today }) {
-  const suspect = mails.filter((mail) => mail.suspicious);
-  const bulk = mails.filter((mail) => !mail.suspicious && mail.priority === 'canWait');
-  const closing = [
-    suspect.length > 0 && suspectLine(suspect),
-    bulk.length > 0 && bulkLine(bulk),
-  ].filter(Boolean);
+  const threads = threadsOf(mails.filter((mail) => !mail.suspicious && !isBulk(mail)));
+  const usualRoom = mostBullets - closingLines(mails).length;
+  // Bulk mail gives up its own line before an important thread loses one.
+  const isCrowded = threads.length > usualRoom && threads[usualRoom - 1].some(isImportant);
+  const counted = isCrowded ? mails.filter(isBulk) : [];
+  const closing = closingLines(mails.filter((mail) => !counted.includes(mail)));
 
-  const threads = threadsOf(
-    mails.filter((mail) => !suspect.includes(mail) && !bulk.includes(mail)),
-  );
-  const room = mostBullets - closing.length;
-  const told = threads.length > room ? threads.slice(0, room - 1) : threads;
-  const rest = threads.slice(told.length).flat();
-
+  const told =
+    threads.length > usualRoom ? threads.slice(0, mostBullets - closing.length - 1) : threads;
+  const rest = [...threads.slice(told.length).flat(), ...counted];
   const lines = [...told.map(threadLine), ...(rest.length > 0 ? [restLine(rest)] : []), ...closing];
   return [...lines, ...quietDayLines(mails, today)].slice(0, Math.max(lines.length, fewestBullets));
 }

@@ -59,7 +59,7 @@ function joinNeighbours(matches, folded) {
 }
 
 /** Widens a day to its whole phrase: "en geç | cuma | günü saat 10.00'a kadar". */
-function withPhrase({ start, end, ending, day }, folded) {
+function withPhrase({ start, end, ending, day }, folded, isImplied) {
   const opening = DEADLINE_OPENING.exec(folded.slice(Math.max(0, start - 60), start));
   let phraseEnd = end;
   const take = (list) => {
@@ -88,6 +88,7 @@ function withPhrase({ start, end, ending, day }, folded) {
     phraseEnd,
     clockStart: hasClock ? clockStart : null,
     isDeadline,
+    isImplied,
     describes: describes && !isDeadline,
   };
 }
@@ -101,10 +102,9 @@ export function findDays(text, from) {
   if (!ANY_CUE.test(folded)) return [];
   const named = matchesOf(dayRules, folded, from);
   const matches = named.length > 0 ? named : matchesOf([timeOfDayRule], folded, from).slice(0, 1);
-  return joinNeighbours(matches, folded).map((match) => ({
-    ...withPhrase(match, folded),
-    isImplied: named.length === 0,
-  }));
+  return joinNeighbours(matches, folded).map((match) =>
+    withPhrase(match, folded, named.length === 0),
+  );
 }
 
 /** The day by which the words want something done, or null if they name none. */

@@ -3,6 +3,7 @@ import { formatNearDay } from '@turna/common/format';
 import { assistantLimits } from '@turna/common/limits';
 import { oneLine, shorten } from '@turna/common/text';
 import { z } from 'zod';
+import { closingLines } from '../builtIn/digest.js';
 import { quietDayLines } from '../builtIn/digestFacts.js';
 import { builtInEngine } from '../builtIn/engine.js';
 import { ask, filledUpTo, readPrompt, textUpTo, toInput } from './ask.js';
@@ -71,11 +72,9 @@ async function writeLines(modelServer, mails, { count, ...day }, options) {
  */
 export async function digest(modelServer, mails, day, options) {
   const told = mails.filter((mail) => !mail.suspicious && mail.priority !== 'canWait');
-  const plain = builtInEngine.digest(mails, day);
-  if (told.length === 0) return plain;
+  if (told.length === 0) return builtInEngine.digest(mails, day);
 
-  const isTold = (id) => told.some((mail) => mail.id === id);
-  const aside = plain.filter(({ sourceIds }) => sourceIds.length > 0 && !sourceIds.some(isTold));
+  const aside = closingLines(mails);
   const count = Math.min(told.length, mostBullets - aside.length);
   const lines = [...(await writeLines(modelServer, told, { ...day, count }, options)), ...aside];
   return [...lines, ...quietDayLines(mails, day.today)].slice(

@@ -23,16 +23,14 @@ function blocksOf(text) {
     (line, at) => at > 0 && /^\p{Ll}/u.test(line) && runsOn(lines[at - 1], line),
   );
   const blocks = [];
-  let paragraph = 0;
   let previous = '';
   for (const line of lines) {
     const last = blocks.at(-1);
     // "3. çeyrek raporu" opens with an ordinal, not with a list's number.
     const isListed = last?.isItem || last?.text.endsWith(':') || line.startsWith('1. ');
     const marker = (BULLET.exec(line) ?? (isListed ? NUMBERED.exec(line) : null))?.[0];
-    if (!line) paragraph += 1;
-    else if (!marker && isWrapped && runsOn(previous, line)) last.text += ` ${line}`;
-    else blocks.push({ text: line.slice(marker?.length), isItem: Boolean(marker), paragraph });
+    if (line && !marker && isWrapped && runsOn(previous, line)) last.text += ` ${line}`;
+    else if (line) blocks.push({ text: line.slice(marker?.length), isItem: Boolean(marker) });
     previous = line;
   }
   return blocks;
@@ -64,13 +62,13 @@ function split(text) {
   );
 }
 
-/** `[{ text, paragraph, line, isItem, isField }]`, where `line` numbers paragraphs' lines and items. */
+/** `[{ text, line, isItem, isField }]`, where `line` numbers paragraphs' lines and items. */
 export const readSentences = (text) =>
   blocksOf(text).flatMap((block, line) =>
     split(block.text)
       .filter((sentence) => /\p{L}/u.test(sentence))
       .map((sentence) => ({
-        ...block,
+        isItem: block.isItem,
         line,
         text: sentence,
         isField: FIELD.test(sentence) && !/[.!?]$/.test(sentence),

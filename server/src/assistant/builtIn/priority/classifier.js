@@ -5,6 +5,7 @@ import { wordsOf } from '../../text/words.js';
 /** Generated: each feature's weights for selling and for pressing mail, in tenths. */
 export const WEIGHTS_FILE = new URL('../../words/weights.tsv', import.meta.url);
 
+const SHORT_MAIL_FEATURES = 40;
 const WEIGHTS = new Map(
   readFileSync(WEIGHTS_FILE, 'utf8')
     .trim()
@@ -14,23 +15,24 @@ const WEIGHTS = new Map(
 );
 
 /** A word's first letters stand for its stem, and its last for its person, tense and case. */
-function featuresOfWord({ key }) {
-  if (/\d/.test(key)) return [key.replace(/\d+/g, '0').slice(0, 6)];
-  const endings = [3, 5]
-    .filter((length) => key.length > length + 2)
-    .map((length) => `-${key.slice(-length)}`);
-  return [key.slice(0, 5), ...endings];
+export function featuresOf(text) {
+  const features = new Set();
+  for (const { key } of wordsOf(text)) {
+    const isFigure = /\d/.test(key);
+    features.add(isFigure ? key.replace(/\d+/g, '0').slice(0, 6) : key.slice(0, 5));
+    if (!isFigure && key.length > 5) features.add(`-${key.slice(-3)}`);
+    if (!isFigure && key.length > 7) features.add(`-${key.slice(-5)}`);
+  }
+  return [...features];
 }
-
-export const featuresOf = (text) => [...new Set(wordsOf(text).flatMap(featuresOfWord))];
 
 /** How much a text sounds like selling, and like pressing business. Zero is undecided, and 2 is fairly sure. */
 export function soundOf(text) {
-  const features = featuresOf(text);
+  const weights = featuresOf(text).map((feature) => WEIGHTS.get(feature));
   const [selling, pressing] = [0, 1].map(
     (column) =>
-      features.reduce((sum, feature) => sum + (WEIGHTS.get(feature)?.[column] ?? 0), 0) /
-      Math.sqrt(Math.max(features.length, 40)),
+      weights.reduce((sum, pair) => sum + (pair?.[column] ?? 0), 0) /
+      Math.sqrt(Math.max(weights.length, SHORT_MAIL_FEATURES)),
   );
   return { selling, pressing };
 }

@@ -35,7 +35,7 @@ function addressParts(line, ownNames) {
     const role = phraseRole ?? roleOf(words[at], words[at + 1], parts.at(-1), ownNames);
     if (!role) break;
     if (list) at += list.opens(rest).split(' ').length - 1;
-    parts.push({ ...words[at], role, next: words[at + 1] });
+    parts.push({ role, next: words[at + 1], ...words[at] });
   }
   return parts;
 }

@@ -35,6 +35,12 @@ function clausesOf(sentence) {
       sentence,
       opensSentence: at === 0,
       mark: words[ends[at]]?.mark ?? text.at(-1),
+      // Filled in later. Copying clauses to add these would give each its own shape, which is slow.
+      index: 0,
+      previous: null,
+      unaddressed: own,
+      asks: [],
+      items: [],
     };
   });
 }
@@ -59,18 +65,16 @@ export function readText(text, { owner, language }) {
         '',
       );
       const spoken = languageOf(own, language);
-      return { ...sentence, text: own, language: spoken, grammar: GRAMMARS[spoken] };
+      const { line, isItem, isField } = sentence;
+      return { line, isItem, isField, text: own, language: spoken, grammar: GRAMMARS[spoken] };
     })
     .flatMap(clausesOf);
   const planted = clauses
     .filter((clause) => aimedAtMachine.isIn(clause.folded))
     .map((clause) => clause.sentence.line);
-  return {
-    audience,
-    addressee: audience === 'other' ? name : null,
-    clauses: clauses
-      .filter((clause) => clause.text && !planted.includes(clause.sentence.line))
-      .slice(0, MOST_CLAUSES)
-      .map((clause, index) => ({ ...clause, index })),
-  };
+  const kept = clauses
+    .filter((clause) => clause.text && !planted.includes(clause.sentence.line))
+    .slice(0, MOST_CLAUSES);
+  kept.forEach((clause, index) => Object.assign(clause, { index, previous: kept[index - 1] }));
+  return { audience, addressee: audience === 'other' ? name : null, clauses: kept };
 }

@@ -59,11 +59,9 @@ function listedAsk(clause, heading) {
  * or that of a name which opens the clause or an earlier one on its line.
  */
 export function withAsks({ audience, clauses }, mail) {
-  const read = [];
   let named = null;
   let heading = null;
-  for (const plain of clauses) {
-    const clause = { ...plain, previous: read.at(-1) };
+  for (const clause of clauses) {
     const { line, isItem } = clause.sentence;
     const address = readAddress(clause.text, mail.owner);
     if (!isItem) heading = null;
@@ -84,12 +82,10 @@ export function withAsks({ audience, clauses }, mail) {
       clause,
       heading: heading?.text,
     }));
-    clause.unaddressed = address.audience === 'reader' ? address.rest : clause.text;
-    clause.items = [];
+    if (address.audience === 'reader') clause.unaddressed = address.rest;
     if (heading && clause.opensSentence) heading.items.push(clause);
     if (!isItem && (clause.mark === ':' || /asagida|following|below/.test(clause.folded)))
       heading = clause;
-    read.push(clause);
   }
-  return read;
+  return clauses;
 }

@@ -41,7 +41,7 @@ function valueOf(pieces) {
   if (length > LONGEST || passages.length > MOST_PASSAGES) return -Infinity;
   const alone = pieces.filter((piece, at) => !follows(piece, pieces[at - 1]));
   return (
-    worthOf(pieces.flatMap((piece) => piece.facts)) +
+    worthOf(pieces) +
     Math.max(...passages.map(([piece]) => piece.row)) -
     COSTS.letter * length -
     COSTS.passage * passages.length -

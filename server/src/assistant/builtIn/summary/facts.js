@@ -71,15 +71,20 @@ export function factsIn(text, { topics, themes, receivedOn, isPromotion }) {
   return facts;
 }
 
-/** The worth of some facts together. One that is told twice counts once. */
-export function worthOf(facts) {
-  const seen = {};
+/** The worth of some pieces' facts together. One that is told twice counts once. */
+export function worthOf(pieces) {
+  const seen = new Map();
   let worth = 0;
-  for (const [type, value] of facts) {
-    const values = (seen[type] ??= []);
-    if (values.includes(value)) continue;
-    worth += WORTH[type].first * WORTH[type].share ** values.length;
-    values.push(value);
+  for (const { facts } of pieces) {
+    for (const [type, value] of facts) {
+      if (!seen.has(type))
+        seen.set(type, { values: [], next: WORTH[type].first, share: WORTH[type].share });
+      const told = seen.get(type);
+      if (told.values.includes(value)) continue;
+      told.values.push(value);
+      worth += told.next;
+      told.next *= told.share;
+    }
   }
   return worth;
 }

@@ -12,20 +12,27 @@ export const isPredicate = (word, previous) =>
  * comma ends one only after a predicate, and a sure verb ends one even where no comma was typed.
  */
 export function clauseEnds(words) {
-  const closes = words.map((word, at) => {
-    const trails = at > 0 && afterCommand.is(word.key) && !words[at - 1].mark;
+  const closes = (at) => {
+    const trails = at > 0 && !words[at - 1].mark && afterCommand.is(words[at].key);
     return (
-      isPredicate(word, words[at - 1]) || (trails && isPredicate(words[at - 1], words[at - 2]))
+      isPredicate(words[at], words[at - 1]) || (trails && isPredicate(words[at - 1], words[at - 2]))
     );
-  });
-  const lastPredicate = closes.lastIndexOf(true);
+  };
+  const hasPredicateFrom = (start) => words.findLast((_word, at) => at >= start && closes(at));
 
   return [...words.keys()].filter((at) => {
     const [{ key, mark }, next] = [words[at], words[at + 1]];
     if (!next) return false;
+    const isLinked = connectives.is(next.key) || /^(d[ae]|ona)$/.test(next.key);
+    if (!mark && !isLinked) {
+      const isSure =
+        (at > 0 && isSurelyCommand(words[at], words[at - 1])) ||
+        (isSurelyFinite(key) && hasPredicateFrom(at + 2));
+      return isSure && !embedding.is(next.key) && !afterCommand.is(next.key);
+    }
     if (mark === ';')
       return (
-        closes[at] ||
+        closes(at) ||
         (words.length - at > 2 &&
           at > 1 &&
           !/m[ae](n[iu]z[iu]?|s[iu](n[iu])?)$|^(olup|uzere|icin|ile)$/.test(key))
@@ -34,18 +41,11 @@ export function clauseEnds(words) {
     const mayDescribe =
       /(m[iu]s|[ae]c[ae]k)$/.test(key) ||
       (predicates.is(key) && !/^(var|yok|lazim|m[iu].*|ekte|sende)$/.test(key));
-    if (!closes[at] || (mayDescribe && (at === 0 || next.key === 've'))) return false;
+    if (!closes(at) || (mayDescribe && (at === 0 || next.key === 've'))) return false;
     if (/^m[iu]$/.test(key) && words.slice(at + 1).some((word) => /^m[iu]$/.test(word.key)))
       return false;
     if (mark) return /^[,:–—-]$/.test(mark);
-    if (/^(d[ae]|ona)$/.test(next.key) && at > 0 && commandOf(words[at], words[at - 1]))
-      return true;
     if (connectives.is(next.key)) return next.key !== 'sonra' || isSurelyFinite(key);
-    if (embedding.is(next.key) || afterCommand.is(next.key) || /^(ya|veya)$/.test(next.key))
-      return false;
-    return (
-      (at > 0 && isSurelyCommand(words[at], words[at - 1])) ||
-      (isSurelyFinite(key) && lastPredicate > at + 1)
-    );
+    return at > 0 && Boolean(commandOf(words[at], words[at - 1]));
   });
 }

@@ -55,7 +55,7 @@ function hasKnownStem(key) {
   // The past tense takes t only after a voiceless sound: "toplantı" and "üretim" are nouns.
   if (/[^cfhkpst]t[iu]([mkn]|n[iu]z|l[ae]r)?$/.test(key)) return false;
   for (let length = Math.min(key.length - 1, LONGEST_STEM); length > 1; length -= 1) {
-    if (verbOf(key.slice(0, length)) && TENSES.test(key.slice(length))) return true;
+    if (TENSES.test(key.slice(length)) && verbOf(key.slice(0, length))) return true;
   }
   return false;
 }
