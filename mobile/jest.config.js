@@ -12,12 +12,20 @@ const UNCOMPILED = [
 function project(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   const [compiledLibraries, ...otherPatterns] = transformIgnorePatterns;
+  const [babel, options] = transform['\\.[jt]sx?$'];
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeMocks.js'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/support/noStyles.js' },
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: {
+      // Jest runs no import() of its own.
+      'DatePickerSheet\\.js$': [
+        babel,
+        { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] },
+      ],
+      '\\.mjs$': [babel, options],
+    },
     transformIgnorePatterns: [
       compiledLibraries.replace('(?!(', `(?!(${UNCOMPILED.join('|')}|`),
       ...otherPatterns,

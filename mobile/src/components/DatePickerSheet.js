@@ -1,76 +1,21 @@
-import { weekdayNames } from '@turna/common/calendar/wording';
-import { formatDay } from '@turna/common/format';
-import { tr } from 'date-fns/locale/tr';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
-import { Calendar, LocaleConfig } from 'react-native-calendars';
-import { useClock } from '../hooks/useClock';
 import { commonText } from '../strings/common';
-import { IconButton } from './Button';
+import { Loaded } from './Loaded';
 import { Sheet } from './Sheet';
-import { Tap } from './Tap';
-import { Text } from './Text';
+import { Bone } from './Skeleton';
 
-const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+// Six weeks, so that the arrows stay under the thumb from month to month.
+const MONTH_HEIGHT = 332;
 
-const monthNames = Array.from({ length: 12 }, (_, month) => tr.localize.month(month));
-
-// The library itself tells screen readers of each new month.
-LocaleConfig.locales.tr = { ...LocaleConfig.locales[''], monthNames };
-LocaleConfig.defaultLocale = 'tr';
-
-function MonthHeader({ month, addMonth }) {
-  return (
-    <View className="gap-1 pb-1">
-      <View className="flex-row items-center justify-between">
-        <IconButton
-          kind="quiet"
-          icon={ChevronLeft}
-          label={commonText.previousMonth}
-          onPress={() => addMonth(-1)}
-        />
-        <Text size="heading">{month.toString('MMMM yyyy')}</Text>
-        <IconButton
-          kind="quiet"
-          icon={ChevronRight}
-          label={commonText.nextMonth}
-          onPress={() => addMonth(1)}
-        />
-      </View>
-      <View aria-hidden className="flex-row">
-        {weekdayNames.map((name) => (
-          <Text key={name} size="meta" tone="textMuted" className="flex-1 text-center">
-            {name}
-          </Text>
-        ))}
-      </View>
-    </View>
-  );
-}
-
-function lookOf({ selected, today }) {
-  if (selected) return { face: 'bg-accent', tone: 'onAccent' };
-  return today ? { face: 'bg-accentSoft', tone: 'accentText' } : { face: '', tone: 'text' };
-}
-
-function DayCell({ date, state, marking = {}, onPress }) {
-  const { face, tone } = lookOf(marking);
-  const disabled = state === 'disabled';
-  return (
-    <Tap
-      label={formatDay(date.dateString)}
-      aria-current={marking.selected ? 'date' : undefined}
-      disabled={disabled}
-      className={`h-11 w-11 items-center justify-center rounded-field ${face} ${disabled ? 'opacity-40' : ''}`}
-      onPress={() => onPress(date)}
-    >
-      <Text weight="medium" tone={tone}>
-        {date.day}
-      </Text>
-    </Tap>
-  );
-}
+/** The month's library is large, so browsers get it as a script of its own, after start-up. */
+export const monthGridQuery = {
+  queryKey: ['monthGrid'],
+  queryFn: () => import('./MonthGrid'),
+  staleTime: Infinity,
+  structuralSharing: false,
+  meta: { transient: true },
+};
 
 /**
  * A month to choose a day from; choosing closes it. `value`, `earliest` and `latest` are optional
@@ -78,37 +23,24 @@ function DayCell({ date, state, marking = {}, onPress }) {
  */
 export function DatePickerSheet({
   title = commonText.chooseDay,
-  value,
-  earliest,
-  latest,
   onChoose,
   onClose,
   children,
+  ...days
 }) {
-  const { today } = useClock();
-  const marks = { [today]: { today: true }, ...(value && { [value]: { selected: true } }) };
+  const query = useQuery(monthGridQuery);
 
-  function choose({ dateString }) {
+  function choose(day) {
     onClose();
-    onChoose(dateString);
+    onChoose(day);
   }
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {/* As high as six weeks, so that the arrows stay under the thumb from month to month. */}
-      <View className="min-h-[332px]">
-        <Calendar
-          hideExtraDays
-          firstDay={1}
-          current={value || earliest || today}
-          minDate={earliest}
-          maxDate={latest}
-          markedDates={marks}
-          theme={THEME}
-          customHeader={MonthHeader}
-          dayComponent={DayCell}
-          onDayPress={choose}
-        />
+      <View style={{ minHeight: MONTH_HEIGHT }}>
+        <Loaded query={query} skeleton={<Bone height={MONTH_HEIGHT} radius={18} />}>
+          {({ MonthGrid }) => <MonthGrid {...days} onChoose={choose} />}
+        </Loaded>
       </View>
       {children}
     </Sheet>

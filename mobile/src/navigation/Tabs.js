@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { SessionQueries } from '../api/session/context';
+import { usePrefetchQuery } from '@tanstack/react-query';
+import { SessionQueries, useSession } from '../api/session/context';
+import { monthGridQuery } from '../components/DatePickerSheet';
 import { useLayout } from '../hooks/useLayout';
 import { stackNameOf, tabs } from './areas';
 import { TabBar } from './TabBar';
@@ -11,6 +13,8 @@ const Tab = createBottomTabNavigator();
 export function Tabs() {
   const { wide } = useLayout();
   useNotifications();
+  // Now, so that a day can be picked offline later.
+  usePrefetchQuery(monthGridQuery, useSession().queryClient);
 
   return (
     <SessionQueries>
