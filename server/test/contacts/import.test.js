@@ -66,7 +66,7 @@ test('a file that cannot be read is refused with the cause', async () => {
   expect((await admin.call('POST', '/contacts/import', {})).status).toBe(400);
 });
 
-test('whatever the cards, no number or address is lost, and a second import changes nothing', () => {
+test('whatever the cards, no number or address is lost, and a second import changes nothing', async () => {
   const card = fc.record({
     name: fc.constantFrom('Ali Işık', 'ALİ IŞIK', 'Ece Su'),
     company: fc.constantFrom(null, 'A', 'B'),
@@ -76,12 +76,12 @@ test('whatever the cards, no number or address is lost, and a second import chan
   });
   const valuesOf = (contacts) =>
     new Set(contacts.flatMap(({ emails, phones }) => [...emails, ...phones]));
-  fc.assert(
-    fc.property(fc.array(card), (cards) => {
-      const { toStore, added } = planImport(cards, [], () => true);
+  await fc.assert(
+    fc.asyncProperty(fc.array(card), async (cards) => {
+      const { toStore, added } = await planImport(cards, [], () => true);
       expect(toStore).toHaveLength(added);
       expect(valuesOf(toStore)).toEqual(valuesOf(cards));
-      expect(planImport(cards, toStore, () => true).toStore).toEqual([]);
+      expect((await planImport(cards, toStore, () => true)).toStore).toEqual([]);
     }),
   );
 });

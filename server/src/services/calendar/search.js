@@ -3,6 +3,7 @@ import { DAY_MS, isoOf, rangeOf } from '@turna/common/calendar/times';
 import { listLimits } from '@turna/common/limits';
 import { eventFilter, nearestFirst } from '@turna/common/search/events';
 import { wholeList } from '../../core/paging.js';
+import { mapInTurns } from '../../core/turns.js';
 import { listWholeCalendar } from '../../repositories/calendar/events.js';
 import { firstOccurrences } from './reading.js';
 import { eventFor } from './series.js';
@@ -25,8 +26,8 @@ export async function searchEvents({ db }, actor, { q }) {
   const now = Date.now();
   const ahead = rangeOf(isoOf(now), isoOf(now + AHEAD_MS), actor.timeZone);
   const matches = eventFilter(q);
-  const found = calendar.flatMap((series) =>
+  const found = await mapInTurns(calendar, (series) =>
     matchesIn(series, matches, ahead).map((shown) => eventFor(actor, series, shown)),
   );
-  return wholeList(nearestFirst(found, now, actor.timeZone).slice(0, listLimits.usualPage));
+  return wholeList(nearestFirst(found.flat(), now, actor.timeZone).slice(0, listLimits.usualPage));
 }

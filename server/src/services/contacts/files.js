@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { fold } from '@turna/common/turkish';
 import { invalid } from '../../core/errors.js';
+import { mapInTurns } from '../../core/turns.js';
 import { writeVcard } from '../../formats/contacts/vcard.js';
 import { listContactsSince, raiseBookChangeNo } from '../../repositories/contacts/contacts.js';
 import { listGroups } from '../../repositories/contacts/groups.js';
@@ -31,7 +32,7 @@ export async function importContacts({ db, mailParser }, actor, { bytes, shared 
       ...(await listContactsSince(space, actor.userId)),
     ];
     const known = visible.filter((contact) => contact.shared || !sharing);
-    const { toStore, ...counts } = planImport(cards, known, isMine);
+    const { toStore, ...counts } = await planImport(cards, known, isMine);
     await storeContacts(space, actor, toStore, changeNo);
     return { ...counts, ...leftOut };
   });
@@ -44,7 +45,7 @@ export const exportContacts = ({ db }, actor, contactId) =>
     const contacts = contactId
       ? [await requireContact(space, actor, contactId)]
       : await listContactsSince(space, actor.userId);
-    const cards = contacts.map((contact) =>
+    const cards = await mapInTurns(contacts, (contact) =>
       writeVcard({ ...contact, groups: contact.groupIds.flatMap((id) => names.get(id) ?? []) }),
     );
     const bytes = Buffer.from(cards.join(''));

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { contactLimits } from '@turna/common/limits';
 import { nameKey } from '@turna/common/turkish';
+import { mapInTurns } from '../../core/turns.js';
 
 const TEXTS = ['company', 'title', 'notes'];
 const WAYS_TO_REACH = ['emails', 'phones'];
@@ -27,7 +28,7 @@ function completed(contact, card) {
  * Decides what each card of a file does to the `known` contacts: add one, complete one that
  * `isMine`, or nothing. It never overwrites. Gives the counts, and the contacts `toStore`.
  */
-export function planImport(cards, known, isMine) {
+export async function planImport(cards, known, isMine) {
   const byMark = new Map();
   const changed = new Set();
   const counts = { added: 0, updated: 0, unchanged: 0 };
@@ -55,7 +56,7 @@ export function planImport(cards, known, isMine) {
     return own ? 'updated' : 'added';
   }
 
-  for (const contact of known) remember({ contact, mine: isMine(contact) });
-  for (const card of cards) counts[take(card)] += 1;
+  await mapInTurns(known, (contact) => remember({ contact, mine: isMine(contact) }));
+  for (const outcome of await mapInTurns(cards, take)) counts[outcome] += 1;
   return { ...counts, toStore: [...changed].map(({ contact }) => contact) };
 }
