@@ -24,6 +24,7 @@ const anEvent = {
   location: null,
   notes: `Gündem: https://belge.example/1\nKatılın <${MEETING_LINK}>`,
   conferenceUrl: null,
+  busy: null,
   allDay: false,
   start: '2027-01-07T11:00:00.000Z',
   end: '2027-01-07T12:00:00.000Z',

@@ -201,3 +201,31 @@ test('a calendar file comes in through Ayarlar, beside the holidays', async ({ a
   await expect(app.getByRole('note')).toHaveText('ArifeYarım gün');
   await expect(button(app, 'Fuar, Tüm gün')).toBeVisible();
 });
+
+test('a proposed time is accepted, and a ticket is added, each from its mail', async ({
+  app,
+  deniz,
+  turna,
+}) => {
+  const day = dayFromNow(3);
+  const selin = { email: 'selin@mavikil.example' };
+  const { id } = await deniz.post('/events', meetingOn(day, 'Sözleşme', selin));
+  async function openMailWith(method, event) {
+    const afternoon = { DTSTART: utcStamp(at(day, '15:00')), DURATION: 'PT1H', ...event };
+    await turna.deliver(calendarMail(deniz.email, method, [afternoon]));
+    const [mail] = await deniz.mailIn('inbox');
+    await app.goto(`/app/posta/ileti/${mail.id}`);
+  }
+
+  await openMailWith('COUNTER', {
+    UID: `${id}@${deniz.email.split('@')[1]}`,
+    'ATTENDEE;PARTSTAT=TENTATIVE': `mailto:${selin.email}`,
+  });
+  await button(app, 'Kabul et').click();
+  await expect(app.getByRole('group', { name: 'Sözleşme' })).toContainText('15:00 – 16:00');
+  await expect.poll(() => eventsOf(deniz)).toMatchObject([{ start: at(day, '15:00') }]);
+
+  await openMailWith('PUBLISH', { UID: 'ucus', SUMMARY: 'İzmir uçuşu' });
+  await button(app, 'Takvime ekle').click();
+  await expect(shown(app, '1 etkinlik eklendi')).toBeVisible();
+});

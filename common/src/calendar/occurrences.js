@@ -5,11 +5,14 @@ import { formatTime } from '../format.js';
 import { repeatDays } from './recurrence.js';
 import { DAY_MS, dayIn, isoOf, msAt, touches } from './times.js';
 
-const DETAILS = ['title', 'location', 'notes', 'conferenceUrl', 'allDay', 'start', 'end'];
+const DETAILS = ['title', 'location', 'notes', 'conferenceUrl', 'busy', 'allDay', 'start', 'end'];
 
 /** What can differ between one occurrence and its series. */
 export const detailsOf = (event) =>
   Object.fromEntries(DETAILS.map((field) => [field, event[field] ?? null]));
+
+/** Whether an event takes up its people's time. Unless it says, an all-day one does not. */
+export const isBusy = ({ busy, allDay }) => busy ?? !allDay;
 
 export const lengthOf = ({ start, end }) => Date.parse(end) - Date.parse(start);
 

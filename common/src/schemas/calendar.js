@@ -58,6 +58,7 @@ export const eventFields = z.object({
   start: moment,
   end: moment,
   allDay: z.boolean().optional(),
+  busy: z.boolean().nullish(),
   location: line(locationLength).nullish(),
   notes: paragraphs(notesLength).nullish(),
   attendees: z
@@ -89,6 +90,8 @@ const details = z.object({
   location: z.string().nullable(),
   notes: z.string().nullable(),
   conferenceUrl: z.string().nullable(),
+  /** Null for the usual: busy unless all day. */
+  busy: z.boolean().nullable(),
   allDay: z.boolean(),
   start: moment,
   end: moment,
@@ -156,12 +159,15 @@ export const mailInvitation = z.object({
     'invited',
     'cancelled',
     'answered',
+    'offered',
     'superseded',
     'refused',
     'unreadable',
     'none',
   ]),
   event: event.nullable(),
+  /** The other time that an attendee asks for. */
+  proposal: details.pick({ allDay: true, start: true, end: true }).optional(),
 });
 
 export const calendarImport = z.object({

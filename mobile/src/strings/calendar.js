@@ -78,6 +78,7 @@ export const eventEditorText = {
   noRepeat: 'Yinelenmez',
   until: 'Son gün',
   endless: 'Süresiz',
+  busy: 'Meşgul göster',
   location: 'Yer',
   locationHint: 'Salon, adres ya da toplantı bağlantısı',
   attendeesHint: 'Ad ya da e-posta',
@@ -119,6 +120,11 @@ export const mailInvitationText = {
     refused: 'Gönderenin bu etkinlik için yetkisi doğrulanamadı. Takviminiz değişmedi.',
     unreadable: 'Bu davet okunamadığı için takviminize eklenmedi.',
   },
+  proposed: 'Önerilen zaman',
+  acceptProposal: 'Kabul et',
+  moved: 'Etkinlik önerilen zamana alındı',
+  offered: 'Ekte bir etkinlik var',
+  add: 'Takvime ekle',
   clash: (titles) => `Çakışıyor: ${titles.join(', ')}`,
 };
 

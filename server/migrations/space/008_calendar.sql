@@ -27,6 +27,8 @@ CREATE TABLE events (
   location text,
   notes text,
   conference_url text,
+  -- Null for the usual: busy unless all day.
+  busy boolean,
   all_day boolean NOT NULL,
   -- ISO instants in UTC, or days when all_day. Searches by time use calendar_entries.
   start text NOT NULL,
@@ -60,7 +62,9 @@ CREATE TABLE calendar_mails (
   arrival_no bigint GENERATED ALWAYS AS IDENTITY,
   outcome text NOT NULL DEFAULT 'pending',
   event_id uuid REFERENCES events ON DELETE SET NULL,
-  occurrence date
+  occurrence date,
+  -- The other time that an attendee asks for.
+  proposal jsonb
 );
 CREATE INDEX ON calendar_mails (user_id, arrival_no) WHERE outcome = 'pending';
 CREATE INDEX ON calendar_mails (event_id);

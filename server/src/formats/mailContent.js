@@ -33,6 +33,15 @@ async function toAttachment(
   };
 }
 
+/** Google, like Turna, sends an invitation twice: without a name beside the body, and as a file. */
+function withoutCalendarTwin(parts) {
+  const calendars = parts.filter(({ mimeType }) => CALENDAR_TYPES.includes(mimeType));
+  const textOf = ({ content }) => Buffer.from(content).toString().replaceAll('\r', '').trim();
+  const files = new Set(calendars.filter(({ filename }) => filename).map(textOf));
+  const twin = calendars.find((part) => !part.filename && files.has(textOf(part)));
+  return parts.filter((part) => part !== twin);
+}
+
 /** The body and files of a mail that postal-mime has read. */
 export async function contentOf(raw, email) {
   // Never normalised afterwards: that can merge a ">" with the mark that follows it, and reopen a tag.
@@ -41,7 +50,7 @@ export async function contentOf(raw, email) {
   );
   // The reader is shown the HTML part, so the assistant must not be told a different plain one.
   const text = (html && visibleText(html)) || email.text || '';
-  const parts = [...email.attachments, ...embeddedImages];
+  const parts = [...withoutCalendarTwin(email.attachments), ...embeddedImages];
   const content = {
     bodyHtml: html,
     bodyText: bodyOf(text.slice(0, mailLimits.bodyLength)).trimEnd(),

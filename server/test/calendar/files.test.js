@@ -1,7 +1,7 @@
 import { calendarText } from '@turna/dev/harness/invitations';
 import { expect, test } from 'vitest';
 import { serverForThisFile } from '../support.js';
-import { eventsOf, MEETING } from './support.js';
+import { eventsOf, MEETING, startsOf } from './support.js';
 
 const turna = await serverForThisFile();
 const company = await turna.createCompany();
@@ -72,10 +72,11 @@ test('an exported calendar imports as the same occurrences', async () => {
     timeZone: 'Europe/Berlin',
     repeat: { rule: 'FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,TH', until: '2037-04-20' },
   });
-  await ayse.patch(`/events/${id}`, { occurrence: '2037-01-15', title: 'Özel' });
+  await ayse.patch(`/events/${id}`, { occurrence: '2037-01-15', title: 'Özel', busy: false });
   await ayse.delete(`/events/${id}?occurrence=2037-04-06`);
   await ayse.post('/events', {
     title: 'Fuar',
+    busy: true,
     start: '2037-02-03',
     end: '2037-02-06',
     repeat: { rule: 'FREQ=YEARLY', until: '2038-02-03' },
@@ -90,7 +91,25 @@ test('an exported calendar imports as the same occurrences', async () => {
   ).toEqual([]);
   await upload(mert, file);
   const seenBy = async (user) =>
-    (await eventsOf(user)).map(({ title, notes, start, end }) => ({ title, notes, start, end }));
+    (await eventsOf(user)).map(({ title, notes, busy, start, end }) => [
+      title,
+      notes,
+      busy,
+      start,
+      end,
+    ]);
   expect(await seenBy(mert)).toHaveLength(16);
   expect(await seenBy(mert)).toEqual(await seenBy(ayse));
+});
+
+test.each([
+  ['FREQ=WEEKLY;INTERVAL=2;BYDAY=MO;WKST=SU', '2037-01-27'],
+  ['FREQ=MONTHLY;BYMONTHDAY=12', '2037-02-13'],
+  ['FREQ=YEARLY;BYMONTHDAY=12;BYMONTH=1', '2038-01-13'],
+])('an imported %s moves as a whole with its first day', async (RRULE, second) => {
+  const { admin } = await turna.createCompany();
+  await upload(admin, calendarText('PUBLISH', [{ 'DTSTART;VALUE=DATE': '20370112', RRULE }]));
+  const [{ id }] = await eventsOf(admin);
+  await admin.patch(`/events/${id}`, { start: '2037-01-13', end: '2037-01-14' });
+  expect((await startsOf(admin)).slice(0, 2)).toEqual(['2037-01-13', second]);
 });

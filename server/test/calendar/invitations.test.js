@@ -1,4 +1,4 @@
-import { calendarMail } from '@turna/dev/harness/invitations';
+import { calendarMail, calendarText } from '@turna/dev/harness/invitations';
 import { beforeEach, expect, test } from 'vitest';
 import { serverForThisFile } from '../support.js';
 import { calendarSentTo, eventsOf, mailCalendar, MEETING, startsOf } from './support.js';
@@ -203,5 +203,79 @@ test('an outsider answers for themselves only, and no mail edits an event of Tur
   expect(await reply(SELIN, SELIN, 'ACCEPTED')).toBe('superseded');
   await calendarSentTo(turna, SELIN, 3);
   await deniz.patch(`/events/${id}`, { attendees: attendees.slice(1) });
-  expect(await calendarSentTo(turna, SELIN, 4)).toMatch(/METHOD:CANCEL.*SEQUENCE:3/s);
+  const cancel = await calendarSentTo(turna, SELIN, 4);
+  expect(cancel).toMatch(/METHOD:CANCEL.*SEQUENCE:3.*ORGANIZER/s);
+  expect(cancel.match(/(?<=^ATTENDEE.*mailto:).*/gm)).toEqual([SELIN]);
+});
+
+test('an invitation that comes beside the body and as a file is listed once', async () => {
+  await mail('REQUEST', INVITATION);
+  const [{ id }] = await deniz.mailIn('inbox');
+  expect((await deniz.get(`/messages/${id}`)).attachments).toMatchObject([
+    { fileName: 'invite.ics' },
+  ]);
+});
+
+test('a series that is cut short loses its changed occurrences past the new end', async () => {
+  await mail('REQUEST', { ...INVITATION, RRULE: 'FREQ=WEEKLY' });
+  await mail('REQUEST', {
+    ...MOVED,
+    'RECURRENCE-ID': '20370126T110000Z',
+    DTSTART: '20370127T110000Z',
+  });
+  await mail('REQUEST', {
+    ...INVITATION,
+    SEQUENCE: 1,
+    RRULE: 'FREQ=WEEKLY;UNTIL=20370120T000000Z',
+  });
+  expect(await startsOf(deniz)).toEqual(['2037-01-12T11:00', '2037-01-19T11:00']);
+});
+
+const ALL_DAY = { DTSTART: undefined, DURATION: 'P1D', 'DTSTART;VALUE=DATE': '20370112' };
+
+test.each([
+  [{ TRANSP: 'OPAQUE' }, ['2037-01-12T11:00:00.000Z']],
+  [{ TRANSP: 'TRANSPARENT' }, []],
+  [{ TRANSP: 'OPAQUE', 'X-MICROSOFT-CDO-INTENDEDSTATUS': 'FREE' }, []],
+  [ALL_DAY, []],
+  [{ ...ALL_DAY, TRANSP: 'OPAQUE' }, ['2037-01-11T21:00:00.000Z']],
+])('an invitation with %j makes its reader busy from %j', async (lines, starts) => {
+  await mail('REQUEST', { ...INVITATION, ...lines });
+  const question = { userIds: [deniz.id], day: '2037-01-12', minutes: 30 };
+  const { people } = await company.admin.post('/events/availability', question);
+  expect(people[1].busy.map(({ start }) => start)).toEqual(starts);
+});
+
+test('a proposed time counts as an answer and is shown, but moves nothing', async () => {
+  await deniz.post('/events', { ...MEETING, attendees: [{ email: SELIN }] });
+  const [, UID] = (await calendarSentTo(turna, SELIN, 1)).match(/^UID:(.*)/m);
+  const counter = { ...MOVED, UID, SEQUENCE: 0, 'ATTENDEE;PARTSTAT=TENTATIVE': `mailto:${SELIN}` };
+  expect(await mail('COUNTER', counter, { from: STRANGER })).toEqual({
+    outcome: 'refused',
+    event: null,
+  });
+  expect(await mail('COUNTER', counter)).toMatchObject({
+    proposal: { start: '2037-01-13T11:00:00.000Z', end: '2037-01-13T12:00:00.000Z' },
+    event: { start: '2037-01-12T11:00:00.000Z', attendees: [{ response: 'tentative' }] },
+  });
+});
+
+test('a ticket’s flights are added only when its reader asks, once, and with nobody invited', async () => {
+  const flights = [INVITATION, { ...MOVED, UID: 'donus', ATTENDEE: `mailto:${STRANGER}` }];
+  const attachments = flights.map((flight) => ({
+    filename: `${flight.UID}.ics`,
+    content: calendarText('PUBLISH', [flight]),
+  }));
+  expect(await outcomeOf('PUBLISH', INVITATION, { icalEvent: undefined, attachments })).toBe(
+    'offered',
+  );
+  expect(await eventsOf(deniz)).toEqual([]);
+
+  const [{ id }] = await deniz.mailIn('inbox');
+  const path = `/messages/${id}/events`;
+  expect((await company.admin.call('POST', path)).status).toBe(404);
+  expect(await deniz.post(path)).toMatchObject({ imported: 2 });
+  expect(await deniz.post(path)).toMatchObject({ imported: 0, alreadyThere: 2 });
+  const own = { organiserId: deniz.id, attendees: [] };
+  expect(await eventsOf(deniz)).toMatchObject([own, own]);
 });

@@ -70,15 +70,15 @@ export function useEvent(id, occurrence = null) {
 /** The outbox's entries for an event, oldest first. */
 export const useWritesOf = (id) => useEventWrites().filter(({ payload }) => payload.id === id);
 
-/** Its data is `{ outcome, items }`, with the mail's event as the one item if there is any. */
+/** Its data is `{ outcome, proposal, items }`, with the mail's event as the one item if there is any. */
 export function useMailInvitation(messageId) {
   const { http } = useSession();
   return useEventQuery({
     queryKey: ['events', 'mail', messageId],
     async queryFn() {
-      const { outcome, event } = await http.get(`/messages/${messageId}/invitation`);
+      const { event, ...said } = await http.get(`/messages/${messageId}/invitation`);
       const { id, occurrence } = event ?? { id: messageId };
-      return { outcome, scope: { id, occurrence }, items: event ? [event] : [] };
+      return { ...said, scope: { id, occurrence }, items: event ? [event] : [] };
     },
   });
 }
@@ -99,6 +99,11 @@ export function useAvailability(question) {
 export function useImportCalendar() {
   const { http } = useSession();
   return useMutation({ mutationFn: (picked) => postFile(http, '/events/import', picked) });
+}
+
+export function useAddOfferedEvents(messageId) {
+  const { http } = useSession();
+  return useMutation({ mutationFn: () => http.post(`/messages/${messageId}/events`) });
 }
 
 export const useSaveEvent = () => useWrite('saveEvent');

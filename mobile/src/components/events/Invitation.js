@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { isBusy } from '@turna/common/calendar/occurrences';
+import { rangeOf, touches } from '@turna/common/calendar/times';
 import { formatEventTime, formatRepeat } from '@turna/common/calendar/wording';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -13,18 +15,23 @@ import { Tag } from '../Labels';
 import { AnswerButtons } from './AnswerButtons';
 import { hueOfEvent, paramsOfEvent } from './looks';
 
-const clash = (event, other) =>
-  other.id !== event.id &&
-  other.response !== 'declined' &&
-  !(event.allDay || other.allDay) &&
-  other.start < event.end &&
-  event.start < other.end;
+function clashesOf(event, others, timeZone) {
+  if (!isBusy(event)) return [];
+  const range = rangeOf(event.start, event.end, timeZone);
+  return others.filter(
+    (other) =>
+      other.id !== event.id &&
+      other.response !== 'declined' &&
+      isBusy(other) &&
+      touches(other, range),
+  );
+}
 
 /** An event in a card of another screen: it opens the event, and an invitee can answer in place. */
 export function Invitation({ event, onAnswered }) {
   const navigation = useNavigation();
   const { timeZone } = useClock();
-  const clashing = useNearEvents().data?.items.filter((other) => clash(event, other)) ?? [];
+  const clashing = clashesOf(event, useNearEvents().data?.items ?? [], timeZone);
   const facts = [
     formatEventTime(event, timeZone),
     event.repeat && formatRepeat(event.repeat),

@@ -1,15 +1,23 @@
 import { CALENDAR_TYPES } from '@turna/common/calendar/fileTypes';
+import { sameTimes } from '@turna/common/calendar/occurrences';
 import { useMailInvitation } from '../../api/calendar/hooks';
 import { mailInvitationText } from '../../strings/calendar';
 import { Card } from '../Card';
 import { Bone } from '../Skeleton';
 import { Text } from '../Text';
 import { Invitation } from './Invitation';
+import { OfferedEvents } from './OfferedEvents';
+import { ProposedTime } from './ProposedTime';
 
 function InvitationCard({ messageId }) {
   const { data, error } = useMailInvitation(messageId);
-  const { outcome, items: [event] = [] } = data ?? { outcome: error ? 'none' : 'pending' };
+  const {
+    outcome,
+    proposal,
+    items: [event] = [],
+  } = data ?? { outcome: error ? 'none' : 'pending' };
   if (outcome === 'none') return null;
+  if (outcome === 'offered') return <OfferedEvents key={messageId} messageId={messageId} />;
   if (outcome === 'pending') return <Bone height={132} radius={18} />;
 
   const note = mailInvitationText.outcomes[outcome] ?? (!event && mailInvitationText.gone);
@@ -21,6 +29,9 @@ function InvitationCard({ messageId }) {
         </Text>
       )}
       {event && outcome !== 'cancelled' && <Invitation event={event} />}
+      {event && proposal && !sameTimes(event, proposal) && (
+        <ProposedTime event={event} proposal={proposal} />
+      )}
     </Card>
   );
 }

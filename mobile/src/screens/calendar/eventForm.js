@@ -59,6 +59,7 @@ export function valuesOf(event, timeZone) {
     attendees: attendees.map(({ name, email }) => ({ email, name })),
     when: {
       allDay,
+      busy: event.busy,
       start: allDay ? { day: start, time: MORNING[0] } : onClock(start, timeZone),
       end: allDay ? { day: addDays(end, -1), time: MORNING[1] } : onClock(end, timeZone),
       rule: repeat?.rule ?? '',
@@ -79,7 +80,15 @@ export const formSchema = (timeZone) =>
 export function changesOf(values, before, timeZone) {
   const groupsOf = ({ when, title, location, notes, attendees }) => {
     const { repeat, ...times } = timesOf(when, timeZone);
-    return [times, { repeat }, { title }, { location }, { notes }, { attendees }];
+    return [
+      times,
+      { repeat },
+      { busy: when.busy },
+      { title },
+      { location },
+      { notes },
+      { attendees },
+    ];
   };
   const unchanged = before ? groupsOf(before).map((group) => JSON.stringify(group)) : [];
   return Object.assign(

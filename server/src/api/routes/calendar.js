@@ -4,7 +4,7 @@ import { byId } from '@turna/common/schemas/fields';
 import { answerEvent, setReminder } from '../../services/calendar/attending.js';
 import { readAvailability } from '../../services/calendar/availability.js';
 import { exportCalendar, importCalendar } from '../../services/calendar/files.js';
-import { readInvitation } from '../../services/calendar/incomingMail.js';
+import { addOfferedEvents, readInvitation } from '../../services/calendar/incomingMail.js';
 import { changeEvent, createEvent, deleteEvent } from '../../services/calendar/organising.js';
 import { listEvents, readEvent, readHolidays } from '../../services/calendar/reading.js';
 import { searchEvents } from '../../services/calendar/search.js';
@@ -109,6 +109,14 @@ export const calendarRoutes = [
     params: byId,
     gives: schemas.mailInvitation,
     handle: (context, { actor, params }) => readInvitation(context, actor, params.id),
+  },
+  {
+    method: 'post',
+    path: '/messages/:id/events',
+    summary: "Add the events of a mail's calendar files that invite nobody, such as a ticket's",
+    params: byId,
+    gives: schemas.calendarImport,
+    handle: (context, { actor, params }) => addOfferedEvents(context, actor, params.id),
   },
   {
     method: 'get',

@@ -11,6 +11,7 @@ const { titleLength, locationLength, notesLength, mostAttendees, mostRepeats } =
 const UNREADABLE = 'Bilgileri okunamadı';
 const LONGEST_UID = 600;
 const HIGHEST_SEQUENCE = 2 ** 31 - 1;
+const BUSY_FIELDS = ['transp', 'x-microsoft-cdo-busystatus', 'x-microsoft-cdo-intendedstatus'];
 const CONFERENCE_FIELDS = ['conference', 'x-google-conference', 'x-microsoft-skypeteamsmeetingurl'];
 
 const textOf = (component, name) =>
@@ -56,6 +57,14 @@ function listedMoments(vevent, field, zones) {
   return properties.flatMap((property) => momentsOf(property, zones));
 }
 
+/** Outlook can call an event OPAQUE and free at once, so any one field's word for free counts. */
+function busyOf(vevent, { allDay }) {
+  const said = BUSY_FIELDS.map((field) => textOf(vevent, field)).join('');
+  const busy = !/FREE|TRANSPARENT/i.test(said);
+  const isUsual = !said || busy === !allDay;
+  return isUsual ? null : busy;
+}
+
 function detailsIn(vevent, zones) {
   const times = timesOf(vevent, zones);
   const links = CONFERENCE_FIELDS.map((field) => textOf(vevent, field));
@@ -64,6 +73,7 @@ function detailsIn(vevent, zones) {
     location: lineOf(vevent, 'location', locationLength) || null,
     notes: shorten(textOf(vevent, 'description'), notesLength) || null,
     conferenceUrl: links.find((link) => /^https:\/\/\S{1,2000}$/.test(link)) ?? null,
+    busy: busyOf(vevent, times),
     repeat: vevent.hasProperty('recurrence-id') ? null : repeatOf(vevent, times),
     leftOut: listedMoments(vevent, 'exdate', zones),
     added: listedMoments(vevent, 'rdate', zones),

@@ -7,7 +7,7 @@ import { eventTimes, moment as usableMoment } from '@turna/common/schemas/calend
 
 const DAY_PARTS = ['BYMONTH', 'BYWEEKNO', 'BYYEARDAY', 'BYMONTHDAY', 'BYDAY', 'BYSETPOS'];
 const TIME_PARTS = ['BYHOUR', 'BYMINUTE', 'BYSECOND'];
-const WEEK_STARTS = [null, 'SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
+const WEEKDAYS = [null, 'SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
 /** Why an event cannot be taken, in Turkish. */
 export class Unusable extends Error {}
@@ -80,6 +80,19 @@ function lastDayOf({ count, until }, rule, times) {
   return days.at(-1);
 }
 
+/** Outlook and Google restate the first day in a rule, which would pin a series that is moved later. */
+function withoutFirstDay(rule, { start, timeZone }) {
+  const day = dayIn(start, timeZone);
+  const [, month, date] = day.split('-').map(Number);
+  const weekday = WEEKDAYS[new Date(day).getUTCDay() + 1];
+  const restated = {
+    WEEKLY: `;BYDAY=${weekday}(;WKST=..)?$`,
+    MONTHLY: `;BYMONTHDAY=${date}$`,
+    YEARLY: `;BYMONTH=${month}(;BYMONTHDAY=${date})?$`,
+  }[rule.split(/[=;]/)[1]];
+  return restated ? rule.replace(new RegExp(restated), '') : rule;
+}
+
 /** A VEVENT's RRULE as `{ rule, until }`, or null if it has none. */
 export function repeatOf(vevent, times) {
   const recur = vevent.getFirstPropertyValue('rrule');
@@ -92,11 +105,11 @@ export function repeatOf(vevent, times) {
     `FREQ=${freq}`,
     interval > 1 && `INTERVAL=${interval}`,
     ...DAY_PARTS.map((part) => parts[part] && `${part}=${parts[part]}`.replaceAll('+', '')),
-    freq === 'WEEKLY' && interval > 1 && WEEK_STARTS[wkst] !== 'MO' && `WKST=${WEEK_STARTS[wkst]}`,
+    freq === 'WEEKLY' && interval > 1 && WEEKDAYS[wkst] !== 'MO' && `WKST=${WEEKDAYS[wkst]}`,
   ]
     .filter(Boolean)
     .join(';');
   if (!KNOWN_RULE.test(rule) || vevent.getAllProperties('rrule').length > 1)
     throw new Unusable('Yineleme kuralı desteklenmiyor');
-  return { rule, until: lastDayOf(recur, rule, times) };
+  return { rule: withoutFirstDay(rule, times), until: lastDayOf(recur, rule, times) };
 }

@@ -1,4 +1,4 @@
-import { occurrenceOf, timesOn } from '@turna/common/calendar/occurrences';
+import { isBusy, occurrenceOf, timesOn } from '@turna/common/calendar/occurrences';
 import { isDay, isoOf } from '@turna/common/calendar/times';
 import { inZone } from '@turna/common/days';
 import ICAL from 'ical.js';
@@ -41,7 +41,8 @@ function repetition(series) {
 }
 
 function vevent(series, day, method) {
-  const { title, location, notes, conferenceUrl, start, end } = occurrenceOf(series, day);
+  const event = occurrenceOf(series, day);
+  const { title, location, notes, conferenceUrl, start, end } = event;
   const tzid = zoneOf(series);
   const attendees = series.attendees.map((attendee) =>
     person('attendee', attendee, {
@@ -60,6 +61,7 @@ function vevent(series, day, method) {
     text('location', location),
     text('description', notes),
     conferenceUrl && ['conference', {}, 'uri', conferenceUrl],
+    text('transp', isBusy(event) ? 'OPAQUE' : 'TRANSPARENT'),
     text('status', method === 'CANCEL' ? 'CANCELLED' : 'CONFIRMED'),
     attendees.length > 0 && person('organizer', series.organiser),
     ...attendees,
@@ -67,26 +69,27 @@ function vevent(series, day, method) {
   return ['vevent', properties.filter(Boolean), []];
 }
 
-function veventsOf(series, { method, occurrence }) {
-  if (occurrence || method === 'REPLY' || method === 'CANCEL')
-    return [vevent(series, occurrence, method)];
+function daysToWrite(series, { method, occurrence }) {
+  if (occurrence || method === 'REPLY' || method === 'CANCEL') return [occurrence];
   const changed = Object.keys(series.exceptions).filter((day) => series.exceptions[day].details);
-  const days = series.onlyExceptions ? changed : [null, ...changed];
-  return days.map((day) => vevent(series, day, method));
+  return series.onlyExceptions ? changed : [null, ...changed];
 }
 
-/** The series in `list` as an iCalendar file; with `occurrence`, only that one of each. */
-export function writeCalendar(list, { method, occurrence }) {
+/** A series as VEVENTs; with `occurrence`, only that one. */
+export const writeSeries = (series, { method, occurrence }) =>
+  daysToWrite(series, { method, occurrence })
+    .map((day) => ICAL.stringify(vevent(series, day, method)))
+    .join('');
+
+/** The iCalendar file around the `written` series of `list`. */
+export function writeCalendar(list, written, method) {
   const earliest = new Map();
   for (const { timeZone, start } of list.filter(zoneOf))
     earliest.set(timeZone, Math.min(earliest.get(timeZone) ?? Infinity, Date.parse(start)));
-
-  const heading = [
-    text('prodid', '-//Turna//Takvim//TR'),
-    text('version', '2.0'),
-    text('method', method),
-  ];
-  const zones = [...earliest].map(([timeZone, since]) => zoneDefinition(timeZone, since));
-  const vevents = list.flatMap((series) => veventsOf(series, { method, occurrence }));
-  return ICAL.stringify(['vcalendar', heading, [...zones, ...vevents]]);
+  return [
+    `BEGIN:VCALENDAR\r\nPRODID:-//Turna//Takvim//TR\r\nVERSION:2.0\r\nMETHOD:${method}\r\n`,
+    ...[...earliest].map(([timeZone, since]) => ICAL.stringify(zoneDefinition(timeZone, since))),
+    ...written,
+    'END:VCALENDAR\r\n',
+  ].join('');
 }

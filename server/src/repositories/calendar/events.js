@@ -1,5 +1,5 @@
 const FIELDS = `id ownerId uid organiser firstSender sequence stamp askedIn cancelled title location
-  notes conferenceUrl allDay start end timeZone repeat exceptions onlyExceptions attendees`.split(
+  notes conferenceUrl busy allDay start end timeZone repeat exceptions onlyExceptions attendees`.split(
   /\s+/,
 );
 

@@ -1,5 +1,5 @@
-import { occurrencesIn } from '@turna/common/calendar/occurrences';
-import { isoOf, MINUTE_MS, msAt, rangeOfDays } from '@turna/common/calendar/times';
+import { isBusy, occurrencesIn } from '@turna/common/calendar/occurrences';
+import { isoOf, MINUTE_MS, msAt, msOf, rangeOfDays } from '@turna/common/calendar/times';
 import { addDays, weekdayOf } from '@turna/common/days';
 import { workingDay } from '@turna/common/limits';
 import { listEventsOf } from '../../repositories/calendar/events.js';
@@ -24,17 +24,17 @@ function joined(stretches) {
   return result;
 }
 
-/** Busy stretches by user. All-day and declined events leave one free. */
+/** Busy stretches by user. */
 function busyTimes(entries, range) {
   const occurrences = new Map();
   const busy = new Map(entries.map(({ userId }) => [userId, []]));
   for (const series of entries) {
     if (!occurrences.has(series.id)) occurrences.set(series.id, [...occurrencesIn(series, range)]);
     const attendee = series.attendees.find(({ userId }) => userId === series.userId);
-    for (const { allDay, start, end, occurrence } of occurrences.get(series.id)) {
+    for (const { start, end, occurrence } of occurrences.get(series.id).filter(isBusy)) {
       const declined = attendee && answerOf(series, occurrence, attendee).response === 'declined';
-      if (!allDay && !declined && start < end)
-        busy.get(series.userId).push({ from: Date.parse(start), to: Date.parse(end) });
+      const [from, to] = [start, end].map((moment) => msOf(moment, series.timeZone));
+      if (!declined && from < to) busy.get(series.userId).push({ from, to });
     }
   }
   return busy;

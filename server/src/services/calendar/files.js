@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { invalid } from '../../core/errors.js';
-import { writeCalendar } from '../../formats/icalendar/write.js';
+import { mapInTurns } from '../../core/turns.js';
+import { writeCalendar, writeSeries } from '../../formats/icalendar/write.js';
 import {
   deleteCancelledEvents,
   listUidsInCalendar,
@@ -11,7 +12,8 @@ import { emptyCopy, withParts } from './outsideEvents.js';
 import { saveEvents } from './saving.js';
 import { personOf } from './series.js';
 
-const BATCH = 500;
+// Other requests wait while a batch is prepared.
+const BATCH = 200;
 
 /** What the user organised, or nobody was invited to, becomes theirs to edit; the rest are invitations. */
 function seriesFrom(event, owner) {
@@ -38,15 +40,8 @@ async function addMissing(space, userId, list) {
   return missing.length;
 }
 
-/** Adds an iCalendar file's events to the user's own calendar. Nobody is told. */
-export async function importCalendar({ db, mailParser }, actor, bytes) {
-  const calendar = await mailParser.readCalendar({ bytes, homeZone: actor.timeZone });
-  if (!calendar)
-    throw invalid(
-      'file',
-      'Dosya okunamadı: bozuk, yarım kalmış ya da bir takvim (.ics) dosyası değil',
-    );
-
+/** Adds the events of a file that has been read to the user's own calendar. Nobody is told. */
+export async function addCalendar({ db }, actor, calendar) {
   const result = { imported: 0, alreadyThere: 0, skipped: calendar.skipped };
   for (let at = 0; at < calendar.events.length; at += BATCH) {
     const batch = calendar.events.slice(at, at + BATCH).map((event) => seriesFrom(event, actor));
@@ -60,9 +55,23 @@ export async function importCalendar({ db, mailParser }, actor, bytes) {
   return result;
 }
 
+export async function importCalendar(context, actor, bytes) {
+  const calendar = await context.mailParser.readCalendar({ bytes, homeZone: actor.timeZone });
+  if (!calendar)
+    throw invalid(
+      'file',
+      'Dosya okunamadı: bozuk, yarım kalmış ya da bir takvim (.ics) dosyası değil',
+    );
+  return addCalendar(context, actor, calendar);
+}
+
 /** A user's whole calendar as iCalendar text. */
-export const calendarFileOf = async (space, userId) =>
-  writeCalendar(await listWholeCalendar(space, userId), { method: 'PUBLISH' });
+export async function calendarFileOf(space, userId) {
+  const method = 'PUBLISH';
+  const list = await listWholeCalendar(space, userId);
+  const written = await mapInTurns(list, (series) => writeSeries(series, { method }));
+  return writeCalendar(list, written, method);
+}
 
 export async function exportCalendar({ db }, actor) {
   const bytes = Buffer.from(

@@ -7,12 +7,14 @@ import { lockCalendar } from '../../repositories/calendar/events.js';
 import {
   findCalendarMail,
   findPendingCalendarMail,
+  listOfferedParts,
   lockPendingCalendarMail,
   markCalendarMailPending,
   settleCalendarMail,
 } from '../../repositories/calendar/mails.js';
 import { addJob } from '../../repositories/jobs.js';
 import { hint } from '../hints.js';
+import { addCalendar } from './files.js';
 import { findEvent } from './reading.js';
 import { applyCalendar } from './scheduling.js';
 
@@ -67,7 +69,7 @@ export const readInvitation = ({ db }, actor, messageId) =>
   db.inSpace(actor.orgId, async (space) => {
     const mail = await findCalendarMail(space, actor.userId, messageId);
     if (!mail) throw notFound('İleti bulunamadı');
-    const { outcome, eventId, occurrence, overlooked } = mail;
+    const { outcome, eventId, occurrence, proposal, overlooked } = mail;
     if (overlooked) {
       await queue(space, { id: messageId, userId: actor.userId });
       return { outcome: 'pending', event: null };
@@ -75,5 +77,24 @@ export const readInvitation = ({ db }, actor, messageId) =>
     return {
       outcome,
       event: (eventId && (await findEvent(space, actor, eventId, occurrence))) ?? null,
+      proposal: proposal ?? undefined,
     };
   });
+
+/** Adds the events of a ticket or a booking, from all its calendar parts. They become the user's own, with nobody invited. */
+export async function addOfferedEvents(context, actor, messageId) {
+  const files = await context.db.inSpace(actor.orgId, (space) =>
+    listOfferedParts(space, actor.userId, messageId),
+  );
+  if (files.length === 0) throw notFound('İleti bulunamadı');
+  const calendars = [];
+  for (const file of files) calendars.push(await calendarOf(context, file, actor.timeZone));
+  const allOf = (list) => calendars.flatMap((calendar) => calendar?.[list] ?? []);
+  const events = new Map(
+    allOf('events').map(({ uid, parts }) => [
+      uid,
+      { uid, parts: parts.map((part) => ({ ...part, attendees: [] })) },
+    ]),
+  );
+  return addCalendar(context, actor, { events: [...events.values()], skipped: allOf('skipped') });
+}

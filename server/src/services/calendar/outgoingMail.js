@@ -1,6 +1,6 @@
 import { occurrenceOf } from '@turna/common/calendar/occurrences';
 import { formatEventTime, formatRepeat } from '@turna/common/calendar/wording';
-import { writeCalendar } from '../../formats/icalendar/write.js';
+import { writeCalendar, writeSeries } from '../../formats/icalendar/write.js';
 import { queueMail } from '../mail/outgoing/queue.js';
 import { HEADINGS, notifyOfEvent } from './notices.js';
 
@@ -40,7 +40,7 @@ function send(space, actor, series, { to, occurrence, method, heading, verb }) {
     icalEvent: {
       method,
       filename: 'davet.ics',
-      content: writeCalendar([series], { method, occurrence }),
+      content: writeCalendar([series], [writeSeries(series, { method, occurrence })], method),
     },
   });
 }
@@ -54,7 +54,9 @@ export async function tellAttendees(space, actor, series, { occurrence: changed,
     if (to.length === 0) continue;
     const heading = HEADINGS[news];
     const occurrence = news === 'invited' ? null : changed;
-    await send(space, actor, series, { ...NEWS[news], heading, to, occurrence });
+    // A CANCEL names those whom it concerns, not those who stay.
+    const attendees = news === 'cancelled' ? to : series.attendees;
+    await send(space, actor, { ...series, attendees }, { ...NEWS[news], heading, to, occurrence });
     const event = { id: series.id, ...occurrenceOf(series, occurrence) };
     await notifyOfEvent(
       space,

@@ -66,8 +66,10 @@ function takeSeries(series, part, reader) {
     sequence === undefined
       ? keepsTimes && !cancelled && !added
       : keepsTimes || series.onlyExceptions || sequence > part.sequence;
+  // "This and the following" comes as the old series cut short, and a new one.
+  const isCutOff = (day, { added }) => !added && day > (part.repeat?.until ?? day);
   const exceptions = Object.fromEntries(
-    Object.entries(series.exceptions).filter(([, one]) => outlives(one)),
+    Object.entries(series.exceptions).filter(([day, one]) => outlives(one) && !isCutOff(day, one)),
   );
 
   for (const when of part.added) {

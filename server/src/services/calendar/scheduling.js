@@ -38,6 +38,13 @@ async function takeReply(space, owner, known, { parts }, sender) {
   return { outcome: 'answered' };
 }
 
+/** "Propose a new time" is an answer too. The event moves only if its organiser then moves it. */
+async function takeProposal(space, owner, known, event, sender) {
+  const { outcome } = await takeReply(space, owner, known, event, sender);
+  const [{ allDay, start, end }] = event.parts;
+  return { outcome, proposal: outcome === 'answered' && start ? { allDay, start, end } : null };
+}
+
 /** An outside event is changed only by its organiser, or by whoever first sent it. */
 async function takeInvitation(space, owner, known, event, sender) {
   if (
@@ -68,20 +75,26 @@ const METHODS = {
   REQUEST: { take: takeInvitation, outcome: 'invited' },
   CANCEL: { take: takeInvitation, outcome: 'cancelled' },
   REPLY: { take: takeReply, outcome: 'answered' },
+  COUNTER: { take: takeProposal, outcome: 'none' },
 };
 
-/** Applies a mail's calendar for its reader. Resolves to `{ outcome, eventId?, occurrence? }`. */
+/** Applies a mail's calendar for its reader. Resolves to `{ outcome, eventId?, occurrence?, proposal? }`. */
 export async function applyCalendar(space, owner, mail, { method, events: [event] }) {
+  // A ticket or a booking invites nobody: its reader may add it.
+  if (event && [null, 'PUBLISH'].includes(method)) return { outcome: 'offered' };
   if (!Object.hasOwn(METHODS, method)) return { outcome: 'none' };
   if (!event) return { outcome: 'unreadable' };
   if (mail.authentication === 'fail' || !mail.fromEmail) return { outcome: 'refused' };
 
   const known = await lockMeantEvent(space, owner, event);
   // Turna's own mail between colleagues only tells of a change that has been made.
-  const { outcome, series = known } =
-    mail.origin === 'colleague' && known && isOrganisedHere(known)
-      ? METHODS[method]
-      : await METHODS[method].take(space, owner, known, event, mail.fromEmail);
+  const {
+    outcome,
+    proposal,
+    series = known,
+  } = mail.origin === 'colleague' && known && isOrganisedHere(known)
+    ? METHODS[method]
+    : await METHODS[method].take(space, owner, known, event, mail.fromEmail);
   if (outcome === 'refused') return { outcome };
-  return { outcome, eventId: series.id, occurrence: dayOfPart(series, event.parts[0]) };
+  return { outcome, proposal, eventId: series.id, occurrence: dayOfPart(series, event.parts[0]) };
 }

@@ -1,6 +1,8 @@
+import { isBusy } from '@turna/common/calendar/occurrences';
 import { formatRule } from '@turna/common/calendar/wording';
 import { formatDay } from '@turna/common/format';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Clock from 'lucide-react-native/icons/clock';
 import Clock8 from 'lucide-react-native/icons/clock-8';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -41,6 +43,14 @@ function Row({ icon, title, children }) {
     </View>
   );
 }
+
+const Switch = ({ icon, title, on, onChange }) => (
+  <Tap role="switch" feedback="row" label={title} aria-checked={on} onPress={() => onChange(!on)}>
+    <Row icon={icon} title={title}>
+      <SwitchMark on={on} />
+    </Row>
+  </Tap>
+);
 
 /** A value that opens a sheet: `children({ title, onClose })`. */
 function Picked({ label, text, children }) {
@@ -117,17 +127,12 @@ export function TimeFields({ when, canRepeat, error, onChange }) {
   return (
     <View>
       <CardList>
-        <Tap
-          role="switch"
-          feedback="row"
-          label={calendarText.allDay}
-          aria-checked={allDay}
-          onPress={() => onChange({ allDay: !allDay })}
-        >
-          <Row icon={Sun} title={calendarText.allDay}>
-            <SwitchMark on={allDay} />
-          </Row>
-        </Tap>
+        <Switch
+          icon={Sun}
+          title={calendarText.allDay}
+          on={allDay}
+          onChange={(on) => onChange({ allDay: on })}
+        />
         <MomentRow
           icon={Clock}
           title={words.start}
@@ -166,6 +171,12 @@ export function TimeFields({ when, canRepeat, error, onChange }) {
             </Picked>
           </Row>
         )}
+        <Switch
+          icon={CircleMinus}
+          title={words.busy}
+          on={isBusy(when)}
+          onChange={(busy) => onChange({ busy })}
+        />
       </CardList>
       <FieldError>{error}</FieldError>
     </View>
