@@ -9,7 +9,7 @@ import { createMailParser } from './formats/mailParser.js';
 /** Everything that services work with. Each service function takes it as its first argument. */
 export function createContext({ settings, gateways, log }) {
   const events = new EventEmitter();
-  const onCommitted = (event) => events.emit('committed', event);
+  const onCommitted = (event, atHand) => events.emit('committed', event, atHand);
   const db = openDatabase({ url: settings.DATABASE_URL, log, onCommitted });
   const secrets = createSecrets(settings.SECRET_KEY);
   const mailParser = createMailParser(log);

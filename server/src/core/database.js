@@ -76,7 +76,8 @@ export function openDatabase({ url, log, onCommitted }) {
           FROM registry.organisations WHERE id = ${pg.escapeLiteral(orgId)}`);
       const [organisation] = entered.rows;
       if (!organisation) throw new UnknownOrganisation();
-      const announce = (type, ids) => void events.push({ type, orgId, ...ids });
+      // `atHand` never leaves this process. It spares the relay here from reading the rows back.
+      const announce = (type, ids, atHand) => void events.push([{ type, orgId, ...ids }, atHand]);
       result = await work({ ...queriesOn(client), organisation, announce });
       const { command } = await client.query('COMMIT');
       // PostgreSQL answers a COMMIT with ROLLBACK when the work swallowed a failed query.
@@ -87,7 +88,7 @@ export function openDatabase({ url, log, onCommitted }) {
     } finally {
       client.release();
     }
-    events.forEach(onCommitted);
+    for (const [event, atHand] of events) onCommitted(event, atHand);
     return result;
   }
 

@@ -24,30 +24,39 @@ function eventsOf({ reactedNo, ...message }) {
   return [...names].map(([changeNo, name]) => ({ changeNo, name, message }));
 }
 
+function emitNews(io, feed, { messages, memberIds }, isUnsent) {
+  messages
+    .flatMap(eventsOf)
+    .filter(({ changeNo }) => isUnsent(changeNo))
+    .sort((left, right) => left.changeNo - right.changeNo)
+    .forEach(({ name, message }) => emitToUsers(io, feed.orgId, memberIds, name, message));
+  feed.to = messages.at(-1)?.changeNo ?? feed.to;
+}
+
 async function sendOn(context, io, feed) {
   const { from, to, heard } = feed;
   feed.heard = Infinity;
   const since = heard <= from ? heard - 1 : to;
-  const { messages, memberIds } = await readNews(context, feed, since);
-  messages
-    .flatMap(eventsOf)
-    .filter(({ changeNo }) => changeNo > to || (changeNo > since && changeNo <= from))
-    .sort((left, right) => left.changeNo - right.changeNo)
-    .forEach(({ name, message }) => emitToUsers(io, feed.orgId, memberIds, name, message));
+  const news = await readNews(context, feed, since);
+  emitNews(io, feed, news, (changeNo) => changeNo > to || (changeNo > since && changeNo <= from));
   feed.from = Math.min(from, since);
-  feed.to = messages.at(-1)?.changeNo ?? to;
 
   // A counter goes back when a backup is restored.
-  if (messages.length === 0 && (await readCounter(context, feed)) < to && heard <= to)
+  if (news.messages.length === 0 && (await readCounter(context, feed)) < to && heard <= to)
     Object.assign(feed, { from: heard - 1, to: heard - 1, heard });
 }
 
 /**
  * Announcements from several processes can overtake each other, so one only says that there is
  * news. A channel's changes are then read, one batch at a time, and sent in the counter's order.
+ * The very next change needs no reading if it was made here, and its news is `atHand`.
  */
-export async function relayChatChange(context, io, event) {
+export async function relayChatChange(context, io, event, atHand) {
   const feed = feedOf(io, event);
+  if (atHand && !feed.busy && event.changeNo === feed.to + 1) {
+    emitNews(io, feed, atHand, (changeNo) => changeNo >= event.changeNo);
+    return;
+  }
   feed.heard = Math.min(feed.heard, event.changeNo);
   if (feed.busy) return;
   feed.busy = true;

@@ -40,17 +40,17 @@ export function startRealtime(context, http) {
 
   io.on('connection', createEventRouter(context, socketEvents));
 
-  async function relay(event) {
+  async function relay(event, atHand) {
     try {
-      await relays[event.type](context, io, event);
+      await relays[event.type](context, io, event, atHand);
     } catch (err) {
       log.error({ err, type: event.type }, 'a live event could not be relayed');
     }
   }
 
-  function publish(event) {
+  function publish(event, atHand) {
     io.serverSideEmit('committed', event);
-    relay(event);
+    relay(event, atHand);
   }
 
   io.on('committed', relay);

@@ -142,6 +142,17 @@ test('someone removed, or from another organisation, can do nothing and hears no
   await expect.poll(() => heardIn(can, channel)).toHaveLength(2);
 });
 
+test('someone removed in the middle of a burst hears nothing that was stored after it', async () => {
+  const channel = await ayse.openChannel('yoğun', deniz, can);
+  const burst = Array.from({ length: 40 }, (_, at) => deniz.say(channel, `Sefer ${at}`));
+  await burst[5];
+  await ayse.delete(`/channels/${channel.id}/members/${can.id}`);
+  const { changeNo } = await viewOf(ayse, channel);
+  await deniz.say(channel, 'Son');
+  await expect.poll(() => heardIn(ayse, channel)).toHaveLength(41);
+  expect(heardIn(can, channel).at(-1).position).toBeLessThanOrEqual(changeNo);
+});
+
 test("a disabled user's socket gets and sends nothing, even before it is closed", async () => {
   const mert = await join('Mert Kaya');
   const channel = await deniz.openChannel('ayrılık', mert, ayse);

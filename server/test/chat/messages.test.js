@@ -28,6 +28,28 @@ test('a message, a reply, reactions, an edit and typing reach a member on anothe
   expect(await ayse.historyOf(channel)).toMatchObject([{ text: 'Kısa', replyCount: 1 }]);
 });
 
+test("the sender's own process relays just what another reads from the database", async () => {
+  const channel = await deniz.openChannel('yerel', ayse, can);
+  const uploadId = randomUUID();
+  await deniz.upload({ id: uploadId, fileName: 'liste.txt', content: '3 koli' });
+  const heardByBoth = async (count) => {
+    await expect.poll(() => heardIn(ayse, channel)).toHaveLength(count);
+    await expect.poll(() => heardIn(can, channel)).toEqual(heardIn(ayse, channel));
+  };
+
+  const parent = await deniz.say(channel, 'Soru');
+  await heardByBoth(1);
+  await deniz.react(parent, '👍');
+  await heardByBoth(2);
+  const reply = await deniz.say(channel, 'Ekte', {
+    parentId: parent.id,
+    attachmentIds: [uploadId],
+  });
+  await heardByBoth(4);
+  await deniz.delete(`/chat/messages/${reply.id}`);
+  await heardByBoth(6);
+});
+
 test("writers on two processes give everyone one order, which keeps each writer's own", async () => {
   const channel = await deniz.openChannel('yarış', ayse, can);
   const writers = [deniz, ayse, can];

@@ -24,12 +24,12 @@ export const listActiveMembers = (space, channelId) =>
   );
 
 /** Read for every live event, so the ids come as one value rather than a row each. */
+export const activeMemberIdsOf = (placeholder) => `
+  (SELECT string_agg(user_id::text, ' ') FROM channel_members
+    WHERE channel_id = ${placeholder} AND user_id NOT IN (SELECT id FROM users WHERE disabled))`;
+
 export async function listActiveMemberIds(space, channelId) {
-  const { ids } = await space.row(
-    `SELECT string_agg(user_id::text, ' ') AS ids FROM channel_members
-      WHERE channel_id = $1 AND user_id NOT IN (SELECT id FROM users WHERE disabled)`,
-    [channelId],
-  );
+  const [ids] = await space.values(`SELECT ${activeMemberIdsOf('$1')}`, [channelId]);
   return ids?.split(' ') ?? [];
 }
 

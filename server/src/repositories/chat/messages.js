@@ -1,3 +1,5 @@
+import { activeMemberIdsOf } from './members.js';
+
 const SHOWN_REPLIERS = 3;
 
 /** A ChatMessage from `chat_messages m`, under the API's field names. */
@@ -9,12 +11,15 @@ const MESSAGE = `
             ORDER BY f.position), '[]')
      FROM chat_files f WHERE f.message_id = m.id) AS attachments`;
 
-/** Resolves to nothing when the id is taken. The clock is read under the channel's lock, so times keep the order. */
-export const insertChatMessage = (
+/**
+ * Resolves to `{ message, memberIds }`, or to nothing when the id is taken. The clock and the
+ * members are read under the channel's lock, so times keep the order and a removal is seen.
+ */
+export async function insertChatMessage(
   space,
   { id, channelId, authorId, parentId, text, lexemes, createdAt, mail },
-) =>
-  space.row(
+) {
+  const row = await space.row(
     `WITH raised AS (
        UPDATE channels
           SET change_no = change_no + 1, message_count = message_count + ($4::uuid IS NULL)::int
@@ -26,9 +31,13 @@ export const insertChatMessage = (
      SELECT $1, $2, $3, $4, change_no, change_no, message_count, $5, array_to_tsvector($6),
             coalesce($7, clock_timestamp()), $8
        FROM raised
-     ON CONFLICT DO NOTHING RETURNING ${MESSAGE}`,
+     ON CONFLICT DO NOTHING RETURNING ${MESSAGE}, ${activeMemberIdsOf('$2')} AS audience`,
     [id, channelId, authorId, parentId, text, lexemes, createdAt, mail],
   );
+  if (!row) return undefined;
+  const { audience, ...message } = row;
+  return { message, memberIds: audience?.split(' ') ?? [] };
+}
 
 /** Gives the row its channel's next change number. The values of `assignments` start at $3. */
 const change = (space, { id, channelId }, assignments, values) =>

@@ -2,8 +2,9 @@ import { listActiveMemberIds } from '../../repositories/chat/members.js';
 import { listChatChanges, readChannelChangeNo } from '../../repositories/chat/messages.js';
 import { requireChannel } from './access.js';
 
-export const announceChange = (space, { channelId, changeNo }) =>
-  space.announce('chatChanged', { channelId, changeNo });
+/** `news`, if given, is what readNews would find from this change on. */
+export const announceChange = (space, { channelId, changeNo }, news) =>
+  space.announce('chatChanged', { channelId, changeNo }, news);
 
 export const announceTyping = ({ db }, actor, { channelId, parentId = null }) =>
   db.inSpace(actor.orgId, async (space) => {

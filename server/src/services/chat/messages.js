@@ -42,14 +42,13 @@ async function requireMailCard(space, actor, mailId) {
 async function requireParent(space, channelId, parentId) {
   const parent = await requireMessageIn(space, channelId, parentId);
   if (parent.parentId) throw invalid('parentId', 'Bir yanıta yanıt verilemez');
-  return parent;
 }
 
-/** Brings a parent's reply count up to date, and gives the ids of those who replied. */
+/** Brings a parent's reply count up to date. Gives the parent, and the ids of the thread's writers. */
 async function recountThread(space, { parentId, channelId }) {
   const repliers = await listRepliers(space, parentId);
-  await setRepliers(space, { id: parentId, channelId }, repliers);
-  return repliers.map(({ id }) => id);
+  const parent = await setRepliers(space, { id: parentId, channelId }, repliers);
+  return { parent, writerIds: [parent.authorId, ...repliers.map(({ id }) => id)] };
 }
 
 async function repeatOf(space, actor, { id, channelId }) {
@@ -76,7 +75,7 @@ export const sendChatMessage = (
     const wanted = { ...given, id, authorId: actor.userId };
     refuseIfEmpty(wanted.text, attachmentIds, mailId);
     const channel = await lockChannel(space, actor, wanted.channelId);
-    const parent = wanted.parentId && (await requireParent(space, channel.id, wanted.parentId));
+    if (wanted.parentId) await requireParent(space, channel.id, wanted.parentId);
     // The uploads or the mail may be gone since the first try, so here a repeat is spotted early.
     const repeated = (attachmentIds.length > 0 || mailId) && (await repeatOf(space, actor, wanted));
     if (repeated) return repeated;
@@ -84,17 +83,16 @@ export const sendChatMessage = (
     const files = await claimUploads(space, actor.userId, attachmentIds);
     const mail = mailId && (await requireMailCard(space, actor, mailId));
     const lexemes = lexemesFor(wanted.text, files, mail);
-    let message = await insertChatMessage(space, { ...wanted, lexemes, mail });
-    if (!message) return repeatOf(space, actor, wanted);
+    const stored = await insertChatMessage(space, { ...wanted, lexemes, mail });
+    if (!stored) return repeatOf(space, actor, wanted);
     if (mail) await insertSharedMail(space, id, mailId);
-    if (files.length > 0) {
-      await insertChatFiles(space, id, files);
-      message = await findChatMessage(space, id);
-    }
+    if (files.length > 0) await insertChatFiles(space, id, files);
+    const message = files.length > 0 ? await findChatMessage(space, id) : stored.message;
 
-    const writerIds = parent ? [parent.authorId, ...(await recountThread(space, message))] : [];
-    announceChange(space, message);
-    await drawAttention(space, channel, message, writerIds);
+    const thread = message.parentId && (await recountThread(space, message));
+    const messages = thread ? [message, thread.parent] : [message];
+    announceChange(space, message, { messages, memberIds: stored.memberIds });
+    await drawAttention(space, channel, message, thread?.writerIds);
     return message;
   });
 
