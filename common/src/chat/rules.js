@@ -1,3 +1,5 @@
+import { isRasterImage } from '../images.js';
+import { chatLimits } from '../limits.js';
 import { oneLine } from '../text.js';
 
 /** A message's reactions once one user's emoji is on or off. Emoji keep the order they came in. */
@@ -23,6 +25,9 @@ export const gistOf = ({ text, attachments, mail }) =>
 
 export const searchableText = ({ text, attachments, mail }) =>
   [text, mail?.subject, ...attachments.map(({ fileName }) => fileName)].join('\n');
+
+export const hasThumbnail = (file) =>
+  isRasterImage(file) && file.sizeBytes > 0 && file.sizeBytes <= chatLimits.previewBytes;
 
 /** An emoji is one character to its writer, although JavaScript counts two. */
 export const lengthOf = (text) => [...text].length;

@@ -33,6 +33,7 @@ import {
   searchChat,
 } from '../../services/chat/history.js';
 import { deleteChatMessage, editChatMessage } from '../../services/chat/messages.js';
+import { readThumbnail } from '../../services/chat/thumbnails.js';
 
 export const chatRoutes = [
   {
@@ -158,5 +159,13 @@ export const chatRoutes = [
     params: byId,
     gives: 'download',
     handle: (context, { actor, params }) => readChatFile(context, actor, params.id),
+  },
+  {
+    method: 'get',
+    path: '/chat/files/:id/thumbnail',
+    summary: 'A small JPEG of a picture in a chat message',
+    params: byId,
+    gives: 'download',
+    handle: (context, { actor, params }) => readThumbnail(context, actor, params.id),
   },
 ];

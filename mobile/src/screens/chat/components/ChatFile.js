@@ -1,6 +1,4 @@
-import { isRasterImage } from '@turna/common/images';
-import { chatLimits } from '@turna/common/limits';
-import { useState } from 'react';
+import { hasThumbnail } from '@turna/common/chat/rules';
 import { Image, View } from 'react-native';
 import { useFileImage } from '../../../api/images';
 import { useUploadProgress } from '../../../api/uploads/hooks';
@@ -17,10 +15,9 @@ function Download({ path, file, onHold }) {
 
 /** One size for all, so that the list does not move as pictures arrive. */
 function Photo({ path, file, onHold }) {
-  const { data: uri, error } = useFileImage(path);
+  const { data: uri, error } = useFileImage(`${path}/thumbnail`);
   const { viewPhoto } = usePane();
-  const [damaged, setDamaged] = useState(false);
-  if (damaged || (error && !uri)) return <Download path={path} file={file} onHold={onHold} />;
+  if (error && !uri) return <Download path={path} file={file} onHold={onHold} />;
   return (
     <View className="-mx-1">
       <Tap
@@ -29,7 +26,7 @@ function Photo({ path, file, onHold }) {
         onPress={() => viewPhoto({ path, file })}
         onLongPress={onHold}
       >
-        {uri && <Image source={{ uri }} className="flex-1" onError={() => setDamaged(true)} />}
+        {uri && <Image source={{ uri }} className="flex-1" />}
       </Tap>
     </View>
   );
@@ -45,6 +42,6 @@ export function ChatFile({ file, message }) {
   const { openSheet } = usePane();
   const onHold = () => openSheet('actions', message);
   if (message.position === null) return <Unsent file={file} onHold={onHold} />;
-  const Sent = isRasterImage(file) && file.sizeBytes <= chatLimits.previewBytes ? Photo : Download;
+  const Sent = hasThumbnail(file) ? Photo : Download;
   return <Sent path={`/chat/files/${file.id}`} file={file} onHold={onHold} />;
 }
