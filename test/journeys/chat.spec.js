@@ -126,6 +126,43 @@ test('after time offline, all that was missed is there once, in order and rightl
     .toEqual(['Başladık', ...numbered(0, 121)]);
 });
 
+test('after a restart or a lost socket, the view starts at what is really unread', async ({
+  app,
+  ayse,
+  deniz,
+  team,
+}) => {
+  async function expectNewFrom(text) {
+    await expect(message(app, text)).toBeInViewport();
+    await expect(message(app, text).locator('..')).toContainText('Yeni mesajlar');
+  }
+
+  await sayAll(ayse, team, numbered(0, 30));
+  await expect(app.getByRole('tab', { name: 'Sohbet, 30 okunmamış' })).toBeVisible();
+  await app.goto('about:blank');
+  await deniz.post(`/channels/${team.id}/read`, { position: 30 });
+  await sayAll(ayse, team, numbered(30, 60));
+  const line = { cut: false };
+  await app.routeWebSocket(/socket\.io/, (socket) => {
+    line.socket = socket;
+    return line.cut ? socket.close() : socket.connectToServer();
+  });
+  const lists = [];
+  await app.route('**/channels', (route) => lists.push(route), { times: 1 });
+  await open(app, team);
+  await expect(app.getByRole('article').first()).toBeVisible();
+  await lists[0].continue();
+  await expectNewFrom('Sefer 30.');
+
+  await button(app, 'En yeni mesaja git').click();
+  await expect.poll(() => deniz.get(`/channels/${team.id}`)).toMatchObject({ unreadCount: 0 });
+  line.cut = true;
+  await line.socket.close();
+  await sayAll(ayse, team, numbered(60, 90));
+  line.cut = false;
+  await expectNewFrom('Sefer 60.');
+});
+
 test('offline, a new direct message and a half-typed one outlast a restart', async ({
   app,
   context,
@@ -163,8 +200,7 @@ test('history pages upward without moving, and search jumps into it', async ({
   await expect(app.getByRole('tab', { name: 'Sohbet, 161 okunmamış' })).toBeVisible();
   await deniz.post(`/channels/${team.id}/read`, { position: 161 });
   await expect(app.getByRole('tab', { name: 'Sohbet', exact: true })).toBeVisible();
-  await openTab(app, 'Sohbet');
-  await button(app, /^operasyon/).click();
+  await open(app, team);
   await expect(message(app, 'Sefer 159.')).toBeInViewport();
 
   const held = [];

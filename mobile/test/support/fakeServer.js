@@ -7,6 +7,7 @@ export const refusal = (status, error) => () =>
 
 /** An in-memory socket with the real one's event names. `receive` plays the server's side. */
 class MemorySocket extends EventEmitter {
+  id = 'memory';
   connected = true;
   connect = () => this;
   disconnect = () => this;

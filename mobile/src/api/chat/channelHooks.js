@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { useSelector } from 'react-redux';
+import { selectOnline } from '../../store/connection';
 import { useWaiting, useWrite } from '../outbox/hooks';
 import { useMe } from '../profile/hooks';
 import { useSession } from '../session/context';
@@ -7,9 +9,13 @@ import { chatKeys } from './keys';
 import { channelEffects, withWaitingChannels } from './waitingChannels';
 import { MESSAGE_WRITES } from './waitingMessages';
 
-export const channelsQuery = ({ http }) => ({
+/** Live events keep the list current only while the connection that it was `listedOn` lasts. */
+export const channelsQuery = ({ http, socket }) => ({
   queryKey: chatKeys.channels,
-  queryFn: async () => (await http.get('/channels')).items,
+  async queryFn() {
+    const listedOn = socket.id ?? null;
+    return (await http.get('/channels')).items.map((channel) => ({ ...channel, listedOn }));
+  },
 });
 
 export function useChannels() {
@@ -20,11 +26,18 @@ export function useChannels() {
   });
 }
 
-/** Shaped like a query. A channel that the list lacks is a 404, since the list holds all of mine. */
+/**
+ * Shaped like a query. A channel that the list lacks is a 404, since the list holds all of mine.
+ * It is `outdated` while it stems from an earlier connection, and the server's word is awaited.
+ */
 export function useChannel(id) {
+  const { socket } = useSession();
+  const online = useSelector(selectOnline);
   const { data, error, isFetching, refetch } = useChannels();
   const missing = data && !isFetching ? { status: 404 } : null;
-  return { data: data?.find((channel) => channel.id === id), error: error ?? missing, refetch };
+  const channel = data?.find((listed) => listed.id === id);
+  const outdated = online && !error && channel?.listedOn !== socket.id;
+  return { data: channel && { ...channel, outdated }, error: error ?? missing, refetch };
 }
 
 /** Takes `{ id, type, name, description?, memberIds }`, without oneself. */

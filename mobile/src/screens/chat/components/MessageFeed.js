@@ -22,7 +22,7 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
   } = usePane();
   const list = useRef(null);
   const [atEnd, setAtEnd] = useState(true);
-  const { readUpTo, caughtUp } = useReading(channel, parentId, data, atEnd);
+  const { readUpTo, viewKey } = useReading(channel, parentId, data, atEnd);
   const rows = useMemo(
     () => feedRowsOf(data, { myId, timeZone, readUpTo }),
     [data, myId, timeZone, readUpTo],
@@ -52,7 +52,7 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
   return (
     <View role="log" className="flex-1">
       <FollowingList
-        key={caughtUp}
+        key={viewKey}
         ref={list}
         start={start}
         data={rows}

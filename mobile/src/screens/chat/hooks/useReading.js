@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useWaiting, useWrite } from '../../../api/outbox/hooks';
+import { useUnreadLine } from './useUnreadLine';
 
 function onAppStateChange(listener) {
   const subscription = AppState.addEventListener('change', listener);
@@ -12,19 +13,16 @@ const isInFront = () => AppState.currentState !== 'background';
 
 /**
  * Marks as read what was there on opening, and what comes while its end is in view.
- * Gives the position that the "new messages" line follows, and whether the history has
- * `caughtUp` with what was unread on opening.
+ * Gives the position that the "new messages" line follows, and a `viewKey` that changes
+ * whenever the view should start anew from that line.
  */
 export function useReading(channel, parentId, { lastPosition, changeNo }, atEnd) {
-  const { id: channelId, readPosition, unreadMentions } = channel;
+  const { id: channelId, readPosition, unreadMentions, outdated } = channel;
   const markRead = useWrite('markChatRead');
   const focused = useIsFocused();
   const visible = useSyncExternalStore(onAppStateChange, isInFront) && focused;
   const hasUnread = !parentId && channel.unreadCount > 0;
-  const [opening] = useState({ ...channel, hasUnread });
-
-  const [readUpTo, setReadUpTo] = useState(hasUnread ? readPosition : Infinity);
-  if (hasUnread && !(visible && atEnd) && readUpTo === Infinity) setReadUpTo(readPosition);
+  const { opening, readUpTo } = useUnreadLine(channel, { hasUnread, visible, atEnd });
 
   const position =
     atEnd || parentId ? lastPosition : Math.min(lastPosition, opening.lastMessage?.position ?? 0);
@@ -36,9 +34,11 @@ export function useReading(channel, parentId, { lastPosition, changeNo }, atEnd)
   const marking = useWaiting('markChatRead').some(
     ({ payload }) => payload.channelId === channelId && payload.parentId === parentId,
   );
+  const ready = visible && !outdated && !marking;
   useEffect(() => {
-    if (visible && due && !marking) markRead({ channelId, parentId, position });
-  }, [visible, due, marking, markRead, channelId, parentId, position]);
+    if (ready && due) markRead({ channelId, parentId, position });
+  }, [ready, due, markRead, channelId, parentId, position]);
 
-  return { readUpTo, caughtUp: !opening.hasUnread || changeNo >= opening.changeNo };
+  const caughtUp = opening.readUpTo === Infinity || changeNo >= opening.changeNo;
+  return { readUpTo, viewKey: `${opening.readUpTo} ${caughtUp}` };
 }
