@@ -200,7 +200,8 @@ test('history pages upward without moving, and search jumps into it', async ({
   await expect(app.getByRole('tab', { name: 'Sohbet, 161 okunmamış' })).toBeVisible();
   await deniz.post(`/channels/${team.id}/read`, { position: 161 });
   await expect(app.getByRole('tab', { name: 'Sohbet', exact: true })).toBeVisible();
-  await open(app, team);
+  await openTab(app, 'Sohbet');
+  await button(app, /^operasyon/).click();
   await expect(message(app, 'Sefer 159.')).toBeInViewport();
 
   const held = [];

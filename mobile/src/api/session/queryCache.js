@@ -50,8 +50,20 @@ export function openQueryCache({ services: { storage }, store }) {
   }
 
   const queryCache = new QueryCache({ onError });
+
+  // A save for each message of a burst would leave the device, and the outbox's turn at it, far behind.
+  const saving = new Set();
+  async function saveNewest(query) {
+    if (saving.has(query) || queryCache.get(query.queryHash) !== query) return;
+    const { data } = query.state;
+    saving.add(query);
+    await persister.persistQuery(query);
+    saving.delete(query);
+    if (query.state.data !== data) saveNewest(query);
+  }
+
   queryCache.subscribe(({ query, action }) => {
-    if (action?.manual && !query.meta?.transient) persister.persistQuery(query);
+    if (action?.manual && !query.meta?.transient) saveNewest(query);
   });
 
   const queryClient = new QueryClient({
