@@ -176,6 +176,17 @@ test('a conversation spans folders, but leaves out deleted mail and look-alike s
   expect(items.map(({ snippet }) => snippet)).toEqual(['Üç', 'Bir']);
 });
 
+test('replies that name only their parent make one conversation, in whatever order they come', async () => {
+  const user = await company.addUser('Sıra Dışı');
+  const idOf = (number) => `<${number}@sira.example>`;
+  for (const number of [4, 2, 1, 3]) {
+    const inReplyTo = number > 1 ? idOf(number - 1) : undefined;
+    await turna.deliver({ to: user.email, text: `${number}`, messageId: idOf(number), inReplyTo });
+  }
+  const [{ id }] = await user.mailIn('inbox');
+  expect((await user.get(`/messages/${id}/conversation`)).items).toHaveLength(4);
+});
+
 test('fetching bodies ahead changes nothing, and a huge body comes without the rest', async () => {
   const user = await company.addUser('Emre Polat');
   const ids = [

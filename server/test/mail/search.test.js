@@ -128,6 +128,15 @@ test("filters narrow by folder, attachment, flag and the user's own days, and pa
   await expect(search(deniz, { folderId })).rejects.toThrow('404');
 });
 
+test('a deleted mail is no longer among the starred, unless Trash is asked for', async () => {
+  const user = await company.addUser('Yıldız Ak');
+  const { id } = await receive(turna, user, { subject: 'Eski', text: 'Bitti' });
+  const { id: folderId } = await user.folder('trash');
+  await user.patch(`/messages/${id}`, { flagged: true, folderId });
+  expect(await found(user, { flagged: true })).toEqual([]);
+  expect(await found(user, { flagged: true, folderId })).toEqual(['Eski']);
+});
+
 test("the user's own mail is found by its words and by its recipient", async () => {
   const to = [{ name: 'Hans Müller', email: 'hans@kunde.example' }];
   await deniz.post('/messages/send', {

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { hostname } from 'node:os';
+import { finishSending } from '@turna/dev/harness/sending';
 import { expect, test, vi } from 'vitest';
 import { addresses, outsider, senderForThisFile } from './support.js';
 
@@ -151,4 +152,33 @@ test("a colleague's full mailbox is given as the reason", async () => {
   expect((await deniz.get(`/drafts/${id}`)).undelivered).toEqual([
     { email: full.email, reason: 'posta kutusu dolu' },
   ]);
+});
+
+test('a mail deleted while it waits for another try stays in Trash as a draft', async () => {
+  const hans = outsider();
+  catcher.refusals.set(hans, 451);
+  const mail = { id: randomUUID(), to: addresses(hans), bodyText: 'Yanlış fiyat' };
+  await deniz.post('/messages/send', mail);
+  await expect.poll(() => company.sql('SELECT tries FROM outgoing_mails')).toEqual([{ tries: 1 }]);
+  const { id: folderId } = await deniz.folder('trash');
+  await deniz.patch(`/messages/${mail.id}`, { folderId });
+  catcher.refusals.delete(hans);
+  await finishSending(company);
+
+  expect(catcher.mailsTo(hans)).toEqual([]);
+  expect(await deniz.get(`/drafts/${mail.id}`)).toMatchObject({
+    ...mail,
+    state: 'draft',
+    folderId,
+  });
+  expect((await send(mail)).state).toBe('sent');
+});
+
+test('a mail with its sender in Cc is once in its conversation, shown by its own words', async () => {
+  const sent = await send({ cc: addresses(deniz.email), bodyText: 'Tamam.', signature: 'Deniz' });
+  const [copy] = await deniz.mailIn('inbox');
+  for (const { id } of [sent, copy])
+    expect((await deniz.get(`/messages/${id}/conversation`)).items).toMatchObject([
+      { id, snippet: 'Tamam.' },
+    ]);
 });

@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { dayOf } from '@turna/common/days';
+import { isBin } from '@turna/common/folders';
 import { listLimits } from '@turna/common/limits';
 import { searchFilter } from '@turna/common/search/hits';
 import { lexemesOf } from '@turna/common/search/lexemes';
@@ -9,7 +10,7 @@ import { useMe } from '../profile/hooks';
 import { useSession } from '../session/context';
 import { askOrRecall } from './cachedMail';
 import { messageAfter } from './effects';
-import { NOT_SAVED, useWaitingChanges } from './hooks';
+import { NOT_SAVED, useFolders, useWaitingChanges } from './hooks';
 import { readKeptBody } from './keptBodies';
 import { mailKeys } from './keys';
 
@@ -19,14 +20,16 @@ const lexemesByRow = new WeakMap();
 const partiesTo = ({ state, from, to, cc, bcc }) =>
   ['sent', 'queued'].includes(state) ? [from, ...to, ...cc, ...bcc] : [from];
 
-function passesFilters(row, { folderId, from, to, hasAttachment, flagged, people }, timeZone) {
+function passesFilters(row, filters, { timeZone, folders }) {
+  const { folderId, from, to, hasAttachment, flagged, people } = filters;
   const day = (from || to) && dayOf(row.receivedAt, timeZone);
+  const isInBin = folders.some((folder) => folder.id === row.folderId && isBin(folder));
   return (
     (!folderId || row.folderId === folderId) &&
     (!from || day >= from) &&
     (!to || day <= to) &&
     (!hasAttachment || row.attachments.length > 0) &&
-    (!flagged || row.flagged) &&
+    (!flagged || (row.flagged && (folderId || !isInBin))) &&
     (!people || partiesTo(row).some(({ email }) => people.split(',').includes(email.toLowerCase())))
   );
 }
@@ -51,6 +54,7 @@ async function searchDevice(session, rows, typed) {
 export function useMailSearch(params) {
   const session = useSession();
   const { timeZone } = useMe();
+  const { data: folders = [] } = useFolders();
   const waiting = useWaitingChanges();
 
   const queryFn = ({ pageParam: cursor, signal }) => {
@@ -59,7 +63,7 @@ export function useMailSearch(params) {
     const recall = (rows) =>
       searchDevice(
         session,
-        rows.filter((row) => passesFilters(row, params, timeZone)),
+        rows.filter((row) => passesFilters(row, params, { timeZone, folders })),
         params.q,
       );
     return cursor ? ask() : askOrRecall(session, ask, recall);

@@ -66,11 +66,11 @@ export const deleteTombstone = (space, userId, messageId) =>
   ]);
 
 /** Makes a queued mail one that can be written again. */
-export const reopenMail = (space, userId, messageId) =>
+export const reopenMail = (space, userId, messageId, changeNo) =>
   space.run(
     `WITH forgotten AS (DELETE FROM sent_ids WHERE user_id = $1 AND message_id = $2)
-     UPDATE messages SET state = 'failed' WHERE id = $2`,
-    [userId, messageId],
+     UPDATE messages SET state = 'draft', change_no = $3 WHERE id = $2`,
+    [userId, messageId, changeNo],
   );
 
 /** Resolves to how many bytes the message has grown by. */

@@ -68,12 +68,19 @@ export const listRowsWithText = (space, ids, length) =>
     [ids, length],
   );
 
-/** Newest first. Deleted and junk mail counts only beside a message of the same folder. */
-export const listThreadIds = (space, { userId, threadKey, folderId }, limit) =>
+/**
+ * Newest first. Deleted and junk mail counts only beside a message of the same folder.
+ * A mail that the user also sent to themselves counts once.
+ */
+export const listThreadIds = (space, { id, userId, threadKey, folderId }, limit) =>
   space.values(
-    `SELECT m.id FROM messages m JOIN folders f ON f.id = m.folder_id
-      WHERE m.user_id = $1 AND m.thread_key = $2 AND m.state NOT IN ('draft', 'failed')
-        AND (f.kind NOT IN ('trash', 'junk') OR f.id = $3)
-      ORDER BY m.received_at DESC, m.id DESC LIMIT $4`,
-    [userId, threadKey, folderId, limit],
+    `SELECT id FROM (
+       SELECT DISTINCT ON (mail) m.id, m.received_at, coalesce(
+                CASE WHEN m.origin IN ('own', 'colleague') THEN m.internet_id END, m.id::text) AS mail
+         FROM messages m JOIN folders f ON f.id = m.folder_id
+        WHERE m.user_id = $1 AND m.thread_key = $2 AND m.state NOT IN ('draft', 'failed')
+          AND (f.kind NOT IN ('trash', 'junk') OR f.id = $3)
+        ORDER BY mail, m.id <> $5, m.state = 'received') once
+      ORDER BY received_at DESC, id DESC LIMIT $4`,
+    [userId, threadKey, folderId, limit, id],
   );

@@ -6,6 +6,13 @@ export const findThreadKey = async (space, userId, internetIds) =>
     )
   )?.threadKey;
 
+/** Takes into a reply's thread the mail that came before the link between them was known. */
+export const joinThreads = (space, { userId, threadKey, internetId, referenceIds, changeNo }) =>
+  space.run(
+    'UPDATE messages SET thread_key = $2, change_no = $4 WHERE user_id = $1 AND thread_key = ANY($3)',
+    [userId, threadKey, [internetId, ...referenceIds].filter((key) => key !== threadKey), changeNo],
+  );
+
 /** Whether the mailbox holds this very mail under another id, or has deleted this id for good. */
 export const isSpent = async (space, { userId, id, fingerprint }) =>
   (

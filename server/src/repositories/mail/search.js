@@ -15,7 +15,9 @@ const IN_RANGE = `
   AND ($4::timestamptz IS NULL OR (w.received_at, w.message_id) < ($4, $5::uuid))`;
 
 const PASSES_FILTERS = `
-  m.id = w.message_id AND ($6::uuid IS NULL OR m.folder_id = $6) AND (NOT $7 OR m.flagged)
+  m.id = w.message_id AND ($6::uuid IS NULL OR m.folder_id = $6)
+  AND (NOT $7 OR m.flagged AND ($6 IS NOT NULL OR m.folder_id NOT IN (
+         SELECT id FROM folders WHERE user_id = $1 AND kind IN ('trash', 'junk'))))
   AND (NOT $8 OR EXISTS (SELECT FROM attachments a WHERE a.message_id = m.id AND NOT a.inline))
   AND ($10::text[] IS NULL OR lower(m.from_email) = ANY($10) OR m.state IN ('sent', 'queued') AND EXISTS (
          SELECT FROM jsonb_array_elements(m.to_list || m.cc_list || m.bcc_list) recipient

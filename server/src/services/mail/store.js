@@ -7,6 +7,7 @@ import {
   findThreadKey,
   insertMessageBody,
   isSpent,
+  joinThreads,
   upsertMessage,
 } from '../../repositories/mail/newMessages.js';
 import { deleteMessages } from '../../repositories/mail/removals.js';
@@ -64,6 +65,7 @@ export async function storeMessage(space, given) {
   message.threadKey ??= await threadKeyFor(space, message);
   const saved = await upsertMessage(space, message);
   if (!saved) return false;
+  if (message.referenceIds.length > 0) await joinThreads(space, message);
 
   const { former } = saved;
   const formerKeys = former && [former.rawKey, ...(await deleteMessageContent(space, id))];

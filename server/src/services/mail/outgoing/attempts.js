@@ -27,6 +27,16 @@ async function bytesOf({ gateways, mailParser }, { id, from, createdAt, content 
   return writeMail({ ...fields, ...identity, html, files });
 }
 
+async function tryEveryone(context, orgId, outgoing, raw) {
+  const record = (outcomes) =>
+    context.db.inSpace(orgId, (space) => saveOutcomes(space, outgoing.id, outcomes));
+  const mail = { raw, returnPath: outgoing.content.automatic ? '' : outgoing.from.email };
+  const atHome = await handToColleagues(context, orgId, { ...mail, emails: outgoing.waiting });
+  if (atHome.length > 0) await record(atHome);
+  const emails = outgoing.waiting.filter((email) => !atHome.some((one) => one.email === email));
+  if (emails.length > 0) await record(await handToRelay(context, { ...mail, emails }));
+}
+
 /** One try at everyone who does not have the mail yet. */
 export async function sendOutgoing(context, { orgId, outgoingId }) {
   const inSpace = (work) => context.db.inSpace(orgId, work);
@@ -35,17 +45,14 @@ export async function sendOutgoing(context, { orgId, outgoingId }) {
     space.organisation,
   ]);
   if (!outgoing) return;
-  const record = (outcomes) => inSpace((space) => saveOutcomes(space, outgoingId, outcomes));
 
   const raw = await bytesOf(context, outgoing);
-  const mail = { raw, returnPath: outgoing.content.automatic ? '' : outgoing.from.email };
-  const atHome = await handToColleagues(context, orgId, { ...mail, emails: outgoing.waiting });
-  if (atHome.length > 0) await record(atHome);
-  const emails = outgoing.waiting.filter((email) => !atHome.some((one) => one.email === email));
-  if (emails.length > 0) await record(await handToRelay(context, { ...mail, emails }));
+  // Deleting a mail that waits for another try stops it. The first try is never held back.
+  const withdrawn = outgoing.inTrash && outgoing.tries > 0;
+  if (!withdrawn) await tryEveryone(context, orgId, outgoing, raw);
 
   const outcomes = await inSpace((space) => listOutcomes(space, outgoingId));
-  const minutes = MINUTES_AFTER_TRY[outgoing.tries];
+  const minutes = !withdrawn && MINUTES_AFTER_TRY[outgoing.tries];
   if (minutes && outcomes.some(({ state }) => state === 'waiting')) {
     const runAt = new Date(Date.now() + minutes * 60_000);
     await inSpace(async (space) => {
@@ -53,6 +60,6 @@ export async function sendOutgoing(context, { orgId, outgoingId }) {
       await addJob(space, 'sendOutgoing', { outgoingId }, { key: outgoingId, runAt });
     });
   } else {
-    await concludeSending(context, organisation, { ...outgoing, raw, outcomes });
+    await concludeSending(context, organisation, { ...outgoing, raw, outcomes, withdrawn });
   }
 }

@@ -56,10 +56,10 @@ async function fileAsSent(context, organisation, outgoing) {
 
 async function fileAsFailed(space, outgoing) {
   const { id, userId, messageId } = outgoing;
-  await beginMailboxChange(space, userId);
+  const changeNo = await beginMailboxChange(space, userId);
   if (!(await deleteOutgoing(space, id))) return;
-  await reopenMail(space, userId, messageId);
-  await returnToDrafts(space, outgoing, messageId);
+  await reopenMail(space, userId, messageId, changeNo);
+  if (!outgoing.withdrawn) await returnToDrafts(space, outgoing, messageId);
 }
 
 // There is no draft to go back to, so the news comes as a mail.
