@@ -11,6 +11,12 @@ export const isBin = (folder) => ['trash', 'junk'].includes(folder.kind);
 
 export const isUnsent = (message) => ['draft', 'failed'].includes(message.state);
 
+/** The kind of folder that a message starts in, and is moved back to. */
+export function homeKindOf(message) {
+  if (message.state === 'received') return 'inbox';
+  return isUnsent(message) ? 'drafts' : 'sent';
+}
+
 /** Drafts holds unsent mail alone, and that leaves it only for Trash. */
 export const canHold = (folder, message) =>
   folder.kind === 'trash' || (folder.kind === 'drafts') === isUnsent(message);

@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { finishSending } from '@turna/dev/harness/sending';
-import { attach, field, openFolder, writeMail } from '../support/compose.js';
+import { attach, field, writeMail } from '../support/compose.js';
 import { expect, test } from '../support/fixtures.js';
+import { openFolder } from '../support/mail.js';
 import { button, loseServer, openTab, shown } from '../support/steps.js';
 
 const MEGABYTE = 1024 * 1024;
@@ -228,6 +229,32 @@ test('after three refusals a forward is shown as failed, and Tekrar dene sends i
   turna.catcher.refusals.delete(hans);
   await button(app, 'Tekrar dene').click();
   expect((await onlyMailTo(turna, hans)).attachments[0].filename).toBe('Fatura.pdf');
+});
+
+test('an answer written offline shows on its mail and in the count, and can be called back', async ({
+  app,
+  context,
+  turna,
+  deniz,
+}) => {
+  await openDelivered(app, turna, deniz, { subject: 'Navlun', text: 'Fiyat nedir?' });
+  await button(app, 'Yanıtla').click();
+  await field(app, 'İleti').fill('900 avro.');
+  await context.setOffline(true);
+  await button(app, 'Gönder').click();
+  await button(app, 'İletiniz gönderilmeyi bekliyor').click();
+  await field(app, 'İleti').fill('950 avro.');
+  await button(app, 'Kapat').click();
+  await expect(button(app, 'Taslağınıza devam edin')).toBeVisible();
+
+  await button(app, 'Geri').click();
+  await openFolder(app, 'Taslaklar, 1');
+  await app.getByRole('checkbox', { name: 'Seç: Ynt: Navlun' }).click();
+  await button(app, 'Sil').click();
+  await button(app, 'Kalıcı olarak sil').press('Enter');
+  await expect(button(app, /Ynt: Navlun/)).toHaveCount(0);
+  await Promise.all([app.waitForResponse('**/drafts/*'), context.setOffline(false)]);
+  expect((await deniz.get('/messages/search')).items).toMatchObject([{ state: 'received' }]);
 });
 
 test('an address in a mail opens Compose', async ({ app, turna, deniz }) => {

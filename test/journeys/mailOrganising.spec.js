@@ -186,6 +186,47 @@ test('organising offline survives a restart, and a second tab ends with the same
   await expect(button(otherTab, /Selin Koç/)).toHaveText([/Üç/]);
 });
 
+test.describe('by touch', () => {
+  test.use({ hasTouch: true, isMobile: true, viewport: { width: 360, height: 480 } });
+
+  test('new mail comes into view at the top only, and just a finished swipe acts', async ({
+    app,
+    turna,
+    deniz,
+  }) => {
+    const browser = await app.context().newCDPSession(app);
+    const touch = (type, ...touchPoints) =>
+      browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+    async function drag(row, from, by, ending) {
+      const y = (await row.boundingBox()).y + 40;
+      await touch('touchStart', { x: from, y });
+      for (let step = 1; step <= 6; step += 1)
+        await touch('touchMove', { x: from + (by * step) / 6, y });
+      await touch(ending);
+    }
+    const row = (subject) => button(app, new RegExp(`Koç, ${subject},`));
+    const topOf = async (subject) => (await row(subject).boundingBox()).y;
+    const arrive = (subject) => turna.deliver({ to: deniz.email, subject, text: ASK });
+
+    await deliverAll(turna, deniz, [...'ABCDEF']);
+    await openTab(app, 'Posta');
+    const top = await topOf('F');
+    await arrive('G');
+    await expect.poll(() => topOf('G')).toBe(top);
+
+    await drag(row('F'), 320, -240, 'touchCancel');
+    await drag(row('G'), 80, 240, 'touchEnd');
+    await expect.poll(() => subjectsIn(deniz, 'archive')).toEqual(['G']);
+    expect(await subjectsIn(deniz, 'trash')).toEqual([]);
+
+    await row('A').scrollIntoViewIfNeeded();
+    const place = await topOf('B');
+    await arrive('H');
+    await expect(row('H')).toBeAttached();
+    await expect.poll(() => topOf('B')).toBeCloseTo(place, -1);
+  });
+});
+
 test.describe('at a desk', () => {
   test.use({ viewport: { width: 1280, height: 800 } });
 

@@ -1,4 +1,5 @@
-import { attach, field, openFolder, writeMail } from '../support/compose.js';
+import { attach, field, writeMail } from '../support/compose.js';
+import { openFolder } from '../support/mail.js';
 import { PHONES, test } from '../support/screenshots.js';
 import { button, openTab, shown } from '../support/steps.js';
 

@@ -21,8 +21,3 @@ export async function attach(page, files) {
   await (await choosing).setFiles(paths);
   return paths;
 }
-
-export async function openFolder(page, name) {
-  await button(page, /klasör değiştir/i).click();
-  await button(page.getByRole('dialog'), new RegExp(`^${name}`)).click();
-}

@@ -13,5 +13,5 @@ export async function deliverAll(turna, user, subjects) {
 
 export async function openFolder(page, name) {
   await button(page, /klasör değiştir/).click();
-  await button(page.getByRole('dialog'), name).click();
+  await button(page.getByRole('dialog'), new RegExp(`^${name}`)).click();
 }

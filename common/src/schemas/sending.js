@@ -74,3 +74,6 @@ export const outOfOffice = z
     path: ['lastDay'],
     error: 'Son gün, ilk günden önce olamaz',
   });
+
+export const isAway = ({ enabled, firstDay, lastDay }, today) =>
+  enabled && (firstDay ?? today) <= today && today <= (lastDay ?? today);

@@ -60,6 +60,7 @@ export const unsentText = {
 
 export const outOfOfficeText = {
   title: 'Otomatik yanıt',
+  running: 'Otomatik yanıtınız açık',
   away: 'Ofis dışındayım',
   hint: 'Her kişiye haftada en çok bir kez gider.',
   enabled: 'Otomatik yanıt gönder',

@@ -50,7 +50,7 @@ export const messageText = {
   move: 'Klasöre taşı',
   archive: 'Arşivle',
   remove: 'Sil',
-  toInbox: 'Geri taşı',
+  moveBack: 'Geri taşı',
   markRead: 'Okundu işaretle',
   markUnread: 'Okunmadı işaretle',
   star: 'Yıldız ekle',
@@ -73,6 +73,11 @@ export const conversationText = {
   current: 'Okuduğunuz ileti',
   open: 'Bu iletiye git',
   newer: (count) => `Yazışmada daha yeni ${count} ileti var`,
+  unsent: {
+    draft: 'Taslağınıza devam edin',
+    queued: 'İletiniz gönderilmeyi bekliyor',
+    failed: 'İletiniz gönderilemedi',
+  },
 };
 
 export const folderText = {

@@ -77,6 +77,13 @@ export function useResend() {
   };
 }
 
+/** Discards the draft or mail of a row that waits on this device. */
+export function useDiscardWaiting() {
+  const { store } = useSession();
+  const write = useWriteDraft();
+  return (row) => write('discardDraft', entriesOf(store, row.id).at(-1)?.payload.draft ?? row);
+}
+
 /** Fetches these rows' drafts ahead, so that they can be edited offline. */
 export function useDraftsKept(rows) {
   const { http, queryClient } = useSession();

@@ -10,7 +10,7 @@ export function stateOf({ kind, error }) {
 }
 
 function toRow(entry, me, folders) {
-  const { id, to, cc, bcc, subject, attachments } = entry.payload.draft;
+  const { id, to, cc, bcc, subject, attachments, original } = entry.payload.draft;
   const state = stateOf(entry);
   const home = folders?.find(({ kind }) => kind === (state === 'queued' ? 'sent' : 'drafts'));
   return {
@@ -25,6 +25,7 @@ function toRow(entry, me, folders) {
     from: { name: me.displayName, email: me.email },
     receivedAt: entry.payload.writtenAt,
     read: true,
+    answeredId: original?.messageId,
     onDevice: true,
   };
 }

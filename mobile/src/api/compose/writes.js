@@ -1,3 +1,4 @@
+import { isUnsent } from '@turna/common/folders';
 import { toastShown } from '../../store/toast';
 import { composeText, unsentText } from '../../strings/compose';
 import { mailKeys } from '../mail/keys';
@@ -16,7 +17,9 @@ function showInLists(queryClient, row) {
     const filter = key.at(-1);
     // A list fetched after the write may already know how the sending went.
     if (!list || list.changeNo >= row.changeNo) continue;
-    if (filter.folderId === row.folderId || list.items.some(({ id }) => id === row.id))
+    // A discard that came too late must not hide the mail that was sent.
+    const holdsDraft = list.items.some((held) => held.id === row.id && isUnsent(held));
+    if (filter.folderId === row.folderId || holdsDraft)
       queryClient.setQueryData(key, withMessages(list, filter, [row]));
   }
 }

@@ -1,10 +1,13 @@
 import { useSession } from '../session/context';
-import { useFolders } from './hooks';
+import { useFolders, useMessageList } from './hooks';
 import { mailKeys } from './keys';
 
 export const useFolderOfKind = (kind) => useFolders().data?.find((folder) => folder.kind === kind);
 
 export const useFolder = (id) => useFolders().data?.find((folder) => folder.id === id);
+
+/** The list of Taslaklar, with what waits on this device, once it has loaded. */
+export const useDraftList = () => useMessageList(useFolderOfKind('drafts')?.id).query.data;
 
 export function useFolderWrites() {
   const { outbox, queryClient, services } = useSession();

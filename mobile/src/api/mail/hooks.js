@@ -33,6 +33,7 @@ export function useMessageList(folderId, priority) {
   const filter = useMemo(() => ({ folderId, priority }), [folderId, priority]);
   const query = useQuery({
     ...listQuery(session, filter),
+    enabled: Boolean(folderId),
     select: useCallback(
       (list) => withMessages(listAfter(waiting, list, filter), filter, unsent),
       [filter, waiting, unsent],
@@ -118,7 +119,7 @@ function useMessagesWrite(kind) {
   return useCallback(
     (messages, changes) => {
       // Parsing leaves the body out of the outbox.
-      const rows = messages.map((message) => messageRow.parse(message));
+      const rows = messages.filter((one) => !one.onDevice).map((one) => messageRow.parse(one));
       while (rows.length > 0)
         outbox.add(kind, { messages: rows.splice(0, mailboxLimits.changedAtOnce), changes });
     },

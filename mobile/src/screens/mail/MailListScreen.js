@@ -9,6 +9,7 @@ import { Segment } from '../../components/Segment';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { useLayout } from '../../hooks/useLayout';
 import { mailText, priorityNames } from '../../strings/mail';
+import { AwayStrip } from './components/AwayStrip';
 import { BinBar } from './components/BinBar';
 import { FolderHeader } from './components/FolderHeader';
 import { FolderMenu } from './components/FolderMenu';
@@ -60,6 +61,7 @@ function FolderView({ folder, priority, onPriority }) {
           />
         )}
       </View>
+      {folder.kind === 'inbox' && <AwayStrip />}
       <UnsentStrip shownId={folder.id} />
       {isBin(folder) && query.data && (
         <BinBar folder={folder} onEmpty={() => sweep('emptyFolder')} />

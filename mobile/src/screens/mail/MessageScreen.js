@@ -1,7 +1,8 @@
 import { MailInvitation } from '../../components/events/MailInvitation';
 import { Screen } from '../../components/Screen';
 import { useShortcuts } from '../../hooks/useShortcuts';
-import { Conversation, NewerInConversation } from './components/Conversation';
+import { Conversation } from './components/Conversation';
+import { ConversationNews } from './components/ConversationNews';
 import { FraudWarning } from './components/FraudWarning';
 import { JunkNotice } from './components/JunkNotice';
 import { MessageContent } from './components/MessageContent';
@@ -11,6 +12,7 @@ import { MessageToolbar } from './components/MessageToolbar';
 import { ProposedMeeting } from './components/ProposedMeeting';
 import { ReadingColumn } from './components/ReadingColumn';
 import { SenderBlock } from './components/SenderBlock';
+import { SendingState } from './components/SendingState';
 import { useOpenedMessage } from './hooks/useOpenedMessage';
 import { useReplyControls } from './hooks/useReplyControls';
 
@@ -31,7 +33,8 @@ export function MessageScreen({ route, navigation }) {
             <SenderBlock message={message} />
             <FraudWarning message={message} />
             <JunkNotice message={message} />
-            <NewerInConversation message={message} />
+            {message.state === 'queued' && <SendingState state="queued" />}
+            <ConversationNews message={message} />
             <MessageSummary message={message} />
             <ProposedMeeting message={message} />
           </>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatMoment } from '@turna/common/format';
 import { labelOf } from '@turna/common/people';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -10,7 +9,6 @@ import { Avatar } from '../../../components/Avatar';
 import { TextButton } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { Chip } from '../../../components/Labels';
 import { GroupLabel } from '../../../components/Section';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
@@ -19,6 +17,7 @@ import { conversationText, folderText, mailText } from '../../../strings/mail';
 import { useOpenedMessage } from '../hooks/useOpenedMessage';
 import { FraudWarning } from './FraudWarning';
 import { MessageContent } from './MessageContent';
+import { SENDING_STATES, SendingState } from './SendingState';
 
 function Unfolded({ id }) {
   const navigation = useNavigation();
@@ -47,7 +46,9 @@ function Entry({ message, isCurrent }) {
   return (
     <>
       <Tap
-        label={[unread && mailText.unread, sender, time, line].filter(Boolean).join(', ')}
+        label={[unread && mailText.unread, sender, time, line, SENDING_STATES[message.state]?.title]
+          .filter(Boolean)
+          .join(', ')}
         aria-expanded={open}
         disabled={isCurrent}
         feedback="row"
@@ -69,6 +70,7 @@ function Entry({ message, isCurrent }) {
           <Text size="caption" tone={isCurrent ? 'accentText' : 'textMuted'} lines={1}>
             {open ? message.from.email : line}
           </Text>
+          {!isCurrent && <SendingState state={message.state} />}
         </View>
       </Tap>
       {open && <Unfolded id={message.id} />}
@@ -88,24 +90,6 @@ export function Conversation({ message }) {
           <Entry key={entry.id} message={entry} isCurrent={entry.id === message.id} />
         ))}
       </CardList>
-    </View>
-  );
-}
-
-/** Saves the reader from answering a message that has been answered since. */
-export function NewerInConversation({ message }) {
-  const navigation = useNavigation();
-  const newer = useConversation(message).filter(
-    ({ receivedAt }) => receivedAt > message.receivedAt,
-  );
-  if (newer.length === 0) return null;
-  return (
-    <View className="items-start">
-      <Chip
-        icon={MessagesSquare}
-        title={conversationText.newer(newer.length)}
-        onPress={() => navigation.replace('Message', { id: newer[0].id })}
-      />
     </View>
   );
 }

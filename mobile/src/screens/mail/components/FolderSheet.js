@@ -7,6 +7,7 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { useDraftList } from '../../../api/mail/folderHooks';
 import { useFolders } from '../../../api/mail/hooks';
 import { Button } from '../../../components/Button';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
@@ -32,13 +33,24 @@ export const optionOfFolder = ({ id, name, kind }) => ({
 /** Chooses a folder, or makes one. `extra` is one more row, `{ title, icon, run }`, under the first. */
 export function FolderSheet({ currentId, offers = () => true, extra, onChoose, ...sheet }) {
   const { data: folders = [] } = useFolders();
+  const drafts = useDraftList();
   const [creating, setCreating] = useState(false);
   if (creating) return <FolderNameSheet onCreated={onChoose} onClose={sheet.onClose} />;
 
-  const options = folders.filter(offers).map((folder) => ({
-    ...optionOfFolder(folder),
-    count: currentId && (folder.kind === 'drafts' ? folder.totalCount : folder.unreadCount),
-  }));
+  function countOf({ kind, unreadCount, totalCount }) {
+    if (kind !== 'drafts') return unreadCount;
+    // The server's total lacks the drafts that wait on this device.
+    return drafts && !drafts.nextCursor ? drafts.items.length : totalCount;
+  }
+
+  const options = folders.filter(offers).map((folder) => {
+    const count = currentId && countOf(folder);
+    return {
+      ...optionOfFolder(folder),
+      count,
+      label: [folder.name, count].filter(Boolean).join(', '),
+    };
+  });
   if (extra) options.splice(1, 0, { value: extra.title, title: extra.title, icon: extra.icon });
 
   function choose(id) {

@@ -1,6 +1,4 @@
-import Archive from 'lucide-react-native/icons/archive';
 import Check from 'lucide-react-native/icons/check';
-import Inbox from 'lucide-react-native/icons/inbox';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -8,14 +6,11 @@ import { Icon } from '../../../components/Icon';
 import { Tap } from '../../../components/Tap';
 import { mailText, messageText } from '../../../strings/mail';
 import { canMoveTo } from '../hooks/useMoveMessages';
+import { FOLDER_ICONS } from './FolderSheet';
 import { MessageRow } from './MessageRow';
 import { ResendButton } from './SendingState';
 import { Swipeable } from './Swipeable';
 
-const KEEPING = {
-  archive: { icon: Archive, title: messageText.archive, fill: 'bg-success' },
-  inbox: { icon: Inbox, title: messageText.toInbox, fill: 'bg-success' },
-};
 const REMOVING = { icon: Trash, title: messageText.remove, fill: 'bg-danger' };
 
 // It lies over the row's avatar.
@@ -40,21 +35,13 @@ function Row({ message, clock, opened, ticked, selecting, keepIn, ...list }) {
   const toggle = () => list.onToggle(message);
   const toLeft = { ...REMOVING, run: () => list.onRemove([message]) };
   const toRight = canMoveTo(keepIn, message) && {
-    ...KEEPING[keepIn.kind],
+    icon: FOLDER_ICONS[keepIn.kind],
+    title: keepIn.kind === 'archive' ? messageText.archive : messageText.moveBack,
+    fill: 'bg-success',
     run: () => list.onMove([message], keepIn),
   };
   const swipes = [toRight, toLeft].filter(Boolean);
   const press = selecting ? toggle : () => list.onOpen(message);
-  const resend = message.state === 'failed' && <ResendButton messageId={message.id} />;
-
-  // The server cannot move what it has not been given yet.
-  if (message.onDevice)
-    return (
-      <View>
-        <MessageRow message={message} clock={clock} lit={opened} onPress={press} />
-        {resend}
-      </View>
-    );
 
   // The key stops a recycled row from showing another message half swiped.
   return (
@@ -78,7 +65,7 @@ function Row({ message, clock, opened, ticked, selecting, keepIn, ...list }) {
             onLongPress={toggle}
           />
           <Tick message={message} ticked={ticked} onPress={() => swiping || toggle()} />
-          {resend}
+          {message.state === 'failed' && <ResendButton messageId={message.id} />}
         </>
       )}
     </Swipeable>

@@ -8,13 +8,14 @@ import { useShortcuts } from '../../../hooks/useShortcuts';
 import { messageText } from '../../../strings/mail';
 import { canMoveTo, useMoveMessages } from '../hooks/useMoveMessages';
 import { useRemoveMessages } from '../hooks/useRemoveMessages';
-import { FolderSheet } from './FolderSheet';
+import { FOLDER_ICONS, FolderSheet } from './FolderSheet';
 
 /** Move, archive and delete, for messages of one folder. `onDone` follows each of them. */
 export function MessageActions({ messages, keyScope, onDone }) {
   const moveMessages = useMoveMessages();
   const { remove, question } = useRemoveMessages(messages[0].folderId, onDone);
   const archiveFolder = useFolderOfKind('archive');
+  const draftsFolder = useFolderOfKind('drafts');
   const [choosing, setChoosing] = useState(false);
   const takesAll = (folder) => messages.every((message) => canMoveTo(folder, message));
 
@@ -23,8 +24,10 @@ export function MessageActions({ messages, keyScope, onDone }) {
     onDone();
   }
 
-  const choose = () => setChoosing(true);
-  const archive = archiveFolder && takesAll(archiveFolder) && (() => moveTo(archiveFolder));
+  const choose = takesAll({ kind: 'custom' }) && (() => setChoosing(true));
+  const [archive, restore] = [archiveFolder, draftsFolder].map(
+    (folder) => folder && takesAll(folder) && (() => moveTo(folder)),
+  );
   const discard = () => remove(messages);
   useShortcuts(
     archiveFolder ? { v: choose, e: archive, '#': discard, Delete: discard } : {},
@@ -34,7 +37,10 @@ export function MessageActions({ messages, keyScope, onDone }) {
 
   return (
     <>
-      <IconButton icon={FolderInput} label={messageText.move} onPress={choose} />
+      {choose && <IconButton icon={FolderInput} label={messageText.move} onPress={choose} />}
+      {restore && (
+        <IconButton icon={FOLDER_ICONS.drafts} label={messageText.moveBack} onPress={restore} />
+      )}
       {archive && <IconButton icon={Archive} label={messageText.archive} onPress={archive} />}
       <IconButton icon={Trash} label={messageText.remove} onPress={discard} />
       {choosing && (

@@ -1,21 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
-import { isBin } from '@turna/common/folders';
+import { homeKindOf, isBin } from '@turna/common/folders';
 import { useState } from 'react';
-import { useFolderOfKind } from '../../../api/mail/folderHooks';
+import { useFolders } from '../../../api/mail/hooks';
 import { EmptyState } from '../../../components/EmptyState';
 import { RowsSkeleton } from '../../../components/Skeleton';
 import { useClock } from '../../../hooks/useClock';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { mailText } from '../../../strings/mail';
+import { useKeptPlace } from '../hooks/useKeptPlace';
 import { useListBrowsing } from '../hooks/useListBrowsing';
 import { useMoveMessages } from '../hooks/useMoveMessages';
 import { useRemoveMessages } from '../hooks/useRemoveMessages';
 import { FOLDER_ICONS } from './FolderSheet';
 import { ListedMessage } from './ListedMessage';
 
-// At the top, new mail comes into view; further down, the reader keeps their place.
-const KEEP_PLACE = { autoscrollToTopThreshold: 40 };
+const NO_ANCHOR = { disabled: true };
 
 export function MessageList({ folder, priority, items, selection, loadingMore, onEndReached }) {
   const { listEnd } = useLayout();
@@ -24,10 +24,16 @@ export function MessageList({ folder, priority, items, selection, loadingMore, o
   const [scrollEnabled, setScrollEnabled] = useState(true);
   const moveMessages = useMoveMessages();
   const { remove, question } = useRemoveMessages(folder.id);
-  const keepIn = useFolderOfKind(isBin(folder) || folder.kind === 'archive' ? 'inbox' : 'archive');
+  const { data: folders } = useFolders();
   const { listRef, open, openedId } = useListBrowsing(items, (current) => ({
     x: current && (() => selection.toggle(current)),
   }));
+  useKeptPlace(listRef, items);
+
+  function folderToKeep(message) {
+    const wanted = isBin(folder) || folder.kind === 'archive' ? homeKindOf(message) : 'archive';
+    return folders.find(({ kind }) => kind === wanted);
+  }
 
   return (
     <>
@@ -42,7 +48,7 @@ export function MessageList({ folder, priority, items, selection, loadingMore, o
             opened={item.id === openedId}
             ticked={selection.ids.has(item.id)}
             selecting={selection.messages.length > 0}
-            keepIn={keepIn}
+            keepIn={folderToKeep(item)}
             onOpen={open}
             onToggle={selection.toggle}
             onMove={moveMessages}
@@ -53,7 +59,7 @@ export function MessageList({ folder, priority, items, selection, loadingMore, o
         scrollEnabled={scrollEnabled}
         onEndReached={onEndReached}
         onEndReachedThreshold={2}
-        maintainVisibleContentPosition={KEEP_PLACE}
+        maintainVisibleContentPosition={NO_ANCHOR}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingBottom: listEnd }}
         ListEmptyComponent={

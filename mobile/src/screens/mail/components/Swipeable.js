@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import { Icon } from '../../../components/Icon';
@@ -44,8 +44,12 @@ const Underside = ({ shown, toRight, toLeft, width, swipeAnimatedValue: offset }
     </View>
   );
 
+// Left to itself, a browser takes a sideways drag for Back or Forward.
 const Face = ({ lifted, onLayout, children }) => (
-  <View className={lifted ? 'overflow-hidden rounded-card bg-raised' : ''} onLayout={onLayout}>
+  <View
+    className={`web:[touch-action:pan-y_pinch-zoom] ${lifted ? 'overflow-hidden rounded-card bg-raised' : ''}`}
+    onLayout={onLayout}
+  >
     {children}
   </View>
 );
@@ -58,9 +62,23 @@ export function Swipeable({ toRight, toLeft, setScrollEnabled, children }) {
   const row = useRef(null);
   const [width, setWidth] = useState(0);
   const [swiping, setSwiping] = useState(false);
+  // SwipeRow also acts on a drag that the system took away, as for a call.
+  const released = useRef(false);
+
+  // A row that leaves in mid-swipe must not leave its list locked.
+  useEffect(() => {
+    if (!swiping) return undefined;
+    setScrollEnabled(false);
+    return () => setScrollEnabled(true);
+  }, [swiping, setScrollEnabled]);
+
+  function begin() {
+    released.current = false;
+    setSwiping(true);
+  }
 
   function commit(action) {
-    action.run();
+    if (released.current) action.run();
     row.current?.closeRowWithoutAnimation();
   }
 
@@ -78,9 +96,9 @@ export function Swipeable({ toRight, toLeft, setScrollEnabled, children }) {
       rightActionValue={-width}
       onLeftAction={() => commit(toRight)}
       onRightAction={() => commit(toLeft)}
-      swipeGestureBegan={() => setSwiping(true)}
+      swipeGestureBegan={begin}
+      swipeGestureEnded={() => (released.current = true)}
       onRowDidClose={() => setSwiping(false)}
-      setScrollEnabled={setScrollEnabled}
       useNativeDriver={Platform.OS !== 'web'}
       {...SPRING}
     >

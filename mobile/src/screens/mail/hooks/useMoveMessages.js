@@ -5,11 +5,13 @@ import { useToast } from '../../../hooks/useToast';
 import { commonText } from '../../../strings/common';
 import { messageText } from '../../../strings/mail';
 
-/** Gönderilenler is offered only for the user's own mail. */
+/** Gönderilenler is only for the user's own mail, and Gereksiz only for that of others. */
 export const canMoveTo = (folder, message) =>
+  // The server cannot move what it has not been given yet.
+  !message.onDevice &&
   folder.id !== message.folderId &&
   canHold(folder, message) &&
-  (folder.kind !== 'sent' || message.state !== 'received');
+  folder.kind !== (message.state === 'received' ? 'sent' : 'junk');
 
 /** Moves messages of one folder to another, and offers to undo that. */
 export function useMoveMessages() {

@@ -17,9 +17,9 @@ export function useSelection(items) {
 
   return {
     ids,
-    messages: items.filter(({ id, onDevice }) => ids.has(id) && !onDevice),
+    messages: items.filter(({ id }) => ids.has(id)),
     toggle,
-    selectAll: () => setIds(new Set(items.filter(({ onDevice }) => !onDevice).map(({ id }) => id))),
+    selectAll: () => setIds(new Set(items.map(({ id }) => id))),
     clear: useCallback(() => setIds(NONE), []),
   };
 }

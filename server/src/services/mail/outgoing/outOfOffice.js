@@ -1,5 +1,6 @@
 import { isEmail, withoutTag } from '@turna/common/addresses';
 import { dayOf } from '@turna/common/days';
+import { isAway } from '@turna/common/schemas/sending';
 import { threadingOf } from '../../../formats/quoting.js';
 import { findProfile } from '../../../repositories/accounts/users.js';
 import {
@@ -35,8 +36,7 @@ export async function answerIfAway(space, userId, mail) {
   const setting = mail.returnPath && (await findOutOfOffice(space, userId));
   if (!setting?.enabled) return;
   const { email, timeZone } = await findProfile(space, userId);
-  const today = dayOf(Date.now(), timeZone);
-  if ((setting.firstDay ?? today) > today || (setting.lastDay ?? today) < today) return;
+  if (!isAway(setting, dayOf(Date.now(), timeZone))) return;
 
   const returnPath = mail.returnPath.toLowerCase();
   if (!deservesReply({ ...mail, returnPath }, email)) return;
