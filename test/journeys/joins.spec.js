@@ -139,7 +139,8 @@ test('a mention on Bugün opens its message, which becomes a to-do that leads ba
 }) => {
   await ayse.say(team, '@Deniz Aksoy irsaliyeyi imzala');
   await link(region(app, 'Sizden söz edenler'), /Ayşe Demir · #operasyon/).click();
-  await app.getByRole('article').getByText('irsaliyeyi imzala').click({ delay: 600 });
+  await app.getByRole('article').getByText('irsaliyeyi imzala').hover();
+  await button(app, 'Mesaj seçenekleri').click();
   await choose(app, 'Yapılacaklara ekle');
   await button(app, 'Geri').click();
 

@@ -30,4 +30,7 @@ test('a mention, a shared mail, the search and a person', async ({
   await button(page, 'Sohbette paylaş').click();
   await page.getByRole('radio', { name: 'operasyon' }).click();
   await shoot('joins-share', button(page, 'Paylaş: #operasyon'));
+  await page.getByRole('radio', { name: 'Ayşe Demir' }).click();
+  await button(page, 'Paylaş: Ayşe Demir').click();
+  await shoot('joins-shared', link(page, 'Paylaşılan e-posta'));
 });

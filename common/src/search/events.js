@@ -4,12 +4,21 @@ import { termsOf } from './query.js';
 
 const pieceOf = ({ text, prefix }) => ` ${text.replaceAll('.', ' ')}${prefix ? '' : ' '}`;
 
-/** A test of whether an event's words or people hold every typed word. */
+/** For each typed word, the pieces of which an `eventKey` must hold one. */
+export const eventTerms = (typed) => termsOf(typed).map((forms) => forms.map(pieceOf));
+
+/** What an event is found by: its people, its words and those of its changed occurrences. */
+export function eventKey({ organiser, attendees, exceptions = {}, ...event }) {
+  const versions = [event, ...Object.values(exceptions).flatMap(({ details }) => details ?? [])];
+  const words = versions.flatMap(({ title, location, notes }) => [title, location, notes]);
+  const people = [organiser, ...attendees].flatMap(({ name, email }) => [name, email]);
+  return `${nameKey([...new Set(words), ...people].join(' '))} `;
+}
+
 export function eventFilter(typed) {
-  const terms = termsOf(typed).map((forms) => forms.map(pieceOf));
-  return ({ title, location, notes, organiser, attendees }) => {
-    const people = [organiser, ...attendees].flatMap(({ name, email }) => [name, email]);
-    const key = `${nameKey([title, location, notes, ...people].join(' '))} `;
+  const terms = eventTerms(typed);
+  return (event) => {
+    const key = eventKey(event);
     return terms.length > 0 && terms.every((pieces) => pieces.some((piece) => key.includes(piece)));
   };
 }

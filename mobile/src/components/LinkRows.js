@@ -10,12 +10,14 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import Send from 'lucide-react-native/icons/send';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { View } from 'react-native';
 import { useChannel } from '../api/chat/channelHooks';
 import { useDirectory } from '../api/directory/hooks';
 import { useClock } from '../hooks/useClock';
 import { useOpenChatMessage } from '../hooks/useOpenChatMessage';
 import { chatText } from '../strings/chat';
+import { shareText } from '../strings/joins';
 import { mailText } from '../strings/mail';
 import { hueOfEvent, paramsOfEvent } from './events/looks';
 import { IconTile } from './Icon';
@@ -60,19 +62,29 @@ export function LinkRow({ icon, hue, face, title, hint, note, typed = '', onPres
   );
 }
 
-export function MailLink({ mail: { id, state, subject, from, snippet, receivedAt }, typed }) {
+export function MailLink({
+  mail: { id, state, subject, from, snippet, receivedAt, warnings },
+  typed,
+}) {
   const navigation = useNavigation();
   const received = state === 'received';
+  const sender = typed && !snippet.startsWith(labelOf(from)) && labelOf(from);
+  const suspicious = warnings.length > 0 && {
+    icon: ShieldAlert,
+    hue: 'danger',
+    hint: dotted(shareText.suspicious, from.email),
+  };
   return (
     <LinkRow
       icon={received ? Mail : Send}
       title={subject || mailText.noSubject}
-      hint={dotted(received ? typed && labelOf(from) : chatText.you, snippet)}
+      hint={dotted(received ? sender : chatText.you, snippet)}
       note={formatListTime(receivedAt, useClock())}
       typed={typed}
       onPress={() =>
         navigation.push(['draft', 'failed'].includes(state) ? 'Compose' : 'Message', { id })
       }
+      {...suspicious}
     />
   );
 }

@@ -39,6 +39,7 @@ CREATE TABLE events (
   -- True when the owner was invited to single occurrences, not to their series.
   only_exceptions boolean NOT NULL,
   attendees jsonb NOT NULL,
+  search_key text NOT NULL,
   UNIQUE (uid, owner_id)
 );
 

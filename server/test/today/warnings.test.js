@@ -35,7 +35,7 @@ test('a private contact at a look-alike domain gets warnings, no pay to-do and n
   ]);
   const { alerts, todos, toAnswer } = await settledToday(user);
   expect(alerts).toMatchObject([{ id: scam.id, from: { email: 'hans@mue11er.example' } }]);
-  expect(todos).toMatchObject([{ text: expect.stringMatching(/doğrula$/) }]);
+  expect(todos).toMatchObject([{ text: expect.stringMatching(/doğrula$/), addresses: [] }]);
   expect(toAnswer).toEqual([]);
 
   expect(kindsOf(await receive(turna, company.admin, SCAM))).toEqual(['changedIban']);

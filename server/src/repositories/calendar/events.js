@@ -1,11 +1,14 @@
+import { eventKey } from '@turna/common/search/events';
+
 const FIELDS = `id ownerId uid organiser firstSender sequence stamp askedIn cancelled title location
-  notes conferenceUrl busy allDay start end timeZone repeat exceptions onlyExceptions attendees`.split(
-  /\s+/,
-);
+  notes conferenceUrl busy allDay start end timeZone repeat exceptions onlyExceptions attendees
+  searchKey`.split(/\s+/);
 
 const columnOf = (field) => field.replace(/[A-Z]/g, '_$&').toLowerCase();
-const rowOf = (series) =>
-  Object.fromEntries(FIELDS.map((field) => [columnOf(field), series[field]]));
+const rowOf = (series) => ({
+  ...Object.fromEntries(FIELDS.map((field) => [columnOf(field), series[field]])),
+  search_key: eventKey(series),
+});
 const OVERWRITE = FIELDS.map(columnOf).map((column) => `"${column}" = excluded."${column}"`);
 
 const IN_CALENDARS = `
@@ -50,6 +53,14 @@ export const listEventsOf = (space, userIds, { from, to }) =>
 
 export const listWholeCalendar = (space, userId) =>
   space.rows(`${IN_CALENDARS} WHERE c.user_id = $1 ORDER BY c.first_at, e.id`, [userId]);
+
+/** Those that hold a piece of every term, the coming and the latest first. Pieces are letters, digits and spaces. */
+export const listMatchingEvents = (space, userId, terms, limit) =>
+  space.rows(
+    `${IN_CALENDARS} WHERE c.user_id = $1 AND e.search_key ~ ALL($2)
+      ORDER BY least(c.last_at, now()) DESC, c.first_at LIMIT $3`,
+    [userId, terms.map((pieces) => pieces.join('|')), limit],
+  );
 
 export const listUidsInCalendar = async (space, userId, uids) =>
   (

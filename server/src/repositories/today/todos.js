@@ -1,8 +1,10 @@
+// Not those of a suspicious mail: the name on a to-do must not lead to whoever borrowed it.
 const SOURCE_ADDRESSES = `
-  SELECT m.from_name AS name, m.from_email AS email FROM messages m WHERE m.id = message_id
+  SELECT m.from_name AS name, m.from_email AS email
+    FROM messages m WHERE m.id = message_id AND m.warnings = '[]'
   UNION SELECT a.name, a.email
     FROM messages m, jsonb_to_recordset(m.to_list || m.cc_list) AS a (name text, email text)
-   WHERE m.id = message_id
+   WHERE m.id = message_id AND m.warnings = '[]'
   UNION SELECT u.display_name, u.email
     FROM chat_messages c JOIN users u ON u.id = c.author_id WHERE c.id = chat_message_id`;
 

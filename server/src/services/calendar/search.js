@@ -1,10 +1,10 @@
 import { occurrenceOf } from '@turna/common/calendar/occurrences';
 import { DAY_MS, isoOf, rangeOf } from '@turna/common/calendar/times';
 import { listLimits } from '@turna/common/limits';
-import { eventFilter, nearestFirst } from '@turna/common/search/events';
+import { eventFilter, eventTerms, nearestFirst } from '@turna/common/search/events';
 import { wholeList } from '../../core/paging.js';
 import { mapInTurns } from '../../core/turns.js';
-import { listWholeCalendar } from '../../repositories/calendar/events.js';
+import { listMatchingEvents } from '../../repositories/calendar/events.js';
 import { firstOccurrences } from './reading.js';
 import { eventFor } from './series.js';
 
@@ -12,21 +12,23 @@ const AHEAD_MS = 366 * DAY_MS;
 
 /** A series stands for itself unless it has a coming occurrence. A changed one has words of its own. */
 function matchesIn(series, matches, ahead) {
-  const fits = (shown) => matches({ ...series, ...shown });
+  const fits = (shown) => matches({ ...series, ...shown, exceptions: {} });
   const changed = Object.entries(series.exceptions)
     .flatMap(([day, { details }]) => (details ? occurrenceOf(series, day) : []))
     .filter(fits);
-  if (series.onlyExceptions || !matches(series)) return changed;
+  if (series.onlyExceptions || !fits(series)) return changed;
   const [next] = series.repeat ? firstOccurrences([series], ahead, { count: 1 }) : [];
   return [...changed, next?.shown ?? occurrenceOf(series)];
 }
 
 export async function searchEvents({ db }, actor, { q }) {
-  const calendar = await db.inSpace(actor.orgId, (space) => listWholeCalendar(space, actor.userId));
+  const candidates = await db.inSpace(actor.orgId, (space) =>
+    listMatchingEvents(space, actor.userId, eventTerms(q), listLimits.largestPage),
+  );
   const now = Date.now();
   const ahead = rangeOf(isoOf(now), isoOf(now + AHEAD_MS), actor.timeZone);
   const matches = eventFilter(q);
-  const found = await mapInTurns(calendar, (series) =>
+  const found = await mapInTurns(candidates, (series) =>
     matchesIn(series, matches, ahead).map((shown) => eventFor(actor, series, shown)),
   );
   return wholeList(nearestFirst(found.flat(), now, actor.timeZone).slice(0, listLimits.usualPage));

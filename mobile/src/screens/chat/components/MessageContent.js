@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { findMentions } from '@turna/common/chat/mentions';
 import { Fragment, useMemo } from 'react';
 import { Links } from '../../../components/LinkedText';
@@ -8,15 +9,22 @@ import { ChatFile } from './ChatFile';
 import { MailCard } from './MailCard';
 
 function Words({ message: { text, editedAt, authorId } }) {
+  const navigation = useNavigation();
   const { members, people } = usePane();
   const mentions = useMemo(() => findMentions(text, members), [text, members]);
   const callsMe = (userIds) => authorId !== people.myId && userIds.includes(people.myId);
+  const linkTo = ([id, ...others]) =>
+    others.length === 0 && { role: 'link', onPress: () => navigation.push('Person', { id }) };
   return (
     <Text>
       {mentions.map(({ start, end, userIds }, index) => (
         <Fragment key={start}>
           <Links>{text.slice(mentions[index - 1]?.end ?? 0, start)}</Links>
-          <Span weight="semibold" tone={callsMe(userIds) ? 'warning' : 'accentText'}>
+          <Span
+            weight="semibold"
+            tone={callsMe(userIds) ? 'warning' : 'accentText'}
+            {...linkTo(userIds)}
+          >
             {text.slice(start, end)}
           </Span>
         </Fragment>
