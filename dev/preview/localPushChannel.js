@@ -7,6 +7,7 @@ export function createLocalPushChannel() {
   function register({ socket, http }) {
     const raised = new Set();
     let since;
+    let registered = true;
 
     function raise(notification) {
       if (raised.has(notification.id)) return;
@@ -15,17 +16,19 @@ export function createLocalPushChannel() {
     }
 
     async function poll() {
+      // A poll with no `since` only learns where the feed stands, whichever answer comes first.
+      const isFirst = since === undefined;
       const feed = await http.get('/notifications', { params: { since } }).catch(() => null);
-      if (!feed) return;
-      // The first answer only says where the feed stands.
-      if (since !== undefined) [...feed.items].reverse().forEach(raise);
-      since = feed.changeNo;
+      if (!feed || !registered) return;
+      if (!isFirst) [...feed.items].reverse().forEach(raise);
+      since = isFirst ? (since ?? feed.changeNo) : feed.changeNo;
     }
 
     socket.on('notification', raise).on('connect', poll);
     const timer = setInterval(poll, POLL_MS);
     poll();
     return () => {
+      registered = false;
       socket.off('notification', raise).off('connect', poll);
       clearInterval(timer);
     };

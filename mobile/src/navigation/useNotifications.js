@@ -1,10 +1,24 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
+import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import { useSession } from '../api/session/context';
 import { useToast } from '../hooks/useToast';
 import { useServices } from '../services/context';
 import { commonText } from '../strings/common';
-import { screenOfTarget } from './areas';
+import { screenOfTarget, stackNameOf, tabs } from './areas';
+
+const tabOf = (screen) => tabs.find(({ name }) => name === screen);
+
+// A chat's `messageId` only says where in the conversation to open it.
+const shows = (route, screen, { messageId, ...ids }) =>
+  route?.name === screen &&
+  (tabOf(screen) || Object.entries(ids).every(([name, id]) => route.params?.[name] === id));
+
+function open(navigator, screen, params) {
+  const tab = tabOf(screen);
+  if (tab) navigator.navigate(stackNameOf(tab), { screen, pop: true });
+  // Pushed, since navigating would reuse an open screen of that kind, such as a half-written mail.
+  else navigator.dispatch(StackActions.push(screen, params));
+}
 
 /** Shows what the PushChannel brings, if the app was given one, and opens its target on a tap. */
 export function useNotifications() {
@@ -18,11 +32,10 @@ export function useNotifications() {
 
     function show({ title, body, target: { type, ...params } }) {
       const screen = screenOfTarget[type];
-      const inView = navigator.getCurrentRoute();
-      if (inView.name === screen && inView.params?.id === params.id) return;
+      if (shows(navigator.getCurrentRoute(), screen, params)) return;
       const action = screen && {
         label: commonText.open,
-        onPress: () => navigator.navigate(screen, params),
+        onPress: () => open(navigator, screen, params),
       };
       toast.show(`${title}: ${body}`, { tone: 'notice', action });
     }

@@ -21,5 +21,5 @@ export const calendarArea = {
       component: EventEditorScreen,
     },
   ],
-  targets: { event: 'Event' },
+  targets: { event: 'Event', cancelledEvent: 'Calendar' },
 };

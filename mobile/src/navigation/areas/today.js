@@ -9,5 +9,5 @@ export const todayArea = {
   screens: [
     { name: 'Search', path: 'ara', title: everywhereText.field, component: SearchEverywhereScreen },
   ],
-  targets: { today: 'TodayTab' },
+  targets: { today: 'Today' },
 };
