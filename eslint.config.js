@@ -80,5 +80,6 @@ export default [
     files: ['{panel/src,mobile/src/services/browser,dev/preview,test}/**/*.{js,jsx}'],
     languageOptions: { globals: globals.browser },
   },
+  { files: ['mobile/web/serviceWorker.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['mobile/test/**/*.js'], languageOptions: { globals: globals.jest } },
 ];

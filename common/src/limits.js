@@ -103,6 +103,12 @@ export const importLimits = {
   listedSkips: 100,
 };
 
+export const deviceLimits = {
+  bodyCharacters: 150_000_000,
+  queryCharacters: 100_000_000,
+  unusedDays: 14,
+};
+
 export const listLimits = {
   usualPage: 50,
   largestPage: 200,

@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { openAccount } from './api/session/account';
-import { AccountProvider } from './api/session/context';
+import { AccountProvider } from './api/session/providers';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext } from './services/context';
 import { openStore } from './store/store';

@@ -1,24 +1,29 @@
-import { followCalendar } from './calendar/queries';
+import { holidaysQuery, nearEventsQuery } from './calendar/queries';
 import { calendarWrites } from './calendar/writes';
-import { followChat } from './chat/live';
+import { channelsQuery, followChat } from './chat/live';
 import { chatWrites } from './chat/writes';
-import { outOfOfficeWrites } from './compose/outOfOffice';
+import { outOfOfficeQuery, outOfOfficeWrites } from './compose/outOfOffice';
 import { composeWrites, followUndelivered } from './compose/writes';
-import { contactWrites, followContacts } from './contacts/sync';
+import { bookQuery, contactWrites, groupsQuery } from './contacts/sync';
+import { directoryQuery } from './directory/hooks';
 import { fetchMailAhead } from './mail/fetchAhead';
-import { senderRuleWrites } from './mail/senderRules';
+import { foldersQuery } from './mail/queries';
+import { senderRulesQuery, senderRuleWrites } from './mail/senderRules';
 import { mailWrites } from './mail/writes';
-import { followProfile, profileWrites } from './profile/sync';
-import { followMailForToday, todayWrites } from './today/writes';
+import { profileQuery, profileWrites } from './profile/sync';
+import { followMailForToday, todayQuery, todayWrites } from './today/writes';
 
 /**
  * Every kind of write that the outbox can carry. A write is:
  *
  *   topic                             the first word of the query keys that it changes
  *   lane(payload)                     writes in one lane are sent in order
- *   send(session, payload)            the call; it must be harmless to repeat
+ *   send(session, payload, writeId)   the call; it must be harmless to repeat
  *   settle(session, answer, payload)  puts the result into the cache
  *   authored                          true for the user's own words, which stay when they fail
+ *   waitsFor(earlier, entry)          whether an earlier write, even a failed one, must go first
+ *   replacesFailed(payload)           whether it makes the failed writes of its lane needless
+ *   filesOf(payload)                  the files that are kept on the device for it
  */
 export const writes = {
   ...profileWrites,
@@ -32,13 +37,20 @@ export const writes = {
   ...calendarWrites,
 };
 
-/** Each is called with a new session, to listen for socket events other than `<topic>:changed`. */
-export const followers = [
-  followProfile,
-  followUndelivered,
-  fetchMailAhead,
-  followMailForToday,
-  followChat,
-  followCalendar,
-  followContacts,
+/** Kept fresh on the device for reading offline, whether or not their screens are ever opened. */
+export const keptQueries = [
+  profileQuery,
+  todayQuery,
+  foldersQuery,
+  channelsQuery,
+  nearEventsQuery,
+  holidaysQuery,
+  directoryQuery,
+  bookQuery,
+  groupsQuery,
+  senderRulesQuery,
+  outOfOfficeQuery,
 ];
+
+/** Each is called with a new session, to listen for socket events other than `<topic>:changed`. */
+export const followers = [followUndelivered, fetchMailAhead, followMailForToday, followChat];

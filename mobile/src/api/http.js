@@ -1,17 +1,29 @@
 import axios from 'axios';
 import { connectionChanged } from '../store/connection';
 import { commonText } from '../strings/common';
-import { ApiError, unreachable } from './ApiError';
+import { ApiError, tooSlow, unreachable } from './ApiError';
 
 const TIMEOUT_MS = 30_000;
+const HEALTH = '/health';
+const HEALTH_TIMEOUT_MS = 10_000;
 // What a proxy answers while the server behind it is away.
 const PROXY_STATUSES = [502, 503, 504];
+
+const timedOut = ({ code, response }) => code === 'ETIMEDOUT' || response?.status === 504;
+
+/** Resolves to whether the server is there. As any call does, it records that in the store. */
+export const probeServer = (http) =>
+  http.get(HEALTH, { timeout: HEALTH_TIMEOUT_MS }).then(
+    () => true,
+    () => false,
+  );
 
 /** An axios client whose calls resolve to the answer's body, and reject with an ApiError. */
 export function createHttp({ services, store, serverUrl, token, onSessionEnded }) {
   const http = axios.create({
     baseURL: serverUrl,
     timeout: TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
     adapter: services.httpAdapter,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
@@ -21,8 +33,12 @@ export function createHttp({ services, store, serverUrl, token, onSessionEnded }
     return response.data;
   }
 
-  function onFailure(failure) {
+  async function onFailure(failure) {
     if (axios.isCancel(failure)) throw failure;
+    // Taken for offline, a call that is only slow would be repeated for ever.
+    if (timedOut(failure) && failure.config.url !== HEALTH && (await probeServer(http)))
+      throw tooSlow();
+
     const { status, data } = failure.response ?? {};
     const answered = Boolean(data?.error?.code || (status && !PROXY_STATUSES.includes(status)));
     store.dispatch(connectionChanged(answered));

@@ -25,14 +25,18 @@ export function CardList({ children }) {
   );
 }
 
-/** An icon, a title, a hint and something at the end. With `onPress`, the whole row is one control. */
-export function CardRow({ icon, hue, title, hint, end, ...tap }) {
+/**
+ * An icon, a title, a hint and something at the end. With `onPress`, the whole row is one control.
+ * A hint makes the row larger, unless it is `dense`.
+ */
+export function CardRow({ icon, hue, title, hint, dense, end, ...tap }) {
+  const large = hint && !dense;
   const className = 'min-h-12 flex-row items-center gap-3 px-3.5 py-2.5';
   const content = (
     <>
-      {icon && <IconTile icon={icon} hue={hue} size={hint ? 40 : 32} />}
+      {icon && <IconTile icon={icon} hue={hue} size={large ? 40 : 32} />}
       <View className="flex-1">
-        <Text weight={hint ? 'semibold' : 'medium'}>{title}</Text>
+        <Text weight={large ? 'semibold' : 'medium'}>{title}</Text>
         {Boolean(hint) && (
           <Text size="caption" tone="textMuted">
             {hint}

@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { useSession } from '../api/session/context';
+import { useAccount, useSession } from '../api/session/context';
 import { ToastHost } from '../components/ToastHost';
 import { ChallengeProvider } from '../screens/auth/hooks/challenge';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -20,6 +20,8 @@ const documentTitle = {
 
 export function RootNavigator({ onReady }) {
   const session = useSession();
+  // An address opened while signed out is shown after the sign-in; the last user's screens are not.
+  const afterSignIn = useAccount().hasEndedSession() ? 'firstMatch' : 'lastUnhandled';
   const { scheme, colors } = useTheme();
   const theme = useMemo(
     () => ({
@@ -38,10 +40,9 @@ export function RootNavigator({ onReady }) {
       onReady={onReady}
     >
       <ChallengeProvider>
-        {/* lastUnhandled: an address opened while signed out is shown after the sign-in. */}
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
-          UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+          UNSTABLE_routeNamesChangeBehavior={afterSignIn}
         >
           {session ? (
             <Stack.Screen name="Tabs" component={Tabs} />

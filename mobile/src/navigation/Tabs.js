@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { usePrefetchQuery } from '@tanstack/react-query';
-import { SessionQueries, useSession } from '../api/session/context';
+import { useSession } from '../api/session/context';
+import { SessionQueries } from '../api/session/providers';
 import { monthGridQuery } from '../components/DatePickerSheet';
 import { useLayout } from '../hooks/useLayout';
 import { stackNameOf, tabs } from './areas';

@@ -13,7 +13,8 @@ import { createContext, use } from 'react';
  *   connectSocket(url, options), httpAdapter    Socket.IO's client, and optionally an axios adapter
  *   files                    open({ http, path, fileName, mimeType, onProgress(bytes) }), clearDownloads(),
  *                            readAsset(asset) for a bundled file as a data: address
- *   openLink(url), copyText(text), newId()
+ *   openLink(url), copyText(text), newId(), deviceTimeZone()
+ *   keepAppFiles()           only where the app itself comes from the server
  *   HtmlFrame                draws a mail's page: { page, styles, title, onTap }. `styles` are CSS texts
  *                            by name, added without a reload. `onTap` gets the attributes of a link or image
  *   pickFiles(kind)          the system's picker of 'files' or 'photos'

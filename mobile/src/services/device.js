@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { setStringAsync } from 'expo-clipboard';
+import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 import { io } from 'socket.io-client';
 import { pickFiles } from './pickers';
@@ -17,6 +18,7 @@ export function deviceServices() {
     allowsPlainHttp: false,
     connectSocket: io,
     copyText: setStringAsync,
+    deviceTimeZone: () => getCalendars()[0].timeZone,
     onConnectivity: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     pickFiles,

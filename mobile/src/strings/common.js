@@ -13,6 +13,7 @@ export const commonText = {
   notFoundHint: 'Silinmiş olabilir ya da bağlantı hatalı.',
   offline: 'Çevrimdışısınız',
   unreachable: 'Sunucuya ulaşılamıyor. Bağlantınızı kontrol edin.',
+  tooSlow: 'Sunucu zamanında yanıt vermedi. Lütfen tekrar deneyin.',
   wentWrong: 'Bir sorun oluştu. Lütfen tekrar deneyin.',
   deviceFull: 'Cihazda yer kalmadığı için kaydedilemedi',
   fileNotAdded: 'Dosya eklenemedi. Okunamıyor ya da cihazda yer kalmamış olabilir.',

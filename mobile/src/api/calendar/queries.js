@@ -1,4 +1,3 @@
-import { QueryObserver } from '@tanstack/react-query';
 import { isoOf, mondayOf, rangeOf } from '@turna/common/calendar/times';
 import { addDays, dayOf } from '@turna/common/days';
 import { calendarLimits } from '@turna/common/limits';
@@ -36,9 +35,3 @@ export const holidaysQuery = ({ http }) => ({
   queryKey: ['holidays'],
   queryFn: async () => (await http.get('/holidays')).items,
 });
-
-/** Keeps the near weeks on the device, also for a user who has not opened Takvim. */
-export function followCalendar(session) {
-  for (const query of [nearEventsQuery, holidaysQuery])
-    new QueryObserver(session.queryClient, query(session)).subscribe(() => {});
-}

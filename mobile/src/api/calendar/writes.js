@@ -1,3 +1,5 @@
+import { unlessGone } from '../ApiError';
+import { sameLane } from '../outbox/order';
 import { withWrites } from './changes';
 
 const CALLS = {
@@ -7,7 +9,7 @@ const CALLS = {
       ? http.post('/events', { id, ...changes })
       : http.patch(`/events/${id}`, { occurrence: event.occurrence, ...changes }),
   deleteEvent: (http, { id, occurrence }) =>
-    http.delete(`/events/${id}`, { params: { occurrence } }),
+    unlessGone(http.delete(`/events/${id}`, { params: { occurrence } })),
   answerEvent: (http, { id, occurrence, response }) =>
     http.post(`/events/${id}/rsvp`, { occurrence, response }),
   setEventReminder: (http, { id, ...reminder }) => http.put(`/events/${id}/reminder`, reminder),
@@ -17,6 +19,8 @@ const writeOf = (kind) => ({
   topic: 'events',
   authored: kind === 'saveEvent',
   lane: ({ id }) => `event ${id}`,
+  waitsFor: sameLane,
+  replacesFailed: ({ occurrence }) => kind === 'deleteEvent' && !occurrence,
   send: ({ http }, payload) => CALLS[kind](http, payload),
   settle: ({ queryClient }, _answer, payload) =>
     queryClient.setQueriesData(

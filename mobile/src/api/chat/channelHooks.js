@@ -5,18 +5,9 @@ import { selectOnline } from '../../store/connection';
 import { useWaiting, useWrite } from '../outbox/hooks';
 import { useMe } from '../profile/hooks';
 import { useSession } from '../session/context';
-import { chatKeys } from './keys';
+import { channelsQuery } from './live';
 import { channelEffects, withWaitingChannels } from './waitingChannels';
 import { MESSAGE_WRITES } from './waitingMessages';
-
-/** Live events keep the list current only while the connection that it was `listedOn` lasts. */
-export const channelsQuery = ({ http, socket }) => ({
-  queryKey: chatKeys.channels,
-  async queryFn() {
-    const listedOn = socket.id ?? null;
-    return (await http.get('/channels')).items.map((channel) => ({ ...channel, listedOn }));
-  },
-});
 
 export function useChannels() {
   const waiting = useWaiting(...Object.keys(channelEffects), ...MESSAGE_WRITES);

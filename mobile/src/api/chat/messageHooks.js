@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { chatLimits, listLimits } from '@turna/common/limits';
 import { useEffect, useMemo } from 'react';
+import { unlessGone } from '../ApiError';
 import { useWaiting } from '../outbox/hooks';
 import { useSession } from '../session/context';
 import { useChannels } from './channelHooks';
@@ -8,7 +9,6 @@ import { EMPTY_HISTORY, newestOf } from './historyRules';
 import { chatKeys } from './keys';
 import { syncHistory } from './syncHistory';
 import { MESSAGE_WRITES, withWaitingMessages } from './waitingMessages';
-import { unlessGone } from './writes';
 
 /**
  * The newest messages of a channel or, with `parentId`, of a thread; with `around`, those about

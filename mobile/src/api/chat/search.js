@@ -5,8 +5,8 @@ import { searchFilter } from '@turna/common/search/hits';
 import { lexemesOf } from '@turna/common/search/lexemes';
 import { askOrElse } from '../askOrElse';
 import { useSession } from '../session/context';
-import { channelsQuery } from './channelHooks';
 import { chatKeys } from './keys';
+import { channelsQuery } from './live';
 import { syncHistory } from './syncHistory';
 
 async function keptMessages({ http, queryClient }, scopes) {

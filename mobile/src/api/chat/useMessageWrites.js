@@ -1,20 +1,12 @@
 import { useMemo } from 'react';
 import { useMe } from '../profile/hooks';
 import { useSession } from '../session/context';
-import { forgetFiles } from '../uploads/uploads';
 
 const about = ({ id, channelId }) => ({ messageId: id, channelId });
 
-function messageWrites(session, userId) {
-  const { outbox, services } = session;
-
-  async function discard(entry) {
-    await outbox.discard(entry);
-    await forgetFiles(session, entry.payload.attachments ?? []);
-  }
-
+function messageWrites({ outbox, services }, userId) {
   return {
-    discard,
+    discard: outbox.giveUp,
     retry: outbox.retry,
 
     send: ({ parentId = null, attachments = [], ...message }) =>
@@ -43,7 +35,7 @@ function messageWrites(session, userId) {
     // The server is told even of an unsent one: it may have it, and only its answer be lost.
     async remove(message) {
       const queued = await outbox.add('deleteChatMessage', about(message));
-      if (queued && message.entry) await discard(message.entry);
+      if (queued && message.entry) await outbox.giveUp(message.entry);
     },
   };
 }

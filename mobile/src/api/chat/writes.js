@@ -1,3 +1,4 @@
+import { unlessGone } from '../ApiError';
 import { askSocket } from '../askSocket';
 import { withUploads } from '../uploads/uploads';
 import { chatKeys } from './keys';
@@ -5,10 +6,6 @@ import { takeInMessage } from './live';
 import { channelEffects } from './waitingChannels';
 
 const inConversation = { topic: 'chat', lane: ({ channelId }) => `chat ${channelId}` };
-
-/** Resolves to null if the call's subject is gone. */
-export const unlessGone = (call) =>
-  call.catch((error) => (error.status === 404 ? null : Promise.reject(error)));
 
 const removeMember = ({ http }, { channelId, userId }) =>
   http.delete(`/channels/${channelId}/members/${userId}`);
@@ -45,6 +42,7 @@ export const chatWrites = {
   sendChatMessage: {
     ...onMessage,
     authored: true,
+    filesOf: ({ attachments }) => attachments,
     send(session, { id, channelId, parentId, text, attachments, mailId }) {
       const attachmentIds = attachments.map((file) => file.id);
       return withUploads(session, attachments, () =>

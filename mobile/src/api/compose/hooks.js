@@ -1,19 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { selectOnline } from '../../store/connection';
 import { selectOutbox } from '../../store/outbox';
 import { toastShown } from '../../store/toast';
 import { composeText } from '../../strings/compose';
 import { useWaiting } from '../outbox/hooks';
 import { useSession } from '../session/context';
+import { draftQuery } from './keptDrafts';
 import { DRAFT_WRITES, stateOf } from './unsentRows';
-import { draftKey } from './writes';
-
-const draftQuery = (http, id) => ({
-  queryKey: draftKey(id),
-  queryFn: () => http.get(`/drafts/${encodeURIComponent(id)}`),
-  staleTime: 0,
-});
 
 const entriesOf = (store, id) =>
   selectOutbox(store.getState()).filter(
@@ -82,17 +76,6 @@ export function useDiscardWaiting() {
   const { store } = useSession();
   const write = useWriteDraft();
   return (row) => write('discardDraft', entriesOf(store, row.id).at(-1)?.payload.draft ?? row);
-}
-
-/** Fetches these rows' drafts ahead, so that they can be edited offline. */
-export function useDraftsKept(rows) {
-  const { http, queryClient } = useSession();
-  useEffect(() => {
-    for (const { id, changeNo, onDevice } of rows ?? []) {
-      if (!onDevice && queryClient.getQueryData(draftKey(id))?.changeNo !== changeNo)
-        queryClient.prefetchQuery(draftQuery(http, id));
-    }
-  }, [rows, http, queryClient]);
 }
 
 export function useReplyDrafts(messageId, { enabled = true } = {}) {

@@ -14,12 +14,12 @@ export const outOfOfficeWrites = {
   },
 };
 
+export const outOfOfficeQuery = ({ http }) => ({ queryKey: KEY, queryFn: () => http.get(PATH) });
+
 export function useOutOfOffice() {
-  const { http } = useSession();
   const waiting = useWaiting('setOutOfOffice').at(-1)?.payload;
   return useQuery({
-    queryKey: KEY,
-    queryFn: () => http.get(PATH),
+    ...outOfOfficeQuery(useSession()),
     select: (saved) => waiting ?? saved,
   });
 }

@@ -1,11 +1,11 @@
 import { isUnsent } from '@turna/common/folders';
 import { toastShown } from '../../store/toast';
 import { composeText, unsentText } from '../../strings/compose';
+import { unlessGone } from '../ApiError';
 import { mailKeys } from '../mail/keys';
 import { withMessages } from '../mail/listRules';
 import { forgetFiles, withUploads } from '../uploads/uploads';
-
-export const draftKey = (id) => ['mail', 'draft', id];
+import { draftKey } from './keptDrafts';
 
 const contentOf = ({ attachments, ...content }) => ({
   ...content,
@@ -32,13 +32,17 @@ function settleDraft({ queryClient }, saved) {
   queryClient.setQueryData(draftKey(saved.id), saved);
 }
 
-async function sendOrKeep({ http, services }, draft) {
+async function sendOrKeep(http, draft, spareId) {
   const answer = await http.post('/messages/send', contentOf(draft));
-  if (answer?.sentOtherwise) await http.put(`/drafts/${services.newId()}`, contentOf(draft));
+  if (answer?.sentOtherwise) await http.put(`/drafts/${spareId}`, contentOf(draft));
   return answer;
 }
 
-const ofDraft = { topic: 'mail', lane: ({ draft }) => `message ${draft.id}` };
+const ofDraft = {
+  topic: 'mail',
+  lane: ({ draft }) => `message ${draft.id}`,
+  filesOf: ({ draft }) => draft.attachments,
+};
 
 // Each payload is `{ draft, writtenAt }`, and takes the place of those before it.
 export const composeWrites = {
@@ -55,8 +59,8 @@ export const composeWrites = {
   sendMail: {
     ...ofDraft,
     authored: true,
-    send: (session, { draft }) =>
-      withUploads(session, draft.attachments, () => sendOrKeep(session, draft)),
+    send: (session, { draft }, writeId) =>
+      withUploads(session, draft.attachments, () => sendOrKeep(session.http, draft, writeId)),
     settle(session, saved) {
       settleDraft(session, saved);
       const toast = saved?.sentOtherwise
@@ -70,9 +74,7 @@ export const composeWrites = {
     ...ofDraft,
     async send(session, { draft }) {
       await forgetFiles(session, draft.attachments);
-      await session.http.delete(`/drafts/${draft.id}`).catch((error) => {
-        if (error.status !== 404) throw error;
-      });
+      await unlessGone(session.http.delete(`/drafts/${draft.id}`));
     },
     settle: ({ queryClient }, _answer, { draft }) =>
       showInLists(queryClient, { id: draft.id, folderId: null }),

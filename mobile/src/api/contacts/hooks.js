@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { colleagueAsContact } from '@turna/common/contacts';
 import { useCallback, useMemo } from 'react';
-import { selectOutbox } from '../../store/outbox';
 import { useDirectory } from '../directory/hooks';
 import { useWaiting } from '../outbox/hooks';
 import { useMe } from '../profile/hooks';
@@ -36,17 +35,10 @@ export function useInternalContacts() {
 
 /** `save(details)` adds a contact, or with an `id` replaces it. Both resolve to the id once the write is on the device. */
 export function useContactWrites() {
-  const { outbox, services, store } = useSession();
+  const { outbox, services } = useSession();
   const ownerId = useMe().id;
 
-  async function write(kind, payload) {
-    const superseded = selectOutbox(store.getState()).filter(
-      (entry) => entry.error && entry.kind === 'saveContact' && entry.payload.id === payload.id,
-    );
-    if (!(await outbox.add(kind, payload))) return null;
-    await Promise.all(superseded.map(outbox.discard));
-    return payload.id;
-  }
+  const write = async (kind, payload) => ((await outbox.add(kind, payload)) ? payload.id : null);
 
   return {
     save: ({ id = services.newId(), ...details }) =>

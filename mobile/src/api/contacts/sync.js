@@ -1,4 +1,4 @@
-import { directoryQuery } from '../directory/hooks';
+import { unlessGone } from '../ApiError';
 import { withChanges } from './book';
 
 const bookKey = ['contacts', 'book'];
@@ -21,41 +21,29 @@ export const groupsQuery = ({ http }) => ({
   queryFn: async () => (await http.get('/contact-groups')).items,
 });
 
-/** Keeps the device's copy whole, so that a number is there offline even if Kişiler was never opened. */
-export function followContacts(session) {
-  const fetching =
-    (...queries) =>
-    () =>
-      queries.forEach((query) =>
-        session.queryClient.prefetchQuery({ ...query(session), staleTime: 0 }),
-      );
-  session.socket.on('connect', fetching(bookQuery, groupsQuery, directoryQuery));
-  session.socket.on('contacts:changed', fetching(bookQuery, groupsQuery));
-  session.socket.on('directory:changed', fetching(directoryQuery));
-}
-
 const settleWith = ({ queryClient }, changes) =>
   queryClient.setQueryData(
     bookKey,
     (book) => book && { ...book, items: withChanges(book.items, changes) },
   );
 
-const lane = ({ id }) => `contact ${id}`;
+// Each write states the whole contact.
+const ofContact = {
+  topic: 'contacts',
+  lane: ({ id }) => `contact ${id}`,
+  replacesFailed: () => true,
+};
 
 export const contactWrites = {
   saveContact: {
-    topic: 'contacts',
+    ...ofContact,
     authored: true,
-    lane,
     send: ({ http }, { id, ...details }) => http.put(`/contacts/${id}`, details),
     settle: (session, contact) => settleWith(session, { items: [contact] }),
   },
   removeContact: {
-    topic: 'contacts',
-    lane,
-    // A contact that never reached the server is just as gone.
-    send: ({ http }, { id }) =>
-      http.delete(`/contacts/${id}`, { validateStatus: (status) => [204, 404].includes(status) }),
+    ...ofContact,
+    send: ({ http }, { id }) => unlessGone(http.delete(`/contacts/${id}`)),
     settle: (session, _, { id }) => settleWith(session, { removedIds: [id] }),
   },
 };

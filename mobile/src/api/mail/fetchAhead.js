@@ -1,5 +1,7 @@
 // Keeps the newest messages of every folder on the device, with their bodies, and no others' bodies.
+import { isUnsent } from '@turna/common/folders';
 import { mailboxLimits } from '@turna/common/limits';
+import { keepDrafts } from '../compose/keptDrafts';
 import { pause } from '../pause';
 import { bodyKeyOf, keepBody, listBodyKeys } from './keptBodies';
 import { mailKeys } from './keys';
@@ -60,6 +62,7 @@ async function catchUp(session, since) {
     const lists = await Promise.all(listFiltersOf(folder).map(rowsIn));
     rows.push(...lists.flat().sort(newestFirst).slice(0, offlinePerFolder));
   }
+  await keepDrafts(session, rows.filter(isUnsent));
   await keepBodies(session, rows);
   return Math.min(...reached);
 }

@@ -10,13 +10,16 @@ const withRule = (rules, changed) =>
     .filter(({ rule }) => rule)
     .sort((left, right) => left.email.localeCompare(right.email));
 
+export const senderRulesQuery = ({ http }) => ({
+  queryKey,
+  queryFn: async () => (await http.get('/sender-rules')).items,
+});
+
 /** A query of `[{ email, rule }]`. */
 export function useSenderRules() {
-  const { http } = useSession();
   const waiting = useWaiting('setSenderRule');
   return useQuery({
-    queryKey,
-    queryFn: async () => (await http.get('/sender-rules')).items,
+    ...senderRulesQuery(useSession()),
     select: useCallback(
       (rules) => waiting.reduce((shown, { payload }) => withRule(shown, payload), rules),
       [waiting],

@@ -1,4 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { unlessGone } from '../ApiError';
 import { foldersAfter, listAfter, messageAfter } from './effects';
 import { mailKeys } from './keys';
 
@@ -34,13 +35,18 @@ const calls = {
     http.post('/messages/delete', { ids: messages.map(({ id }) => id) }),
   createFolder: (http, folder) => http.post('/folders', folder),
   renameFolder: (http, { id, name }) => http.patch(`/folders/${id}`, { name }),
-  // A repeat finds the folder gone, which is what was wanted.
-  deleteFolder: (http, { id }) =>
-    http
-      .delete(`/folders/${id}`)
-      .catch((error) => (error.status === 404 ? {} : Promise.reject(error))),
+  deleteFolder: async (http, { id }) => (await unlessGone(http.delete(`/folders/${id}`))) ?? {},
   emptyFolder: (http, { folderId, ...sweep }) => http.post(`/folders/${folderId}/empty`, sweep),
   markFolderRead: (http, { folderId, ...sweep }) => http.post(`/folders/${folderId}/read`, sweep),
+};
+
+// The server builds a reply, a forward or a chat card from the original, which must last until then.
+const originalOf = ({ payload, error }) =>
+  !error && (payload.draft?.original?.messageId ?? payload.mailId);
+const waits = {
+  deleteMessages: (earlier, { payload }) =>
+    payload.messages.some(({ id }) => id === originalOf(earlier)),
+  emptyFolder: originalOf,
 };
 
 export const mailWrites = Object.fromEntries(
@@ -50,6 +56,7 @@ export const mailWrites = Object.fromEntries(
       topic: 'mail',
       // One lane for all: a move must not overtake the making of its folder.
       lane: () => 'mailbox',
+      waitsFor: waits[kind],
       send: ({ http }, payload) => call(http, payload),
       settle: (session, answer, payload) => settle(session, answer, { kind, payload }),
     },

@@ -1,10 +1,12 @@
+import { makingRoom } from '../../store/cacheStorage';
 import { onBackOnline, selectOnline } from '../../store/connection';
 import { entryPut, entryRemoved, outboxLoaded, selectOutbox } from '../../store/outbox';
 import { toastShown } from '../../store/toast';
 import { commonText } from '../../strings/common';
 import { messageOf } from '../ApiError';
 import { pause } from '../pause';
-import { wipeCache } from '../session/queryCache';
+import { forgetFiles } from '../uploads/uploads';
+import { isHeld } from './order';
 import { afterFailure } from './retryRules';
 
 const STORAGE_RETRY_MS = 5000;
@@ -22,7 +24,8 @@ export function startOutbox({ session, shelf, writes, waiting }) {
 
   function nextIn(lane) {
     const next = entries().find((entry) => entry.lane === lane && !entry.error);
-    return open && selectOnline(store.getState()) && !beingSaved.has(next?.id) && next;
+    const ready = next && !beingSaved.has(next.id) && !isHeld(next, entries(), writes[next.kind]);
+    return open && selectOnline(store.getState()) && ready && next;
   }
 
   async function save(entry) {
@@ -30,8 +33,7 @@ export function startOutbox({ session, shelf, writes, waiting }) {
     beingSaved.add(entry.id);
     show(entryPut(entry));
     try {
-      // On a full disk the cache gives way: it can be fetched again.
-      await shelf.put(entry).catch(() => wipeCache(services.storage).then(() => shelf.put(entry)));
+      await makingRoom(services.storage, () => shelf.put(entry));
     } finally {
       beingSaved.delete(entry.id);
     }
@@ -40,24 +42,37 @@ export function startOutbox({ session, shelf, writes, waiting }) {
   async function remove(id) {
     await shelf.remove(id);
     show(entryRemoved(id));
+    drainAll();
+  }
+
+  // The other tab has settled it into its own cache. Here it stays laid over until ours has it too.
+  async function letGo({ id, kind }) {
+    const { topic } = writes[kind];
+    await session.refresh(topic);
+    show(entryRemoved(id));
+    session.refresh(topic);
   }
 
   async function reload(id) {
     const stored = await shelf.read(id);
-    const sentByOtherTab = !stored && entries().find((entry) => entry.id === id);
-    show(stored ? entryPut(stored) : entryRemoved(id));
-    if (sentByOtherTab) session.refresh(writes[sentByOtherTab.kind].topic);
+    const takenByOtherTab = !stored && entries().find((entry) => entry.id === id);
+    if (stored) show(entryPut(stored));
+    if (takenByOtherTab) await letGo(takenByOtherTab);
     return stored;
   }
 
   async function succeed({ id, kind, payload }, answer) {
     const { topic, settle } = writes[kind];
-    // An answer from before the write would make the change flicker away.
-    await queryClient.cancelQueries({ queryKey: [topic] });
-    if (open) settle(session, answer, payload);
-    show(entryRemoved(id));
-    await shelf.remove(id);
-    session.refresh(topic);
+    try {
+      // An answer from before the write would make the change flicker away.
+      await queryClient.cancelQueries({ queryKey: [topic] });
+      if (open) settle(session, answer, payload);
+    } finally {
+      // The server has it, so a fault in settling must not have it sent again and again.
+      show(entryRemoved(id));
+      await shelf.remove(id);
+      session.refresh(topic);
+    }
   }
 
   async function fail(entry, error) {
@@ -76,7 +91,7 @@ export function startOutbox({ session, shelf, writes, waiting }) {
     // Another tab may have sent it while we waited for the lane.
     const entry = await reload(id);
     if (!entry || entry.error) return;
-    await writes[entry.kind].send(session, entry.payload).then(
+    await writes[entry.kind].send(session, entry.payload, id).then(
       (answer) => succeed(entry, answer),
       async (error) => open && (await shelf.read(id)) && fail(entry, error),
     );
@@ -90,9 +105,29 @@ export function startOutbox({ session, shelf, writes, waiting }) {
         .catch(() => pause(STORAGE_RETRY_MS));
     }
     busyLanes.delete(lane);
+    // Another lane may have waited for this one.
+    drainAll();
   }
 
-  const drainAll = () => entries().forEach(({ lane }) => busyLanes.has(lane) || drain(lane));
+  function drainAll() {
+    for (const lane of new Set(entries().map((entry) => entry.lane)))
+      if (!busyLanes.has(lane) && nextIn(lane)) drain(lane);
+  }
+
+  /** Resolves to whether the write is safely on the device. If it is not, the user has been told. */
+  async function queue(entry) {
+    const before = entries().find(({ id }) => id === entry.id);
+    try {
+      await save(entry);
+      return true;
+    } catch {
+      show(before ? entryPut(before) : entryRemoved(entry.id));
+      warn(commonText.deviceFull);
+      return false;
+    } finally {
+      drainAll();
+    }
+  }
 
   show(outboxLoaded(waiting));
   drainAll();
@@ -102,32 +137,26 @@ export function startOutbox({ session, shelf, writes, waiting }) {
   ];
 
   return {
-    /** Resolves to whether the write is safely on the device. If it is not, the user has been told. */
     async add(kind, payload) {
+      const lane = writes[kind].lane(payload);
       const order = Math.max(Date.now(), (entries().at(-1)?.order ?? 0) + 1);
-      const entry = {
-        id: services.newId(),
-        order,
-        kind,
-        lane: writes[kind].lane(payload),
-        payload,
-        failures: 0,
-      };
-      try {
-        await save(entry);
-        return true;
-      } catch {
-        show(entryRemoved(entry.id));
-        warn(commonText.deviceFull);
-        return false;
-      } finally {
-        drainAll();
-      }
+      const failed = entries().filter((entry) => entry.lane === lane && entry.error);
+      const kept = await queue({ id: services.newId(), order, kind, lane, payload, failures: 0 });
+      if (kept && writes[kind].replacesFailed?.(payload))
+        await Promise.all(failed.map(({ id }) => remove(id)));
+      return kept;
     },
 
-    retry: (entry) => save({ ...entry, failures: 0, error: undefined }).then(drainAll),
+    retry: (entry) => queue({ ...entry, failures: 0, error: undefined }),
 
+    /** Drops a write that another has replaced. Its files stay for that one. */
     discard: (entry) => remove(entry.id),
+
+    /** Drops a write that the user no longer wants, with its files. */
+    async giveUp({ id, kind, payload }) {
+      await remove(id);
+      await forgetFiles(session, writes[kind].filesOf?.(payload) ?? []);
+    },
 
     close() {
       show(outboxLoaded([]));

@@ -1,21 +1,25 @@
 import { profileLoaded } from '../../store/account';
 
+function takeIn({ store, refresh }, user) {
+  const moved = store.getState().account.user?.timeZone !== user.timeZone;
+  store.dispatch(profileLoaded(user));
+  // The server cuts days by the user's zone.
+  if (moved) refresh();
+  return user;
+}
+
 export const profileWrites = {
   changeProfile: {
     topic: 'profile',
     lane: () => 'profile',
     send: ({ http }, changes) => http.patch('/me', changes),
-    settle: ({ store }, user) => store.dispatch(profileLoaded(user)),
+    settle: takeIn,
   },
 };
 
-export function followProfile({ http, socket, store }) {
-  // A failure leaves the profile that we have, and the next connect asks again.
-  const load = () =>
-    http.get('/me').then(
-      (user) => store.dispatch(profileLoaded(user)),
-      () => {},
-    );
-  socket.on('connect', load);
-  socket.on('profile:changed', load);
-}
+/** The store holds the profile. As a query, an answer that a write has outdated is cancelled. */
+export const profileQuery = (session) => ({
+  queryKey: ['profile'],
+  queryFn: async ({ signal }) => takeIn(session, await session.http.get('/me', { signal })),
+  meta: { transient: true },
+});

@@ -1,11 +1,13 @@
 import { signedIn, signedOut } from '../../store/account';
+import { wipeCache } from '../../store/cacheStorage';
 import { outboxShelf } from '../../store/outboxShelf';
 import { toastHidden } from '../../store/toast';
-import { createHttp } from '../http';
+import { createHttp, probeServer } from '../http';
 import { keepOnlyFilesOf } from '../uploads/uploads';
 import { watchConnection } from './connection';
-import { wipeCache } from './queryCache';
 import { openSession } from './session';
+
+const EXPIRY_CHECK_MS = 5000;
 
 /** Starts and ends sessions on this device. Resolves once a remembered one is open again. */
 export async function openAccount({ services, store, persistor }) {
@@ -16,6 +18,7 @@ export async function openAccount({ services, store, persistor }) {
   const serverUrl = () => store.getState().preferences.serverUrl ?? services.serverUrl;
   const guestHttp = (url = serverUrl()) => createHttp({ services, store, serverUrl: url });
   const shelfOf = (user) => outboxShelf(services.storage, { serverUrl: serverUrl(), user });
+  const hasRunOut = () => Date.parse(store.getState().account.expiresAt) <= Date.now();
   const dropUnneededFiles = async (user) =>
     keepOnlyFilesOf(services, await shelfOf(user).readAll());
 
@@ -56,9 +59,9 @@ export async function openAccount({ services, store, persistor }) {
   }
 
   async function restore() {
-    const { user, expiresAt } = store.getState().account;
+    const { user } = store.getState().account;
     const token = await services.sessionToken.read();
-    if (user && token && Date.parse(expiresAt) > Date.now()) await open(token, user);
+    if (user && token && !hasRunOut()) await open(token, user);
     else if (user || token) await end(user ? 'expired' : null);
     else await wipeCache(services.storage);
   }
@@ -66,13 +69,16 @@ export async function openAccount({ services, store, persistor }) {
   const stopWatching = watchConnection({
     services,
     store,
-    probe: () => serverUrl() && guestHttp().get('/health'),
+    probe: () => serverUrl() && probeServer(guestHttp()),
   });
   await restore();
+  // Offline no 401 comes, and one long timer would not count the time that the device sleeps.
+  const expiryCheck = setInterval(() => session && hasRunOut() && end('expired'), EXPIRY_CHECK_MS);
 
   return {
     guestHttp,
     currentSession: () => session,
+    hasEndedSession: () => ending !== null,
 
     subscribe(listener) {
       listeners.add(listener);
@@ -97,6 +103,7 @@ export async function openAccount({ services, store, persistor }) {
 
     close() {
       stopWatching();
+      clearInterval(expiryCheck);
       session?.close();
     },
   };

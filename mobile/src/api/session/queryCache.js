@@ -1,55 +1,45 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient, QueryObserver } from '@tanstack/react-query';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
-import { signInLimits } from '@turna/common/limits';
-import { removeKeys } from '../../store/removeKeys';
+import { DAY_MS } from '@turna/common/calendar/times';
+import { SHAPE } from '../../store/cacheRules';
+import { selectOnline } from '../../store/connection';
 import { toastShown } from '../../store/toast';
-import { isUnreachable, messageOf } from '../ApiError';
+import { isUnanswered, messageOf } from '../ApiError';
 
-const PREFIX = 'cache';
-// Raise it when a cached answer's shape changes; older copies are then fetched anew.
-const SHAPE = '1';
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-/** For what is cached in `cacheStorage` outside React Query, and wiped with the rest. */
-export const cacheKey = (name) => `${PREFIX}${SHAPE}-${name}`;
-
-export const wipeCache = (storage) => removeKeys(storage, (key) => key.startsWith(PREFIX));
+const SWEEP_AFTER_MS = 60_000;
 
 /**
  * React Query, with each query saved in a row of its own and read back when it is first needed.
  * A query with `meta: { transient: true }` is not saved.
  */
-export function openQueryCache({ services: { storage }, store }) {
+export function openQueryCache(store, cacheStorage) {
+  const observers = [];
   let open = true;
-
-  // A save that is late for the session's end must not outlive the wipe.
-  const cacheStorage = {
-    ...storage,
-    setItem: async (key, value) =>
-      open &&
-      storage.setItem(key, value).then(
-        () => true,
-        () => false,
-      ),
-  };
+  let sweepTimer;
 
   const persister = createQueryPersister({
     storage: cacheStorage,
-    prefix: PREFIX,
-    buster: SHAPE,
-    maxAge: signInLimits.sessionDays * DAY_MS,
+    prefix: SHAPE,
+    maxAge: Infinity,
     refetchOnRestore: 'always',
     filters: { predicate: (query) => !query.meta?.transient },
   });
 
   // With nothing cached, the screen itself shows the error.
   function onError(error, query) {
-    if (!open || query.state.data === undefined || isUnreachable(error) || error.status === 404)
+    if (!open || query.state.data === undefined || isUnanswered(error) || error.status === 404)
       return;
     store.dispatch(toastShown({ tone: 'danger', text: messageOf(error) }));
   }
 
   const queryCache = new QueryCache({ onError });
+
+  async function sweep() {
+    const inUse = new Set(queryCache.getAll().map(({ queryHash }) => `${SHAPE}-${queryHash}`));
+    // Offline, nothing that went could be fetched again.
+    if (selectOnline(store.getState())) await Promise.allSettled([cacheStorage.sweep(inUse)]);
+    sweepTimer = null;
+  }
 
   // A save for each message of a burst would leave the device, and the outbox's turn at it, far behind.
   const saving = new Set();
@@ -63,7 +53,9 @@ export function openQueryCache({ services: { storage }, store }) {
   }
 
   queryCache.subscribe(({ query, action }) => {
-    if (action?.manual && !query.meta?.transient) saveNewest(query);
+    if (!open || action?.type !== 'success' || query.meta?.transient) return;
+    if (action.manual) saveNewest(query);
+    sweepTimer ??= setTimeout(sweep, SWEEP_AFTER_MS);
   });
 
   const queryClient = new QueryClient({
@@ -81,10 +73,19 @@ export function openQueryCache({ services: { storage }, store }) {
     },
   });
 
-  function close() {
-    open = false;
-    queryClient.clear();
-  }
+  return {
+    queryClient,
 
-  return { queryClient, cacheStorage, close };
+    /** Has a query fetched and refreshed as if a screen showed it. */
+    keepFresh(query) {
+      observers.push(new QueryObserver(queryClient, query).subscribe(() => {}));
+    },
+
+    close() {
+      open = false;
+      clearTimeout(sweepTimer);
+      observers.forEach((unsubscribe) => unsubscribe());
+      queryClient.clear();
+    },
+  };
 }

@@ -17,6 +17,9 @@ export function openSocket({ services, store, serverUrl, token, refresh, onSessi
     refresh();
   });
 
+  // Any call tells whether the server has gone, or only the socket.
+  socket.on('disconnect', () => refresh('profile'));
+
   socket.onAny((event) => {
     const [topic, happening] = event.split(':');
     if (happening === 'changed') refresh(topic);

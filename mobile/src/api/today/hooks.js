@@ -3,14 +3,12 @@ import { useCallback } from 'react';
 import { mailKeys } from '../mail/keys';
 import { useWaiting, useWrite } from '../outbox/hooks';
 import { useSession } from '../session/context';
-import { effectOf, todayKey } from './writes';
+import { effectOf, todayKey, todayQuery } from './writes';
 
 export function useToday() {
-  const { http } = useSession();
   const waiting = useWaiting(...Object.keys(effectOf));
   return useQuery({
-    queryKey: todayKey,
-    queryFn: () => http.get('/today'),
+    ...todayQuery(useSession()),
     select: useCallback(
       (today) =>
         waiting.reduce((shown, { kind, payload }) => effectOf[kind](shown, payload), today),

@@ -1,6 +1,9 @@
 import { mailKeys } from '../mail/keys';
+import { sameLane } from '../outbox/order';
 
 export const todayKey = ['today'];
+
+export const todayQuery = ({ http }) => ({ queryKey: todayKey, queryFn: () => http.get('/today') });
 
 const NO_DATE = '9999';
 const byDueDate = (left, right) =>
@@ -41,6 +44,7 @@ const settling =
 const todoWrite = (kind) => ({
   topic: 'today',
   lane: ({ todo }) => `todo ${todo.id}`,
+  waitsFor: sameLane,
   send: ({ http }, { todo, changes }) => http.patch(`/todos/${todo.id}`, changes),
   settle: settling(kind),
 });

@@ -10,8 +10,12 @@ const TOKEN_KEY = 'sessionToken';
 
 export function platformServices() {
   const storage = openStorage();
-  // A sign-in or sign-out in one tab holds for all of them.
-  storage.onChange((key) => key === TOKEN_KEY && location.reload());
+  // A sign-in or sign-out in one tab holds for all of them. An address can hold a user's words.
+  storage.onChange(async (key) => {
+    if (key !== TOKEN_KEY) return;
+    if (await storage.getItem(TOKEN_KEY)) location.reload();
+    else location.replace('/app/');
+  });
 
   return {
     serverUrl: location.origin,
@@ -19,11 +23,17 @@ export function platformServices() {
     storage,
     sessionToken: {
       read: () => storage.getItem(TOKEN_KEY),
-      write: (token) => storage.setItem(TOKEN_KEY, token),
+      write(token) {
+        // Otherwise a browser that runs short of disk may drop all of our data, the outbox too.
+        navigator.storage?.persist();
+        return storage.setItem(TOKEN_KEY, token);
+      },
       remove: () => storage.removeItem(TOKEN_KEY),
     },
     exclusively: (name, work) => navigator.locks.request(name, work),
     openLink: async (url) => void window.open(url, '_blank', 'noopener,noreferrer'),
+    // Offline, or where workers are switched off, the next start tries again.
+    keepAppFiles: () => navigator.serviceWorker?.register('/app/serviceWorker.js').catch(() => {}),
     hasMouse: matchMedia('(hover: hover) and (pointer: fine)').matches,
     newId,
     onShortcut,

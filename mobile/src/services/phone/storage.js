@@ -9,13 +9,19 @@ const IN_FILE = 'file:';
 const fileOf = (row) =>
   row?.startsWith(IN_FILE) ? new File(Paths.document, 'storage', row.slice(IN_FILE.length)) : null;
 
-function rowFor(value) {
-  if (value.length <= LONGEST_ROW) return value;
+async function write(key, value) {
+  if (value.length <= LONGEST_ROW) return AsyncStorage.setItem(key, value);
   const row = IN_FILE + randomUUID();
   const file = fileOf(row);
-  file.create({ intermediates: true });
-  file.write(value);
-  return row;
+  try {
+    file.create({ intermediates: true });
+    file.write(value);
+    return await AsyncStorage.setItem(key, row);
+  } catch (error) {
+    // No row names it, so no wipe would find it.
+    if (file.exists) file.delete();
+    throw error;
+  }
 }
 
 let lastTurn = Promise.resolve();
@@ -40,7 +46,7 @@ export const storage = {
       const row = await AsyncStorage.getItem(key);
       return fileOf(row)?.text() ?? row;
     }),
-  setItem: (key, value) => replacing(key, () => AsyncStorage.setItem(key, rowFor(value))),
+  setItem: (key, value) => replacing(key, () => write(key, value)),
   removeItem: (key) => replacing(key, () => AsyncStorage.removeItem(key)),
   keys: () => inTurn(() => AsyncStorage.getAllKeys()),
   onChange: () => () => {},

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDraftsKept } from '../../../api/compose/hooks';
 import { useUnsentRows } from '../../../api/compose/unsentRows';
 import { useDraftList } from '../../../api/mail/folderHooks';
 import { useFolders } from '../../../api/mail/hooks';
@@ -26,7 +25,6 @@ function StateStrip({ state, rows = [] }) {
 export function UnsentStrip({ shownId }) {
   const drafts = useDraftList()?.items;
   const onDevice = useUnsentRows(useFolders().data);
-  useDraftsKept(drafts);
   const elsewhere = (rows) => rows?.filter(({ folderId }) => folderId !== shownId);
   return (
     <>

@@ -1,16 +1,12 @@
 import { formatDay } from '@turna/common/format';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plane from 'lucide-react-native/icons/plane';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useOutOfOffice } from '../../../api/compose/outOfOffice';
-import { Card, CardRow } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { GroupLabel } from '../../../components/Section';
 import { useClock } from '../../../hooks/useClock';
 import { commonText } from '../../../strings/common';
 import { outOfOfficeText } from '../../../strings/compose';
 import { OutOfOfficeForm } from './OutOfOfficeForm';
+import { SettingRow } from './SettingRow';
 
 function describe({ enabled, firstDay, lastDay }, today) {
   if (!enabled) return { hint: outOfOfficeText.off };
@@ -27,20 +23,16 @@ export function OutOfOfficeSetting() {
   const unknown = { hint: error ? commonText.loadFailed : commonText.loading };
 
   return (
-    <View>
-      <GroupLabel>{outOfOfficeText.title}</GroupLabel>
-      <Card>
-        <CardRow
-          icon={Plane}
-          title={outOfOfficeText.away}
-          end={<Icon as={ChevronRight} size={18} tone="textMuted" />}
-          onPress={() => (setting ? setEditing(true) : refetch())}
-          {...(setting ? describe(setting, today) : unknown)}
-        />
-      </Card>
+    <>
+      <SettingRow
+        icon={Plane}
+        title={outOfOfficeText.away}
+        onPress={() => (setting ? setEditing(true) : refetch())}
+        {...(setting ? describe(setting, today) : unknown)}
+      />
       {setting && (
         <OutOfOfficeForm setting={setting} open={editing} onClose={() => setEditing(false)} />
       )}
-    </View>
+    </>
   );
 }

@@ -1,0 +1,8 @@
+/** A `waitsFor` for writes that build on those before them: a failed one then holds the lane. */
+export const sameLane = (earlier, entry) => earlier.lane === entry.lane;
+
+/** Whether one of the `entries` before this one must be sent, or discarded, first. */
+export function isHeld(entry, entries, { waitsFor }) {
+  if (!waitsFor) return false;
+  return entries.some((earlier) => earlier.order < entry.order && waitsFor(earlier, entry));
+}
