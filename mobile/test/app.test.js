@@ -32,13 +32,38 @@ test('a 401 on any call returns to Sign-in', async () => {
   expect(await screen.findByText(/Oturumunuzun süresi doldu/)).toBeOnTheScreen();
 });
 
-test("a PushChannel's notification opens its target", async () => {
+test("a PushChannel's notification opens its target, and is silent about the screen in view", async () => {
   const pushChannel = { register: () => () => {}, onNotification: jest.fn(() => () => {}) };
   await renderSignedIn(createFakeServer(), { pushChannel });
-  const [raise] = pushChannel.onNotification.mock.lastCall;
-  await act(async () =>
-    raise({ title: 'Selin Koç', body: 'İmza', target: { type: 'message', id: aMessage.id } }),
-  );
-  await press('Aç');
+  const [listener] = pushChannel.onNotification.mock.lastCall;
+  const raise = (target) => act(async () => listener({ title: 'Selin', body: 'İmza', target }));
+
+  async function follow(target) {
+    await raise(target);
+    await press('Aç');
+    await raise(target);
+    expect(screen.queryByText('Selin: İmza')).toBeNull();
+  }
+
+  await follow({ type: 'message', id: aMessage.id });
   expect(await screen.findByRole('heading', { name: aMessage.subject })).toBeOnTheScreen();
+  await follow({ type: 'today' });
+  expect(await screen.findByText('Günaydın, Deniz')).toBeOnTheScreen();
+  await follow({ type: 'draft', draftId: 'one' });
+  await follow({ type: 'draft', draftId: 'another' });
+  await follow({ type: 'conversation', id: 'one', messageId: 'said' });
+  await follow({ type: 'thread', id: 'said', channelId: 'one', messageId: 'reply' });
+  await follow({ type: 'event', id: 'one' });
+  await follow({ type: 'cancelledEvent', id: 'one' });
+});
+
+test("Ayarlar offers the phone's time zone, and lists the change while it waits", async () => {
+  const server = await renderSignedIn(createFakeServer(), { deviceTimeZone: () => 'Asia/Baku' });
+  server.answers['PATCH /me'] = () => new Promise(() => {});
+  await press('Ayarlar');
+  await press('Saat dilimi');
+  expect(await screen.findByText('Bu cihazın saat dilimi')).toBeOnTheScreen();
+  await press('Bakü, Tiflis');
+  await press('Bekleyen işlemler');
+  expect(await screen.findByText('Saat dilimini değiştir')).toBeOnTheScreen();
 });

@@ -1,16 +1,10 @@
 import { expect, test } from 'vitest';
 import { startMorningSummaries } from '../../src/services/today/morningRun.js';
 import { receive, serverForThisFile } from '../support.js';
-import { REQUEST, settledToday } from './support.js';
+import { REQUEST, settledToday, zoneAt } from './support.js';
 
 const turna = await serverForThisFile();
 const company = await turna.createCompany();
-
-/** A zone whose clocks now show that hour. Etc/GMT+3 is three hours behind. */
-function zoneAt(hour) {
-  const behind = ((new Date().getUTCHours() - hour + 36) % 24) - 12;
-  return `Etc/GMT${behind < 0 ? '' : '+'}${behind}`;
-}
 
 async function userWithMailAt(hour, name) {
   const user = await company.addUser(name);

@@ -8,3 +8,9 @@ export async function settledToday(user, status = 'ready') {
   await expect.poll(async () => (await user.get('/today')).summary.status).toBe(status);
   return today.parse(await user.get('/today'));
 }
+
+/** A zone whose clocks now show that hour. Etc/GMT+3 is three hours behind. */
+export function zoneAt(hour) {
+  const behind = ((new Date().getUTCHours() - hour + 36) % 24) - 12;
+  return `Etc/GMT${behind < 0 ? '' : '+'}${behind}`;
+}
