@@ -12,7 +12,7 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 
 const Band = ({ children }) => (
-  <View className="min-h-[34px] flex-row flex-wrap items-center justify-center gap-x-2 bg-warningSoft px-4">
+  <View className="min-h-[34px] flex-row flex-wrap content-center items-center justify-center gap-x-2 bg-warningSoft px-4">
     <Icon as={WifiOff} size={14} tone="warning" />
     <Text role="alert" size="caption" weight="semibold" tone="warning">
       {commonText.offline}
