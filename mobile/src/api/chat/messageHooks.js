@@ -21,10 +21,17 @@ export function useHistory({ id: channelId, ...channel }, parentId, around) {
   const queryKey = useMemo(() => chatKeys.history(scope), [scope]);
   const limit = Math.min(listLimits.usualPage + channel.unreadCount, listLimits.largestPage);
   const cached = () => queryClient.getQueryData(queryKey);
-  const { data, error, isFetching, refetch } = useQuery({
+  const {
+    data: stored,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({
     queryKey,
     queryFn: () => syncHistory(http, { ...scope, limit }, cached),
     enabled: !channel.unsaved,
+    // Else a new conversation's first message, sent while it loads, would have nowhere to go.
+    initialData: channel.changeNo === 0 && !parentId && !around ? EMPTY_HISTORY : undefined,
     staleTime: 0,
     // Merging keeps unchanged messages as they are; a comparison by index would undo that.
     structuralSharing: false,
@@ -41,7 +48,6 @@ export function useHistory({ id: channelId, ...channel }, parentId, around) {
     [queryClient, queryKey],
   );
 
-  const stored = data ?? (channel.changeNo === 0 ? EMPTY_HISTORY : undefined);
   const shown = useMemo(
     () => withWaitingMessages(stored ?? EMPTY_HISTORY, scope, waiting),
     [stored, scope, waiting],
