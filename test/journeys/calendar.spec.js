@@ -229,3 +229,23 @@ test('a proposed time is accepted, and a ticket is added, each from its mail', a
   await button(app, 'Takvime ekle').click();
   await expect(shown(app, '1 etkinlik eklendi')).toBeVisible();
 });
+
+test('an event of several days is named on each, and leaves the hours free to tap', async ({
+  app,
+  deniz,
+}) => {
+  await deniz.post('/events', {
+    title: 'Fuar',
+    start: at('2037-01-13', '09:00'),
+    end: at('2037-01-15', '18:00'),
+  });
+  await app.goto('/app/takvim?day=2037-01-14');
+  await expect(shown(app, 'Sal 09:00 – Per 18:00')).toBeInViewport();
+  await button(app, /10:00, etkinlik ekle/).click();
+  await field(app, 'Başlık').fill('Stant turu');
+  await app.getByRole('switch', { name: 'Meşgul göster' }).click();
+  await button(app, 'Kaydet').click();
+  await expect
+    .poll(async () => (await deniz.get('/events?from=2037-01-14&to=2037-01-15')).items)
+    .toMatchObject([{ busy: null }, { title: 'Stant turu', busy: false }]);
+});

@@ -1,4 +1,6 @@
+import { isoOf } from '@turna/common/calendar/times';
 import { calendarMail, utcStamp } from '@turna/dev/harness/invitations';
+import { createEvent } from '@turna/server/services/calendar/organising';
 import { test } from '../support/screenshots.js';
 import { button, openTab, shown } from '../support/steps.js';
 
@@ -49,11 +51,34 @@ test('an invitation in a mail', async ({ page, turna, demo, enterAs, shoot }) =>
     DTSTART: utcStamp(Date.now() + 2e8),
     DURATION: 'PT2H',
   };
-  await turna.deliver(calendarMail(demo.onur.email, 'REQUEST', [event]));
-  const { messageId } = await turna.context.db.inSpace(demo.onur.orgId, (space) =>
-    space.row('SELECT message_id FROM calendar_mails WHERE user_id = $1', [demo.onur.userId]),
-  );
+  const { orgId, userId, email } = demo.onur;
+  async function openMailWith(method, lines) {
+    await turna.deliver(calendarMail(email, method, [{ ...event, ...lines }]));
+    const { messageId } = await turna.context.db.inSpace(orgId, (space) =>
+      space.row(
+        'SELECT message_id FROM calendar_mails WHERE user_id = $1 ORDER BY arrival_no DESC',
+        [userId],
+      ),
+    );
+    await page.goto(`/app/posta/ileti/${messageId}`);
+  }
+
   await enterAs(demo.onur);
-  await page.goto(`/app/posta/ileti/${messageId}`);
+  await openMailWith('REQUEST');
   await shoot('calendar-in-mail', button(page, 'Katıl'));
+  await openMailWith('PUBLISH', { UID: 'bilet' });
+  await shoot('calendar-ticket', button(page, 'Takvime ekle'));
+
+  const selin = { email: 'selin@mavikil.example' };
+  const { id } = await createEvent(turna.context, demo.onur, {
+    title: event.SUMMARY,
+    start: isoOf(Date.now() + 1e8),
+    end: isoOf(Date.now() + 1.1e8),
+    attendees: [selin],
+  });
+  await openMailWith('COUNTER', {
+    UID: `${id}@${email.split('@')[1]}`,
+    ATTENDEE: `mailto:${selin.email}`,
+  });
+  await shoot('calendar-proposal', button(page, 'Kabul et'));
 });

@@ -16,6 +16,8 @@ export const isBusy = ({ busy, allDay }) => busy ?? !allDay;
 
 export const lengthOf = ({ start, end }) => Date.parse(end) - Date.parse(start);
 
+export const lastsADayOrMore = (event) => lengthOf(event) >= DAY_MS;
+
 export const sameTimes = (left, right) => left.start === right.start && left.end === right.end;
 
 export function timesOn(series, day) {

@@ -2,7 +2,7 @@
 import ICAL from 'ical.js';
 import { addDays, dayOf, daysBetween } from '../days.js';
 import { formatDay, formatTime } from '../format.js';
-import { lengthOf } from './occurrences.js';
+import { lastsADayOrMore, lengthOf } from './occurrences.js';
 import { dayIn, MINUTE_MS } from './times.js';
 
 const PERIODS = {
@@ -29,9 +29,15 @@ export function formatEventDays(event, timeZone) {
   return `${formatDay(first, 'd MMMM')} – ${formatDay(last, 'd MMMM yyyy')}`;
 }
 
-/** "15:00 – 16:00", "Tüm gün". */
-export const formatEventHours = ({ allDay, start, end }, timeZone) =>
-  allDay ? 'Tüm gün' : `${formatTime(start, timeZone)} – ${formatTime(end, timeZone)}`;
+/** "15:00 – 16:00", "Sal 09:00 – Per 18:00", "Tüm gün". */
+export function formatEventHours(event, timeZone) {
+  if (event.allDay) return 'Tüm gün';
+  const weekday = (instant) =>
+    lastsADayOrMore(event) ? formatDay(dayOf(instant, timeZone), 'EEE ') : '';
+  return [event.start, event.end]
+    .map((instant) => weekday(instant) + formatTime(instant, timeZone))
+    .join(' – ');
+}
 
 export const formatEventTime = (event, timeZone) =>
   `${formatEventDays(event, timeZone)}, ${formatEventHours(event, timeZone)}`;

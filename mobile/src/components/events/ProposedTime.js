@@ -1,4 +1,4 @@
-import { formatEventTime } from '@turna/common/calendar/wording';
+import { formatEventDays, formatEventHours } from '@turna/common/calendar/wording';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useSaveEvent } from '../../api/calendar/hooks';
 import { useClock } from '../../hooks/useClock';
@@ -23,7 +23,7 @@ export function ProposedTime({ event, proposal }) {
       icon={CalendarClock}
       hue="warning"
       title={mailInvitationText.proposed}
-      hint={formatEventTime(proposal, timeZone)}
+      hint={`${formatEventDays(proposal, timeZone)}\n${formatEventHours(proposal, timeZone)}`}
       end={<Chip active title={mailInvitationText.acceptProposal} onPress={accept} />}
     />
   );

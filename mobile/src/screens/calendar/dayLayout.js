@@ -1,3 +1,4 @@
+import { lastsADayOrMore } from '@turna/common/calendar/occurrences';
 import { touches } from '@turna/common/calendar/times';
 import { inZone } from '@turna/common/days';
 
@@ -20,13 +21,13 @@ function blockOf(event, day, timeZone) {
 }
 
 /**
- * Places the timed events of a day (a range) as `{ event, top, bottom, depth, lane, lanes }`, with
+ * Places a day's (a range's) shorter events as `{ event, top, bottom, depth, lane, lanes }`, with
  * `top` and `bottom` in minutes. Overlapping ones that start within `sharedWithin` minutes stand side
  * by side in lanes; a later one lies over them, one `depth` further in.
  */
 export function layOutDay(events, day, { timeZone, sharedWithin }) {
   const blocks = events
-    .filter((event) => !event.allDay && touches(event, day))
+    .filter((event) => !lastsADayOrMore(event) && touches(event, day))
     .map((event) => blockOf(event, day, timeZone))
     .sort((left, right) => left.top - right.top || right.bottom - left.bottom);
 

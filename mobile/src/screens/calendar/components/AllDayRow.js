@@ -1,3 +1,4 @@
+import { lastsADayOrMore } from '@turna/common/calendar/occurrences';
 import { ScrollView, View } from 'react-native';
 import { keyOfEvent } from '../../../components/events/looks';
 import { Text } from '../../../components/Text';
@@ -7,11 +8,11 @@ import { EventBlock } from './EventBlock';
 
 const BLOCK_HEIGHT = 36;
 
+/** Also holds timed events of a day or more, which in the grid would cover every free hour. */
 export function AllDayRow({ columns }) {
   const measures = useGridMeasures(columns);
   const { isWeek, labelWidth, endPadding } = measures;
-  const hasContent = ({ holiday, events }) =>
-    (isWeek && holiday) || events.some(({ allDay }) => allDay);
+  const hasContent = ({ holiday, events }) => (isWeek && holiday) || events.some(lastsADayOrMore);
   if (!columns.some(hasContent)) return null;
 
   return (
@@ -35,16 +36,14 @@ export function AllDayRow({ columns }) {
                   </Text>
                 </View>
               )}
-              {events
-                .filter(({ allDay }) => allDay)
-                .map((event) => (
-                  <EventBlock
-                    key={keyOfEvent(event)}
-                    event={event}
-                    height={BLOCK_HEIGHT}
-                    measures={measures}
-                  />
-                ))}
+              {events.filter(lastsADayOrMore).map((event) => (
+                <EventBlock
+                  key={keyOfEvent(event)}
+                  event={event}
+                  height={BLOCK_HEIGHT}
+                  measures={measures}
+                />
+              ))}
             </View>
           </View>
         ))}

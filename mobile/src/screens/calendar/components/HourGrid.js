@@ -1,3 +1,4 @@
+import { lastsADayOrMore } from '@turna/common/calendar/occurrences';
 import { formatTime } from '@turna/common/format';
 import { workingDay } from '@turna/common/limits';
 import { useRef } from 'react';
@@ -17,7 +18,7 @@ const NOW_LABEL_HEIGHT = 18;
 function firstMinuteInView(columns, timeZone, nowMinute = 0) {
   const starts = columns.flatMap(({ events, range }) =>
     events
-      .filter(({ allDay, start }) => !allDay && Date.parse(start) >= range.from)
+      .filter((event) => !lastsADayOrMore(event) && Date.parse(event.start) >= range.from)
       .map(({ start }) => minuteOfDay(start, timeZone)),
   );
   return Math.max(
