@@ -4,6 +4,8 @@ import { DEMO_PASSWORD, featuredLogins } from './demo/companies.js';
 export function printWelcome({ PUBLIC_URL, DESK_PORT, INBOUND_PORT, METRO_PORT }, { lan }) {
   const addresses = [
     ['App', `${PUBLIC_URL}/app/`],
+    ['Admin panel (as Burak)', `${PUBLIC_URL}/panel/`],
+    ['Account page', `${PUBLIC_URL}/panel/hesap`],
     ['Logins, codes, test mail', `http://localhost:${DESK_PORT}`],
     ['Mail in (SMTP)', `127.0.0.1:${INBOUND_PORT}`],
     ...(lan ? [['Expo Go', `exp://${new URL(PUBLIC_URL).hostname}:${METRO_PORT}`]] : []),

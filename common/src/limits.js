@@ -109,6 +109,17 @@ export const deviceLimits = {
   unusedDays: 14,
 };
 
+export const adminLimits = {
+  importRows: 5000,
+  importBytes: 5 * MEGABYTE,
+  unpackedSheetBytes: 100 * MEGABYTE,
+  aliases: 50,
+  groupAddressMembers: 1000,
+  groupNameLength: 60,
+  smallestQuotaBytes: 100 * MEGABYTE,
+  largestQuotaBytes: 10_000 * 1024 * MEGABYTE,
+};
+
 export const listLimits = {
   usualPage: 50,
   largestPage: 200,

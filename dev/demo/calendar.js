@@ -3,7 +3,7 @@ import { isoOf, mondayOf, msAt } from '@turna/common/calendar/times';
 import { addDays, dayOf, DEFAULT_TIME_ZONE } from '@turna/common/days';
 import { answerEvent } from '@turna/server/services/calendar/attending';
 import { createEvent } from '@turna/server/services/calendar/organising';
-import { demoEvents, fixedHolidays } from './events.js';
+import { demoEvents } from './events.js';
 
 const idOf = (day, title) =>
   createHash('sha256')
@@ -58,21 +58,6 @@ export async function seedCalendar(context, colleagues) {
     selin: { name: 'Selin Koç', email: 'selin.koc@mavikil.example' },
   };
   const today = dayOf(Date.now(), DEFAULT_TIME_ZONE);
-  const holidays = [-1, 0, 1].flatMap((offset) =>
-    fixedHolidays.map(([date, name, half = false]) => ({
-      date: `${Number(today.slice(0, 4)) + offset}-${date}`,
-      name,
-      half,
-    })),
-  );
-  await context.db.inSpace(people.deniz.orgId, (space) =>
-    space.run(
-      `INSERT INTO holidays (date, name, half_day)
-       SELECT * FROM jsonb_to_recordset($1) AS given (date date, name text, half boolean)
-        WHERE NOT EXISTS (SELECT FROM holidays)`,
-      [JSON.stringify(holidays)],
-    ),
-  );
   for (const event of demoEvents(today, mondayOf(today)))
     await createOnce(withoutNews(context), people, event);
 }

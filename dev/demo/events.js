@@ -2,18 +2,6 @@ import { addDays } from '@turna/common/days';
 
 const [YES, MAYBE, NO, SILENT] = ['accepted', 'tentative', 'declined', null];
 
-/** Month and day, name, and whether it is a half day. */
-export const fixedHolidays = [
-  ['01-01', 'Yılbaşı'],
-  ['04-23', 'Ulusal Egemenlik ve Çocuk Bayramı'],
-  ['05-01', 'Emek ve Dayanışma Günü'],
-  ['05-19', 'Atatürk’ü Anma, Gençlik ve Spor Bayramı'],
-  ['07-15', 'Demokrasi ve Millî Birlik Günü'],
-  ['08-30', 'Zafer Bayramı'],
-  ['10-28', 'Cumhuriyet Bayramı arifesi', true],
-  ['10-29', 'Cumhuriyet Bayramı'],
-];
-
 /** Each is a day, its hours, a title, the organiser, the invitees' answers, and other fields. */
 export function demoEvents(today, monday) {
   const lastWeek = (weekday) => addDays(monday, weekday - 7);

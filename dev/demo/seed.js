@@ -6,6 +6,7 @@ import { migrateEverything } from '@turna/server/services/accounts/organisations
 import pg from 'pg';
 import { plainLog } from '../plainLog.js';
 import { seedAccounts } from './accounts.js';
+import { seedAdministration } from './administration.js';
 import { seedCalendar } from './calendar.js';
 import { seedChat } from './chat.js';
 import { demoCompanies } from './companies.js';
@@ -22,6 +23,7 @@ import { seedToday } from './today.js';
  */
 const seeders = [
   seedContacts,
+  seedAdministration,
   seedMail,
   seedMailbox,
   seedOwnMail,

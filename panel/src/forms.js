@@ -6,6 +6,11 @@ export const ruleOf = (schema) => ({
   },
 });
 
+/** The same for a field that may be left empty. */
+export const optionalRuleOf = (schema) => ({
+  validator: async (rule, value) => value && ruleOf(schema).validator(rule, value),
+});
+
 /** Puts a refusal's messages beside the fields that it names, and tells whether it named any. */
 export function showFieldErrors(form, { fields = {} }) {
   const shown = form.getFieldsValue();

@@ -12,8 +12,12 @@ const Shell = whenDrawn(async () => (await import('./shell/Shell.jsx')).Shell);
 const ActivatePage = whenDrawn(
   async () => (await import('./pages/activate/ActivatePage.jsx')).ActivatePage,
 );
+const AccountPage = whenDrawn(
+  async () => (await import('./pages/account/AccountPage.jsx')).AccountPage,
+);
 
 const routes = [
+  { path: '/hesap', element: <SignedIn>{(me) => <AccountPage me={me} />}</SignedIn> },
   { path: '/hesap/etkinlestir', element: <ActivatePage /> },
   {
     element: <SignedIn caption="Yönetim paneli">{(me) => <Shell me={me} />}</SignedIn>,

@@ -53,7 +53,7 @@ export const theme = {
       headerSortActiveBg: light.accentSoft,
       headerSortHoverBg: light.accentLine,
       cellPaddingBlock: 7,
-      cellPaddingInline: 12,
+      cellPaddingInline: 8,
     },
     Segmented: {
       trackBg: light.surface,

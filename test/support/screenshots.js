@@ -30,13 +30,13 @@ export const test = base.extend({
 
   // Saves the page as .data/screens/<name>-<width>-<theme>.png, once `sign` is visible.
   shoot: ({ page }, use) =>
-    use(async (name, sign, widths = Object.keys(HEIGHTS)) => {
+    use(async (name, sign, widths = Object.keys(HEIGHTS), themes = ['dark', 'light']) => {
       await expect(sign.first()).toBeVisible();
       const usual = page.viewportSize();
       await page.mouse.move(0, 0);
       for (const look of looks) {
         const [width, colorScheme] = look.split('-');
-        if (!widths.includes(width)) continue;
+        if (!widths.includes(width) || !themes.includes(colorScheme)) continue;
         await page.setViewportSize({ width: Number(width), height: HEIGHTS[width] });
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_MS);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { signInLimits } from '../limits.js';
-import { email, instant } from './fields.js';
+import { email, id, instant } from './fields.js';
 import { user } from './users.js';
 
 const { codeDigits, shortestPassword, longestPassword } = signInLimits;
@@ -54,4 +54,20 @@ export const activation = z.object({
       'Bu şifre kolay tahmin edilir; farklı harfler de kullanın',
     ),
   authenticatorCode: code.optional(),
+});
+
+export const passwordProof = z.object({ currentPassword: credentials.shape.password });
+
+export const passwordChange = passwordProof.extend({ password: activation.shape.password });
+
+export const authenticatorSetup = passwordProof.extend({
+  secret: z.string().regex(/^[A-Z2-7]{32}$/),
+  authenticatorCode: code,
+});
+
+export const accountSecurity = challenge.omit({ pendingToken: true }).extend({
+  recoveryEmail: z.string(),
+  devices: z.array(
+    z.object({ id, device: z.string().nullable(), createdAt: instant, current: z.boolean() }),
+  ),
 });

@@ -131,6 +131,14 @@ export const eventPage = listOf(event);
 
 export const holidaysQuery = z.object({ from: day.optional(), to: day.optional() });
 
+export const holidayDetails = z.object({
+  date: day.refine((date) => date >= '1900', 'Geçerli bir tarih girin'),
+  name: line(120).min(1),
+  halfDay: z.boolean().default(false),
+});
+
+export const holidayYear = z.object({ year: z.int().min(2017).max(2100) });
+
 export const holidayList = listOf(
   z.object({ date: day, name: z.string(), country: z.literal('TR'), halfDay: z.boolean() }),
 );

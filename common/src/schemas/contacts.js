@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { contactLimits, searchLimits } from '../limits.js';
+import { adminLimits, contactLimits, searchLimits } from '../limits.js';
 import { changeNo, email, id, line, pageQuery, paragraphs, phone } from './fields.js';
 
 const kind = z.enum(['internal', 'external']);
@@ -83,4 +83,9 @@ export const contactGroup = z.object({
   orgId: id,
   name: z.string(),
   colleagueIds: z.array(id),
+});
+
+export const groupDetails = z.object({
+  name: line(adminLimits.groupNameLength).min(1),
+  colleagueIds: z.array(id).optional(),
 });

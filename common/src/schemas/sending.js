@@ -21,6 +21,8 @@ function contentWith(addressField) {
     .max(sendingLimits.recipients)
     .default([]);
   return z.object({
+    /** An alias or a group address of the user's, in place of their own. */
+    fromEmail: email.nullish(),
     to: recipients,
     cc: recipients,
     bcc: recipients,

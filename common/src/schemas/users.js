@@ -1,9 +1,17 @@
 import { z } from 'zod';
-import { mailLimits } from '../limits.js';
-import { email, id, line, paragraphs, phone, timeZone } from './fields.js';
+import { contactLimits, mailLimits } from '../limits.js';
+import { email, id, instant, line, paragraphs, phone, timeZone } from './fields.js';
 import { notificationToggles } from './notifications.js';
 
 const displayName = line(120).min(1);
+
+const role = z.enum(['member', 'admin']);
+
+// Mail for name+tag@ goes to name@, so an address of our own holds no plus sign.
+export const ownAddress = email.regex(
+  /^[a-z0-9]+([._-][a-z0-9]+)*@/,
+  'Adreste yalnızca harf, rakam, nokta ve tire olabilir',
+);
 
 export const organisation = z.object({
   id,
@@ -31,7 +39,11 @@ export const colleague = z.object({
 export const user = colleague.extend({
   orgId: id,
   organisation,
-  role: z.enum(['member', 'admin']),
+  role,
+  /** The aliases and group addresses that they may also send from. */
+  otherAddresses: z.array(
+    z.object({ name: z.string(), email: z.string(), kind: z.enum(['alias', 'group']) }),
+  ),
   mfaEnabled: z.literal(true),
   locale: z.literal('tr'),
   timeZone: z.string(),
@@ -49,17 +61,56 @@ export const profileChange = z
 
 export const newUser = z.object({
   id: id.optional(),
-  // Mail for name+tag@ goes to name@, so a mailbox's own name holds no plus sign.
-  email: email.regex(
-    /^[a-z0-9]+([._-][a-z0-9]+)*@/,
-    'Adreste yalnızca harf, rakam, nokta ve tire olabilir',
-  ),
+  email: ownAddress,
   displayName,
   recoveryEmail: email,
   title: line(120).nullish(),
   phone: phone.nullish(),
+  groupIds: z.array(id).max(contactLimits.groups).optional(),
 });
 
-export const createdUser = colleague.extend({ activationUrl: z.string().nullable() });
+/** With `mailLink`, the link also goes to the user's recovery address. */
+export const linkRequest = z.object({ mailLink: z.boolean().default(false) });
 
-export const userChange = z.object({ disabled: z.boolean() });
+export const issuedLink = z.object({ activationUrl: z.string().nullable(), mailed: z.boolean() });
+
+export const createdUser = colleague.extend(issuedLink.shape);
+
+export const userChange = newUser
+  .omit({ id: true, email: true })
+  .extend({ role, disabled: z.boolean() })
+  .partial()
+  .refine((changes) => Object.keys(changes).length > 0, 'Değiştirilecek bir alan belirtin');
+
+/** A user as administrators see them. */
+export const managedUser = colleague.extend({
+  recoveryEmail: z.string(),
+  role,
+  activated: z.boolean(),
+  hasAuthenticator: z.boolean(),
+  lockedUntil: instant.nullable(),
+  lastSignInAt: instant.nullable(),
+  deviceCount: z.number(),
+  groupIds: z.array(id),
+  usedBytes: z.number(),
+});
+
+export const userImportQuery = z.object({
+  preview: z.stringbool().default(false),
+  mailLinks: z.stringbool().default(false),
+});
+
+export const userImportRow = z.object({
+  number: z.number(),
+  status: z.enum(['new', 'exists', 'invalid']),
+  displayName: z.string(),
+  email: z.string(),
+  recoveryEmail: z.string(),
+  title: z.string().nullable(),
+  phone: z.string().nullable(),
+  groups: z.array(z.string()),
+  problems: z.array(z.string()),
+  activationUrl: z.string().optional(),
+});
+
+export const userExportQuery = z.object({ format: z.enum(['xlsx', 'csv']).default('csv') });

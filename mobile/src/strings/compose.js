@@ -16,6 +16,8 @@ const TONE_DRAFTS = { short: 'Kısa taslak', detailed: 'Ayrıntılı taslak', de
 export const composeText = {
   title: 'Yeni ileti',
   send: 'Gönder',
+  from: 'Kimden',
+  chooseSender: 'Hangi adresten gönderilsin?',
   to: 'Kime',
   cc: 'Bilgi',
   bcc: 'Gizli',

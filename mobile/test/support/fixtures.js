@@ -31,6 +31,7 @@ export const aSession = session.parse({
     disabled: false,
     role: 'member',
     mfaEnabled: true,
+    otherAddresses: [],
     locale: 'tr',
     timeZone: 'Europe/Istanbul',
     signature: 'Deniz Aksoy',

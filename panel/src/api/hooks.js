@@ -24,3 +24,9 @@ export const useWrite = (mutationFn) =>
     mutationFn,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['read'] }),
   });
+
+/** Adds to the collection at `path` or, given a `key`, replaces that item of it. */
+export const useSave = (path, key) =>
+  useWrite((details) => (key ? http.put(`${path}/${key}`, details) : http.post(path, details)));
+
+export const useDelete = (path) => useWrite((key) => http.delete(`${path}/${key}`));

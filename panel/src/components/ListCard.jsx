@@ -8,7 +8,7 @@ const PAGE_SIZE = 25;
  * One card of `toolbar`, table and paging for a query. `rows` are its data after the page's filters,
  * and `ofWhat` ends the count's phrase: "48 kullanıcıdan 1–25 arası".
  */
-export function ListCard({ query, rows = query.data, toolbar, ofWhat, empty, ...table }) {
+export function ListCard({ query, rows = query.data, columns, toolbar, ofWhat, empty, ...table }) {
   const pagination = {
     defaultPageSize: PAGE_SIZE,
     showSizeChanger: false,
@@ -38,6 +38,8 @@ export function ListCard({ query, rows = query.data, toolbar, ofWhat, empty, ...
             tableLayout="fixed"
             className="[&_th]:h-[38px] [&_th]:text-xs [&_tr>:first-child]:!pl-4"
             rowClassName="h-[54px]"
+            // Without keys, a column that a narrower window hides would close a row's open drawer.
+            columns={columns.map((column) => ({ key: column.title, ...column }))}
             dataSource={rows}
             pagination={Boolean(ofWhat) && pagination}
             locale={{ emptyText }}

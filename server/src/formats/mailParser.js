@@ -52,6 +52,13 @@ export function createMailParser(log) {
         signal: AbortSignal.timeout(PARSE_TIMEOUT_MS),
       }),
 
+    readUserFile: (bytes) =>
+      pool.run(bytes, {
+        filename: new URL('./users/readUserFile.js', import.meta.url).href,
+        name: 'readUserFile',
+        signal: AbortSignal.timeout(PARSE_TIMEOUT_MS),
+      }),
+
     close: () => pool.destroy(),
   };
 }

@@ -13,5 +13,5 @@ export function createSmtpRelay(settings) {
     disableUrlAccess: true,
   });
 
-  return { send: (message) => transport.sendMail(message) };
+  return { send: (message) => transport.sendMail(message), verify: () => transport.verify() };
 }

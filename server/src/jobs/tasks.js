@@ -1,3 +1,4 @@
+import { mailActivation } from '../services/accounts/activationMail.js';
 import { applyCalendarMails } from '../services/calendar/incomingMail.js';
 import { sendReminders } from '../services/calendar/reminders.js';
 import { clearOutExpired } from '../services/housekeeping.js';
@@ -14,6 +15,7 @@ import { buildMorningSummary, startMorningSummaries } from '../services/today/mo
 export const tasks = {
   applyCalendarMails,
   clearOutExpired,
+  mailActivation,
   noteQuestion,
   removeUnusedFiles,
   screenMessage,

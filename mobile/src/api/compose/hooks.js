@@ -15,8 +15,9 @@ const entriesOf = (store, id) =>
   );
 
 /** The part of a saved draft that Compose edits and writes carry. */
-function editable({ id, to, cc, bcc, subject, bodyText, signature, attachments, original }) {
-  return { id, to, cc, bcc, subject, bodyText, signature, attachments, original };
+function editable({ id, from, to, cc, bcc, subject, bodyText, signature, attachments, original }) {
+  const fromEmail = from.email;
+  return { id, fromEmail, to, cc, bcc, subject, bodyText, signature, attachments, original };
 }
 
 /**

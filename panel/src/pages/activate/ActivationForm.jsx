@@ -1,14 +1,7 @@
-import { signInLimits } from '@turna/common/limits';
-import { activation } from '@turna/common/schemas/auth';
 import { Alert, Button, Form, Input, Radio } from 'antd';
 import { AuthenticatorFields } from '../../components/AuthenticatorFields.jsx';
-import { ruleOf, showFieldErrors } from '../../forms.js';
-
-const sameAsPassword = (form) => ({
-  async validator(_rule, value) {
-    if (value !== form.getFieldValue('password')) throw new Error('Şifreler aynı değil');
-  },
-});
+import { NewPasswordFields } from '../../components/NewPasswordFields.jsx';
+import { showFieldErrors } from '../../forms.js';
 
 const usualMethodText = ({ method, sentTo }) =>
   ({
@@ -44,27 +37,7 @@ export function ActivationForm({ token, offer, activate }) {
       <Form.Item label="İş e-postası" htmlFor="email">
         <Input id="email" value={offer.email} autoComplete="username" variant="filled" readOnly />
       </Form.Item>
-      <Form.Item
-        name="password"
-        label="Yeni şifre"
-        rules={[ruleOf(activation.shape.password)]}
-        validateDebounce={600}
-      >
-        <Input.Password
-          autoFocus
-          autoComplete="new-password"
-          placeholder={`En az ${signInLimits.shortestPassword} karakter`}
-        />
-      </Form.Item>
-      <Form.Item
-        name="repeat"
-        label="Şifre tekrarı"
-        dependencies={['password']}
-        rules={[sameAsPassword]}
-        validateDebounce={600}
-      >
-        <Input.Password autoComplete="new-password" />
-      </Form.Item>
+      <NewPasswordFields autoFocus />
       <Form.Item name="enrols" label="Giriş kodunuzu nasıl almak istersiniz?">
         <Radio.Group
           vertical

@@ -5,13 +5,20 @@ import { Person } from '../../components/Person.jsx';
 import { matching, SearchBox } from '../../components/SearchBox.jsx';
 import { Tags } from '../../components/Tag.jsx';
 import { LatestImport } from './import/ImportState.jsx';
+import { LeaverTag } from './LeaverTag.jsx';
 import { MailboxActions } from './MailboxActions.jsx';
 import { UseBar } from './UseBar.jsx';
 
 const columns = [
   {
     title: 'Posta kutusu',
-    render: ({ displayName, email }) => <Person name={displayName} email={email} />,
+    render: (mailbox) => (
+      <Person
+        name={mailbox.displayName}
+        email={mailbox.email}
+        badge={mailbox.disabled && <LeaverTag mailbox={mailbox} />}
+      />
+    ),
   },
   {
     title: 'Kullanım',
@@ -21,6 +28,7 @@ const columns = [
   },
   {
     title: 'Takma adresler',
+    width: '20%',
     responsive: ['md'],
     render: ({ aliases }) => <Tags labels={aliases} most={1} />,
   },
@@ -31,14 +39,13 @@ const columns = [
     render: (mailbox) => <LatestImport mailbox={mailbox} />,
   },
   {
-    key: 'actions',
     title: 'İşlemler',
-    width: 100,
+    width: 86,
     render: (mailbox) => <MailboxActions mailbox={mailbox} />,
   },
 ];
 
-export function MailboxList() {
+export function MailboxList({ switcher }) {
   const mailboxes = useMailboxes();
   const [typed, setTyped] = useState('');
   return (
@@ -47,7 +54,12 @@ export function MailboxList() {
       rows={matching(mailboxes.data, typed, (row) => [row.displayName, row.email, ...row.aliases])}
       columns={columns}
       ofWhat="posta kutusundan"
-      toolbar={<SearchBox label="Ad veya adres ara" value={typed} onChange={setTyped} />}
+      toolbar={
+        <>
+          <SearchBox label="Ad veya adres ara" value={typed} onChange={setTyped} />
+          {switcher}
+        </>
+      }
     />
   );
 }

@@ -1,10 +1,16 @@
 import { formatSize } from '@turna/common/format';
 import { AtSign, Database, Inbox, TriangleAlert } from 'lucide-react';
+import { useState } from 'react';
 import { useMailboxes } from '../../api/mailboxes.js';
+import { AddButton } from '../../components/AddButton.jsx';
+import { Choices } from '../../components/Choices.jsx';
 import { CountCards } from '../../components/CountCards.jsx';
 import { Page } from '../../components/Page.jsx';
+import { GroupAddressDrawer, GroupAddressList } from './GroupAddresses.jsx';
 import { MailboxList } from './MailboxList.jsx';
 import { isNearlyFull } from './UseBar.jsx';
+
+const VIEWS = { people: 'Kişiler', groups: 'Grup adresleri' };
 
 function countsOf(mailboxes) {
   const usedBytes = mailboxes?.reduce((sum, mailbox) => sum + mailbox.usedBytes, 0);
@@ -33,13 +39,30 @@ function countsOf(mailboxes) {
 
 export function MailboxesPage() {
   const { data: mailboxes } = useMailboxes();
+  const [view, setView] = useState('people');
+  const List = view === 'people' ? MailboxList : GroupAddressList;
+
+  const newAddress = (close) => (
+    <GroupAddressDrawer
+      onClose={() => {
+        close();
+        setView('groups');
+      }}
+    />
+  );
+
   return (
     <Page
       title="Posta kutuları"
       hint="Kotaları ve adresleri yönetin. İletileri yalnızca sahipleri okuyabilir."
+      actions={<AddButton opens={newAddress}>Grup adresi ekle</AddButton>}
     >
       <CountCards counts={countsOf(mailboxes)} />
-      <MailboxList />
+      <List
+        switcher={
+          <Choices aria-label="Adres türü" labels={VIEWS} value={view} onChange={setView} />
+        }
+      />
     </Page>
   );
 }

@@ -1,3 +1,5 @@
+import { adminDirectoryRoutes } from './adminDirectory.js';
+import { adminHolidayRoutes } from './adminHolidays.js';
 import { adminMailboxRoutes } from './adminMailboxes.js';
 import { adminOrganisationRoutes } from './adminOrganisation.js';
 import { adminUserRoutes } from './adminUsers.js';
@@ -6,5 +8,7 @@ import { adminUserRoutes } from './adminUsers.js';
 export const adminRoutes = [
   ...adminUserRoutes,
   ...adminMailboxRoutes,
+  ...adminDirectoryRoutes,
+  ...adminHolidayRoutes,
   ...adminOrganisationRoutes,
 ].map((route) => ({ ...route, access: 'admin' }));

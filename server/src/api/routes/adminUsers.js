@@ -1,24 +1,98 @@
-import { byId } from '@turna/common/schemas/fields';
-import { colleague, createdUser, newUser, userChange } from '@turna/common/schemas/users';
-import { changeUser, createUser } from '../../services/accounts/users.js';
+import { adminLimits } from '@turna/common/limits';
+import { byId, listOf } from '@turna/common/schemas/fields';
+import {
+  createdUser,
+  issuedLink,
+  linkRequest,
+  managedUser,
+  newUser,
+  userChange,
+  userExportQuery,
+  userImportQuery,
+  userImportRow,
+} from '@turna/common/schemas/users';
+import { createUser } from '../../services/accounts/users.js';
+import {
+  resetPassword,
+  resetSecondStep,
+  signOutUser,
+  unlockUser,
+} from '../../services/admin/resets.js';
+import { exportUsers, importUsers } from '../../services/admin/userFiles.js';
+import { changeUser, readUsers } from '../../services/admin/users.js';
+import { readFormFile } from '../formFile.js';
 
 export const adminUserRoutes = [
+  {
+    method: 'get',
+    path: '/admin/users',
+    summary: 'Every user, in Turkish order',
+    gives: listOf(managedUser),
+    handle: (context, { actor }) => readUsers(context, actor),
+  },
   {
     method: 'post',
     path: '/admin/users',
     summary: 'Add a user with a mailbox',
-    body: newUser,
+    body: newUser.extend(linkRequest.shape),
     gives: createdUser,
     status: 201,
     handle: (context, { actor, body }) => createUser(context, actor, body),
   },
   {
+    method: 'post',
+    path: '/admin/users/import',
+    summary: 'Add the users in a CSV or Excel file, or preview what that would do',
+    query: userImportQuery,
+    gives: listOf(userImportRow),
+    handle: async (context, { actor, query, request }) =>
+      importUsers(context, actor, await readFormFile(request, adminLimits.importBytes), query),
+  },
+  {
+    method: 'get',
+    path: '/admin/users/export',
+    summary: 'Every user, as a CSV or Excel file',
+    query: userExportQuery,
+    gives: 'download',
+    handle: (context, { actor, query }) => exportUsers(context, actor, query),
+  },
+  {
     method: 'patch',
     path: '/admin/users/:id',
-    summary: 'Disable or enable a user',
+    summary: "Change a user's details or role, or disable or enable them",
     params: byId,
     body: userChange,
-    gives: colleague,
+    gives: managedUser,
     handle: (context, { actor, params, body }) => changeUser(context, actor, params.id, body),
+  },
+  {
+    method: 'post',
+    path: '/admin/users/:id/reset-password',
+    summary: "Void a user's password and sessions, and give a new activation link",
+    params: byId,
+    body: linkRequest,
+    gives: issuedLink,
+    handle: (context, { actor, params, body }) => resetPassword(context, actor, params.id, body),
+  },
+  {
+    method: 'post',
+    path: '/admin/users/:id/reset-second-step',
+    summary: "Void a user's authenticator and sessions",
+    params: byId,
+    handle: (context, { actor, params }) => resetSecondStep(context, actor, params.id),
+  },
+  {
+    method: 'post',
+    path: '/admin/users/:id/unlock',
+    summary: 'Lift the lock that wrong codes brought',
+    params: byId,
+    handle: (context, { actor, params }) => unlockUser(context, actor, params.id),
+  },
+  {
+    method: 'post',
+    path: '/admin/users/:id/sign-out',
+    summary: "Sign out every device of a user's",
+    params: byId,
+    handle: (context, { actor, params }) => signOutUser(context, actor, params.id),
   },
 ];

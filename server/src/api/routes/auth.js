@@ -57,7 +57,7 @@ export const authRoutes = [
     access: 'public',
     body: codeAnswer,
     gives: session,
-    handle: (context, { body }) => verifyCode(context, body),
+    handle: (context, { body, request }) => verifyCode(context, body, request.get('User-Agent')),
   },
   {
     method: 'post',

@@ -1,3 +1,4 @@
+import { accountRoutes } from './account.js';
 import { adminRoutes } from './admin.js';
 import { authRoutes } from './auth.js';
 import { calendarRoutes } from './calendar.js';
@@ -19,6 +20,7 @@ export const routes = [
   ...healthRoutes,
   ...authRoutes,
   ...profileRoutes,
+  ...accountRoutes,
   ...privacyRoutes,
   ...adminRoutes,
   ...importRoutes,

@@ -13,7 +13,7 @@ const EXTENSION = /[ ;,(]*(dahili|dah|ext|x|#)[ .:=]*\d+\)?$/i;
 
 const asName = (text) => shorten(oneLine(text), nameLength);
 
-function readPhone(written) {
+export function readPhone(written) {
   if (SCIENTIFIC.test(written))
     return { cause: 'Excel numarayı kısaltmış. Sütunu “Metin” biçimine çevirip yeniden kaydedin.' };
   const value = written.length < SHOWN_LENGTH && toE164(written.replace(EXTENSION, ''));

@@ -3,7 +3,7 @@ import { readTable } from '../csvTable.js';
 import { UnreadableFile } from '../textFile.js';
 
 // The headings of Outlook (English and Turkish), Google (before and since 2024) and typed lists.
-const COLUMNS = {
+export const PERSON_COLUMNS = {
   fullName:
     /^((full |display |contact )?name|adi? ?(ve )?soyadi?|isim ?soyisim|(gorunen|tam) adi?|(ilgili|yetkili)( kisi| adi)?|kisi( adi)?)$/,
   firstName: /^((first|given) ?name|(ilk )?adi?|isim)$/,
@@ -26,7 +26,7 @@ const joined = (cells = [], between = ' ') => cells.filter(Boolean).join(between
 
 const valuesIn = (cells) => joined(cells, ';').split(BETWEEN_VALUES);
 
-function nameIn({ fullName, firstName, middleName = [], lastName = [] }) {
+export function nameIn({ fullName, firstName, middleName = [], lastName = [] }) {
   // Beside "Surname" alone, "Name" is the first name.
   if (firstName && joined(fullName)) return fullName.find(Boolean);
   return joined([(firstName ?? fullName)?.find(Boolean), ...middleName, ...lastName]);
@@ -49,7 +49,7 @@ const toCard = ({ number, cells, overflows }) => ({
 
 /** A table's rows as cards, with their values as written. */
 export function readCsvCards(text, mostRows) {
-  const table = readTable(text, { columns: COLUMNS, mostRows });
+  const table = readTable(text, { columns: PERSON_COLUMNS, mostRows });
   if (!table?.fields.some((field) => ['emails', 'phones'].includes(field))) {
     throw new UnreadableFile(
       'Sütun başlıkları bulunamadı. Dosya vCard olmalı ya da “Ad Soyad”, “E-posta”, “Telefon” gibi başlıklar taşımalı.',

@@ -5,11 +5,11 @@ const SESSION = `
               WHEN s.expires_at <= now() THEN 'expired' END AS ended
     FROM sessions s JOIN users u ON u.id = s.user_id`;
 
-export const insertSession = (space, { tokenHash, userId, days }) =>
+export const insertSession = (space, { tokenHash, userId, days, device }) =>
   space.row(
-    `INSERT INTO sessions (token_hash, user_id, expires_at)
-     VALUES ($1, $2, now() + make_interval(days => $3)) RETURNING expires_at`,
-    [tokenHash, userId, days],
+    `INSERT INTO sessions (token_hash, user_id, expires_at, device)
+     VALUES ($1, $2, now() + make_interval(days => $3), $4) RETURNING expires_at`,
+    [tokenHash, userId, days, device],
   );
 
 export const findSession = (space, tokenHash) =>
@@ -24,4 +24,11 @@ export const revokeSessions = (space, userId, sessionId) =>
     `UPDATE sessions SET revoked_at = now()
       WHERE user_id = $1 AND id = coalesce($2, id) AND revoked_at IS NULL`,
     [userId, sessionId],
+  );
+
+export const listOpenSessions = (space, userId) =>
+  space.rows(
+    `SELECT id, device, created_at FROM sessions
+      WHERE user_id = $1 AND revoked_at IS NULL AND expires_at > now() ORDER BY created_at DESC`,
+    [userId],
   );

@@ -44,14 +44,34 @@ export const updateProfile = (space, userId, { signature, timeZone, notification
 
 export const listColleagues = (space) => space.rows(`SELECT ${COLLEAGUE} FROM users`);
 
-export const setUserDisabled = (space, userId, disabled) =>
-  space.row(`UPDATE users SET disabled = $2 WHERE id = $1 RETURNING ${COLLEAGUE}`, [
-    userId,
-    disabled,
-  ]);
-
-/** Locks them, so that two administrators cannot disable each other at once. */
-export const lockActiveAdministrators = (space) =>
-  space.rows(
-    `SELECT id FROM users WHERE role = 'admin' AND NOT disabled ORDER BY id FOR NO KEY UPDATE`,
+export const updateUser = (space, user) =>
+  space.run(
+    `UPDATE users SET display_name = $2, title = nullif($3, ''), phone = $4, recovery_email = $5,
+                      role = $6, disabled = $7
+      WHERE id = $1`,
+    [
+      user.id,
+      user.displayName,
+      user.title,
+      user.phone,
+      user.recoveryEmail,
+      user.role,
+      user.disabled,
+    ],
   );
+
+/** The administrators who can sign in. */
+export const listAdministratorIds = (space) =>
+  space.values(
+    `SELECT u.id FROM users u JOIN credentials c ON c.user_id = u.id
+      WHERE u.role = 'admin' AND NOT u.disabled AND c.password_hash IS NOT NULL`,
+  );
+
+/**
+ * Makes changes to accounts and addresses take turns, so that two administrators cannot disable
+ * each other, or give one address to two owners, at once.
+ */
+export const lockAdministration = (space) =>
+  space.run('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    `admin ${space.organisation.id}`,
+  ]);

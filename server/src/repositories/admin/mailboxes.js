@@ -10,3 +10,10 @@ export const findMailbox = (space, userId) => space.row(`${MAILBOX} WHERE u.id =
 
 export const setQuota = (space, userId, bytes) =>
   space.run('UPDATE mailboxes SET quota_bytes = $2 WHERE user_id = $1', [userId, bytes]);
+
+export const setLeaverMail = (space, userId, { leaverMail, redirectTo }) =>
+  space.run('UPDATE mailboxes SET leaver_mail = $2, redirect_to = $3 WHERE user_id = $1', [
+    userId,
+    leaverMail,
+    redirectTo,
+  ]);

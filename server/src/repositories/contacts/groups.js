@@ -24,5 +24,13 @@ export async function replaceGroupColleagues(space, groupId, userIds) {
   );
 }
 
+export async function replaceGroupsOfColleague(space, userId, groupIds) {
+  await space.run('DELETE FROM colleague_groups WHERE user_id = $1', [userId]);
+  await space.run(
+    'INSERT INTO colleague_groups (user_id, group_id) SELECT $1, id FROM contact_groups WHERE id = ANY ($2)',
+    [userId, groupIds],
+  );
+}
+
 export const deleteGroup = (space, id) =>
-  space.run('DELETE FROM contact_groups WHERE id = $1', [id]);
+  space.row('DELETE FROM contact_groups WHERE id = $1 RETURNING name', [id]);

@@ -1,10 +1,21 @@
 export const insertMailbox = (space, userId) =>
   space.run('INSERT INTO mailboxes (user_id) VALUES ($1)', [userId]);
 
-export const findMailboxByAddress = (space, email) =>
-  space.row(
-    `SELECT b.user_id, b.used_bytes >= b.quota_bytes AS full
-       FROM mailboxes b JOIN users u ON u.id = b.user_id WHERE u.email = $1`,
+/**
+ * The mailboxes that an address's mail goes into. A group address passes over its disabled members
+ * while it has others; a disabled holder's mail is kept, redirected or refused.
+ */
+export const listMailboxesBehind = (space, email) =>
+  space.rows(
+    `WITH RECURSIVE holders AS (
+       SELECT u.id, u.disabled FROM held_addresses h JOIN users u ON u.id = h.user_id WHERE h.email = $1
+     ), reached AS (
+       SELECT id FROM holders WHERE NOT disabled OR (SELECT bool_and(disabled) FROM holders)
+       UNION
+       SELECT b.redirect_to FROM reached r JOIN mailboxes b ON b.user_id = r.id
+     )
+     SELECT b.user_id, b.used_bytes >= b.quota_bytes AS full
+       FROM reached r JOIN mailboxes b ON b.user_id = r.id WHERE b.leaver_mail = 'kept'`,
     [email],
   );
 

@@ -12,7 +12,8 @@ export async function insertOutgoing(space, { id, userId, messageId, content, em
 export const findOutgoing = (space, outgoingId) =>
   space.row(
     `SELECT o.id, o.user_id, o.message_id, o.content, o.tries, o.created_at,
-            json_build_object('name', u.display_name, 'email', u.email) AS "from",
+            coalesce(o.content -> 'from',
+                     jsonb_build_object('name', u.display_name, 'email', u.email)) AS "from",
             EXISTS (SELECT FROM messages m JOIN folders f ON f.id = m.folder_id
                      WHERE m.id = o.message_id AND f.kind = 'trash') AS in_trash,
             ARRAY(SELECT email FROM outgoing_recipients

@@ -1,5 +1,5 @@
 import { signInLimits } from '@turna/common/limits';
-import { invalid, Refusal } from '../../core/errors.js';
+import { Refusal } from '../../core/errors.js';
 import { issueToken } from '../../core/tokens.js';
 import {
   deleteActivation,
@@ -7,12 +7,8 @@ import {
   replaceActivation,
 } from '../../repositories/accounts/activations.js';
 import { insertAuditEntry } from '../../repositories/accounts/audit.js';
-import {
-  lockAccount,
-  setAuthenticator,
-  setPasswordHash,
-} from '../../repositories/accounts/credentials.js';
-import { authenticatorUri, newAuthenticatorSecret, stepOfCode } from './authenticator.js';
+import { lockAccount, setPasswordHash } from '../../repositories/accounts/credentials.js';
+import { authenticatorUri, enrolAuthenticator, newAuthenticatorSecret } from './authenticator.js';
 import { secondStepOf } from './codeDelivery.js';
 import { hashPassword } from './passwords.js';
 import { endEverySession } from './sessions.js';
@@ -61,11 +57,11 @@ export const describeActivation = (context, { token }) =>
 
 export const activate = (context, { token, password, authenticatorCode }) =>
   withActivation(context, token, async (space, account, offeredSecret) => {
-    if (authenticatorCode) {
-      const step = stepOfCode(context.secrets.unseal(offeredSecret), authenticatorCode);
-      if (!step) throw invalid('authenticatorCode', 'Kod hatalı. Uygulamadaki güncel kodu girin.');
-      await setAuthenticator(space, account.id, { secret: offeredSecret, step });
-    }
+    if (authenticatorCode)
+      await enrolAuthenticator(context, space, account.id, {
+        secret: context.secrets.unseal(offeredSecret),
+        authenticatorCode,
+      });
     await setPasswordHash(space, account.id, await hashPassword(password));
     await deleteActivation(space, account.id);
     await endEverySession(space, account.id, 'revoked');

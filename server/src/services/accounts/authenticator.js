@@ -1,4 +1,6 @@
 import { Secret, TOTP } from 'otpauth';
+import { invalid } from '../../core/errors.js';
+import { setAuthenticator } from '../../repositories/accounts/credentials.js';
 
 export const newAuthenticatorSecret = () => new Secret().base32;
 
@@ -11,4 +13,16 @@ export function stepOfCode(secret, code) {
   const timestamp = Date.now();
   const drift = totp.validate({ token: code, timestamp, window: 1 });
   return drift === null ? 0 : totp.counter({ timestamp }) + drift;
+}
+
+/** Takes the secret only with a code that proves that the user's app holds it. */
+export async function enrolAuthenticator(
+  { secrets },
+  space,
+  userId,
+  { secret, authenticatorCode },
+) {
+  const step = stepOfCode(secret, authenticatorCode);
+  if (!step) throw invalid('authenticatorCode', 'Kod hatalı. Uygulamadaki güncel kodu girin.');
+  await setAuthenticator(space, userId, { secret: secrets.seal(secret), step });
 }

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { signInLimits } from '@turna/common/limits';
 import { Refusal } from '../../core/errors.js';
+import { noteOutcome } from '../../repositories/admin/status.js';
 
 const { codeDigits, codeMinutes } = signInLimits;
 
@@ -33,15 +34,19 @@ const senders = {
     }),
 };
 
-export async function deliverCode(context, { account, method, code }) {
+export async function deliverCode(context, { orgId, account, method, code }) {
+  const note = (failure) =>
+    method === 'sms' && context.db.inSpace(orgId, (space) => noteOutcome(space, 'sms', failure));
   try {
     await senders[method](context, account, code);
   } catch (err) {
     context.log.error({ err, method }, 'a sign-in code could not be sent');
+    await note(String(err.code ?? err.name));
     throw new Refusal(
       503,
       'codeNotSent',
       'Doğrulama kodu gönderilemedi. Biraz sonra tekrar deneyin.',
     );
   }
+  await note(null);
 }

@@ -1,10 +1,21 @@
 import { findProfile, updateProfile } from '../../repositories/accounts/users.js';
+import { listAddressesOf } from '../../repositories/admin/addresses.js';
 import { hint } from '../hints.js';
 
 export async function profileOf(space, userId) {
   const { organisation } = space;
   const profile = await findProfile(space, userId);
-  return { ...profile, orgId: organisation.id, organisation, mfaEnabled: true, locale: 'tr' };
+  const otherAddresses = (await listAddressesOf(space, userId)).filter(
+    ({ kind }) => kind !== 'own',
+  );
+  return {
+    ...profile,
+    otherAddresses,
+    orgId: organisation.id,
+    organisation,
+    mfaEnabled: true,
+    locale: 'tr',
+  };
 }
 
 export const readProfile = ({ db }, actor) =>

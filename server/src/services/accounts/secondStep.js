@@ -2,6 +2,7 @@ import { timingSafeEqual } from 'node:crypto';
 import { signInLimits } from '@turna/common/limits';
 import { invalid, Refusal, tooOften } from '../../core/errors.js';
 import { issueToken } from '../../core/tokens.js';
+import { deviceNameOf } from '../../formats/deviceName.js';
 import { insertAuditEntry } from '../../repositories/accounts/audit.js';
 import {
   deleteChallenge,
@@ -64,27 +65,31 @@ export async function openChallenge(context, orgId, account) {
       minutes: CHALLENGE_MINUTES,
     }),
   );
-  if (code) await deliverCode(context, { account, method, code });
+  if (code) await deliverCode(context, { orgId, account, method, code });
   return { pendingToken: token, method, sentTo };
 }
 
 /** Sends a new code in place of the last one. Wrong tries stay counted. */
 export async function resendCode(context, { pendingToken }) {
   const code = newCode();
-  const account = await withChallenge(context, pendingToken, async (space, owner, challenge) => {
-    if (!challenge.codeHash) throw invalid('pendingToken', 'Kodu doğrulama uygulamanızdan alın');
-    const waitMs = resendSeconds * 1000 - (Date.now() - challenge.codeSentAt);
-    if (waitMs > 0) throw tooOften(waitMs, 'Yeni kod istemeden önce biraz bekleyin');
-    await replaceChallengeCode(
-      space,
-      challenge.tokenHash,
-      hashCode(context, challenge.tokenHash, code),
-    );
-    return owner;
-  });
+  const { orgId, account } = await withChallenge(
+    context,
+    pendingToken,
+    async (space, owner, challenge) => {
+      if (!challenge.codeHash) throw invalid('pendingToken', 'Kodu doğrulama uygulamanızdan alın');
+      const waitMs = resendSeconds * 1000 - (Date.now() - challenge.codeSentAt);
+      if (waitMs > 0) throw tooOften(waitMs, 'Yeni kod istemeden önce biraz bekleyin');
+      await replaceChallengeCode(
+        space,
+        challenge.tokenHash,
+        hashCode(context, challenge.tokenHash, code),
+      );
+      return { orgId: space.organisation.id, account: owner };
+    },
+  );
   await context.rateLimits.spend(UNUSED_CODES, account.email);
   const { method, sentTo } = secondStepOf(context, account);
-  await deliverCode(context, { account, method, code });
+  await deliverCode(context, { orgId, account, method, code });
   return { pendingToken, method, sentTo };
 }
 
@@ -116,14 +121,14 @@ async function countWrongCode(space, account) {
   return locked(lockedUntil);
 }
 
-export async function verifyCode(context, { pendingToken, code }) {
+export async function verifyCode(context, { pendingToken, code }, userAgent) {
   // A wrong code's refusal is returned, not thrown, so that its count is committed.
   const outcome = await withChallenge(context, pendingToken, async (space, account, challenge) => {
     if (!(await spendCode(context, space, { account, challenge, code })))
       return countWrongCode(space, account);
     await deleteChallenge(space, challenge.tokenHash);
     await setCodeTries(space, account.id, { wrongCodes: 0 });
-    return startSession(space, account.id);
+    return startSession(space, account.id, deviceNameOf(userAgent));
   });
   if (outcome instanceof Refusal) throw outcome;
   await context.rateLimits.forget(UNUSED_CODES, outcome.user.email);

@@ -22,14 +22,20 @@ const ENDINGS = {
 
 export const sessionEnded = (reason = 'revoked') => new Refusal(401, reason, ENDINGS[reason]);
 
-export async function startSession(space, userId) {
+export async function startSession(space, userId, device) {
   const { token, tokenHash } = issueToken(space.organisation.id);
   const { expiresAt } = await insertSession(space, {
     tokenHash,
     userId,
+    device,
     days: signInLimits.sessionDays,
   });
-  await insertAuditEntry(space, { action: 'signedIn', actorId: userId, subjectId: userId });
+  await insertAuditEntry(space, {
+    action: 'signedIn',
+    actorId: userId,
+    subjectId: userId,
+    detail: device,
+  });
   return { token, expiresAt, user: await profileOf(space, userId) };
 }
 
@@ -64,11 +70,15 @@ export const findEndedSessions = async ({ db }, orgId, sessionIds) =>
     (session) => session.ended,
   );
 
+/** Resolves to whether it was an open session of this user's. */
+export async function endSession(space, userId, sessionId) {
+  if (!(await revokeSessions(space, userId, sessionId))) return false;
+  space.announce('sessionsEnded', { userId, sessionId, reason: 'revoked' });
+  return true;
+}
+
 export const signOut = ({ db }, { orgId, userId, sessionId }) =>
-  db.inSpace(orgId, async (space) => {
-    await revokeSessions(space, userId, sessionId);
-    space.announce('sessionsEnded', { userId, sessionId, reason: 'revoked' });
-  });
+  db.inSpace(orgId, (space) => endSession(space, userId, sessionId));
 
 /** Signs out every device, half-finished sign-ins included, and closes their sockets. */
 export async function endEverySession(space, userId, reason) {

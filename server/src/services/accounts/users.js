@@ -1,28 +1,36 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_TIME_ZONE } from '@turna/common/days';
-import { conflict, invalid, notFound } from '../../core/errors.js';
+import { conflict, invalid } from '../../core/errors.js';
 import { domainOf } from '../../formats/addresses.js';
 import { insertAuditEntry } from '../../repositories/accounts/audit.js';
 import { insertCredentials } from '../../repositories/accounts/credentials.js';
 import {
   findUserCreatedBy,
   insertUser,
-  lockActiveAdministrators,
-  setUserDisabled,
+  lockAdministration,
 } from '../../repositories/accounts/users.js';
+import { findAddress } from '../../repositories/admin/addresses.js';
+import { replaceGroupsOfColleague } from '../../repositories/contacts/groups.js';
 import { hint } from '../hints.js';
 import { openMailbox } from '../mail/folders.js';
 import { issueActivation } from './activation.js';
-import { endEverySession } from './sessions.js';
+import { handOverLink } from './activationMail.js';
 
 const firstSignature = ({ displayName, title }, organisation) =>
   `${displayName}\n${[title, organisation.name].filter(Boolean).join(' · ')}`;
 
-function checkAddresses({ email, recoveryEmail }, { mailDomain }) {
+export function checkAddresses({ email, recoveryEmail }, { mailDomain }) {
   if (domainOf(email) !== mailDomain) throw invalid('email', `Adres @${mailDomain} ile bitmeli`);
   // A sign-in code must never go to the mailbox that it protects.
   if (domainOf(recoveryEmail) === mailDomain)
     throw invalid('recoveryEmail', 'Kurtarma adresi kurum dışında olmalı');
+}
+
+/** Refuses an address that another user, alias or group has. Call it under `lockAdministration`. */
+export async function requireFreeAddress(space, email, { kind, ownerId }) {
+  const taken = await findAddress(space, email);
+  if (taken && (taken.kind !== kind || taken.ownerId !== ownerId))
+    throw conflict(`${email} adresi zaten kullanılıyor (${taken.name})`);
 }
 
 /** Adds a user with a mailbox. A repeat of the same id gives the user back, without a second link. */
@@ -35,39 +43,37 @@ export async function addUser(context, space, details) {
     timeZone: DEFAULT_TIME_ZONE,
     signature: firstSignature(details, space.organisation),
   };
+  await lockAdministration(space);
+  await requireFreeAddress(space, wanted.email, { kind: 'own', ownerId: wanted.id });
   const user = await insertUser(space, wanted);
   if (!user) {
     const repeated = await findUserCreatedBy(space, wanted);
-    if (!repeated) throw conflict('Bu e-posta adresiyle bir kullanıcı zaten var');
+    if (!repeated) throw conflict('Bu kimlik başka bir kayıtta kullanılıyor');
     return { ...repeated, activationUrl: null };
   }
   await insertCredentials(space, user.id);
   await openMailbox(space, user.id);
+  if (details.groupIds?.length > 0) {
+    await replaceGroupsOfColleague(space, user.id, details.groupIds);
+  }
   await insertAuditEntry(space, {
     action: 'userCreated',
     actorId: details.createdBy,
     subjectId: user.id,
   });
-  hint(space, 'directory');
   return { ...user, activationUrl: await issueActivation(context, space, user.id) };
 }
 
-export const createUser = (context, actor, details) =>
-  context.db.inSpace(actor.orgId, (space) =>
-    addUser(context, space, { ...details, role: 'member', createdBy: actor.userId }),
-  );
+export function hintPeople(space) {
+  hint(space, 'directory');
+  hint(space, 'contacts');
+}
 
-export const changeUser = ({ db }, actor, userId, { disabled }) =>
-  db.inSpace(actor.orgId, async (space) => {
-    const administrators = await lockActiveAdministrators(space);
-    if (disabled && administrators.every(({ id }) => id === userId)) {
-      throw conflict('Kurumun son yöneticisi devre dışı bırakılamaz');
-    }
-    const user = await setUserDisabled(space, userId, disabled);
-    if (!user) throw notFound('Kullanıcı bulunamadı');
-    if (disabled) await endEverySession(space, userId, 'disabled');
-    const action = disabled ? 'userDisabled' : 'userEnabled';
-    await insertAuditEntry(space, { action, actorId: actor.userId, subjectId: userId });
-    hint(space, 'directory');
-    return user;
+export async function createUser(context, actor, { mailLink, ...details }) {
+  const user = await context.db.inSpace(actor.orgId, (space) => {
+    hintPeople(space);
+    return addUser(context, space, { ...details, role: 'member', createdBy: actor.userId });
   });
+  const link = { orgId: actor.orgId, userId: user.id, activationUrl: user.activationUrl };
+  return { ...user, ...(await handOverLink(context, link, mailLink)) };
+}

@@ -10,6 +10,7 @@ import {
   replaceGroupColleagues,
   upsertGroup,
 } from '../../repositories/contacts/groups.js';
+import { audit } from '../admin/audit.js';
 import { hint } from '../hints.js';
 
 export const readGroups = async ({ db }, actor) =>
@@ -24,6 +25,7 @@ export const saveGroup = ({ db }, actor, { id = randomUUID(), name, colleagueIds
     if (namesake && namesake.id !== id) throw conflict('Bu adla bir grup zaten var');
     await upsertGroup(space, { id, name, foldedName });
     if (colleagueIds) await replaceGroupColleagues(space, id, colleagueIds);
+    await audit(space, actor, 'groupSaved', { detail: name });
     hint(space, 'contacts');
     return (await listGroups(space)).find((group) => group.id === id);
   });
@@ -32,6 +34,8 @@ export const saveGroup = ({ db }, actor, { id = randomUUID(), name, colleagueIds
 export const removeGroup = ({ db }, actor, id) =>
   db.inSpace(actor.orgId, async (space) => {
     await takeContactsOutOfGroup(space, id, await raiseBookChangeNo(space));
-    if (!(await deleteGroup(space, id))) throw notFound('Grup bulunamadı');
+    const group = await deleteGroup(space, id);
+    if (!group) throw notFound('Grup bulunamadı');
+    await audit(space, actor, 'groupDeleted', { detail: group.name });
     hint(space, 'contacts');
   });

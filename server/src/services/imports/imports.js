@@ -1,7 +1,6 @@
 import { listLimits } from '@turna/common/limits';
 import { conflict, notFound } from '../../core/errors.js';
 import { wholeList } from '../../core/paging.js';
-import { insertAuditEntry } from '../../repositories/accounts/audit.js';
 import { findProfile } from '../../repositories/accounts/users.js';
 import {
   insertImport,
@@ -9,6 +8,7 @@ import {
   listLatestImports,
   lockImport,
 } from '../../repositories/imports.js';
+import { audit } from '../admin/audit.js';
 import { importCalendar } from '../calendar/files.js';
 import { inPlainWords } from './failures.js';
 import { endImport, queueTurn } from './turns.js';
@@ -20,9 +20,6 @@ const forOwner = ({ db }, actor, userId, work) =>
     return work ? work(space) : owner;
   });
 
-const audit = (space, actor, action, subjectId, detail) =>
-  insertAuditEntry(space, { action, actorId: actor.userId, subjectId, detail });
-
 export async function requireImport(space, importId) {
   const job = await lockImport(space, importId);
   if (!job) throw notFound('Aktarım bulunamadı');
@@ -33,7 +30,7 @@ const addImport = (context, actor, wanted) =>
   forOwner(context, actor, wanted.userId, async (space) => {
     const job = await insertImport(space, wanted);
     if (!job) throw conflict('Bu posta kutusuna bir sunucudan aktarım zaten sürüyor');
-    await audit(space, actor, 'importStarted', job.userId, job.source.host ?? job.source.fileName);
+    await audit(space, actor, 'importStarted', { subjectId: job.userId, detail: job.source.host ?? job.source.fileName });
     if (job.state === 'running') await queueTurn(space, job.id);
     return job;
   });
@@ -68,7 +65,7 @@ export const stopImport = ({ db }, actor, importId) =>
     const { state, userId } = await requireImport(space, importId);
     await endImport(space, importId, { state: 'stopped' });
     const job = await requireImport(space, importId);
-    if (job.state !== state) await audit(space, actor, 'importStopped', userId);
+    if (job.state !== state) await audit(space, actor, 'importStopped', { subjectId: userId });
     return job;
   });
 
@@ -83,6 +80,6 @@ export const listLatest = async ({ db }, actor) =>
 export async function importCalendarFor(context, actor, userId, bytes) {
   const owner = await forOwner(context, actor, userId);
   const result = await importCalendar(context, { ...owner, orgId: actor.orgId, userId }, bytes);
-  await context.db.inSpace(actor.orgId, (space) => audit(space, actor, 'calendarImported', userId));
+  await context.db.inSpace(actor.orgId, (space) => audit(space, actor, 'calendarImported', { subjectId: userId }));
   return result;
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { withoutTag } from '@turna/common/addresses';
 import { gatewayVerdict } from '../../formats/authenticationResults.js';
-import { findMailboxByAddress } from '../../repositories/mail/mailboxes.js';
+import { listMailboxesBehind } from '../../repositories/mail/mailboxes.js';
 import { organisationOf } from '../accounts/organisations.js';
 import { queueCalendarMail } from '../calendar/incomingMail.js';
 import { withNewFiles } from '../storedFiles.js';
@@ -11,15 +11,18 @@ import { storeMessage } from './store.js';
 
 class AlreadyDelivered extends Error {}
 
-/** `{ organisation, userId, full }` for an address whose mailbox is on this server. */
+/** `{ organisation, userIds, full }` for an address that takes mail on this server. */
 export async function findRecipient(context, address) {
   const email = withoutTag(address.toLowerCase());
   const organisation = await organisationOf(context, email);
   if (!organisation) return undefined;
-  const mailbox = await context.db.inSpace(organisation.id, (space) =>
-    findMailboxByAddress(space, email),
+  const mailboxes = await context.db.inSpace(organisation.id, (space) =>
+    listMailboxesBehind(space, email),
   );
-  return mailbox && { organisation, ...mailbox };
+  if (mailboxes.length === 0) return undefined;
+  const userIds = mailboxes.map(({ userId }) => userId);
+  // One member's full mailbox must not hold up a group's mail.
+  return { organisation, userIds, full: mailboxes.every(({ full }) => full) };
 }
 
 /** Resolves to false when the mailbox already has this mail. */
@@ -77,7 +80,7 @@ export async function deliverMail(
       (recipient) => recipient.organisation.id === organisation.id,
     );
     // Mailboxes are always locked in the same order.
-    const userIds = [...new Set(inOrganisation.map((recipient) => recipient.userId))].sort();
+    const userIds = [...new Set(inOrganisation.flatMap((recipient) => recipient.userIds))].sort();
     await storeForOrganisation(context, organisation, userIds, mail).catch((error) => {
       if (!(error instanceof AlreadyDelivered)) throw error;
     });

@@ -2,6 +2,7 @@ import { assistantLimits } from '@turna/common/limits';
 import { labelOf } from '@turna/common/people';
 import { shorten } from '@turna/common/text';
 import { ServerStopping } from '../../core/errors.js';
+import { noteOutcome } from '../../repositories/admin/status.js';
 import { addJob } from '../../repositories/jobs.js';
 import {
   findMailForAssistant,
@@ -43,7 +44,7 @@ async function askAssistant({ assistant, log }, mail, options) {
   } catch (err) {
     if (err instanceof ServerStopping) throw err;
     log.warn({ err, messageId: mail.id }, 'the assistant could not assess a mail');
-    return FAILED;
+    return { ...FAILED, failure: err.code ?? err.name };
   }
 }
 
@@ -65,11 +66,12 @@ const announce = (space, mail, summary) =>
 export async function assessMessage(context, { orgId, messageId }, options) {
   const mail = await context.db.inSpace(orgId, (space) => findMailForAssistant(space, messageId));
   if (mail?.aiStatus !== 'pending') return undefined;
-  const { todos, ...assessment } = await askAssistant(context, mail, options);
+  const { todos, failure, ...assessment } = await askAssistant(context, mail, options);
 
   await context.db.inSpace(orgId, async (space) => {
     const changeNo = await beginMailboxChange(space, mail.userId);
     const saved = await saveAssessment(space, messageId, { ...assessment, changeNo });
+    await noteOutcome(space, 'assistant', failure);
     if (!saved || raisesNothing(mail, saved)) return;
     if (todos.length > 0) await addFoundTodos(space, mail, todos);
     hint(space, 'today', [mail.userId]);

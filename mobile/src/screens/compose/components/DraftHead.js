@@ -7,6 +7,7 @@ import { TextButton } from '../../../components/Button';
 import { FieldError, Input } from '../../../components/Field';
 import { Text } from '../../../components/Text';
 import { composeText } from '../../../strings/compose';
+import { SenderField } from './SenderField';
 
 const FIELDS = ['to', 'cc', 'bcc'];
 
@@ -38,6 +39,7 @@ export function DraftHead({ draft, errors, autoFocus, onChange, onDone }) {
 
   return (
     <>
+      <SenderField value={draft.fromEmail} onChange={(email) => onChange('fromEmail', email)} />
       {shown.map((field) => (
         <AddressField
           key={field}

@@ -1,4 +1,5 @@
 import { writeMail } from '../../../formats/outgoingMime.js';
+import { noteOutcome } from '../../../repositories/admin/status.js';
 import { addJob } from '../../../repositories/jobs.js';
 import {
   countTry,
@@ -34,7 +35,11 @@ async function tryEveryone(context, orgId, outgoing, raw) {
   const atHome = await handToColleagues(context, orgId, { ...mail, emails: outgoing.waiting });
   if (atHome.length > 0) await record(atHome);
   const emails = outgoing.waiting.filter((email) => !atHome.some((one) => one.email === email));
-  if (emails.length > 0) await record(await handToRelay(context, { ...mail, emails }));
+  if (emails.length === 0) return;
+  const relayed = await handToRelay(context, { ...mail, emails });
+  await record(relayed);
+  const failure = relayed.every(({ reason }) => reason) ? relayed[0].reason : null;
+  await context.db.inSpace(orgId, (space) => noteOutcome(space, 'mailOut', failure));
 }
 
 /** One try at everyone who does not have the mail yet. */

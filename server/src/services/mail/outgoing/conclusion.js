@@ -6,7 +6,7 @@ import { hint } from '../../hints.js';
 import { notify } from '../../notifications.js';
 import { withNewFiles } from '../../storedFiles.js';
 import { beginMailboxChange } from '../changes.js';
-import { storeMessage } from '../store.js';
+import { postNotice } from '../notices.js';
 import { storeOwnMail } from './ownMail.js';
 
 const named = (undelivered) =>
@@ -31,6 +31,7 @@ async function returnToDrafts(space, outgoing, id) {
     id,
     undelivered,
     state: 'failed',
+    fromEmail: draft.from.email,
     to: lacking(draft.to),
     cc: lacking(draft.cc),
     bcc: lacking(draft.bcc),
@@ -67,15 +68,7 @@ async function closeGenerated(space, outgoing) {
   const { userId, from, content, undelivered } = outgoing;
   const wasOpen = await deleteOutgoing(space, outgoing.id);
   if (!wasOpen || undelivered.length === 0 || content.automatic) return;
-  const id = randomUUID();
-  await storeMessage(space, {
-    id,
-    userId,
-    state: 'received',
-    folderKind: 'inbox',
-    priority: 'important',
-    aiStatus: 'done',
-    from: { name: 'Turna', email: `postmaster@${space.organisation.mailDomain}` },
+  const id = await postNotice(space, userId, {
     to: [from],
     subject: `Gönderilemedi: ${content.subject}`,
     bodyText: `“${content.subject}” şu alıcılara ulaşmadı:\n\n${named(undelivered)}`,

@@ -1,6 +1,7 @@
-import { conflict, notFound } from '../../../core/errors.js';
+import { conflict, invalid, notFound } from '../../../core/errors.js';
 import { bodiesOf, threadingOf } from '../../../formats/quoting.js';
 import { findProfile } from '../../../repositories/accounts/users.js';
+import { listAddressesOf } from '../../../repositories/admin/addresses.js';
 import {
   deleteTombstone,
   findOriginal,
@@ -23,13 +24,23 @@ async function copyOfOriginal(space, userId, named, earlier) {
   };
 }
 
+/** A draft falls back on the user's own address. A mail never goes out under another than was chosen. */
+async function senderOf(space, userId, { fromEmail, state }) {
+  const held = await listAddressesOf(space, userId);
+  const chosen = held.find((address) => address.email === fromEmail);
+  if (fromEmail && !chosen && state === 'queued')
+    throw invalid('fromEmail', `${fromEmail} adresinden gönderme yetkiniz yok`);
+  const { name, email } = chosen ?? held.find(({ kind }) => kind === 'own');
+  return { name, email };
+}
+
 /**
  * Stores what the user wrote, in the `state` given, over the `earlier` version if there is one.
  * Resolves to the mail as `queueMail` takes it.
  */
 export async function storeOwnMail(space, userId, written, earlier) {
   const { id, state, internetId, to, cc, bcc, subject } = written;
-  const { displayName, email, timeZone } = await findProfile(space, userId);
+  const { timeZone } = await findProfile(space, userId);
   const { original, inlineImages } = await copyOfOriginal(space, userId, written.original, earlier);
   const { attachments, copiedIds } = await gatherFiles(space, userId, {
     ...written,
@@ -39,6 +50,7 @@ export async function storeOwnMail(space, userId, written, earlier) {
   const bodies = bodiesOf({ ...written, original }, timeZone);
   const mail = {
     internetId,
+    from: await senderOf(space, userId, written),
     to,
     cc,
     bcc,
@@ -56,7 +68,6 @@ export async function storeOwnMail(space, userId, written, earlier) {
     userId,
     state,
     folderKind: state === 'queued' ? 'sent' : 'drafts',
-    from: { name: displayName, email },
     bodyText: mail.text,
     referenceIds: mail.references,
     threadKey: original?.threadKey,

@@ -1,0 +1,19 @@
+import { App } from 'antd';
+import { http } from './http.js';
+
+export const postFile = (path, file, params) =>
+  http.postForm(path, { file }, { params, timeout: 0 });
+
+/** A plain link would not carry the token. */
+export function useDownload() {
+  const { message } = App.useApp();
+  return async (path, fileName) => {
+    try {
+      const href = URL.createObjectURL(await http.get(path, { responseType: 'blob' }));
+      Object.assign(document.createElement('a'), { href, download: fileName }).click();
+      URL.revokeObjectURL(href);
+    } catch (error) {
+      message.error(error.message);
+    }
+  };
+}
