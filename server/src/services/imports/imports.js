@@ -30,7 +30,10 @@ const addImport = (context, actor, wanted) =>
   forOwner(context, actor, wanted.userId, async (space) => {
     const job = await insertImport(space, wanted);
     if (!job) throw conflict('Bu posta kutusuna bir sunucudan aktarım zaten sürüyor');
-    await audit(space, actor, 'importStarted', { subjectId: job.userId, detail: job.source.host ?? job.source.fileName });
+    await audit(space, actor, 'importStarted', {
+      subjectId: job.userId,
+      detail: job.source.host ?? job.source.fileName,
+    });
     if (job.state === 'running') await queueTurn(space, job.id);
     return job;
   });
@@ -80,6 +83,8 @@ export const listLatest = async ({ db }, actor) =>
 export async function importCalendarFor(context, actor, userId, bytes) {
   const owner = await forOwner(context, actor, userId);
   const result = await importCalendar(context, { ...owner, orgId: actor.orgId, userId }, bytes);
-  await context.db.inSpace(actor.orgId, (space) => audit(space, actor, 'calendarImported', { subjectId: userId }));
+  await context.db.inSpace(actor.orgId, (space) =>
+    audit(space, actor, 'calendarImported', { subjectId: userId }),
+  );
   return result;
 }
