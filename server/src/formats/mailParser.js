@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
+import { mapInTurns } from '../core/turns.js';
 
 // At least two, so that small mail passes a large one.
 const THREADS = Math.min(4, Math.max(2, availableParallelism() - 1));
@@ -39,9 +40,13 @@ export function createMailParser(log) {
       pool
         .run(file, {
           filename: new URL('./icalendar/read.js', import.meta.url).href,
-          name: 'readCalendar',
+          name: 'readPackedCalendar',
           signal: AbortSignal.timeout(timeoutMs),
         })
+        .then(async ({ events, ...rest }) => ({
+          ...rest,
+          events: await mapInTurns(events, JSON.parse),
+        }))
         // The error's own text can quote the file.
         .catch(({ name }) => void log.warn({ name }, 'a calendar could not be read')),
 

@@ -132,7 +132,7 @@ function calendarsIn(bytes, skipped) {
  * its series and one for each changed occurrence. `skipped` names what could not be read, and why.
  * Throws if the file is not iCalendar at all.
  */
-export function readCalendar({ bytes, homeZone }) {
+function readCalendar({ bytes, homeZone }) {
   const skipped = [];
   const calendars = calendarsIn(bytes, skipped);
   const method = textOf(calendars[0], 'method').toUpperCase() || null;
@@ -155,4 +155,10 @@ export function readCalendar({ bytes, homeZone }) {
     }
   }
   return { method, events: [...events.values()], skipped };
+}
+
+/** For a worker thread: each event as JSON, since the main thread would unpack objects all in one go. */
+export function readPackedCalendar(file) {
+  const calendar = readCalendar(file);
+  return { ...calendar, events: calendar.events.map((event) => JSON.stringify(event)) };
 }
