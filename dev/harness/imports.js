@@ -50,7 +50,7 @@ export async function uploadMbox(admin, user, fileName, file) {
     const part = file.slice(at, at + partBytes, 'application/octet-stream');
     await admin.put(`/admin/imports/${job.id}/parts/${at / partBytes}`, part);
   }
-  return job;
+  return importNow(admin, job);
 }
 
 export const importMbox = async (admin, user, fileName, content) =>

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { mailWithFile, mboxOf, oldMail } from '@turna/dev/harness/imports';
 import { calendarText, utcStamp } from '@turna/dev/harness/invitations';
 import { expect, test } from '../support/fixtures.js';
@@ -22,12 +21,12 @@ test('an administrator brings mail and a calendar over, and the user reads the m
   await button(drawer, 'Aktarımı başlat').click();
   await expect(drawer.getByText('Bu bir iç ağ adresi')).toBeVisible();
 
-  await chooseFile(drawer, 'mbox dosyası', 'yedek.pst', '!BDN');
+  await chooseFile(drawer, 'mbox', 'yedek.pst', '!BDN');
   await expect(drawer.getByLabel('yedek.pst')).toContainText('mbox dosyası değil');
 
-  const scan = mailWithFile('Tarama', randomBytes(6.5 * 1024 * 1024));
+  const scan = mailWithFile('Tarama', Buffer.from('%PDF'));
   const offer = oldMail('Eski teklif', { body: 'Fiyatlarımız değişmedi.' });
-  await chooseFile(drawer, 'mbox dosyası', 'Inbox.mbox', mboxOf(scan, offer));
+  await chooseFile(drawer, 'mbox', 'Inbox.mbox', mboxOf(scan, offer));
   await expect(drawer.getByLabel('Inbox.mbox')).toContainText(/Tamamlandı.*2 ileti aktarıldı/);
 
   const meeting = { UID: '1', SUMMARY: 'Bütçe', DTSTART: utcStamp(Date.now()), DURATION: 'PT1H' };

@@ -11,8 +11,8 @@ test('imports', async ({ page, turna, company, deniz, shoot }) => {
   await button(drawer, 'Aktarımı başlat').click();
   await shoot('panel-import-form', drawer.getByText('boş bırakılamaz'));
 
-  await chooseFile(drawer, 'mbox dosyası', 'Arşiv 2019.pst', '!BDN');
-  await chooseFile(drawer, 'mbox dosyası', 'Projeler.mbox', mboxOf(oldMail('Plan')));
+  await chooseFile(drawer, 'mbox', 'Arşiv 2019.pst', '!BDN');
+  await chooseFile(drawer, 'mbox', 'Projeler.mbox', mboxOf(oldMail('Plan')));
   await shoot('panel-import-files', drawer.getByText('Tamamlandı'));
 
   // An import that no worker has, so that it stands still for the picture.

@@ -10,24 +10,27 @@ import { create } from './org/create.js';
 import { deleteAll } from './org/delete.js';
 import { exportAll } from './org/export.js';
 import { list } from './org/list.js';
+import { recover } from './org/recover.js';
 
-// A command is `{ options: { flag: 'PLACEHOLDER' }, run(context, values) }`. Every option is required.
-const commands = { create, list, export: exportAll, delete: deleteAll };
+// A command is `{ options: { flag: 'PLACEHOLDER' }, optional, run(context, values) }`.
+const commands = { create, list, recover, export: exportAll, delete: deleteAll };
 
 const usageOf = (name) =>
   [
     `Usage: npm run -s org -- ${name}`,
     ...Object.entries(commands[name].options).map(([flag, value]) => `--${flag} ${value}`),
+    ...Object.entries(commands[name].optional ?? {}).map(([flag, value]) => `[--${flag} ${value}]`),
   ].join(' ');
 
 function readOptions(name, args) {
-  const flags = Object.keys(commands[name].options);
+  const { options, optional } = commands[name];
+  const flags = Object.keys({ ...options, ...optional });
   try {
     const { values } = parseArgs({
       args,
       options: Object.fromEntries(flags.map((flag) => [flag, { type: 'string' }])),
     });
-    const missing = flags.find((flag) => !values[flag]);
+    const missing = Object.keys(options).find((flag) => !values[flag]);
     if (missing) throw new Error(`--${missing} is missing`);
     return values;
   } catch (error) {

@@ -3,6 +3,7 @@ import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { chatter } from '@turna/dev/harness/chat';
+import { signIn, tokenIn } from '@turna/dev/harness/company';
 import { importMbox } from '@turna/dev/harness/imports';
 import { runProgramOf } from '@turna/dev/harness/serverProcess';
 import { expect, onTestFinished, test } from 'vitest';
@@ -81,4 +82,27 @@ test("org delete wants the domain twice, and takes one organisation's tables, fi
   const { stdout } = await org('list');
   expect(stdout).toContain(staying.organisation.storageSpaceId);
   expect(stdout).not.toContain(leaving.domain);
+});
+
+test('org recover lets in an administrator who has lost everything', async () => {
+  const { admin, sql } = await turna.createCompany();
+  await sql(`UPDATE credentials SET authenticator_secret = 'x', locked_until = now() + '1 hour'`);
+  await sql(`UPDATE users SET phone = '+905320000000'`);
+  const anew = {
+    email: admin.email,
+    recoveryEmail: 'yeni@ev.example',
+    password: 'yepyeni bir şifre',
+  };
+
+  const { stdout } = await org(
+    'recover',
+    '--admin',
+    anew.email,
+    '--recovery-email',
+    anew.recoveryEmail,
+  );
+  expect((await admin.call('GET', '/folders')).status).toBe(401);
+  const token = tokenIn(stdout.split('\n').at(-1));
+  await turna.stranger.post('/auth/activate', { token, password: anew.password });
+  expect((await (await signIn(turna, anew)).call('GET', '/admin/imports')).status).toBe(200);
 });

@@ -11,7 +11,7 @@ import { CalendarFile, MboxFiles } from './FileImports.jsx';
 import { ImapForm } from './ImapForm.jsx';
 import { ImportList } from './ImportList.jsx';
 
-const SOURCES = { 'Eski sunucu': ImapForm, 'mbox dosyası': MboxFiles, Takvim: CalendarFile };
+const SOURCES = { 'Eski sunucu': ImapForm, mbox: MboxFiles, Takvim: CalendarFile };
 
 function ImportDrawer({ mailbox, onClose }) {
   const imports = useImports(mailbox.id);
