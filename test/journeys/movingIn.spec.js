@@ -39,5 +39,6 @@ test('an administrator brings mail and a calendar over, and the user reads the m
   await openTab(app, 'Posta');
   await shown(app, 'Diğer').click();
   await button(app, /Eski teklif/).click();
-  await expect(button(app, 'Taslak öner')).toBeVisible();
+  await expect(app.getByRole('heading', { name: 'Eski teklif' })).toBeVisible();
+  await expect(shown(app, 'Fiyatlarımız değişmedi.').last()).toBeVisible();
 });
