@@ -16,6 +16,7 @@ export const auditWording = {
   phoneChanged: 'Telefon numarası değiştirildi',
   passwordReset: 'Şifre sıfırlandı',
   secondStepReset: 'İkinci adım sıfırlandı',
+  recoveredByOperator: 'Şifre ve ikinci adım sunucudan sıfırlandı',
   linkRenewed: 'Etkinleştirme bağlantısı yenilendi',
   linkRefused: 'Etkinleştirme e-postası reddedildi',
   unlocked: 'Kilit açıldı',
