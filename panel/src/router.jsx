@@ -1,5 +1,5 @@
 import { lazy, Suspense } from 'react';
-import { createBrowserRouter, Navigate, Outlet } from 'react-router';
+import { createBrowserRouter, Navigate, Outlet, ScrollRestoration } from 'react-router';
 import { CrashPage } from './pages/CrashPage.jsx';
 import { NotFoundPage } from './pages/NotFoundPage.jsx';
 import { sections } from './shell/sections.js';
@@ -32,6 +32,7 @@ const routes = [
 const root = (
   <Suspense>
     <Outlet />
+    <ScrollRestoration />
   </Suspense>
 );
 

@@ -36,7 +36,7 @@ export function ListCard({ query, rows = query.data, columns, toolbar, ofWhat, e
           <Table
             rowKey="id"
             tableLayout="fixed"
-            className="[&_th]:h-[38px] [&_th]:text-xs [&_tr>:first-child]:!pl-4"
+            className="[&_th]:h-[38px] [&_th]:whitespace-nowrap [&_th]:text-xs [&_tr>:first-child]:!pl-4"
             rowClassName="h-[54px]"
             // Without keys, a column that a narrower window hides would close a row's open drawer.
             columns={columns.map((column) => ({ key: column.title, ...column }))}

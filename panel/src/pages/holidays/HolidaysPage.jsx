@@ -50,7 +50,7 @@ export function HolidaysPage() {
     },
     {
       title: 'Süre',
-      width: 120,
+      width: 108,
       render: ({ halfDay }) =>
         halfDay ? (
           <Tag icon={Clock} tone="warning">

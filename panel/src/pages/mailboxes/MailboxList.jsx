@@ -22,13 +22,13 @@ const columns = [
   },
   {
     title: 'Kullanım',
-    width: '22%',
+    width: '24%',
     sorter: (left, right) => left.usedBytes - right.usedBytes,
     render: (mailbox) => <UseBar mailbox={mailbox} />,
   },
   {
     title: 'Takma adresler',
-    width: '20%',
+    width: '18%',
     responsive: ['md'],
     render: ({ aliases }) => <Tags labels={aliases} most={1} />,
   },
