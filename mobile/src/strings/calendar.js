@@ -104,6 +104,7 @@ export const todaysEventsText = {
   title: 'Bugünün etkinlikleri',
   count: (count) => `${count} etkinlik`,
   now: 'Şimdi',
+  online: 'Çevrimiçi toplantı',
   empty: 'Bugün etkinlik yok',
   emptyHint: 'Ekibinizle bir toplantı planlayın.',
   add: 'Ekle',

@@ -16,6 +16,7 @@ export const todayText = {
 export const summaryText = {
   title: 'Günün özeti',
   covers: (count) => `Son 24 saat · ${count} e-posta`,
+  ofDay: (day) => `${day} özeti`,
   leftOut: (arrived, covered) =>
     `Gelen ${arrived} e-postanın en öncelikli ${covered} tanesi özetlendi.`,
   since: (count) => `Özetten sonra ${count} yeni e-posta geldi.`,

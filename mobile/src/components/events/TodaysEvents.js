@@ -27,6 +27,7 @@ const isOver = ({ allDay, end }, now) => !allDay && Date.parse(end) <= now;
 function EventCard({ event, now, className }) {
   const navigation = useNavigation();
   const hours = formatEventHours(event, useClock().timeZone);
+  const place = /^https?:\/\/\S+$/.test(event.location) ? todaysEventsText.online : event.location;
   const over = isOver(event, now);
   const running = !over && !event.allDay && Date.parse(event.start) <= now;
   return (
@@ -49,7 +50,7 @@ function EventCard({ event, now, className }) {
         {event.title}
       </Text>
       <Text size="caption" tone="textMuted" lines={1}>
-        {[running && todaysEventsText.now, event.location].filter(Boolean).join(' · ')}
+        {[running && todaysEventsText.now, place].filter(Boolean).join(' · ')}
       </Text>
     </Tap>
   );

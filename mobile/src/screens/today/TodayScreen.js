@@ -51,7 +51,7 @@ export function TodayScreen() {
           {({ summary, alerts, toAnswer, awaited, todos, events }) => (
             <View className={wide ? 'max-w-[1280px] flex-row items-start gap-8' : 'gap-2'}>
               <View className={column}>
-                <SummaryCard summary={summary} />
+                <SummaryCard summary={summary} today={today} />
                 <Alerts alerts={alerts} />
                 {wide && <Mentions />}
                 {wide && <FollowUps toAnswer={toAnswer} awaited={awaited} />}

@@ -1,3 +1,4 @@
+import { formatDay } from '@turna/common/format';
 import { assistantLimits } from '@turna/common/limits';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -47,8 +48,8 @@ function Lines({ summary }) {
   );
 }
 
-export function SummaryCard({ summary }) {
-  const { status, bullets, sourceMessageIds, regenCount } = summary;
+export function SummaryCard({ summary, today }) {
+  const { date, status, bullets, sourceMessageIds, regenCount } = summary;
   const { width } = useWindowDimensions();
   const toast = useToast();
   const { mutate, isPending } = useRegenerateSummary();
@@ -56,6 +57,8 @@ export function SummaryCard({ summary }) {
   const triesLeft = assistantLimits.regenerationsPerDay - regenCount;
   const pending = status === 'pending' || isPending;
   const hasLines = bullets.length > 0;
+  // Offline, the stored summary may be an earlier day's, and so its "bugün".
+  const title = date < today ? summaryText.ofDay(formatDay(date, 'd MMMM')) : summaryText.title;
 
   if (status === 'ready' && !hasLines) {
     return (
@@ -71,7 +74,7 @@ export function SummaryCard({ summary }) {
         <IconTile primary icon={Sparkles} />
         <View className="flex-1">
           <Text role="heading" aria-level={2} size="heading">
-            {summaryText.title}
+            {title}
           </Text>
           {(pending || hasLines) && (
             <Text size="meta" tone="textMuted">
