@@ -1,6 +1,5 @@
 // A "day" is a calendar date written YYYY-MM-DD. It has no zone, and sorts as text.
-import { TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
+import { TZDate, tzOffset } from '@date-fns/tz';
 
 export const DEFAULT_TIME_ZONE = 'Europe/Istanbul';
 
@@ -8,7 +7,10 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const inZone = (instant, timeZone) => new TZDate(new Date(instant), timeZone);
 
-export const dayOf = (instant, timeZone) => lightFormat(inZone(instant, timeZone), 'yyyy-MM-dd');
+export function dayOf(instant, timeZone) {
+  const date = new Date(instant);
+  return new Date(date.getTime() + tzOffset(timeZone, date) * 60_000).toISOString().slice(0, 10);
+}
 
 export const addDays = (day, count) =>
   new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
