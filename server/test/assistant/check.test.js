@@ -16,6 +16,8 @@ const checked = (answer) =>
 test.each([
   '900 TL bekleniyor.',
   'Ayşe Hanım bekliyor.',
+  'Belgeleri Akdeniz Lojistik bekliyor.',
+  'Bursa’da bekleniyor.',
   'Yarın bekleniyor.',
   'Bkz. https://a.example',
 ])('the invented summary "%s" fails the answer', (summary) =>
@@ -25,6 +27,13 @@ test.each([
 test('the mail’s own sums and days may be written another way', async () => {
   const summary = 'Ali Bey 6.500 TL’yi ve 2 belgeyi 8 Ocak’a kadar bekliyor.';
   expect(await checked({ summary })).toMatchObject({ summary });
+});
+
+test('a place may be translated, and a name may take another suffix', async () => {
+  const summary = 'Yük Almanya’daki Nordpress’e cuma günü varıyor.';
+  const engine = { assess: () => ({ priority: 'other', summary, todos: [] }) };
+  const mail = mailSaying('The load will reach Nordpress in Germany on Friday.');
+  expect(await createAssistant(engine).assess(mail)).toMatchObject({ summary });
 });
 
 test('an invented to-do, person, due date or draft is dropped', async () => {

@@ -182,6 +182,7 @@ describe('the daily summary', () => {
   test('drops invented lines, and never shows the model a suspicious mail', async () => {
     const invented = [
       { sources: [9], text: 'Rapor gecikti.', lead: '' },
+      { sources: [1], text: 'Rapor Bursa’da gecikti.', lead: '' },
       { sources: [2], text: 'Rapor 30 sayfa.', lead: '' },
     ];
     inTurn({ answer: { lines: [...invented, ...usualAnswers.digest.lines] } });

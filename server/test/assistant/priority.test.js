@@ -27,6 +27,17 @@ test.each([
   expect(await assess(text, more)).toMatchObject({ priority, reason });
 });
 
+test.each([
+  ['important', 'Yemek hizmeti sözleşmemizi sonlandırıyoruz. Hizmetiniz için teşekkür ederiz.'],
+  ['important', 'Numuneniz mevzuata uygun bulunmamıştır.'],
+  ['important', 'Değerli bayilerimiz,\n\nSon partiyi geri çağırıyoruz.'],
+  ['important', 'Sevkiyatta ciddi gecikme beklenmektedir.'],
+  ['important', 'Odalarda su akmıyor, iki katı boşaltmak zorundayız.'],
+  ['other', 'Sayım bitti, fark yok.'],
+])('news without a request is %s: %j', async (priority, text) => {
+  expect(await assess(text)).toMatchObject({ priority, todos: [] });
+});
+
 test('priority reads neither the recipients nor anything past 2,000 characters', async () => {
   const late = await assess(
     `${'Hava güzeldi, yolculuk rahat geçti.\n'.repeat(60)}Raporu yarın gönderin.`,

@@ -1,4 +1,5 @@
 // The lines of a daily summary that count mail instead of retelling it.
+import { daysBetween } from '@turna/common/days';
 import { formatDay } from '@turna/common/format';
 import { labelOf } from '@turna/common/people';
 import { shorten } from '@turna/common/text';
@@ -52,7 +53,10 @@ function dueLine(mails, today) {
     .sort((left, right) => left.dueDate.localeCompare(right.dueDate));
   if (!nearest) return null;
   const lead = nearest.dueDate < today ? 'Süresi geçen iş var' : 'En yakın son tarih';
-  return line(lead, `: ${formatDay(nearest.dueDate, 'd MMMM EEEE')}.`, [nearest.mail]);
+  const day =
+    ['bugün', 'yarın'][daysBetween(today, nearest.dueDate)] ??
+    formatDay(nearest.dueDate, 'd MMMM EEEE');
+  return line(lead, `: ${day}.`, [nearest.mail]);
 }
 
 function awaitingLine(mails) {

@@ -11,7 +11,8 @@ import { bareSubject } from './topics.js';
 import { conjugate, verbOf } from './turkish/verbs.js';
 
 const { complaint, goodNews } = wordLists('summary');
-const { light, polite, informal, proposing, needsTurkishLetters } = wordLists('turkishAsks');
+const { light, polite, informal, proposing, consent, needsTurkishLetters } =
+  wordLists('turkishAsks');
 
 const MOST_PROMISES = 4;
 const LONGEST_QUOTE = 160;
@@ -87,7 +88,7 @@ function situationOf({ kind, tasks: [task] }, isComplaint, canPromise) {
   if (canPromise) return 'request';
   if (task?.kind === 'question')
     return proposing.isIn(task.clause.folded) ? 'proposal' : 'question';
-  if (task) return 'quotedRequest';
+  if (task) return consent.isIn(task.clause.folded) ? 'approval' : 'quotedRequest';
   return kind === 'trouble' && isComplaint ? 'complaint' : (SITUATIONS[kind] ?? 'information');
 }
 

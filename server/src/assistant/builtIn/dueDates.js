@@ -2,13 +2,18 @@ import { findDays } from '../dates/findDays.js';
 import { wordLists } from '../text/phrases.js';
 import { foldInPlace, tidy } from '../text/words.js';
 
-const { attending, moving } = wordLists('turkishAsks');
+const { attending, moving, postponing } = wordLists('turkishAsks');
 const { meeting } = wordLists('priority');
 const { deadlineNoun, pointingBack } = wordLists('dates');
 
 // "Toplantıyı cumaya al" moves something to a day, and "cumadan kalan" comes from one.
 const isObject = ({ ending, isDeadline }) =>
   !isDeadline && /^'?(s?[iu]n|[yn])?[ae]$|^'y?[iu]$|[dt][ae]n$|[iu]n$/.test(ending);
+
+const isDestination = (found, text, verb) =>
+  postponing.entries.includes(verb) &&
+  !found.isDeadline &&
+  /[^dt][ae]$/.test(text.slice(found.start, found.phraseEnd));
 
 function cut(text, start, end) {
   const [before, after] = [text.slice(0, start), text.slice(end)];
@@ -39,7 +44,8 @@ export function withoutDeadline(text, from, { keepsClock = true, verb } = {}) {
   if (
     !due ||
     (isObject(due) && !isDueBy) ||
-    /son (\S+ )?(tarih|gun)\S* $/.test(foldInPlace(text.slice(0, due.phraseStart)))
+    isDestination(due, text, verb) ||
+    /(son (\S+ )?(tarih|gun)\S*|degil,?) $/.test(foldInPlace(text.slice(0, due.phraseStart)))
   )
     return text;
   if (keepsClock && due.isImplied && /\d/.test(text.slice(due.start, due.end))) return text;
@@ -50,6 +56,12 @@ export function withoutDeadline(text, from, { keepsClock = true, verb } = {}) {
       (_all, first, second) => first ?? second,
     ),
   );
+}
+
+/** "Toplantıyı haftaya erteleyelim" is to be done now, not next week. */
+export function movesToDay({ words, verb }, from) {
+  const found = deadlineIn(words, from);
+  return Boolean(found) && isDestination(found, words, verb);
 }
 
 const comingDayIn = (text, from) =>

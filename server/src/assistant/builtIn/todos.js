@@ -4,12 +4,13 @@ import { nameWordsOf, peopleIn, personName } from '../text/names.js';
 import { wordLists } from '../text/phrases.js';
 import { foldInPlace, withoutEndMark } from '../text/words.js';
 import { continued, withCapital } from './casing.js';
-import { bareSubject, stemOf, topicWordsOf } from './topics.js';
+import { bareSubject, objectWordsOf, stemOf, topicWordsOf } from './topics.js';
 
 const { opener, handingOver } = wordLists('turkishAsks');
 
 // Leaves room for a day that is written out later.
 const LONGEST = assistantLimits.todoLength - 10;
+const BARE_PASSIVE = /^\S+m[ae]s[ıi]$/;
 
 const firstNameOf = (name) => nameWordsOf(name)[0]?.key;
 
@@ -24,15 +25,15 @@ function needsSubject(task, subject) {
   const own = topicWordsOf(task.action ?? task.before ?? task.words).map(stemOf);
   const topics = topicWordsOf(subject).map(stemOf);
   return (
-    topics.length > 0 &&
-    !topics.some((topic) => own.includes(topic)) &&
-    (own.length < 2 || !(task.verb || task.clause.sentence.isItem))
+    !topics.some((topic) => own.some((stem) => stem.startsWith(topic))) &&
+    (objectWordsOf(task).length < 2 || !(task.verb || task.clause.sentence.isItem))
   );
 }
 
 /** The clause before a bare request, if that names the thing: "Taslak ekte. Bakar mısın?" */
-function causeOf({ clauses: [{ previous, sentence }], kind, before = '' }) {
-  if (previous?.asks.length !== 0 || kind === 'question' || topicWordsOf(before).length > 1)
+function causeOf(task) {
+  const [{ previous, sentence }] = task.clauses;
+  if (previous?.asks.length !== 0 || task.kind === 'question' || objectWordsOf(task).length > 1)
     return null;
   const topics = topicWordsOf(previous.unaddressed).length;
   const namesThing = handingOver.isIn(previous.folded)
@@ -40,6 +41,10 @@ function causeOf({ clauses: [{ previous, sentence }], kind, before = '' }) {
     : previous.sentence === sentence && topics > 3;
   return namesThing ? opener.cutFromStart(previous.unaddressed) : null;
 }
+
+/** The writer's "I" must not read as the reader's in the reader's own list. */
+const isVerbatim = ({ kind, action, label, clause }) =>
+  kind === 'quote' && !action && !label && !clause.sentence.isItem && !clause.sentence.isField;
 
 function textOf(task, mail) {
   const { grammar, language } = task.clause.sentence;
@@ -51,14 +56,19 @@ function textOf(task, mail) {
     writer: personName(mail.from),
     isColleague: mail.sender.colleague,
   });
-  const text = withCapital(fitted(worded, language), language);
+  const marked = (words) => (isVerbatim(task) ? `“${words}”` : words);
+  const text = marked(withCapital(fitted(worded, language), language));
   const items = task.clause.items.map((item) => continued(item.text));
   if (items.length > 0) return `${text}: ${items.join(', ')}`;
   if (!needsSubject(task, subject)) return text;
+  if (subject && BARE_PASSIVE.test(worded))
+    return `${withCapital(subject, language)}: ${continued(worded)} gerekiyor`;
   const cause = causeOf(task);
-  const withCause = cause && `${withCapital(cause, language)}; ${continued(worded)}`;
+  const withCause = cause && marked(`${withCapital(cause, language)}; ${continued(worded)}`);
   return (
-    [withCause, `${text} (${subject})`].find((longer) => longer && longer.length <= LONGEST) ?? text
+    [withCause, topicWordsOf(subject).length > 0 && `${text} (${subject})`].find(
+      (longer) => longer && longer.length <= LONGEST,
+    ) ?? text
   );
 }
 

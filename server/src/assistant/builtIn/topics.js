@@ -1,9 +1,10 @@
 import { wordLists } from '../text/phrases.js';
-import { remembering, tidy, withoutEndMark, wordsOf } from '../text/words.js';
+import { foldInPlace, remembering, tidy, withoutEndMark, wordsOf } from '../text/words.js';
 import { calmed } from './casing.js';
+import { verbOf } from './turkish/verbs.js';
 
 const { empty } = wordLists('language');
-const { vague, vagueThing } = wordLists('turkishAsks');
+const { vague, vagueThing, circumstanceEnd, politeness } = wordLists('turkishAsks');
 const { weekdays, months, partOfDay, afterDeadline } = wordLists('dates');
 
 const PREFIXES =
@@ -16,6 +17,16 @@ const SAYS_NOTHING = new RegExp(
 export const topicWordsOf = remembering((text) =>
   wordsOf(text).filter(({ base }) => !SAYS_NOTHING.test(base)),
 );
+
+const isStep = ({ key }) => /[iu]p$/.test(key) && verbOf(key.replace(/y?[iu]p$/, ''));
+
+/** The words that say what an ask is about. "Göndermeden önce okuyup imzala" has none. */
+export function objectWordsOf({ action, before, words }) {
+  const text = action ?? before ?? words;
+  const circumstance = before && circumstanceEnd.firstIn(foldInPlace(text));
+  const rest = circumstance ? text.slice(circumstance.index + circumstance[0].length) : text;
+  return topicWordsOf(politeness.cutFrom(rest)).filter((word) => !isStep(word));
+}
 
 /** A word's first letters stand for it under any suffix. */
 export const stemOf = ({ base }) => base.slice(0, 5);

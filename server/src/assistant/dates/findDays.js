@@ -1,5 +1,5 @@
 import { asWholeWords, wordLists } from '../text/phrases.js';
-import { foldInPlace } from '../text/words.js';
+import { foldInPlace, remembering } from '../text/words.js';
 import { dayRules, timeOfDayRule } from './rules.js';
 
 const {
@@ -97,7 +97,11 @@ function withPhrase({ start, end, ending, day }, folded, isImplied) {
  * Every day that Turkish or English text names, counted from the day `from`. `start` and `end`
  * hold the day's own words. A day `describes` something in "yarınki toplantı" or "3 Ocak tarihli".
  */
-export function findDays(text, from) {
+export const findDays = (text, from) => daysFrom(from)(text);
+
+const daysFrom = remembering((from) => remembering((text) => readDays(text, from)));
+
+function readDays(text, from) {
   const folded = foldInPlace(text);
   if (!ANY_CUE.test(folded)) return [];
   const named = matchesOf(dayRules, folded, from);

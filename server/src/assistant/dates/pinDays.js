@@ -15,11 +15,13 @@ const CASES = [
   [/^d[iu]r$/, 'DIr'],
 ];
 
-const englishDay = new Intl.DateTimeFormat('en-GB', {
+const englishFormat = new Intl.DateTimeFormat('en-GB', {
   day: 'numeric',
   month: 'long',
   timeZone: 'UTC',
 });
+
+export const englishDay = (day) => englishFormat.format(new Date(day));
 
 function partOfDay([, part, ending = '']) {
   if (ending === 'ki') return PARTS[part] + (part === 'gece' ? 'ndeki' : 'ndaki');
@@ -31,7 +33,7 @@ function pinned({ day, start, end, ending, phraseEnd }, rest, written) {
   const length = end - start;
   const match = RELATIVE.exec(rest);
   if (match?.index !== 0 || /\d/.test(written)) return [written, length];
-  if (match.groups.english) return [`${written} (${englishDay.format(new Date(day))})`, length];
+  if (match.groups.english) return [`${written} (${englishDay(day)})`, length];
 
   const date = formatDay(day, 'd MMMM');
   const suffix = CASES.find(([pattern]) => pattern.test(ending.replace("'", '')))?.[1];

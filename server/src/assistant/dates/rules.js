@@ -43,7 +43,7 @@ const SLOTS = {
   until: '(?= (?:kadar|dek))',
 };
 const CASE_ENDING =
-  "(?:'[a-z]+|(?<=[aeiu])[yn][ae]|(?<![aeiu])[ae]|n?[dt][ae](?:n|ki)?|k[iu]|[dt][iu]r)?";
+  "(?:'[a-z]+|(?<=[aeiu])[yn][ae]|(?<![aeiu])[ae]|n?[dt][ae](?:n|ki)?|k[iu]|[dt][iu]r|[yn]?[iu](?= gec(?:ir)?me))?";
 
 const sameDay = (from) => from;
 const monthOf = (day) => partsOfDay(day)[1];

@@ -6,6 +6,10 @@ import { z } from 'zod';
 import { closingLines } from '../builtIn/digest.js';
 import { quietDayLines } from '../builtIn/digestFacts.js';
 import { builtInEngine } from '../builtIn/engine.js';
+import { withNearDays } from '../dates/nearDays.js';
+import { pinDays } from '../dates/pinDays.js';
+import { namesOf } from '../grounding.js';
+import { foldInPlace } from '../text/words.js';
 import { ask, filledUpTo, readPrompt, textUpTo, toInput } from './ask.js';
 import { nameOf } from './describeMail.js';
 
@@ -25,11 +29,13 @@ function answerOf(count, notes) {
 
 function noteOn(mail, index, { today, timeZone }) {
   const [dueDate] = mail.todos.flatMap((todo) => todo.dueDate ?? []).sort();
+  const receivedOn = dayOf(mail.receivedAt, timeZone);
+  const point = mail.summary ?? pinDays(shorten(mail.subject, summaryLength), receivedOn);
   return {
     no: index + 1,
     kimden: nameOf(mail.from),
-    geldi: formatNearDay(dayOf(mail.receivedAt, timeZone), today),
-    not: shorten(mail.summary ?? mail.subject, summaryLength),
+    geldi: formatNearDay(receivedOn, today),
+    not: withNearDays(point, today),
     sonGün: dueDate && formatNearDay(dueDate, today),
     yanıtlandı: mail.answered || undefined,
   };
@@ -41,11 +47,14 @@ function fitting(notes, room) {
   return notes.filter((note) => (used += toInput(note).length) <= room);
 }
 
-/** A line must cite real notes, and hold no number that they do not. */
+/** A line must cite real notes, and hold no name or number that they do not. */
 function soundLine({ sources, text, lead }, notes, mails) {
   const cited = notes.filter((note) => sources.includes(note.no));
-  const numbers = cited.flatMap(({ no, ...note }) => toInput(note).match(/\d+/g) ?? []);
-  const isGrounded = (text.match(/\d+/g) ?? []).every((number) => numbers.includes(number));
+  const source = foldInPlace(toInput(cited.map(({ no, ...note }) => note)));
+  const numbers = source.match(/\d+/g) ?? [];
+  const isGrounded =
+    (text.match(/\d+/g) ?? []).every((number) => numbers.includes(number)) &&
+    namesOf(source).holds(text);
   if (cited.length === 0 || !text.trim() || !isGrounded) return [];
   const sourceIds = cited.map((note) => mails[note.no - 1].id);
   return { text: shorten(oneLine(text), LINE_LENGTH), lead, sourceIds };
@@ -74,7 +83,7 @@ export async function digest(modelServer, mails, day, options) {
   const told = mails.filter((mail) => !mail.suspicious && mail.priority !== 'canWait');
   if (told.length === 0) return builtInEngine.digest(mails, day);
 
-  const aside = closingLines(mails);
+  const aside = closingLines(mails, told.length);
   const count = Math.min(told.length, mostBullets - aside.length);
   const lines = [...(await writeLines(modelServer, told, { ...day, count }, options)), ...aside];
   return [...lines, ...quietDayLines(mails, day.today)].slice(

@@ -50,5 +50,5 @@ export function asPromise(ask, { isLate, receivedOn }) {
 
 export function asRefusal(ask) {
   const action = answered(ask);
-  return action && `I will not be able to ${action}`;
+  return action && `I will not be able to ${action.replace(/\bnot? later than\b/, 'by')}`;
 }

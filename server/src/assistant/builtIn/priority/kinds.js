@@ -8,26 +8,51 @@ const lists = wordLists('priority');
 const { goodNews, thanking } = wordLists('summary');
 
 const OPENING_CLAUSES = 7;
-const TROUBLE_THRESHOLD = 1.5;
+const TROUBLE_THRESHOLD = 1.3;
+const SETBACK_WEIGHT = 4.5;
 
 /** The words of trouble in a folded clause, unless it denies them: "hasar yok". */
 export function troubleIn(folded) {
+  const refused = lists.refusal.allIn(folded);
+  if (refused.length > 0) return refused;
   const grave = lists.graveTrouble.allIn(folded);
-  const found = [...grave, ...grave, ...lists.trouble.allIn(folded)].filter(
+  const weighty = grave.length > 0 && lists.supposing.isIn(folded) ? [] : [...grave, ...grave];
+  const found = [...weighty, ...lists.trouble.allIn(folded)].filter(
     (word) => !lists.notTrouble.is(word),
   );
   return found.length > 0 && lists.denial.isIn(folded) ? [] : found;
 }
 
+const isGrave = ({ folded }) =>
+  lists.refusal.isIn(folded) ||
+  (lists.graveTrouble.isIn(folded) &&
+    !lists.supposing.isIn(folded) &&
+    troubleIn(folded).length > 0);
+
+const isCalm = (subject, clauses) =>
+  lists.resolved.isIn(subject) ||
+  clauses.some(({ folded }) => lists.resolved.isIn(folded) || lists.noAction.isIn(folded));
+
+/** The share of clauses that tell of a setback. "Hasar yok" is none. */
+function shareOfSetbacks(clauses) {
+  const setbacks = clauses.filter(
+    ({ folded }) =>
+      lists.setback.isIn(folded) &&
+      !lists.unwanted.isIn(folded) &&
+      !lists.trouble.allIn(folded).some((word) => !lists.notTrouble.is(word)),
+  );
+  return setbacks.length / Math.max(3, clauses.length);
+}
+
 /** Words of trouble, or none, in a mail that sounds pressing and does not say that all is well again. */
 function kindOfConcern(subject, clauses, pressing) {
-  const says = (list) => clauses.some((clause) => list.isIn(clause.folded));
   const inText =
     clauses.flatMap((clause) => troubleIn(clause.folded)).length / Math.max(1, clauses.length / 10);
   const inSubject = /^(re|ynt):/.test(subject) ? 0 : troubleIn(subject).length;
   const trouble = Math.min(3, inText + inSubject);
-  const calm = says(lists.resolved) || says(lists.noAction) || lists.resolved.isIn(subject) ? 3 : 0;
-  if (trouble + pressing - calm < TROUBLE_THRESHOLD) return null;
+  const calm = isCalm(subject, clauses) ? 3 : 0;
+  const setbacks = SETBACK_WEIGHT * shareOfSetbacks(clauses);
+  if (trouble + setbacks + pressing - calm < TROUBLE_THRESHOLD) return null;
   return trouble > 0 ? 'trouble' : 'pressing';
 }
 
@@ -55,11 +80,13 @@ export function kindOf(mail, { audience, clauses, tasks }) {
 
   if (isAutoReply(mail, subject, words)) return 'autoReply';
   if (lists.calendarReply.opens(subject)) return 'notice';
-  if (!mail.sender.colleague && isSelling(mail, words, { audience, sound }))
+  if (!mail.sender.colleague && isSelling(mail, words, { audience, sound, tasks }))
     return isBulk(mail) ? 'bulk' : 'selling';
   if (audience !== 'reader' && lists.social.allIn(words).length > 1) return 'social';
   if (tasks.length > 0) return kindOfRequest(tasks);
   if (audience === 'other') return 'copy';
+  if (clauses.slice(0, OPENING_CLAUSES).some(isGrave) && !isCalm(subject, clauses))
+    return 'trouble';
   if (audience === 'group') return 'announcement';
   // A robot's routine notices sound like its alarms, so there only the words count.
   const concern = kindOfConcern(subject, clauses, isAutomatic(mail) ? 0 : sound.pressing);

@@ -26,7 +26,7 @@ export const isAutoReply = ({ headers }, subject, words) =>
 const total = (signs) => signs.reduce((sum, [weight, count]) => sum + weight * count, 0);
 
 /** Weighs the signs of selling against the signs that the two sides already do business. */
-export function isSelling(mail, words, { audience, sound }) {
+export function isSelling(mail, words, { audience, sound, tasks }) {
   const subject = foldInPlace(mail.subject);
   const mailbox = mailboxOf(mail.from);
   const selling = total([
@@ -44,6 +44,12 @@ export function isSelling(mail, words, { audience, sound }) {
   const personal = total([
     [3, Boolean(mail.sender.contact || mail.sender.writtenTo)],
     [2, audience === 'other'],
+    // A seller invites or urges, but sets no deadline in the words of a business letter.
+    [
+      3,
+      audience === 'reader' &&
+        tasks.some(({ when, clause }) => when && / rica /.test(clause.folded)),
+    ],
     [2, thanking.isIn(subject)],
     [1.5, isAutomatic(mail)],
     [1, lists.trouble.isIn(subject)],

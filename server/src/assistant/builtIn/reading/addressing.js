@@ -15,7 +15,12 @@ function roleOf(word, next, last, ownNames) {
     return last?.role === 'other' && !last.mark ? 'surname' : 'reader';
   if (titleAfter.is(word.key) || titleBefore.is(word.key)) return 'title';
   if (last && /^(ve|and)$/.test(word.key)) return 'link';
-  const isTitled = next && !word.mark && titleAfter.is(next.key);
+  // "Hallettim abi" and "tamam hocam" name nobody.
+  const isTitled =
+    next &&
+    !word.mark &&
+    titleAfter.is(next.key) &&
+    (isFirstName(word.key) || isCapitalised(next.text) || /^(bey|hanim)$/.test(next.key));
   const followsName = last && !last.mark && ['reader', 'other', 'surname'].includes(last.role);
   if (followsName) return isCapitalised(word.text) && word.key === word.base ? 'surname' : null;
   if (isTitled || (isCapitalised(word.text) && isFirstName(word.key))) return 'other';

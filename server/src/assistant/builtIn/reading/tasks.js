@@ -1,11 +1,11 @@
 // Which of a mail's asks are work for its reader.
 import { wordLists } from '../../text/phrases.js';
-import { dueWordsOf, withoutDays } from '../dueDates.js';
+import { dueWordsOf, movesToDay, withoutDays } from '../dueDates.js';
 import { topicWordsOf } from '../topics.js';
 import { unspokenTask } from './unspoken.js';
 
-const { answering, threat, vagueThing } = wordLists('turkishAsks');
-const { noAction, resolved } = wordLists('priority');
+const { answering, threat, vagueThing, proposing } = wordLists('turkishAsks');
+const { noAction, resolved, approval } = wordLists('priority');
 const { consequence } = wordLists('unspoken');
 
 const MOST_ASKS = 20;
@@ -14,6 +14,8 @@ const MOST_ASKS = 20;
 export const isVague = (ask) => topicWordsOf(ask.before ?? ask.words).length === 0;
 
 const says = (clauses, list) => clauses.some((clause) => list.isIn(clause.folded));
+
+const isApproval = (ask) => approval.isIn(ask.clause.folded);
 
 const onlyWantsAnswer = (ask) =>
   isVague(ask) &&
@@ -33,6 +35,7 @@ function joinSteps(asks, receivedOn) {
       ask.verb &&
       last.kind === ask.kind &&
       !last.isImplied &&
+      !ask.warns &&
       last.clause.sentence === sentence &&
       index - last.clauses.at(-1).index <= 1 &&
       !(isDated(last) && isDated(ask)) &&
@@ -51,12 +54,14 @@ function joinSteps(asks, receivedOn) {
 }
 
 /**
- * A `firm` ask always counts, and a `soft` or `dated` one when it has a due date. Failing those, the
- * first `soft` ask or `hint` counts, unless a robot wrote it or the mail says that nothing is needed.
+ * A `firm` ask always counts, and a `soft` or `dated` one or a proposal when it has a due date.
+ * Failing those, the first `soft` ask or `hint` counts, unless a robot wrote it or the mail says
+ * that nothing is needed.
  */
 function strongest(asks, clauses, isAutomatic) {
-  const sure = asks.filter(({ strength, when, audience, obliges, kind }) => {
-    if (strength === 'hint') return false;
+  const sure = asks.filter(({ strength, when, audience, obliges, kind, clause }) => {
+    if (strength === 'hint')
+      return Boolean(when) && audience !== 'group' && proposing.isIn(clause.folded);
     if (audience === 'group') return Boolean(when);
     return (
       Boolean(when) || (strength === 'firm' && (!isAutomatic || obliges || kind !== 'passive'))
@@ -83,10 +88,11 @@ export function tasksOf({ audience, clauses }, { receivedOn, isAutomatic }) {
   const asks = joinSteps(addressed, receivedOn);
   const isOnlyAsk =
     asks.filter((ask) => ask.strength === 'firm' && !onlyWantsAnswer(ask)).length <= 1;
-  const dated = asks.map((ask) => ({
-    ...ask,
-    when: dueWordsOf(ask, clauses, { receivedOn, isOnlyAsk }),
-  }));
+  const dated = asks.map((ask) =>
+    movesToDay(ask, receivedOn)
+      ? { ...ask, strength: 'firm', when: null }
+      : { ...ask, when: dueWordsOf(ask, clauses, { receivedOn, isOnlyAsk }) },
+  );
 
   const tasks = strongest(dated, clauses, isAutomatic);
   const isPersonal = !isAutomatic && ['reader', null].includes(audience);
@@ -96,6 +102,8 @@ export function tasksOf({ audience, clauses }, { receivedOn, isAutomatic }) {
   // "Yarına kadar dönüşünüzü bekliyorum" and "cumaya kadar gelmezse…" only lend their day to the real request.
   const isEcho = (ask) =>
     onlyWantsAnswer(ask) ||
+    ask.warns ||
+    (isVague(ask) && isApproval(ask) && tasks.filter(isApproval).length > 1) ||
     (!ask.verb &&
       ask.strength === 'dated' &&
       (consequence.isIn(ask.clause.folded) ||

@@ -3,7 +3,7 @@ import { assistantLimits } from '@turna/common/limits';
 import { shorten } from '@turna/common/text';
 import { wordLists } from '../../text/phrases.js';
 import { foldInPlace, tidy } from '../../text/words.js';
-import { topicWordsOf } from '../topics.js';
+import { objectWordsOf, topicWordsOf } from '../topics.js';
 import { endsInPast } from '../turkish/verbs.js';
 import { factsIn, rowWorthOf } from './facts.js';
 
@@ -68,16 +68,21 @@ function pieceOf(clause, context) {
   if (!text || (!task && isLinkOrCode)) return [];
 
   const facts = factsIn(text, context);
-  const standsAlone = task && topicWordsOf(task.before ?? task.words).length > 1;
+  const standsAlone = task && objectWordsOf(task).length > 1;
+  const fills = !task && isFiller({ clause, text, facts }, context);
   return {
     clause,
     text,
     task,
     facts: [...facts, ...tasks.map((each) => ['task', each])],
-    row: rowWorthOf(facts) + (standsAlone ? REQUEST_IN_ROW : 0),
+    row: rowWorthOf(facts) / (fills ? 2 : 1) + (standsAlone ? REQUEST_IN_ROW : 0),
     isReported: Boolean(report),
-    isFiller: !task && isFiller({ clause, text, facts }, context),
-    leans: clause.index > 0 && Boolean(leaning.opens(foldInPlace(text)) || (task && !standsAlone)),
+    isFiller: fills,
+    leans:
+      clause.index > 0 &&
+      Boolean(
+        leaning.opens(foldInPlace(text)) || (task ? !standsAlone : clause.folded.startsWith('ve ')),
+      ),
   };
 }
 

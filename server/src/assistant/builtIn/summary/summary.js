@@ -6,8 +6,12 @@ import { piecesOf } from './pieces.js';
 
 const OWN_ORDER_WORTH = 20;
 
-const endMarkOf = (passage) =>
-  passage.at(-1).clause.mark === '?' && !passage.at(-1).isReported ? '?' : '.';
+/** English asks at a sentence's start, so the rest of it is no question alone. */
+function endMarkOf(passage) {
+  const [{ clause: first }, last] = [passage[0], passage.at(-1)];
+  const asks = first.opensSentence || first.sentence.language === 'tr' || last.task;
+  return last.clause.mark === '?' && !last.isReported && asks ? '?' : '.';
+}
 
 function written(passage, context) {
   const text = passage.reduce((sofar, piece, at) => {

@@ -5,7 +5,9 @@ const { predicates, connectives, embedding } = wordLists('verbs');
 const { afterCommand } = wordLists('turkishAsks');
 
 export const isPredicate = (word, previous) =>
-  predicates.is(word.key) || mayBeFinite(word.key) || Boolean(commandOf(word, previous));
+  predicates.is(word.key === 'uzere' ? `${previous?.key} uzere` : word.key) ||
+  mayBeFinite(word.key) ||
+  Boolean(commandOf(word, previous));
 
 /**
  * The indexes of the words that end a clause. Turkish closes each clause with its predicate, so a

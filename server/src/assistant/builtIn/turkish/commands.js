@@ -3,9 +3,10 @@ import { asWholeWords, patternOf, wordLists } from '../../text/phrases.js';
 import { foldInPlace, lowerTurkish, wordsOf } from '../../text/words.js';
 import { isPredicate } from './clauses.js';
 import { ANY_ENDING, FORMS } from './forms.js';
+import { hasOwnObject } from './steps.js';
 import { commandOf, verbOf } from './verbs.js';
 
-const { afterCommand, pending, ungoverned, governingNouns } = wordLists('turkishAsks');
+const { afterCommand, pending, ungoverned, governingNouns, harmless } = wordLists('turkishAsks');
 const { notStems } = wordLists('verbs');
 
 const VERBAL_NOUN = patternOf(['mAnIz(I)', 'mAnI', 'mAsI(nI)']);
@@ -68,10 +69,15 @@ function withAlternative(ask) {
 }
 
 /** Whether a match only looks like a request. `rest` is the clause from the end of its stem. */
-function isFalseMatch(words, stem, rest) {
+function isFalseMatch(words, stem, before, rest) {
   const following = /^m[ae]\S* (.*)/.exec(rest)?.[1];
   if (following === undefined) return false;
-  const isNoun = notStems.is(stem) && rest[2] === 'n' && !governingNouns.opens(following);
+  // "Açıklamanızı bekliyoruz" awaits a thing, "nedenini açıklamanızı bekliyoruz" an act.
+  const isNoun =
+    notStems.is(stem) &&
+    rest[2] === 'n' &&
+    !governingNouns.opens(following) &&
+    !(verbOf(stem) && hasOwnObject({ before }));
   const isPurpose = following.startsWith('icin ') && !governingNouns.opens(following.slice(5));
   return (
     isNoun ||
@@ -90,14 +96,16 @@ export function inflectedAsks(text, folded) {
       const stem = match.slice(1).find(Boolean);
       pattern.lastIndex = index + stem.length;
       const verb = verbAt(text, index, stem, anyVerb);
-      if (!verb || isFalseMatch(words, stem, folded.slice(pattern.lastIndex))) continue;
+      const [before, rest] = [text.slice(0, index), folded.slice(pattern.lastIndex)];
+      if (!verb || (ask.warns ? harmless.isIn(folded) : isFalseMatch(words, stem, before, rest)))
+        continue;
       // "Görürseniz" only supposes.
       if (verb === 'gör' && ask.strength === 'dated') continue;
       if (ask.kind === 'joint' && folded.startsWith(' diye', index + words.length)) continue;
       if (quoted)
         return [{ kind: 'quote', strength: pending.isIn(folded) ? 'firm' : ask.strength }];
       const moved = inverts ? afterthought(text.slice(index + words.length)) : '';
-      return linkedAsks(text.slice(0, index) + moved, { ...ask, verb }).map(withAlternative);
+      return linkedAsks(before + moved, { ...ask, verb }).map(withAlternative);
     }
   }
   return null;

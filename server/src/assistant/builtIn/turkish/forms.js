@@ -14,8 +14,8 @@ const SLOTS = {
 
 const NO_STEMS = { verb: '', passive: '', telling: '' };
 
-const form = (kind, strength, phrases, { obliges, ...traits } = {}) => ({
-  ask: { kind, strength, obliges },
+const form = (kind, strength, phrases, { obliges, warns, ...traits } = {}) => ({
+  ask: { kind, strength, obliges, warns },
   pattern: asWholeWords(patternOf(phrases, SLOTS), 'g'),
   endings: patternOf(
     phrases.map((phrase) => phrase.split(' ')[0]),
@@ -27,6 +27,7 @@ const form = (kind, strength, phrases, { obliges, ...traits } = {}) => ({
 /**
  * A `command` is the reader's to do, a `joint` one is done together, and a `passive` one names no
  * doer. `anyVerb` marks endings that only a verb can take, so the stem need not be a listed one.
+ * One that `warns` asks by saying what happens otherwise: "ödenmediği takdirde".
  */
 export const FORMS = [
   form(
@@ -81,7 +82,7 @@ export const FORMS = [
     '{verb}sAn(Iz)$',
     '{verb}(y)AbilAcAk_mIsIn(Iz)',
   ]),
-  form('command', 'soft', ['{telling}(A)(I)rsAn(Iz) … … *rIm/*rIz/*AlIm/*AyIm/*AcAğI*']),
+  form('command', 'soft', ['{telling}(A)(I)rsAn(Iz) … … *rIm/*rIz/*AlIm/*AyIm/*AcAğI*/*cAm/*cAz']),
   form('command', 'dated', [
     '{verb}(A)(I)rsAn(Iz) … … *rIm/*rIz/*AlIm/*AyIm/*AcAğI*',
     '{verb}(A)(I)rsAn(Iz)$',
@@ -134,6 +135,16 @@ export const FORMS = [
     ],
     { anyVerb: true },
   ),
+  form(
+    'command',
+    'dated',
+    ['{verb}mAdIğInIz takdirde', '{verb}mAmAnIz halinde/durumunda', '{verb}mAzsAn(Iz)'],
+    { warns: true },
+  ),
+  form('passive', 'dated', ['{passive}mAdIğI takdirde', '{passive}mAmAsI halinde/durumunda'], {
+    anyVerb: true,
+    warns: true,
+  }),
   form('joint', 'soft', [
     '{verb}(y)Abilir_mIyIz',
     '{verb}(y)AlIm lütfen',

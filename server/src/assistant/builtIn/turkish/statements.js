@@ -79,7 +79,7 @@ function strengthOf(folded) {
   if (lists.assigned.isIn(folded)) return 'soft';
   if (lists.needing.isIn(folded) && !lists.othersNeed.isIn(folded))
     return lists.fromReader.isIn(folded) || lists.pressingNeed.isIn(folded) ? 'soft' : 'dated';
-  if (lists.inTime.isIn(folded)) return 'dated';
+  if (lists.inTime.isIn(folded) && !lists.harmless.isIn(folded)) return 'dated';
   return lists.hint.isIn(folded) ? 'hint' : null;
 }
 

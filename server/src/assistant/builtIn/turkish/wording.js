@@ -1,4 +1,5 @@
 // A Turkish ask, reworded as a to-do, as a line of a summary, and as an answer.
+import { capitalise } from '@turna/common/turkish';
 import { tableOf, wordLists } from '../../text/phrases.js';
 import { inflectName } from '../../text/suffixes.js';
 import { foldInPlace, mapWords, tidy } from '../../text/words.js';
@@ -9,6 +10,7 @@ import { conjugate } from './verbs.js';
 
 const lists = wordLists('turkishAsks');
 const PLACES = tableOf(lists.writersPlaces);
+const THINGS = tableOf(lists.writersThings);
 
 const PARTICLE = /(?<!\bya|\d|\bhem) d[ae](?= |$)/g;
 
@@ -19,7 +21,8 @@ function withoutReason(text, fewestTopics = 2) {
   // A passive's subject may stand in its reason: "hakedişin ödenebilmesi için onaylanması".
   const holdsSubject =
     fewestTopics === 0 && reason?.[0].includes('bilmesi') && topicWordsOf(rest).length === 0;
-  return rest && !holdsSubject && !/^emin/.test(rest) && topicWordsOf(rest).length >= fewestTopics
+  const isLeft = rest || reason?.[0].endsWith('icin');
+  return isLeft && !holdsSubject && !/^emin/.test(rest) && topicWordsOf(rest).length >= fewestTopics
     ? withoutReason(rest, fewestTopics)
     : text;
 }
@@ -35,7 +38,8 @@ const plain = (text) => lists.opener.cutFromStart(lists.politeness.cutFrom(text)
 const core = (ask) => plain(ask.before).replace(PARTICLE, '');
 
 export function asTodo(ask, { receivedOn, writer, isColleague }) {
-  if (ask.kind === 'question') return `Yanıtla: ${lists.opener.cutFromStart(ask.words)}?`;
+  if (ask.kind === 'question')
+    return `Yanıtla: ${capitalise(lists.opener.cutFromStart(ask.words))}?`;
   if (ask.action) return ask.action;
   if (!ask.verb)
     return lists.opener.cutFromStart(
@@ -53,7 +57,9 @@ export function asTodo(ask, { receivedOn, writer, isColleague }) {
   const named = mapWords(needed, (word, key) => {
     if (/^(beni|bizi)$/.test(key)) return writer ? inflectName(writer, '(y)I') : 'göndereni';
     if (/^(benimle|bizimle)$/.test(key) && isWithWriter) return `${writer} ile`;
-    return (!isColleague && PLACES.get(key)) || inOwnNotes(word, key, isColleague);
+    return (
+      (!isColleague && PLACES.get(key)) || THINGS.get(key) || inOwnNotes(word, key, isColleague)
+    );
   });
   const object = lists.toWriter.cutFrom(named).replace(/(^|(?<![dt][ae]) )(acil|bir)$/i, '');
   return tidy(`${object} ${inflected(ask, ask.kind === 'passive' ? 'mAsI' : '')}`);
@@ -64,7 +70,10 @@ export function asReport(ask) {
   if (!ask.verb || ask.isImplied || ask.kind === 'joint' || ask.strength === 'dated') return null;
   if (/\b(beni|benimle)\b/i.test(ask.before)) return null;
   const action = inflected(ask, ask.kind === 'passive' ? 'mAsI' : 'mAnIz');
-  const object = withoutReason(core(ask)).replace(
+  const brief = withoutReason(core(ask));
+  // In "cuma gezi olduğundan sayıyı düşürün" the reason holds the day.
+  const losesDay = ask.when && ask.before.includes(ask.when) && !brief.includes(ask.when);
+  const object = (losesDay ? core(ask) : brief).replace(
     /(^| )(bana|bize|tarafımıza|tarafıma)(?= |$)/i,
     '',
   );
@@ -88,7 +97,7 @@ export function asPromise(ask, { isLate, receivedOn, ...terms }) {
 export function asRefusal(ask, terms) {
   if (!ask.verb || mayHidePerson(withoutReason(ask.before, 0))) return null;
   const object = fromOtherSide(withoutReason(lists.haste.cutFrom(core(ask)), 0), terms).replace(
-    / masan(ız)?da$/,
+    /^önce | masan(ız)?da$/gi,
     '',
   );
   if (ask.kind === 'command') return `${object} ${inflected(ask, '(y)AmAyAcAğIm')}`;
