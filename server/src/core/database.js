@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { Refusal } from './errors.js';
+import { unavailable } from './errors.js';
 
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
@@ -26,7 +26,7 @@ export function openPool(url, log, options) {
 const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
 /** Queries on one connection. Rows come back with camelCase keys. */
-function queriesOn(client) {
+export function queriesOn(client) {
   async function rows(text, values) {
     const result = await client.query({ text, values, types, rowMode: 'array' });
     const keys = result.fields.map((field) => camelCase(field.name));
@@ -56,11 +56,7 @@ export function openDatabase({ url, log, onCommitted }) {
       return await pool.connect();
     } catch (err) {
       log.error({ err }, 'database unreachable');
-      throw new Refusal(
-        503,
-        'unavailable',
-        'Sunucu şu anda yanıt veremiyor. Biraz sonra tekrar deneyin.',
-      );
+      throw unavailable();
     }
   }
 

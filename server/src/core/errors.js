@@ -36,10 +36,23 @@ export const tooOften = (
   message = 'Çok fazla deneme yapıldı. Biraz sonra tekrar deneyin.',
 ) => new Refusal(429, 'tooOften', message, { retryAfter: Math.ceil(waitMs / 1000) });
 
+export const unavailable = () =>
+  new Refusal(503, 'unavailable', 'Sunucu şu anda yanıt veremiyor. Biraz sonra tekrar deneyin.');
+
+// The system's own codes, and PostgreSQL's for a lost connection, a lack of resources and a shutdown.
+const OUTAGE_CODE = /^(E[A-Z]+|EAI_AGAIN|0800\d|53\d00|57P0\d)$/;
+// pg gives these no code.
+const OUTAGE_MESSAGE = /^Connection terminated|is not queryable$|^timeout exceeded when trying/;
+
+/** Whether the network, the disk or the database failed, so that the same work may succeed later. */
+export const isOutage = (error) =>
+  OUTAGE_CODE.test(error?.code) || OUTAGE_MESSAGE.test(error?.message);
+
 /** What the caller is told of any error. Anything but a Refusal is logged and told in general words. */
 export function toRefusal(error, log) {
   if (error instanceof Refusal) return error;
   log.error({ err: error }, 'request failed');
+  if (isOutage(error)) return unavailable();
   return new Refusal(500, 'internal', 'Bir sorun oluştu. Lütfen tekrar deneyin.');
 }
 

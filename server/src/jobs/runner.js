@@ -1,6 +1,8 @@
+import { EventEmitter } from 'node:events';
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import { openPool, UnknownOrganisation } from '../core/database.js';
-import { ServerStopping } from '../core/errors.js';
+import { isOutage, ServerStopping } from '../core/errors.js';
+import { startRescue } from '../services/jobRescue.js';
 import { assistantTasks, atStart, importTasks, schedule, tasks } from './tasks.js';
 
 const CONCURRENCY = 6;
@@ -10,22 +12,39 @@ const IMPORT_WORKERS = 3;
 export async function startJobs(context) {
   const { settings, log } = context;
   const pgPool = openPool(settings.DATABASE_URL, log, { max: CONCURRENCY });
+  const runners = new Map();
+  const running = new Set();
 
-  const perform = (name, task) => async (ids) => {
-    try {
-      await task(context, ids);
-    } catch (err) {
-      if (err instanceof UnknownOrganisation) return;
-      if (!(err instanceof ServerStopping))
-        log.error({ err, task: name }, 'a job failed and will be tried again');
-      // The queue stores this message outside the organisation's space.
-      throw new Error(`${name} failed`, { cause: err });
-    }
-  };
+  // The queue does not await the query that closes a job, so an outage would end the process.
+  function surviveOutage(err) {
+    if (!isOutage(err)) throw err;
+    log.warn({ err }, 'the end of a job could not be recorded');
+  }
+  process.on('unhandledRejection', surviveOutage);
 
-  const startRunner = (named, concurrency, cronTimes = {}) =>
-    run({
+  const perform =
+    (name, task) =>
+    async (ids, { job }) => {
+      running.add(job.id);
+      try {
+        await task(context, ids);
+      } catch (err) {
+        if (err instanceof UnknownOrganisation) return;
+        if (!(err instanceof ServerStopping))
+          log.error({ err, task: name }, 'a job failed and will be tried again');
+        // The queue stores this message outside the organisation's space.
+        throw new Error(`${name} failed`, { cause: err });
+      } finally {
+        running.delete(job.id);
+      }
+    };
+
+  async function startRunner(named, concurrency, cronTimes = {}) {
+    let id;
+    let stopped;
+    const runner = await run({
       pgPool,
+      events: new EventEmitter().once('pool:create', ({ workerPool }) => (id = workerPool.id)),
       concurrency,
       noHandleSignals: true,
       logger: new Logger(() => (level, message) => level === 'error' && log.warn(message)),
@@ -37,20 +56,28 @@ export async function startJobs(context) {
       ),
     });
 
+    const stop = () => (stopped ??= runner.stop().finally(() => runners.delete(id)));
+    async function replace() {
+      if (!stopped) await startRunner(named, concurrency, cronTimes);
+      stop();
+    }
+    runners.set(id, { stop, replace });
+    return runner;
+  }
+
   const usual = await startRunner(tasks, CONCURRENCY, schedule);
-  const assistant = await startRunner(
-    assistantTasks,
-    Math.max(FEWEST_ASSISTANT_WORKERS, settings.AI_CONCURRENCY),
-  );
+  await startRunner(assistantTasks, Math.max(FEWEST_ASSISTANT_WORKERS, settings.AI_CONCURRENCY));
   const stopping = new AbortController();
-  const imports = await startRunner(importTasks(stopping.signal), IMPORT_WORKERS);
+  await startRunner(importTasks(stopping.signal), IMPORT_WORKERS);
   for (const task of atStart) await usual.addJob(task, {}, { jobKey: task });
+  const rescue = startRescue(context, { runners, running });
 
   return {
     async stop() {
       stopping.abort();
-      await Promise.all([usual.stop(), assistant.stop(), imports.stop()]);
+      await rescue.stop(() => Promise.all([...runners.values()].map((runner) => runner.stop())));
       await pgPool.end();
+      process.off('unhandledRejection', surviveOutage);
     },
   };
 }

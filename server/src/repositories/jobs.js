@@ -21,3 +21,19 @@ export const deleteJobsOf = (registry, orgId) =>
        ARRAY(SELECT id FROM graphile_worker.jobs WHERE flags ? $1))`,
     [orgId],
   );
+
+/** Marks runners as alive for as long as this connection lasts. */
+export const holdRunnerLocks = (connection, runnerIds) =>
+  connection.run('SELECT pg_advisory_lock(hashtextextended(id, 0)) FROM unnest($1::text[]) id', [
+    runnerIds,
+  ]);
+
+/** The jobs that are taken, but not by a runner that another connection marks as alive. */
+export const listUnvouchedJobs = (connection) =>
+  connection.rows(
+    `SELECT id::text, locked_by AS runner_id FROM graphile_worker.jobs
+      WHERE pg_try_advisory_xact_lock_shared(hashtextextended(locked_by, 0))`,
+  );
+
+export const freeJobsOf = (connection, runnerIds) =>
+  connection.run('SELECT graphile_worker.force_unlock_workers($1)', [runnerIds]);

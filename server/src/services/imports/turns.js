@@ -42,7 +42,7 @@ const takeTurn = ({ db }, { orgId, importId }) =>
   db.inSpace(orgId, async (first) => {
     const job = await beginTurn(first, importId);
     if (!job) return undefined;
-    // The queue would wait four hours for a crashed worker, so the next turn is booked beforehand.
+    // Booked beforehand, so that the import goes on even if this turn hangs.
     await queueTurn(first, importId, RESCUE_MS);
 
     async function hold(space) {

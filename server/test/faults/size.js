@@ -1,0 +1,2 @@
+/** The first in `npm test`, the second in `npm run test:faults`. */
+export const sized = (usual, full) => (process.env.FAULTS === 'full' ? full : usual);
