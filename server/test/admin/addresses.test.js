@@ -1,3 +1,5 @@
+import { importMbox, mboxOf, oldMail } from '@turna/dev/harness/imports';
+import { calendarMail, utcStamp } from '@turna/dev/harness/invitations';
 import { expect, test } from 'vitest';
 import { nextEvent, serverForThisFile } from '../support.js';
 
@@ -33,6 +35,63 @@ test('an alias reaches its mailbox once, and no address has two owners', async (
     await setMailbox(elif, { aliases: ['elif@baska.example'] }),
   ];
   expect(refusals.map(({ status }) => status)).toEqual([409, 409, 409, 409, 400]);
+});
+
+async function userWithAlias(displayName, name) {
+  const user = await company.addUser(displayName);
+  await setMailbox(user, { aliases: [at(name)] });
+  return [user, at(name)];
+}
+
+test('mail to an alias gets the out-of-office reply, from that alias', async () => {
+  const [can, alias] = await userWithAlias('Can Aydın', 'depo');
+  await can.put('/me/out-of-office', { enabled: true, text: 'İzindeyim' });
+  await turna.deliver({ from: 'oya@mavikil.example', to: alias, subject: 'Yük', text: 'Nerede?' });
+  await expect
+    .poll(() => turna.catcher.mailsTo('oya@mavikil.example'))
+    .toMatchObject([{ subject: 'Otomatik yanıt: Yük', from: { address: alias } }]);
+});
+
+test('a colleague invited by an alias is that colleague, once', async () => {
+  const [ece, alias] = await userWithAlias('Ece Kaya', 'ece');
+  const [efe, ownAlias] = await userWithAlias('Efe Arslan', 'efe');
+  for (const emails of [[alias], [alias, ece.email, ownAlias]]) {
+    const { id } = await efe.post('/events', {
+      title: 'Bütçe',
+      start: '2031-03-04T09:00:00Z',
+      end: '2031-03-04T10:00:00Z',
+      attendees: emails.map((email) => ({ email })),
+    });
+    expect((await ece.get(`/events/${id}`)).attendees).toMatchObject([{ email: ece.email }]);
+  }
+});
+
+test("an outsider's invitation to an alias lists its owner once, and is answered from it", async () => {
+  const [nur, alias] = await userWithAlias('Nur Tan', 'nur');
+  const meeting = {
+    UID: 'takma-1',
+    DTSTART: utcStamp(Date.now()),
+    DURATION: 'PT1H',
+    ORGANIZER: 'mailto:ali@mavikil.example',
+    ATTENDEE: `mailto:${alias}`,
+  };
+  await turna.deliver({
+    from: 'ali@mavikil.example',
+    ...calendarMail(alias, 'REQUEST', [meeting]),
+  });
+  const [mail] = await nur.mailIn('inbox');
+  const invitation = () => nur.get(`/messages/${mail.id}/invitation`);
+  await expect.poll(invitation).toMatchObject({ event: { attendees: [{ userId: nur.id }] } });
+  await nur.post(`/events/${(await invitation()).event.id}/rsvp`, { response: 'accepted' });
+  await expect
+    .poll(() => turna.catcher.mailsTo('ali@mavikil.example'))
+    .toMatchObject([{ from: { address: alias } }]);
+});
+
+test('old mail written from an alias comes over as sent', async () => {
+  const [ada, alias] = await userWithAlias('Ada Işık', 'ada');
+  await importMbox(admin, ada, 'Arşiv', mboxOf(oldMail('Giden', { From: alias })));
+  expect(await ada.mailIn('archive')).toMatchObject([{ state: 'sent' }]);
 });
 
 test('the members of a group address, and only they, get its mail and send from it', async () => {

@@ -32,6 +32,15 @@ export const findUserCreatedBy = (space, { id, email, createdBy }) =>
 export const findProfile = (space, userId) =>
   space.row(`SELECT ${PROFILE} FROM users WHERE id = $1`, [userId]);
 
+/** The profile, with the `emails` that are the user's alone: their own address and its aliases. */
+export const findAddressee = (space, userId) =>
+  space.row(
+    `SELECT ${PROFILE}, id AS user_id,
+            email || ARRAY(SELECT a.email FROM aliases a WHERE a.user_id = $1) AS emails
+       FROM users WHERE id = $1`,
+    [userId],
+  );
+
 export const updateProfile = (space, userId, { signature, timeZone, notifications = {} }) =>
   space.run(
     `UPDATE users

@@ -1,7 +1,11 @@
+/** The colleague behind each `address` that is a user's own or an alias. */
 export const listPeopleByEmail = (space, emails) =>
-  space.rows('SELECT email, display_name AS name, id AS user_id FROM users WHERE email = ANY($1)', [
-    emails,
-  ]);
+  space.rows(
+    `SELECT h.email AS address, u.email, h.name, h.user_id
+       FROM held_addresses h JOIN users u ON u.id = h.user_id
+      WHERE h.email = ANY($1) AND h.kind <> 'group'`,
+    [emails],
+  );
 
 /** `{ timeZone, userIds }` for each zone that any of the users is in. */
 export const listZonesOf = (space, userIds) =>

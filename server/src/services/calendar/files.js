@@ -2,13 +2,14 @@ import { Readable } from 'node:stream';
 import { invalid } from '../../core/errors.js';
 import { mapInTurns } from '../../core/turns.js';
 import { writeCalendar, writeSeries } from '../../formats/icalendar/write.js';
+import { findAddressee } from '../../repositories/accounts/users.js';
 import {
   deleteCancelledEvents,
   listUidsInCalendar,
   listWholeCalendar,
   lockCalendar,
 } from '../../repositories/calendar/events.js';
-import { emptyCopy, withParts } from './outsideEvents.js';
+import { emptyCopy, isOwner, withParts } from './outsideEvents.js';
 import { saveEvents } from './saving.js';
 import { personOf } from './series.js';
 
@@ -18,7 +19,7 @@ const BATCH = 200;
 /** What the user organised, or nobody was invited to, becomes theirs to edit; the rest are invitations. */
 function seriesFrom(event, owner) {
   const [{ organiser, attendees }] = event.parts;
-  const isOwn = !organiser || organiser.email === owner.email || attendees.length === 0;
+  const isOwn = !organiser || isOwner(owner)(organiser) || attendees.length === 0;
   const copy = emptyCopy(owner, event, isOwn ? personOf(owner) : organiser);
   const series = withParts(copy, event.parts, { owner, fromFile: true });
   // Turna counts one sequence for a series and all its occurrences.
@@ -42,9 +43,10 @@ async function addMissing(space, userId, list) {
 
 /** Adds the events of a file that has been read to the user's own calendar. Nobody is told. */
 export async function addCalendar({ db }, actor, calendar) {
+  const owner = await db.inSpace(actor.orgId, (space) => findAddressee(space, actor.userId));
   const result = { imported: 0, alreadyThere: 0, skipped: calendar.skipped };
   for (let at = 0; at < calendar.events.length; at += BATCH) {
-    const batch = calendar.events.slice(at, at + BATCH).map((event) => seriesFrom(event, actor));
+    const batch = calendar.events.slice(at, at + BATCH).map((event) => seriesFrom(event, owner));
     for (const { title } of batch.filter(({ cancelled }) => cancelled))
       result.skipped.push({ title, cause: 'İptal edilmiş' });
     const live = batch.filter(({ cancelled }) => !cancelled);

@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { CALENDAR_TYPES } from '@turna/common/calendar/fileTypes';
 import { calendarLimits } from '@turna/common/limits';
 import { notFound } from '../../core/errors.js';
-import { findProfile } from '../../repositories/accounts/users.js';
+import { findAddressee } from '../../repositories/accounts/users.js';
 import { lockCalendar } from '../../repositories/calendar/events.js';
 import {
   findCalendarMail,
@@ -59,7 +59,7 @@ async function applyOne(context, orgId, owner, mail) {
 /** Applies all of a user's waiting calendar mails, in the order in which they came. */
 export async function applyCalendarMails(context, { orgId, userId }) {
   const read = (find) => context.db.inSpace(orgId, (space) => find(space, userId));
-  const owner = { ...(await read(findProfile)), userId };
+  const owner = await read(findAddressee);
   for (let mail; (mail = await read(findPendingCalendarMail));)
     await applyOne(context, orgId, owner, mail);
 }

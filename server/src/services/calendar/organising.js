@@ -21,9 +21,12 @@ const without = (people, others) =>
 /** Each wanted person once, colleagues by their own names, with the answers that they have given. */
 async function attendeesFor(space, series, wanted) {
   const byEmail = (people) => new Map(people.map((person) => [person.email, person]));
-  const invited = byEmail(without(wanted, [series.organiser]));
+  const found = await listPeopleByEmail(space, [...byEmail(wanted).keys()]);
+  const behind = new Map(found.map(({ address, ...colleague }) => [address, colleague]));
+  const people = wanted.map((person) => behind.get(person.email) ?? person);
+  const invited = byEmail(without(people, [series.organiser]));
   const known = byEmail(series.attendees);
-  const colleagues = byEmail(await listPeopleByEmail(space, [...invited.keys()]));
+  const colleagues = byEmail([...behind.values()]);
   return [...invited.values()].map(({ email, name }) => ({
     email,
     name: name || null,

@@ -1,6 +1,8 @@
+import { withoutTag } from '@turna/common/addresses';
 import { occurrenceOf } from '@turna/common/calendar/occurrences';
 import { formatEventTime, formatRepeat } from '@turna/common/calendar/wording';
 import { writeCalendar, writeSeries } from '../../formats/icalendar/write.js';
+import { findAddressee } from '../../repositories/accounts/users.js';
 import { queueMail } from '../mail/outgoing/queue.js';
 import { HEADINGS, notifyOfEvent } from './notices.js';
 
@@ -18,7 +20,7 @@ const ANSWERS = {
 
 const escaped = (text) => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
-function send(space, actor, series, { to, occurrence, method, heading, verb }) {
+function send(space, actor, series, { from, to, occurrence, method, heading, verb }) {
   const event = occurrenceOf(series, occurrence);
   const facts = [
     event.title,
@@ -33,6 +35,7 @@ function send(space, actor, series, { to, occurrence, method, heading, verb }) {
   ].filter(Boolean);
 
   return queueMail(space, actor.userId, {
+    from,
     to: to.map(({ name, email }) => ({ name, email })),
     subject: `${heading}: ${event.title}`,
     text: paragraphs.join('\n\n'),
@@ -67,15 +70,20 @@ export async function tellAttendees(space, actor, series, { occurrence: changed,
   }
 }
 
-export const tellOrganiser = (space, actor, series, { occurrence, attendee }) =>
-  send(
+/** The answer goes out from the alias that was invited, since the organiser knows no other address. */
+export async function tellOrganiser(space, actor, series, { occurrence, attendee }) {
+  const { emails } = await findAddressee(space, actor.userId);
+  const email = emails.find((own) => own === withoutTag(attendee.email)) ?? actor.email;
+  await send(
     space,
     actor,
     { ...series, attendees: [attendee] },
     {
       ...ANSWERS[attendee.response],
       method: 'REPLY',
+      from: { name: actor.displayName, email },
       to: [series.organiser],
       occurrence,
     },
   );
+}

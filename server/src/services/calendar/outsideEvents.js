@@ -29,7 +29,7 @@ export function emptyCopy(owner, { uid, parts: [first] }, organiser) {
   });
 }
 
-const isOwner = (owner) => (attendee) => withoutTag(attendee.email) === owner.email;
+export const isOwner = (owner) => (person) => owner.emails.includes(withoutTag(person.email));
 
 /** The owner is always among them, also when the mail came through a list. */
 function attendeesIn(part, { owner, organiser, response }) {

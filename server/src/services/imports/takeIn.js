@@ -20,7 +20,7 @@ const mailboxFull = () =>
 
 function stateIn(folder, { from }, owner) {
   if (folder.kind === 'drafts') return 'draft';
-  const isOwn = from.email === owner.email && !['inbox', 'junk'].includes(folder.kind);
+  const isOwn = owner.emails.includes(from.email) && !['inbox', 'junk'].includes(folder.kind);
   return folder.kind === 'sent' || isOwn ? 'sent' : 'received';
 }
 

@@ -1,6 +1,6 @@
 import { UnknownOrganisation } from '../../core/database.js';
 import { toRefusal } from '../../core/errors.js';
-import { findProfile } from '../../repositories/accounts/users.js';
+import { findAddressee } from '../../repositories/accounts/users.js';
 import {
   beginTurn,
   deleteParts,
@@ -49,7 +49,7 @@ const takeTurn = ({ db }, { orgId, importId }) =>
       if (!(await lockTurn(space, job))) throw new TurnLost();
     }
     const inTurn = (work) => db.inSpace(orgId, (space) => hold(space).then(() => work(space)));
-    const owner = await findProfile(first, job.userId);
+    const owner = await findAddressee(first, job.userId);
     return { job, owner, organisation: first.organisation, hold, inTurn };
   });
 

@@ -2,7 +2,7 @@ import { isEmail, withoutTag } from '@turna/common/addresses';
 import { dayOf } from '@turna/common/days';
 import { isAway } from '@turna/common/schemas/sending';
 import { threadingOf } from '../../../formats/quoting.js';
-import { findProfile } from '../../../repositories/accounts/users.js';
+import { findAddressee } from '../../../repositories/accounts/users.js';
 import {
   deleteAutomaticReplies,
   findOutOfOffice,
@@ -23,26 +23,29 @@ const isAutomatic = (headers) =>
   /all|oof|autoreply/i.test(headers['x-auto-response-suppress'] ?? '') ||
   ['list-id', 'list-unsubscribe', 'x-autoreply'].some((name) => name in headers);
 
-// RFC 3834: only mail that a person addressed to this user, and only to its return path.
-function deservesReply({ returnPath, to, cc, headers, authentication }, ownEmail) {
-  const isOwn = (email) => withoutTag(email) === ownEmail;
-  const fromPerson = isEmail(returnPath) && !MACHINES.test(returnPath) && !isAutomatic(headers);
-  const addressed = [...to, ...cc].some(({ email }) => isOwn(email));
-  return fromPerson && addressed && !isOwn(returnPath) && authentication !== 'fail';
-}
+const isFromPerson = (returnPath, { headers, authentication }) =>
+  isEmail(returnPath) &&
+  !MACHINES.test(returnPath) &&
+  !isAutomatic(headers) &&
+  authentication !== 'fail';
 
 /** Answers a mail that has just arrived, if its reader is away. */
 export async function answerIfAway(space, userId, mail) {
   const setting = mail.returnPath && (await findOutOfOffice(space, userId));
   if (!setting?.enabled) return;
-  const { email, timeZone } = await findProfile(space, userId);
+  const { displayName, emails, timeZone } = await findAddressee(space, userId);
   if (!isAway(setting, dayOf(Date.now(), timeZone))) return;
 
+  // RFC 3834: only mail that a person addressed to this user, and only to its return path.
   const returnPath = mail.returnPath.toLowerCase();
-  if (!deservesReply({ ...mail, returnPath }, email)) return;
+  const named = [...mail.to, ...mail.cc].map(({ email }) => withoutTag(email));
+  const writtenTo = emails.find((email) => named.includes(email));
+  if (!writtenTo || emails.includes(withoutTag(returnPath)) || !isFromPerson(returnPath, mail))
+    return;
   if (!(await recordAutomaticReply(space, userId, returnPath, DAYS_BETWEEN_REPLIES))) return;
   await queueMail(space, userId, {
     automatic: true,
+    from: { name: displayName, email: writtenTo },
     to: [{ email: returnPath }],
     subject: `Otomatik yanıt: ${mail.subject}`,
     text: setting.text,
