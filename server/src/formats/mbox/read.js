@@ -7,27 +7,34 @@ const HEAD_BYTES = 64 * 1024;
 export const startsLikeMbox = (bytes) =>
   `\n${bytes.toString('latin1', 0, LONGEST_SEPARATOR).trimStart()}`.search(SEPARATOR) === 0;
 
-/** The mail as it travelled: CRLF line ends, "From " lines unquoted, no closing blank line. */
-function asSent(text) {
-  const lines = text.replace(/\n>(>*From )/g, '\n$1').replace(/\r?\n/g, '\r\n');
-  return Buffer.from(lines.slice(2, lines.endsWith('\r\n\r\n') ? -2 : undefined), 'latin1');
-}
+/** Lines as they travelled: with CRLF ends, and "From " unquoted. */
+const asSent = (lines) =>
+  Buffer.from(lines.replace(/\n>(>*From )/g, '\n$1').replace(/\r?\n/g, '\r\n'), 'latin1');
 
+// Lines are converted as they come: on a whole large mail, that takes many times its size.
 function openEntry(separator, mostBytes) {
-  let text = '';
-  let tooLarge = false;
+  const converted = [];
+  let lastLine = '';
+  let size = 0;
   return {
     add(more) {
-      if (tooLarge) return;
-      text += more;
-      tooLarge = text.length > mostBytes;
+      if (size > mostBytes) return;
+      size += more.length;
+      lastLine += more;
+      if (!more.includes('\n')) return;
+      const feed = lastLine.lastIndexOf('\n');
+      const lineEnd = lastLine[feed - 1] === '\r' ? feed - 1 : feed;
+      converted.push(asSent(lastLine.slice(0, lineEnd)));
+      lastLine = lastLine.slice(lineEnd);
     },
-    close: (end) => ({
-      separator,
-      raw: asSent(tooLarge ? text.slice(0, HEAD_BYTES) : text),
-      tooLarge,
-      end,
-    }),
+    close(end) {
+      const tooLarge = size > mostBytes;
+      const kept = tooLarge ? HEAD_BYTES : undefined;
+      const bytes = Buffer.concat([...converted.splice(0), asSent(lastLine)]).subarray(0, kept);
+      // The separator's line end and the closing blank line are the file's, not the mail's.
+      const endsBlank = bytes.subarray(-4).toString() === '\r\n\r\n';
+      return { separator, raw: bytes.subarray(2, endsBlank ? -2 : undefined), tooLarge, end };
+    },
   };
 }
 
