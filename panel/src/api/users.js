@@ -14,6 +14,8 @@ export const useChangeUser = (id) =>
 export const useUserAction = (id) =>
   useWrite(({ action, ...body }) => http.post(`/admin/users/${id}/${action}`, body));
 
+export const useMailLinks = () => useWrite(() => http.post('/admin/users/mail-links'));
+
 export const usePreviewImport = () =>
   useMutation({ mutationFn: (file) => postFile('/admin/users/import', file, { preview: true }) });
 

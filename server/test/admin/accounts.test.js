@@ -119,3 +119,18 @@ describe('the account page', () => {
     expect(await statusOf(user, 'GET', '/me')).toBe(401);
   });
 });
+
+test('new links go to all who wait for a password, and to nobody else', async () => {
+  const firm = await turna.createCompany();
+  const [waiting, gone] = ['Ali Er', 'Oya Tan'].map((name) => firm.detailsOf(name));
+  await firm.admin.post('/admin/users', waiting);
+  const { id } = await firm.admin.post('/admin/users', gone);
+  await firm.admin.patch(`/admin/users/${id}`, { disabled: true });
+
+  await firm.admin.post('/admin/users/mail-links');
+  await expect
+    .poll(() => turna.catcher.mailsTo(waiting.recoveryEmail))
+    .toMatchObject([{ text: expect.stringContaining('token=') }]);
+  const { items } = await firm.admin.get('/admin/audit');
+  expect(items.filter(({ action }) => action === 'linkRenewed')).toHaveLength(1);
+});

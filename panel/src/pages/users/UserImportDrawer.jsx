@@ -1,4 +1,4 @@
-import { Alert, Button, Checkbox, Drawer } from 'antd';
+import { Alert, Button, Checkbox, Drawer, Typography } from 'antd';
 import { useState } from 'react';
 import { useImportUsers, usePreviewImport } from '../../api/users.js';
 import { FileDrop } from '../../components/FileDrop.jsx';
@@ -6,6 +6,13 @@ import { Tags } from '../../components/Tag.jsx';
 import { ImportRows } from './ImportRows.jsx';
 
 const countNew = ({ items }) => items.filter(({ status }) => status === 'new').length;
+
+// Pasted into a spreadsheet, these become two columns.
+const linkTable = ({ items }) =>
+  items
+    .filter(({ activationUrl }) => activationUrl)
+    .map(({ email, activationUrl }) => `${email}\t${activationUrl}`)
+    .join('\n');
 
 function Choosing({ preview }) {
   return (
@@ -57,6 +64,7 @@ export function UserImportDrawer({ onClose }) {
   const preview = usePreviewImport();
   const adding = useImportUsers();
   const result = adding.data ?? preview.data;
+  const links = adding.data && linkTable(adding.data);
 
   const footer = result && (
     <div className="flex flex-wrap items-center justify-end gap-2 py-1">
@@ -90,6 +98,9 @@ export function UserImportDrawer({ onClose }) {
                 : 'Bağlantıları kopyalayıp sahiplerine iletin.'
             }`}
           />
+        )}
+        {links && (
+          <Typography.Text copyable={{ text: links }}>Tüm bağlantıları kopyala</Typography.Text>
         )}
         {result ? <ImportRows rows={result.items} /> : <Choosing preview={preview} />}
       </div>

@@ -11,6 +11,7 @@ import { Person } from '../../components/Person.jsx';
 import { actionsColumn } from '../../components/RowActions.jsx';
 import { matching, SearchBox } from '../../components/SearchBox.jsx';
 import { Tag } from '../../components/Tag.jsx';
+import { MailLinksButton } from './MailLinksButton.jsx';
 import { standingOf, StandingTag } from './standing.jsx';
 import { UserActions } from './UserActions.jsx';
 
@@ -90,6 +91,7 @@ export function UserList() {
         value={groupId}
         onChange={setGroupId}
       />
+      {standing === 'waiting' && <MailLinksButton users={users.data} />}
       <Choices aria-label="Durum" labels={FILTERS} value={standing} onChange={setStanding} />
     </>
   );

@@ -13,6 +13,7 @@ import {
 } from '@turna/common/schemas/users';
 import { createUser } from '../../services/accounts/users.js';
 import {
+  remindWaitingUsers,
   resetPassword,
   resetSecondStep,
   signOutUser,
@@ -55,6 +56,12 @@ export const adminUserRoutes = [
     query: userExportQuery,
     gives: 'download',
     handle: (context, { actor, query }) => exportUsers(context, actor, query),
+  },
+  {
+    method: 'post',
+    path: '/admin/users/mail-links',
+    summary: 'Mail a new activation link to every user who has no password yet',
+    handle: (context, { actor }) => remindWaitingUsers(context, actor),
   },
   {
     method: 'patch',

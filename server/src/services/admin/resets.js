@@ -4,6 +4,8 @@ import {
   setCodeTries,
   setPasswordHash,
 } from '../../repositories/accounts/credentials.js';
+import { listManagedUsers } from '../../repositories/admin/users.js';
+import { addJob } from '../../repositories/jobs.js';
 import { issueActivation } from '../accounts/activation.js';
 import { handOverLink } from '../accounts/activationMail.js';
 import { endEverySession } from '../accounts/sessions.js';
@@ -25,6 +27,16 @@ export async function resetPassword(context, actor, userId, { mailLink }) {
   });
   return handOverLink(context, { orgId: actor.orgId, userId, activationUrl }, mailLink);
 }
+
+/** Mails a new link to everyone who has yet to set a password. */
+export const remindWaitingUsers = ({ db }, actor) =>
+  db.inSpace(actor.orgId, async (space) => {
+    for (const { id, activated, disabled } of await listManagedUsers(space)) {
+      if (activated || disabled) continue;
+      await audit(space, actor, 'linkRenewed', { subjectId: id });
+      await addJob(space, 'mailActivation', { userId: id }, { key: id });
+    }
+  });
 
 export const resetSecondStep = (context, actor, userId) =>
   withUser(context, actor, userId, async (space, user) => {
