@@ -1,7 +1,7 @@
 import { mailWithFile, mboxOf, oldMail } from '@turna/dev/harness/imports';
 import { calendarText, utcStamp } from '@turna/dev/harness/invitations';
 import { expect, test } from '../support/fixtures.js';
-import { chooseFile, openImports } from '../support/imports.js';
+import { chooseFile, openImports, pasteAccounts } from '../support/imports.js';
 import { DESKTOP } from '../support/panel.js';
 import { button, openTab, shown } from '../support/steps.js';
 
@@ -34,6 +34,11 @@ test('an administrator brings mail and a calendar over, and the user reads the m
   await expect(drawer.getByText('1 etkinlik aktarıldı')).toBeVisible();
   await button(drawer, 'Kapat').click();
   await expect(page.getByRole('row', { name: /Deniz Aksoy/ })).toContainText('Tamamlandı');
+
+  const lines = [`yok@${company.domain};eski`, `${deniz.email};eski`];
+  const many = await pasteAccounts(page, turna, lines);
+  await expect(many).toContainText(/Bu bir iç ağ adresi.*bu adresin posta kutusu yok/s);
+  await expect(many.getByLabel('Adresler ve eski şifreler')).toHaveValue(lines.join('\n'));
 
   const app = await openAs(deniz);
   await openTab(app, 'Posta');

@@ -1,5 +1,5 @@
 import { mboxOf, oldMail } from '@turna/dev/harness/imports';
-import { chooseFile, openImports } from '../support/imports.js';
+import { chooseFile, openImports, pasteAccounts } from '../support/imports.js';
 import { DESKTOP } from '../support/panel.js';
 import { test } from '../support/screenshots.js';
 import { button } from '../support/steps.js';
@@ -31,4 +31,7 @@ test('imports', async ({ page, turna, company, deniz, shoot }) => {
   await shoot('panel-import-running', button(drawer, 'Durdur'));
   await button(drawer, 'Kapat').click();
   await shoot('panel-import-list', page.getByRole('cell', { name: 'Aktarılıyor' }), ['1280']);
+
+  const many = await pasteAccounts(page, turna, [`yok@${company.domain};eski`, deniz.email]);
+  await shoot('panel-import-many', many.getByText('Şifre eksik'));
 });

@@ -13,14 +13,25 @@ const importsOf = (userId) => `/admin/mailboxes/${userId}/imports`;
 
 export const useImports = (userId) => useList(importsOf(userId), { refetchInterval: POLL_MS });
 
-export const useLatestImport = (userId) =>
+/** Each mailbox's running or newest import. */
+export const useLatestImports = () =>
   useList('/admin/imports', {
-    select: ({ items }) => items.find((job) => job.userId === userId),
     refetchInterval: ({ state }) => Boolean(state.data?.items.some(isUnderWay)) && POLL_MS,
-  }).data;
+  }).data ?? [];
+
+/** A company's mailboxes come from one host, so it is typed once. */
+export function useLastHost() {
+  const [newest] = useLatestImports()
+    .filter(({ kind }) => kind === 'imap')
+    .sort((left, right) => right.createdAt.localeCompare(left.createdAt));
+  const { host, port = 993, security = 'tls' } = newest?.source ?? {};
+  return { host, port, security };
+}
+
+export const startImapImport = (userId, account) => http.post(`${importsOf(userId)}/imap`, account);
 
 export const useStartImapImport = (userId) =>
-  useWrite((account) => http.post(`${importsOf(userId)}/imap`, account));
+  useWrite((account) => startImapImport(userId, account));
 
 const stopImport = (id) => http.post(`/admin/imports/${id}/stop`);
 

@@ -10,13 +10,14 @@ export function FormDrawer({
   title,
   action = 'Kaydet',
   saved = 'Kaydedildi',
+  form: ownForm,
   initialValues,
   onSave,
   onClose,
   children,
 }) {
   const { message, modal } = App.useApp();
-  const [form] = Form.useForm();
+  const [form] = Form.useForm(ownForm);
   const formId = useId();
   const [open, setOpen] = useState(true);
   const [saving, setSaving] = useState(false);

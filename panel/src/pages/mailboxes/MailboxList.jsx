@@ -1,10 +1,11 @@
 import { useState } from 'react';
+import { useLatestImports } from '../../api/imports.js';
 import { useMailboxes } from '../../api/mailboxes.js';
 import { ListCard } from '../../components/ListCard.jsx';
 import { Person } from '../../components/Person.jsx';
 import { matching, SearchBox } from '../../components/SearchBox.jsx';
 import { Tags } from '../../components/Tag.jsx';
-import { LatestImport } from './import/ImportState.jsx';
+import { ImportFilter, ImportState, stateOf } from './import/ImportState.jsx';
 import { LeaverTag } from './LeaverTag.jsx';
 import { MailboxActions } from './MailboxActions.jsx';
 import { UseBar } from './UseBar.jsx';
@@ -36,7 +37,7 @@ const columns = [
     title: 'Aktarım',
     width: 160,
     responsive: ['lg'],
-    render: (mailbox) => <LatestImport mailbox={mailbox} />,
+    render: ({ job }) => <ImportState job={job} />,
   },
   {
     title: 'İşlemler',
@@ -48,15 +49,29 @@ const columns = [
 export function MailboxList({ switcher }) {
   const mailboxes = useMailboxes();
   const [typed, setTyped] = useState('');
+  const [filter, setFilter] = useState({ state: 'all' });
+  const jobs = new Map(useLatestImports().map((job) => [job.userId, job]));
+  const all = (mailboxes.data ?? []).map((mailbox) => ({ ...mailbox, job: jobs.get(mailbox.id) }));
+  const rows = matching(all, typed, (row) => [row.displayName, row.email, ...row.aliases]).filter(
+    ({ id, job }) => ['all', stateOf(job)].includes(filter.state) || filter.ids.includes(id),
+  );
+
+  // A row stays listed when its import moves on, or restarting a failed one would close its drawer.
+  const filterBy = (state) =>
+    setFilter({ state, ids: all.filter(({ job }) => stateOf(job) === state).map(({ id }) => id) });
+
   return (
     <ListCard
       query={mailboxes}
-      rows={matching(mailboxes.data, typed, (row) => [row.displayName, row.email, ...row.aliases])}
+      rows={rows}
       columns={columns}
       ofWhat="posta kutusundan"
       toolbar={
         <>
           <SearchBox label="Ad veya adres ara" value={typed} onChange={setTyped} />
+          {jobs.size > 0 && (
+            <ImportFilter mailboxes={all} value={filter.state} onChange={filterBy} />
+          )}
           {switcher}
         </>
       }

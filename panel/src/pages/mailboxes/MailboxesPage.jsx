@@ -7,6 +7,7 @@ import { Choices } from '../../components/Choices.jsx';
 import { CountCards } from '../../components/CountCards.jsx';
 import { Page } from '../../components/Page.jsx';
 import { GroupAddressDrawer, GroupAddressList } from './GroupAddresses.jsx';
+import { ImportMany } from './import/ImportMany.jsx';
 import { MailboxList } from './MailboxList.jsx';
 import { isNearlyFull } from './UseBar.jsx';
 
@@ -55,7 +56,12 @@ export function MailboxesPage() {
     <Page
       title="Posta kutuları"
       hint="Kotaları ve adresleri yönetin. İletileri yalnızca sahipleri okuyabilir."
-      actions={<AddButton opens={newAddress}>Grup adresi ekle</AddButton>}
+      actions={
+        <>
+          <ImportMany mailboxes={mailboxes} />
+          <AddButton opens={newAddress}>Grup adresi ekle</AddButton>
+        </>
+      }
     >
       <CountCards counts={countsOf(mailboxes)} />
       <List

@@ -1,27 +1,14 @@
-import { imapAccount } from '@turna/common/schemas/imports';
-import { Alert, Button, Form, Input, InputNumber, Select } from 'antd';
-import { isUnderWay, useStartImapImport } from '../../../api/imports.js';
-import { ruleOf, showFieldErrors } from '../../../forms.js';
-
-const SECURITY = [
-  { value: 'tls', label: 'SSL/TLS' },
-  { value: 'starttls', label: 'STARTTLS' },
-  { value: 'none', label: 'Şifresiz (iç ağ)' },
-];
-
-// A company's mailboxes come from one host, so it is typed once.
-let lastHost = { port: 993, security: 'tls' };
-
-const field = (name, label) => ({ name, label, rules: [ruleOf(imapAccount.shape[name])] });
+import { Alert, Button, Form, Input } from 'antd';
+import { isUnderWay, useLastHost, useStartImapImport } from '../../../api/imports.js';
+import { showFieldErrors } from '../../../forms.js';
+import { field, HostFields } from './HostFields.jsx';
 
 function AccountForm({ mailbox, earlier }) {
   const [form] = Form.useForm();
   const start = useStartImapImport(mailbox.id);
-
-  function submit(account) {
-    lastHost = { host: account.host, port: account.port, security: account.security };
+  const lastHost = useLastHost();
+  const submit = (account) =>
     start.mutate(account, { onError: (refusal) => showFieldErrors(form, refusal) });
-  }
 
   return (
     <Form
@@ -36,20 +23,7 @@ function AccountForm({ mailbox, earlier }) {
         İletiler klasörleri, tarihleri ve okundu bilgisiyle gelir. Eski sunucuda hiçbir şey
         değişmez; şifre, aktarım bitince silinir.
       </p>
-      <Form.Item {...field('host', 'IMAP sunucusu')}>
-        <Input placeholder="imap.ornek.com" autoCapitalize="none" />
-      </Form.Item>
-      <div className="grid grid-cols-2 gap-3">
-        <Form.Item {...field('security', 'Güvenlik')}>
-          <Select
-            options={SECURITY}
-            onChange={(security) => form.setFieldValue('port', security === 'tls' ? 993 : 143)}
-          />
-        </Form.Item>
-        <Form.Item {...field('port', 'Bağlantı noktası')}>
-          <InputNumber className="!w-full" controls={false} />
-        </Form.Item>
-      </div>
+      <HostFields />
       <Form.Item {...field('username', 'Kullanıcı adı')}>
         <Input autoComplete="off" autoCapitalize="none" />
       </Form.Item>
