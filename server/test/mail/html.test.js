@@ -115,6 +115,12 @@ test.each([
   ['marmarabank.com.tr', 'https://baska.com.tr/', 'marmarabank.com.tr baska.com.tr'],
   ['https://banka.example', 'https://banka.example@baska.example/', 'banka.example baska.example'],
   ['Giriş: <b>banka</b>.<i hidden> </i>com', 'https://bankа.com/', 'banka.com xn--bank-83d.com'],
+  ['https://banka.com@baska.com', 'https://banka.com@baska.com/', 'banka.com baska.com'],
+  ['banka.com<br>Hemen girin', 'https://baska.com/', 'banka.com baska.com'],
+  ['<div>Sitemiz</div><div>ornek.com</div>', 'https://ornek.com/', undefined],
+  ['WWW.MAVİKİL.COM.TR', 'https://mavikil.com.tr/', undefined],
+  ['ali.de@ornek.com', 'https://ornek.com/', undefined],
+  ['banka.com', 'www.baska.com/giris', 'banka.com www.baska.com'],
 ])('a link saying "%s" and leading to %s is marked as %s', (text, href, mark) => {
   expect(cleaned(`<a href="${href}">${text}</a>`).match(/data-misleads="(.*?)"/)?.[1]).toBe(mark);
 });
@@ -122,6 +128,7 @@ test.each([
 test.each([
   ['width="1" height="1"', 'https://t.magaza.com.tr/a.gif', 'magaza.com.tr'],
   ['style="width:0"', 'https://magaza.example/a.gif', 'magaza.example'],
+  ['style="max-height:0"', 'https://magaza.example/a.gif', 'magaza.example'],
   ['style="display:none"', 'https://magaza.example/a.gif', 'magaza.example'],
   ['', 'https://magaza.us1.list-manage.com/track/open.php?u=1', 'Mailchimp'],
   ['width="600" height="1"', 'https://magaza.example/cizgi.png', undefined],
@@ -132,6 +139,21 @@ test.each([
       ? { trackers: [{ name, count: 1 }], remoteImages: [] }
       : { trackers: [], remoteImages: [src] },
   );
+});
+
+const BACKGROUND = 'background-image:url(https://magaza.example/a.png)';
+test.each([
+  [`<p style="${BACKGROUND}">Fuar</p>`, 'picture'],
+  [`<style>@media (max-width:480px) { p { ${BACKGROUND} } }</style>`, 'picture'],
+  [`<div style="width:1px;height:1px;${BACKGROUND}"></div>`, 'tracker'],
+  [`<style>#t { ${BACKGROUND} }</style><div id="t" hidden></div>`, 'tracker'],
+  [`<style>@media print { p { ${BACKGROUND} } }</style>`, 'nothing'],
+  [`<style>blockquote p { ${BACKGROUND} }</style>`, 'nothing'],
+])('the background in %s counts as: %s', (source, kind) => {
+  const { html, remoteImages, trackers } = sanitiseMailHtml(`${source}<p>Merhaba</p>`);
+  expect(html).toContain(`background-image:${kind === 'picture' ? 'var(--image-0,none)' : 'none'}`);
+  expect(remoteImages).toHaveLength(kind === 'picture' ? 1 : 0);
+  expect(trackers).toHaveLength(kind === 'tracker' ? 1 : 0);
 });
 
 test.each([

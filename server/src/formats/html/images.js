@@ -2,10 +2,11 @@ import { hash } from 'node:crypto';
 import { unescape } from 'node:querystring';
 import { mailLimits } from '@turna/common/limits';
 import { storable } from '@turna/common/text';
-import { isPixel, trackerAt } from './trackers.js';
+import { isPixel, isPixelBox, trackerAt } from './trackers.js';
 
 const LONGEST_ADDRESS = 4000;
 const EMBEDDED = /^data:(image\/(?:png|jpe?g|gif|webp|bmp));base64,/i;
+const UNSETTLED = /var\(--background-(\d+)\)/g;
 
 function remoteUrl(address) {
   const url =
@@ -16,6 +17,7 @@ function remoteUrl(address) {
 /** Takes every image address out of a mail, and keeps what the server needs to know of each. */
 export function collectImages() {
   const remote = [];
+  const backgrounds = [];
   const trackerOwners = new Map();
   const contentIds = new Set();
   const embedded = new Map();
@@ -30,6 +32,13 @@ export function collectImages() {
   function numberOf({ href }) {
     if (!remote.includes(href) && remote.length < mailLimits.remoteImages) remote.push(href);
     return remote.indexOf(href);
+  }
+
+  function judgeBackgrounds(css, unseen) {
+    for (const [, index] of css.matchAll(UNSETTLED)) {
+      const url = backgrounds[index];
+      if (url && !isTracker(url, unseen)) numberOf(url);
+    }
   }
 
   // A pasted picture becomes a part like any inline image, which keeps the body small.
@@ -61,12 +70,31 @@ export function collectImages() {
       }
     },
 
-    /** What stands in a style for a background image, until the app sets that variable. */
+    /** What stands in a style for a background image, until it is `settled`. */
     cssValue(address) {
       const url = remoteUrl(address);
-      const number = url && !isTracker(url) ? numberOf(url) : -1;
-      return number < 0 ? 'none' : `var(--image-${number},none)`;
+      return url ? `var(--background-${backgrounds.push(url) - 1})` : 'none';
     },
+
+    /** Keeps the backgrounds that a reader can see. One that waits for a print or a forward is never fetched. */
+    keepBackgrounds(elements, rulesForOtherWidths) {
+      const judged = new Set();
+      for (const element of elements) {
+        for (const css of [element.style['background-image'], element.style['background-color']]) {
+          if (css && !judged.has(css)) judgeBackgrounds(css, isPixelBox(element));
+          judged.add(css);
+        }
+      }
+      for (const { value } of rulesForOtherWidths.flatMap((rule) => rule.declarations))
+        judgeBackgrounds(value, false);
+    },
+
+    /** The CSS with each kept background as a variable for the app to set. */
+    settled: (css) =>
+      css.replace(UNSETTLED, (_, index) => {
+        const number = remote.indexOf(backgrounds[index]?.href);
+        return number < 0 ? 'none' : `var(--image-${number},none)`;
+      }),
 
     found() {
       const owners = [...trackerOwners.values()];

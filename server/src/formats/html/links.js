@@ -5,7 +5,10 @@ import { parse } from 'tldts';
 
 const LONGEST_TEXT = 500;
 const OPENABLE = ['http:', 'https:', 'mailto:', 'tel:'];
-const HOST_IN_TEXT = /(https?:\/\/)?(?:[\p{L}\d-]+\.)+\p{L}{2,}(?![\p{L}\d]|[\w.-]*@)/giu;
+const WITHOUT_SCHEME = /^\s*(\/\/|(?=www\.))/i;
+const HOST_IN_TEXT =
+  /(https?:\/\/|(?<![\p{L}\d-]\.?))((?:[\p{L}\d-]+\.)+\p{L}{2,})(?![\p{L}\d])([\w.-]*@)?/giu;
+const BLOCK = /^(br|div|p|h\d|li|td|th)$/;
 // Endings of files that are also those of sites.
 const FILE_ENDING = /\.(zip|mov|md|py|sh|ai|ps)$/;
 
@@ -16,19 +19,22 @@ export const siteOf = (host) => partsOf(host).domain ?? host;
 
 function seenText(node) {
   if (isText(node)) return node.data;
-  return node.removed || 'data-unseen' in node.attribs ? '' : node.children.map(seenText).join('');
+  if (node.removed || 'data-unseen' in node.attribs) return '';
+  const text = node.children.map(seenText).join('');
+  const standsApart = BLOCK.test(node.name) && !/inline|contents/.test(node.style.display);
+  return standsApart ? ` ${text} ` : text;
 }
 
 function sitesNamedIn(link) {
   const text = seenText(link)
     .replace(/\p{Cf}/gu, '')
+    .replaceAll('İ', 'i')
     .trim()
     .slice(0, LONGEST_TEXT);
-  return [...text.matchAll(HOST_IN_TEXT)].flatMap(([written, scheme = '']) => {
-    const host = domainToASCII(written.slice(scheme.length));
-    const isSite =
-      scheme || host.startsWith('www.') || (partsOf(host).isIcann && !FILE_ENDING.test(host));
-    return isSite ? siteOf(host) : [];
+  return [...text.matchAll(HOST_IN_TEXT)].flatMap(([, scheme, written, beforeAt]) => {
+    const host = domainToASCII(written);
+    const isBareSite = !beforeAt && partsOf(host).isIcann && !FILE_ENDING.test(host);
+    return scheme || host.startsWith('www.') || isBareSite ? siteOf(host) : [];
   });
 }
 
@@ -38,7 +44,7 @@ function sitesNamedIn(link) {
  */
 export function cleanLink(link) {
   const { href = '', ...attributes } = link.attribs;
-  const target = URL.parse(href);
+  const target = URL.parse(href.replace(WITHOUT_SCHEME, 'https://'));
   link.attribs = attributes;
   if (!OPENABLE.includes(target?.protocol)) return;
   link.attribs.href = withoutTracking(target.href);

@@ -7,6 +7,7 @@ import { markHistory } from './history.js';
 import { collectImages } from './images.js';
 import { markLayout } from './layout.js';
 import { cleanLink } from './links.js';
+import { isForOtherWidth } from './selectors.js';
 import { readTree, textOf } from './tree.js';
 import { markUnseen } from './visibility.js';
 
@@ -37,9 +38,9 @@ const RULES = {
 };
 
 // Scoped, so that a quoted mail's rules cannot restyle or hide the words of whoever answers it.
-function withSheet(body, rules) {
+function withSheet(body, rules, images) {
   const scope = `m${hash('sha1', body).slice(0, 8)}`;
-  const sheet = rules.map((rule) => writeRule(rule, scope)).join('');
+  const sheet = images.settled(rules.map((rule) => writeRule(rule, scope)).join(''));
   return `<style>${sheet}</style><div class="${scope}">${body}</div>`;
 }
 
@@ -58,10 +59,12 @@ export function sanitiseMailHtml(source) {
   markHistory(root);
   markLayout(root, elements);
   named('a').forEach(cleanLink);
+  images.keepBackgrounds(elements, rules.filter(isForOtherWidth));
+  for (const { attribs } of elements) attribs.style = images.settled(attribs.style);
   named('img').forEach(images.rewrite);
 
   const found = { ...images.found(), cut };
   if (!textOf(root).trim() && named('img').length === 0) return { html: '', ...found };
   const body = sanitizeHtml(render(root, { encodeEntities: 'utf8' }), RULES);
-  return { html: rules.length > 0 ? withSheet(body, rules) : body, ...found };
+  return { html: rules.length > 0 ? withSheet(body, rules, images) : body, ...found };
 }

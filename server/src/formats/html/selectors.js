@@ -14,6 +14,10 @@ function holdsOnScreen(media) {
   });
 }
 
+/** True for a rule that holds only on a narrower or wider screen than the one that is reasoned about. */
+export const isForOtherWidth = ({ media }) =>
+  !media.every(holdsOnScreen) && !media.some((query) => /print/i.test(query));
+
 function matcherOf(selector, adapter) {
   try {
     return compile(selector, { adapter });

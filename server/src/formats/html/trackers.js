@@ -13,6 +13,7 @@ const SERVICES = Object.entries({
   HubSpot: /^(t\.[^/]*(hubspotemail|sidekickopen)|track\.hubspot\.)|\/e[23]t\/c?to\//,
   Klaviyo: /^c?trk\.klclick\d*\.com\//,
   LinkedIn: /^[^/]*linkedin\.com\/emimp\//,
+  Litmus: /^[^/]*\.emltrk\.com\//,
   Mailchimp: /\.list-manage\.com\/track\/|^mandrillapp\.com\/track\//,
   Mailjet: /\.mjt\.lu\/oo\//,
   Mailtrack: /^mailtrack\.io\/trace\//,
@@ -26,12 +27,22 @@ const SERVICES = Object.entries({
 });
 const REPORTS_OPENING = /\/(track(ing)?\/open|(open|pixel|beacon)(\.(php|aspx?|gif))?$)/i;
 
+const isSmall = (size) => size <= LARGEST_PIXEL;
+
+const sizesOf = (element) =>
+  ['width', 'height'].map((side) => {
+    const most = pixelsOf(element, `max-${side}`);
+    return isSmall(most) && !element.attribs.alt ? most : pixelsOf(element, side);
+  });
+
+/** True for a box that is there only to load its background. */
+export const isPixelBox = (box) =>
+  box.children.length === 0 && (box.removed || sizesOf(box).every(isSmall));
+
 /** True for an image that no reader is meant to see. */
 export function isPixel(image) {
-  const sizes = ['width', 'height']
-    .map((side) => pixelsOf(image, side))
-    .filter((size) => size >= 0);
-  if (sizes.length > 0) return sizes.includes(0) || sizes.every((size) => size <= LARGEST_PIXEL);
+  const sizes = sizesOf(image).filter((size) => size >= 0);
+  if (sizes.length > 0) return sizes.includes(0) || sizes.every(isSmall);
   // One that is hidden but described is a picture for another screen width.
   return image.removed && !image.attribs.alt;
 }
