@@ -24,6 +24,14 @@ const networks = text
     'must be subnets such as 10.0.0.0/8,192.168.1.5/32',
   )
   .transform((list) => list.map((network) => ipaddr.parseCIDR(network)));
+const isProxy = (name) =>
+  ['loopback', 'linklocal', 'uniquelocal'].includes(name) ||
+  // A bare number reads as an address, but is meant as a count of proxies. /0 would believe anyone.
+  (!/^\d+$|\/0$/.test(name) && (ipaddr.isValid(name) || ipaddr.isValidCIDR(name)));
+const proxies = text.refine(
+  (list) => list.split(',').every((name) => isProxy(name.trim())),
+  'must be loopback, or addresses and subnets such as 10.0.0.5,192.168.1.0/24',
+);
 
 const modelSchema = z.object({
   AI_URL: url(/^https?$/, 'http://127.0.0.1:8080/v1')
@@ -52,7 +60,7 @@ const schema = z.object({
   PORT: port(4000),
   INBOUND_HOST: text.default('127.0.0.1'),
   INBOUND_PORT: port(2525),
-  TRUSTED_PROXIES: text.optional(),
+  TRUSTED_PROXIES: proxies.optional(),
   MAIL_GATEWAY_ID: text.optional(),
   IMPORT_NETWORKS: networks.default([]),
   SMS_URL: url(/^https?$/, 'http://127.0.0.1:13013/cgi-bin/sendsms?username=u&password=p')

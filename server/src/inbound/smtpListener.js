@@ -1,3 +1,4 @@
+import { domainToASCII } from 'node:url';
 import { callbackify } from 'node:util';
 import { mailLimits } from '@turna/common/limits';
 import { SMTPServer } from 'smtp-server';
@@ -10,6 +11,9 @@ const IDLE_TIMEOUT_MS = 5 * 60_000;
 const SHUTDOWN_GRACE_MS = 5000;
 
 const reply = (responseCode, message) => Object.assign(new Error(message), { responseCode });
+
+// The library hands an international domain over in Unicode; an organisation's is kept as xn--.
+const withAsciiDomain = (address) => address.replace(/(?<=@).+/, (domain) => domainToASCII(domain));
 
 async function readMail(stream) {
   let chunks = [];
@@ -43,6 +47,8 @@ export async function startInbound(context) {
     size: mailLimits.incomingBytes,
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    // The gateway has accepted the mail already, so refusing its sender's spelling would lose it.
+    lenientAddressParsing: true,
     greetingDelay: 0,
     maxClients: MOST_CONNECTIONS,
     socketTimeout: IDLE_TIMEOUT_MS,
@@ -50,7 +56,7 @@ export async function startInbound(context) {
 
     onRcptTo: step(async (recipient, { envelope }) => {
       if (envelope.rcptTo.length >= MOST_RECIPIENTS) throw reply(452, 'Too many recipients');
-      const mailbox = await findRecipient(context, recipient.address);
+      const mailbox = await findRecipient(context, withAsciiDomain(recipient.address));
       if (!mailbox) throw reply(550, 'No such mailbox here');
       if (mailbox.full) throw reply(452, 'Mailbox is full');
       mailboxes.set(recipient, mailbox);

@@ -1,8 +1,10 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { domainToASCII } from 'node:url';
 import { message as messageSchema } from '@turna/common/schemas/mail';
 import { plainLog } from '@turna/dev/plainLog';
 import { describe, expect, test, vi } from 'vitest';
+import { createOrganisation } from '../../src/services/accounts/organisations.js';
 import { receive, serverForThisFile } from '../support.js';
 
 const turna = await serverForThisFile({
@@ -88,6 +90,23 @@ describe('what is stored', () => {
     const stored = await receive(turna, deniz, { raw });
     expect(stored).toMatchObject({ subject: 'Derin', attachments: [{ fileName: 'ileti.eml' }] });
     expect(String(await deniz.get(`/attachments/${stored.attachments[0].id}`))).toBe(raw);
+  });
+
+  test.each(['ali..veli@eski.example', 'tarayici@kat_2.example'])(
+    'mail from the loosely spelt sender %s arrives',
+    async (from) => {
+      const envelope = { from, to: deniz.email };
+      expect(await receive(turna, deniz, { envelope, subject: from })).toMatchObject({
+        subject: from,
+      });
+    },
+  );
+
+  test('an organisation with Turkish letters in its domain gets its mail', async () => {
+    const domain = domainToASCII('şirket.example');
+    const founder = { ...company.detailsOf('Ece Kaya'), email: `ece@${domain}` };
+    await createOrganisation(turna.context, { name: 'Şirket', domain }, founder);
+    expect((await sendRaw(founder.email, rawMail([]))).response).toBe('250 Stored');
   });
 
   test('a redelivery is stored once, but another mail with the same Message-ID is kept', async () => {

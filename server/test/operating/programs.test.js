@@ -41,9 +41,11 @@ test('the server names every missing or wrong setting', async () => {
     ...turna.environment,
     SMTP_URL: '',
     SECRET_KEY: 'kısa',
+    TRUSTED_PROXIES: 'true',
   });
   expect(code).toBe(1);
   expect(stderr).toContain('SMTP_URL is missing');
+  expect(stderr).toContain('TRUSTED_PROXIES must be loopback, or addresses');
   expect(stderr).toContain('SECRET_KEY must be 32 characters or more');
 });
 
