@@ -1,14 +1,28 @@
+import { randomUUID } from 'node:crypto';
 import { chatter } from '@turna/dev/harness/chat';
+import { endOfImport, importMbox, mboxOf, oldMail } from '@turna/dev/harness/imports';
+import { calendarText, utcStamp } from '@turna/dev/harness/invitations';
+import { stripedPng } from '@turna/dev/harness/png';
 import { finishSending } from '@turna/dev/harness/sending';
 import { loadersOf } from '@turna/dev/harness/trackingMail';
 import MailComposer from 'nodemailer/lib/mail-composer';
 import { expect } from 'vitest';
 import { routes } from '../../src/api/routes/index.js';
+import { readContactFile } from '../../src/formats/contacts/contactFile.js';
+import { readCalendar } from '../../src/formats/icalendar/read.js';
 import { parseMail } from '../../src/formats/mime.js';
 import { schedule, tasks } from '../../src/jobs/tasks.js';
 import { receive } from '../support.js';
 
 export const OUTSIDER = 'hans@kunde.example';
+
+const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
+
+function formWith(text, fileName) {
+  const form = new FormData();
+  form.set('file', new File([text], fileName));
+  return form;
+}
 
 async function mail({ turna, deniz, secret, siteUrl }) {
   const raw = await new MailComposer({
@@ -24,7 +38,6 @@ async function mail({ turna, deniz, secret, siteUrl }) {
   })
     .compile()
     .build();
-  // The server parses on other threads, whose connections the recorder cannot see.
   await parseMail(raw);
 
   const { id, attachments } = await receive(turna, deniz, { raw });
@@ -44,11 +57,20 @@ async function chat({ deniz, company, secret, siteUrl }) {
   const channel = await talker.openChannel(secret, company.admin);
   const reacted = await talker.react(await talker.say(channel, `${secret} ${siteUrl}`), '👍');
   expect(reacted.error).toBeUndefined();
+
+  const photo = { id: randomUUID(), fileName: `${secret}.png`, mimeType: 'image/png' };
+  await deniz.upload({ ...photo, content: stripedPng(80, 60) });
+  const { attachments } = await talker.say(channel, '', { attachmentIds: [photo.id] });
+  await company.admin.get(`/chat/files/${attachments[0].id}/thumbnail`);
+
+  const [tracking] = await deniz.mailIn('inbox');
+  const card = await talker.say(channel, '', { mailId: tracking.id });
+  const shared = await company.admin.get(`/chat/messages/${card.id}/mail`);
+  expect(shared.remoteImageCount).toBeGreaterThan(0);
   talker.socket.close();
 }
 
 async function calendar({ deniz, company: { admin }, secret, siteUrl }) {
-  const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
   const { id } = await deniz.post('/events', {
     title: secret,
     location: siteUrl,
@@ -62,9 +84,33 @@ async function calendar({ deniz, company: { admin }, secret, siteUrl }) {
 
 async function contacts({ deniz, secret, siteUrl }) {
   const card = `BEGIN:VCARD\nVERSION:3.0\nFN:${secret}\nEMAIL:${OUTSIDER}\nPHOTO;VALUE=uri:${siteUrl}\nEND:VCARD`;
-  const form = new FormData();
-  form.set('file', new File([card], 'kisiler.vcf'));
-  await deniz.post('/contacts/import', form);
+  await readContactFile(Buffer.from(card));
+  await deniz.post('/contacts/import', formWith(card, 'kisiler.vcf'));
+}
+
+async function movingIn({ deniz, company: { admin }, secret, siteUrl, oldHost }) {
+  const imports = `/admin/mailboxes/${deniz.id}/imports`;
+  const tracking = { 'Content-Type': 'text/html', body: loadersOf(siteUrl).join('') };
+  const tookOne = { state: 'done', imported: 1 };
+
+  oldHost.mail = oldMail(`${secret} 1`, tracking);
+  const account = { ...oldHost.address, username: OUTSIDER, password: secret };
+  const job = await admin.post(`${imports}/imap`, account);
+  expect(await endOfImport(admin, job)).toMatchObject(tookOne);
+
+  const mbox = mboxOf(oldMail(`${secret} 2`, tracking));
+  expect(await importMbox(admin, deniz, `${secret}.mbox`, mbox)).toMatchObject(tookOne);
+
+  const event = { UID: secret, SUMMARY: secret, DTSTART: utcStamp(inHours(3)) };
+  const events = calendarText('PUBLISH', [{ ...event, URL: siteUrl, ATTACH: siteUrl }]);
+  readCalendar({ bytes: Buffer.from(events), homeZone: 'UTC' });
+  await admin.post(`${imports}/calendar`, formWith(events, 'takvim.ics'));
+}
+
+async function panel({ company, secret }) {
+  const { id } = await company.addUser('Elif Şahin', { title: secret });
+  await company.admin.patch(`/admin/mailboxes/${id}`, { quotaBytes: 2 ** 30 });
+  await company.admin.patch(`/admin/users/${id}`, { disabled: true });
 }
 
 const today = ({ deniz }) => deniz.post('/today/regenerate');
@@ -86,11 +132,24 @@ async function jobs({ turna: { context }, company }) {
   await expect.poll(due).toEqual([]);
 }
 
-/** Uses every area once. `secret` goes wherever users' words do, and `siteUrl` wherever an address can. */
+/**
+ * Uses every area once. `secret` goes wherever users' words do, and `siteUrl` wherever an address can.
+ * Files are also parsed here, since the recorder cannot see the threads on which the server does that.
+ */
 export async function workForADay(turna, given) {
   const company = await turna.createCompany();
   const deniz = await company.addUser('Deniz Aksoy', { phone: '+905320000001' });
-  for (const work of [mail, today, chat, calendar, contacts, everyListAndSearch, jobs])
+  for (const work of [
+    mail,
+    today,
+    chat,
+    calendar,
+    contacts,
+    movingIn,
+    panel,
+    everyListAndSearch,
+    jobs,
+  ])
     await work({ ...given, turna, company, deniz });
   return deniz;
 }
