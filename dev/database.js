@@ -32,20 +32,23 @@ function explain(error, url) {
   return `PostgreSQL does not answer at ${host}. Start it, or set DATABASE_URL in .env to where it runs.`;
 }
 
-async function onServer(url, work) {
-  const client = new pg.Client({
-    connectionString: withDatabaseName(url, 'postgres'),
-    connectionTimeoutMillis: 10_000,
-  });
+/** Runs `work(client)` in the database at `url`. A failure says what to do about it. */
+export async function inDatabase(url, work) {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();
-    await work(client, pg.escapeIdentifier(nameOf(url)));
+    return await work(client);
   } catch (error) {
     throw new SetupError(explain(error, url));
   } finally {
     await client.end();
   }
 }
+
+const onServer = (url, work) =>
+  inDatabase(withDatabaseName(url, 'postgres'), (client) =>
+    work(client, pg.escapeIdentifier(nameOf(url))),
+  );
 
 export const checkDatabaseServer = () => onServer(devDatabaseUrl(), () => {});
 
@@ -56,6 +59,18 @@ export const createDatabaseIfMissing = (url) =>
     ]);
     if (rowCount === 0)
       await client.query(`CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`);
+  });
+
+/** Not the whole database: a DATABASE_URL left in the shell may be another project's. */
+export const dropTurnaSchemas = (url) =>
+  inDatabase(url, async (client) => {
+    const { rows } = await client.query(
+      `SELECT nspname FROM pg_namespace
+        WHERE nspname ~ '^(registry|graphile_worker|space_[0-9a-f]{32})$'
+          AND to_regclass('registry.organisations') IS NOT NULL`,
+    );
+    if (rows.length > 0)
+      await client.query(`DROP SCHEMA ${rows.map((row) => row.nspname)} CASCADE`);
   });
 
 export const dropDatabase = (url) =>

@@ -4,7 +4,7 @@ import { createServer } from 'node:net';
 import { parseArgs } from 'node:util';
 import { listen } from '@turna/server/core/listen';
 import { runProgram, stopSignal } from '@turna/server/core/program';
-import { createDatabaseIfMissing, dropDatabase } from './database.js';
+import { createDatabaseIfMissing, dropTurnaSchemas } from './database.js';
 import { refuseRealData, seedDemo } from './demo/seed.js';
 import { startDesk } from './desk/desk.js';
 import { devEnvironment } from './environment.js';
@@ -25,9 +25,8 @@ async function prepareDatabase({ DATABASE_URL, STORAGE_DIR }, reset) {
   await createDatabaseIfMissing(DATABASE_URL);
   await refuseRealData(DATABASE_URL);
   if (!reset) return;
-  await dropDatabase(DATABASE_URL);
+  await dropTurnaSchemas(DATABASE_URL);
   await rm(STORAGE_DIR, { recursive: true, force: true });
-  await createDatabaseIfMissing(DATABASE_URL);
 }
 
 await runProgram(async () => {

@@ -3,7 +3,7 @@ import { SetupError } from '@turna/server/core/errors';
 import { readSettings } from '@turna/server/core/settings';
 import { createGateways } from '@turna/server/gateways/createGateways';
 import { migrateEverything } from '@turna/server/services/accounts/organisations';
-import pg from 'pg';
+import { inDatabase } from '../database.js';
 import { plainLog } from '../plainLog.js';
 import { seedAccounts } from './accounts.js';
 import { seedAdministration } from './administration.js';
@@ -33,12 +33,10 @@ const seeders = [
 ];
 
 /** Keeps known passwords and resets away from a database that a real installation uses. */
-export async function refuseRealData(connectionString) {
-  const pool = new pg.Pool({ connectionString });
-  const { rows } = await pool
-    .query('SELECT mail_domain FROM registry.organisations')
-    .catch(() => ({ rows: [] }));
-  await pool.end();
+export async function refuseRealData(databaseUrl) {
+  const { rows } = await inDatabase(databaseUrl, (client) =>
+    client.query('SELECT mail_domain FROM registry.organisations').catch(() => ({ rows: [] })),
+  );
   if (rows.length > 0 && !rows.some((row) => row.mail_domain === demoCompanies[0].domain)) {
     throw new SetupError(
       'The database at DATABASE_URL holds real organisations. Name another one for development.',

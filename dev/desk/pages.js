@@ -24,7 +24,7 @@ const page = (body, head = '') =>
 
 export const deskPage = (publicUrl, result) =>
   page(`<main>
-    <header><h1>Geliştirici masası</h1><a href="${publicUrl}/app/">Turna’yı aç</a></header>
+    <header><h1>Geliştirici masası</h1><a href="${publicUrl}/app/">Turna’yı aç</a> · <a href="${publicUrl}/panel/">Yönetim panelini aç</a></header>
     <section>
       <h2>Deneme hesapları</h2>
       <article>
