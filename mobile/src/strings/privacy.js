@@ -9,7 +9,7 @@ export const privacyText = {
   storage: 'Neler saklanır?',
   onServer: 'Kurumunuzun sunucusunda',
   onServerHint:
-    'Posta, sohbet, takvim ve kişileriniz kurumunuza ayrılmış alanda durur. Yönetim panelinden iletileriniz okunamaz.',
+    'Posta, sohbet, takvim ve kişileriniz kurumunuza ayrılmış alanda durur. Yönetim panelinde ne zaman, hangi tür cihazdan giriş yaptığınız görünür; iletileriniz okunamaz.',
   onDevice: 'Bu cihazda',
   onDeviceHint:
     'Çevrimdışı okuyabilmeniz için son kayıtlarınızın bir kopyası tutulur. Çıkış yaptığınızda silinir.',

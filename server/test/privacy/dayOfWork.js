@@ -9,8 +9,9 @@ import MailComposer from 'nodemailer/lib/mail-composer';
 import { expect } from 'vitest';
 import { routes } from '../../src/api/routes/index.js';
 import { readContactFile } from '../../src/formats/contacts/contactFile.js';
-import { readCalendar } from '../../src/formats/icalendar/read.js';
+import { readPackedCalendar } from '../../src/formats/icalendar/read.js';
 import { parseMail } from '../../src/formats/mime.js';
+import { readUserFile } from '../../src/formats/users/readUserFile.js';
 import { schedule, tasks } from '../../src/jobs/tasks.js';
 import { receive } from '../support.js';
 
@@ -103,14 +104,25 @@ async function movingIn({ deniz, company: { admin }, secret, siteUrl, oldHost })
 
   const event = { UID: secret, SUMMARY: secret, DTSTART: utcStamp(inHours(3)) };
   const events = calendarText('PUBLISH', [{ ...event, URL: siteUrl, ATTACH: siteUrl }]);
-  readCalendar({ bytes: Buffer.from(events), homeZone: 'UTC' });
+  readPackedCalendar({ bytes: Buffer.from(events), homeZone: 'UTC' });
   await admin.post(`${imports}/calendar`, formWith(events, 'takvim.ics'));
 }
 
-async function panel({ company, secret }) {
+async function panel({ deniz, company, secret }) {
+  const { admin } = company;
   const { id } = await company.addUser('Elif Şahin', { title: secret });
-  await company.admin.patch(`/admin/mailboxes/${id}`, { quotaBytes: 2 ** 30 });
-  await company.admin.patch(`/admin/users/${id}`, { disabled: true });
+  await admin.patch(`/admin/mailboxes/${id}`, { quotaBytes: 2 ** 30 });
+  await admin.post(`/admin/users/${id}/reset-password`, { mailLink: true });
+  await admin.patch(`/admin/users/${id}`, { disabled: true });
+  await admin.post('/admin/holidays/fill', { year: 2030 });
+
+  const sheet = await admin.get('/admin/users/export?format=xlsx');
+  await readUserFile(sheet);
+  await admin.post('/admin/users/import', formWith(sheet, 'kullanicilar.xlsx'));
+  await deniz.post('/me/password', {
+    currentPassword: deniz.password,
+    password: `${secret} çay 7`,
+  });
 }
 
 const today = ({ deniz }) => deniz.post('/today/regenerate');
