@@ -8,8 +8,9 @@ const lists = wordLists('priority');
 const { goodNews, thanking } = wordLists('summary');
 
 const OPENING_CLAUSES = 7;
-const TROUBLE_THRESHOLD = 1.3;
-const SETBACK_WEIGHT = 4.5;
+const TROUBLE_THRESHOLD = 1;
+// In a longer mail a negation is only part of the story.
+const SHORT_MAIL_CLAUSES = 5;
 
 /** The words of trouble in a folded clause, unless it denies them: "hasar yok". */
 export function troubleIn(folded) {
@@ -33,16 +34,11 @@ const isCalm = (subject, clauses) =>
   lists.resolved.isIn(subject) ||
   clauses.some(({ folded }) => lists.resolved.isIn(folded) || lists.noAction.isIn(folded));
 
-/** The share of clauses that tell of a setback. "Hasar yok" is none. */
-function shareOfSetbacks(clauses) {
-  const setbacks = clauses.filter(
-    ({ folded }) =>
-      lists.setback.isIn(folded) &&
-      !lists.unwanted.isIn(folded) &&
-      !lists.trouble.allIn(folded).some((word) => !lists.notTrouble.is(word)),
-  );
-  return setbacks.length / Math.max(3, clauses.length);
-}
+/** "Su akmıyor" is one, and "hasar yok" none. */
+const isSetback = ({ folded }) =>
+  lists.setback.isIn(folded) &&
+  !lists.unwanted.isIn(folded) &&
+  !(lists.denial.isIn(folded) && lists.trouble.isIn(folded));
 
 /** Words of trouble, or none, in a mail that sounds pressing and does not say that all is well again. */
 function kindOfConcern(subject, clauses, pressing) {
@@ -51,7 +47,7 @@ function kindOfConcern(subject, clauses, pressing) {
   const inSubject = /^(re|ynt):/.test(subject) ? 0 : troubleIn(subject).length;
   const trouble = Math.min(3, inText + inSubject);
   const calm = isCalm(subject, clauses) ? 3 : 0;
-  const setbacks = SETBACK_WEIGHT * shareOfSetbacks(clauses);
+  const setbacks = clauses.length > SHORT_MAIL_CLAUSES ? 0 : clauses.filter(isSetback).length;
   if (trouble + setbacks + pressing - calm < TROUBLE_THRESHOLD) return null;
   return trouble > 0 ? 'trouble' : 'pressing';
 }
