@@ -1,6 +1,6 @@
 import { asWholeWords, wordLists } from '../text/phrases.js';
 import { foldInPlace, remembering } from '../text/words.js';
-import { dayRules, timeOfDayRule } from './rules.js';
+import { dayRulesFor, timeOfDayRule } from './rules.js';
 
 const {
   cue,
@@ -104,7 +104,7 @@ const daysFrom = remembering((from) => remembering((text) => readDays(text, from
 function readDays(text, from) {
   const folded = foldInPlace(text);
   if (!ANY_CUE.test(folded)) return [];
-  const named = matchesOf(dayRules, folded, from);
+  const named = matchesOf(dayRulesFor(folded), folded, from);
   const matches = named.length > 0 ? named : matchesOf([timeOfDayRule], folded, from).slice(0, 1);
   return joinNeighbours(matches, folded).map((match) =>
     withPhrase(match, folded, named.length === 0),

@@ -1,6 +1,6 @@
 import { formatDay } from '@turna/common/format';
 import { inflectName } from '../text/suffixes.js';
-import { foldInPlace } from '../text/words.js';
+import { foldInPlace, remembering } from '../text/words.js';
 import { findDays } from './findDays.js';
 
 const RELATIVE =
@@ -23,6 +23,9 @@ const englishFormat = new Intl.DateTimeFormat('en-GB', {
 
 export const englishDay = (day) => englishFormat.format(new Date(day));
 
+const dateOf = remembering((day) => formatDay(day, 'd MMMM'));
+const withWeekdayOf = remembering((day) => formatDay(day, 'd MMMM EEEE'));
+
 function partOfDay([, part, ending = '']) {
   if (ending === 'ki') return PARTS[part] + (part === 'gece' ? 'ndeki' : 'ndaki');
   return PARTS[part] + (PART_ENDINGS[ending] ?? '');
@@ -35,10 +38,10 @@ function pinned({ day, start, end, ending, phraseEnd }, rest, written) {
   if (match?.index !== 0 || /\d/.test(written)) return [written, length];
   if (match.groups.english) return [`${written} (${englishDay(day)})`, length];
 
-  const date = formatDay(day, 'd MMMM');
+  const date = dateOf(day);
   const suffix = CASES.find(([pattern]) => pattern.test(ending.replace("'", '')))?.[1];
   if (match.groups.week) {
-    const withWeekday = formatDay(day, 'd MMMM EEEE');
+    const withWeekday = withWeekdayOf(day);
     if (suffix === '(y)A') return [`${withWeekday} gününe`, length];
     return [
       suffix ? inflectName(date, suffix) : withWeekday + (phraseEnd > end ? '' : ' günü'),
@@ -53,7 +56,7 @@ function pinned({ day, start, end, ending, phraseEnd }, rest, written) {
   const after = rest.slice(length);
   const within = /^ (gun )?ic(eris)?inde\b/.exec(after)?.[0];
   if (within) return [inflectName(date, 'DA'), length + within.length];
-  if (phraseEnd > end) return [formatDay(day, 'd MMMM EEEE'), length];
+  if (phraseEnd > end) return [withWeekdayOf(day), length];
   const staysBare =
     /^( (icin|itibar\w+|ile|ve|veya|degil|son)\b|[.!?;)]|$|[^.;,]{0,30} son gun)/.test(after);
   return [staysBare ? date : inflectName(date, 'DA'), length];

@@ -50,7 +50,7 @@ const monthOf = (day) => partsOfDay(day)[1];
 const comingDayOfMonth = (from, day) => inMonth(from, day < partsOfDay(from)[2] ? 1 : 0, day);
 
 // Phrases, and the day that they name when written on the day `from`. The most exact come first.
-const RULES = [
+const DATES = [
   [['{year}-{nn}-{nn}'], (_from, year, month, day) => realDay(year, month, day)],
   [
     ['{n}{dot}{n}{dot}{year}'],
@@ -66,7 +66,9 @@ const RULES = [
   [["{month}(')In {n}", '{month} ayının {n}', '{month} (the) {nth}'], nearestDay],
   [['gelecek/önümüzdeki ayın {n}(s)(I)'], (from, day) => inMonth(from, 1, day)],
   [['(bu) ayın {n}(s)(I)', "{n}(')(s)InA{until}", 'the {ordinal}'], comingDayOfMonth],
+];
 
+const SPANS = [
   [
     ['{count} iş_günü', '(within/in) (the) (next) {count} business/working day(s)'],
     addBusinessDays,
@@ -87,7 +89,9 @@ const RULES = [
     ['{count} saat{within}', 'within/in (the) (next) {count} hour(s)'],
     (from, count) => addDays(from, Math.floor(count / 24)),
   ],
+];
 
+const NEAR_DAYS = [
   [
     [
       'haftaya {weekday}',
@@ -118,7 +122,9 @@ const RULES = [
   ],
   [['bu/this (hafta) {weekday}'], (from, weekday) => nextWeekday(addDays(from, -1), weekday)],
   [['(önümüzdeki/gelecek/coming) {weekday}'], nextWeekday],
+];
 
+const WEEKS = [
   [['(gelecek/önümüzdeki) hafta(nın)_başı', 'early next week'], (from) => inWeek(from, 1, 0)],
   [
     [
@@ -141,6 +147,9 @@ const RULES = [
     ],
     (from) => inWeek(from, 0, Math.max(FRIDAY, weekdayOf(from))),
   ],
+];
+
+const PERIOD_ENDS = [
   [
     ['{month} (ayı/ayının) sonu', '(the) end of {month}'],
     (from, month) => inMonth(from, (month - monthOf(from) + 12) % 12, LAST),
@@ -201,5 +210,20 @@ const compile = (phrases, resolve) => ({
   },
 });
 
-export const dayRules = RULES.map(([phrases, resolve]) => compile(phrases, resolve));
+// Every phrase of a group holds its cue, which spares most text the trying of each.
+const GROUPS = [
+  [/\d/, DATES],
+  [/gun|hafta| ay |saat|day|week|month|hour/, SPANS],
+  [
+    new RegExp(`gun|yarin|yrn|bgn|bu |dun|day|tomorrow|tmrw|tonight|this |${weekdays.pattern}`),
+    NEAR_DAYS,
+  ],
+  [/hafta|week|eow/, WEEKS],
+  [/son|bu ay|bitmeden|basina|end/, PERIOD_ENDS],
+].map(([cue, rules]) => ({ cue, rules: rules.map((rule) => compile(...rule)) }));
+
+/** The rules that may find a day in the folded text, the most exact first. */
+export const dayRulesFor = (folded) =>
+  [].concat(...GROUPS.filter(({ cue }) => cue.test(folded)).map(({ rules }) => rules));
+
 export const timeOfDayRule = compile(TIMES_OF_DAY, sameDay);

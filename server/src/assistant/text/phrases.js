@@ -55,7 +55,9 @@ function phraseList(entries) {
     allIn: (folded) => [...new Set(folded.match(every))],
 
     cutFrom(text) {
-      const found = [...foldInPlace(text).matchAll(every)];
+      const folded = foldInPlace(text);
+      // `matchAll` copies its long pattern, which costs more than a search.
+      const found = first.test(folded) ? [...folded.matchAll(every)] : [];
       const cut = (rest, { 0: words, index }) =>
         rest.slice(0, index) + rest.slice(index + words.length);
       return tidy(found.reduceRight(cut, text));

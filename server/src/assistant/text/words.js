@@ -27,14 +27,14 @@ function foldCode(code) {
  * Folds letter for letter, so that one rule serves text typed with or without Turkish letters,
  * and what it finds has the same offsets in the original.
  */
-export function foldInPlace(text) {
+export const foldInPlace = remembering((text) => {
   const codes = new Array(text.length);
   for (let at = 0; at < text.length; at += 1) {
     const code = text.charCodeAt(at);
     codes[at] = foldedCodes[code] ||= foldCode(code);
   }
   return String.fromCharCode(...codes);
-}
+});
 
 const WORD = /[\p{L}\p{N}]+(?:(?:['’-]|(?<=\d)[.,:/](?=\d))[\p{L}\p{N}]+)*/gu;
 

@@ -89,7 +89,8 @@ function isFalseMatch(words, stem, before, rest) {
 
 export function inflectedAsks(text, folded) {
   if (!ANY_ENDING.test(folded)) return null;
-  for (const { pattern, anyVerb, inverts, quoted, ask } of FORMS) {
+  for (const { pattern, ending, anyVerb, inverts, quoted, ask } of FORMS) {
+    if (!ending.test(folded)) continue;
     pattern.lastIndex = 0;
     for (let match = pattern.exec(folded); match; match = pattern.exec(folded)) {
       const { 0: words, index } = match;

@@ -14,13 +14,16 @@ const SLOTS = {
 
 const NO_STEMS = { verb: '', passive: '', telling: '' };
 
+/** A quick test for the phrases' first suffixes, which spares most clauses the search for a stem. */
+function endingOf(phrases) {
+  const firstWords = phrases.map((phrase) => phrase.split(' ')[0]);
+  return new RegExp(`${patternOf(firstWords, NO_STEMS)}(?![a-z])`);
+}
+
 const form = (kind, strength, phrases, { obliges, warns, ...traits } = {}) => ({
   ask: { kind, strength, obliges, warns },
   pattern: asWholeWords(patternOf(phrases, SLOTS), 'g'),
-  endings: patternOf(
-    phrases.map((phrase) => phrase.split(' ')[0]),
-    NO_STEMS,
-  ),
+  ending: endingOf(phrases),
   ...traits,
 });
 
@@ -158,7 +161,4 @@ export const FORMS = [
   ]),
 ];
 
-/** A quick test that spares most clauses the trying of every form. */
-export const ANY_ENDING = new RegExp(
-  `(?:${FORMS.map(({ endings }) => endings).join('|')})(?![a-z])`,
-);
+export const ANY_ENDING = new RegExp(FORMS.map(({ ending }) => ending.source).join('|'));
