@@ -34,6 +34,11 @@ await runProgram(async () => {
     server: { middlewareMode: true, hmr: { server: server.http } },
   });
 
+  // A worker that `npm start` left at this address would show its build whenever the bundler is slow.
+  pages.get('/app/serviceWorker.js', (_request, response) =>
+    response.type('js').send('self.skipWaiting(); self.registration.unregister();'),
+  );
+
   pages.use((request, response, next) => {
     // Hot reloading needs inline scripts and eval.
     response.removeHeader('Content-Security-Policy');

@@ -116,3 +116,11 @@ test('the next user finds neither the screens nor the half-typed words of the la
   await openChannel(app);
   await expect(composer(app)).toHaveValue('');
 });
+
+test('no cache may keep the files that name a release', async ({ request }) => {
+  const caching = async (path) => (await request.get(path)).headers()['cache-control'];
+  for (const path of ['/app/', '/app/index.html', '/app/serviceWorker.js'])
+    expect(await caching(path)).toBe('no-cache');
+  const [, script] = (await (await request.get('/app/')).text()).match(/<script src="(.+?)"/);
+  expect(await caching(script)).toContain('immutable');
+});

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { extname, join } from 'node:path';
+import { dirname, extname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import helmet from 'helmet';
@@ -24,8 +24,10 @@ const pagePolicy = helmet.contentSecurityPolicy({
 });
 
 function site(root) {
-  // Bundles and fonts carry a hash in their names; index.html names the current ones.
-  const files = express.static(root, { index: false, immutable: true, maxAge: '1y' });
+  // Only the files in subfolders carry a hash in their names. Those at the top name the current ones.
+  const setHeaders = (response, path) =>
+    dirname(path) === root && response.set('Cache-Control', 'no-cache');
+  const files = express.static(root, { index: false, immutable: true, maxAge: '1y', setHeaders });
   const anyScreen = (request, response, next) => {
     if (
       request.method !== 'GET' ||
