@@ -1,5 +1,10 @@
 import { MESSAGE_ROW } from './mail/messages.js';
 
+const CHAT_FILES = `
+  (SELECT id, message_id, position, file_name, mime_type, storage_key FROM chat_files
+   UNION ALL
+   SELECT id, shared_mail_id, position, file_name, mime_type, storage_key FROM shared_attachments)`;
+
 export const readSpaceSize = (space) =>
   space.row(
     `SELECT (SELECT count(*) FROM users) AS users,
@@ -31,7 +36,12 @@ export const listChatToExport = (space, channelId, { after, limit }) =>
             (SELECT coalesce(json_agg(json_build_object(
                       'id', f.id, 'fileName', f.file_name, 'mimeType', f.mime_type)
                       ORDER BY f.position), '[]')
-               FROM chat_files f WHERE f.message_id = m.id) AS attachments
+               FROM ${CHAT_FILES} f WHERE f.message_id = m.id) AS attachments,
+            (SELECT json_build_object(
+                      'subject', m.mail -> 'subject', 'from', m.mail -> 'from', 'to', s.to_list,
+                      'cc', s.cc_list, 'receivedAt', s.received_at, 'bodyText', s.body_text,
+                      'bodyHtml', s.body_html)
+               FROM shared_mails s WHERE s.id = m.id) AS mail
        FROM chat_messages m
       WHERE channel_id = $1 AND ($2::timestamptz IS NULL OR (created_at, id) > ($2, $3::uuid))
       ORDER BY created_at, id LIMIT $4`,
@@ -40,6 +50,6 @@ export const listChatToExport = (space, channelId, { after, limit }) =>
 
 export const listChatFilesToExport = (space, { after, limit }) =>
   space.rows(
-    'SELECT id, storage_key FROM chat_files WHERE $1::uuid IS NULL OR id > $1 ORDER BY id LIMIT $2',
+    `SELECT id, storage_key FROM ${CHAT_FILES} f WHERE $1::uuid IS NULL OR id > $1 ORDER BY id LIMIT $2`,
     [after?.id, limit],
   );

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import { sharedMail } from '@turna/common/schemas/chat';
 import { stripedPng } from '@turna/dev/harness/png';
 import { expect, test } from 'vitest';
+import { exportOrganisation } from '../../src/services/exports/organisation.js';
 import { statusOf, teamForThisFile } from '../chat/support.js';
 
 const { turna, company, deniz, ayse, can } = await teamForThisFile();
@@ -85,4 +88,18 @@ test('Bcc is never shared', async () => {
   expect(shared.to).toMatchObject([{ email: 'selin@mavikil.example' }]);
   expect(JSON.stringify([card, shared, ayse.heard])).not.toContain('avukat');
   expect((await ayse.get('/chat/search?q=avukat')).items).toEqual([]);
+});
+
+test("the organisation's export holds it, with its files", async () => {
+  const mail = await receiveOffer('Sigorta teklifi');
+  const team = await deniz.openChannel('sigorta', ayse);
+  await deniz.say(team, '', { mailId: mail.id });
+  const files = {};
+  const { orgId } = await deniz.get('/me');
+  for await (const [path, content] of exportOrganisation(turna.context, orgId))
+    files[path] = await text(Readable.from(content));
+
+  const [card] = JSON.parse(files[`chat/${team.id}.json`]);
+  expect(card.mail).toMatchObject({ subject: mail.subject, bodyText: 'Teklif ekte.' });
+  expect(card.attachments.map(({ id }) => files[`chat/files/${id}`])).toContain('42.000 TL');
 });
