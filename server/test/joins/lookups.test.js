@@ -68,3 +68,19 @@ test('events are found by words and people, the coming ones first, and only in m
   expect(await found(deniz, '!!')).toEqual([]);
   expect(await found(can, 'bütçe')).toEqual([]);
 });
+
+test('an invitation is listed until it is answered or over, also months ahead', async () => {
+  const invite = (days) =>
+    deniz.post('/events', {
+      title: 'Fuar',
+      start: isoOf(Date.now() + days * DAY_MS),
+      end: isoOf(Date.now() + (days + 1) * DAY_MS),
+      attendees: [{ email: can.email }],
+    });
+  await invite(-3);
+  const { id } = await invite(120);
+  expect((await can.get('/events/invitations')).items).toMatchObject([{ id }]);
+  expect((await deniz.get('/events/invitations')).items).toEqual([]);
+  await can.post(`/events/${id}/rsvp`, { response: 'accepted' });
+  expect((await can.get('/events/invitations')).items).toEqual([]);
+});

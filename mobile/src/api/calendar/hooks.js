@@ -22,6 +22,16 @@ function useEventQuery(options) {
 
 export const useNearEvents = () => useEventQuery(nearEventsQuery(useSession()));
 
+/** A query for unanswered invitations, also those beyond the near weeks. */
+export function useInvitations() {
+  const { http } = useSession();
+  return useEventQuery({
+    queryKey: ['events', 'invitations'],
+    // No event has this id, so none that the user saves is added.
+    queryFn: async () => ({ ...(await http.get('/events/invitations')), scope: { id: 'none' } }),
+  });
+}
+
 /** A query for the events of the week that starts on `monday`. */
 export function useWeekEvents(monday) {
   const { http } = useSession();

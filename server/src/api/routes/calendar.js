@@ -7,7 +7,7 @@ import { exportCalendar, importCalendar } from '../../services/calendar/files.js
 import { addOfferedEvents, readInvitation } from '../../services/calendar/incomingMail.js';
 import { changeEvent, createEvent, deleteEvent } from '../../services/calendar/organising.js';
 import { listEvents, readEvent, readHolidays } from '../../services/calendar/reading.js';
-import { searchEvents } from '../../services/calendar/search.js';
+import { findInvitations, searchEvents } from '../../services/calendar/search.js';
 import { readFormFile } from '../formFile.js';
 
 export const calendarRoutes = [
@@ -51,6 +51,13 @@ export const calendarRoutes = [
     query: schemas.eventSearch,
     gives: schemas.eventPage,
     handle: (context, { actor, query }) => searchEvents(context, actor, query),
+  },
+  {
+    method: 'get',
+    path: '/events/invitations',
+    summary: 'The invitations of the coming year that I have not answered',
+    gives: schemas.eventPage,
+    handle: (context, { actor }) => findInvitations(context, actor),
   },
   {
     method: 'get',

@@ -51,6 +51,14 @@ export const listEventsOf = (space, userIds, { from, to }) =>
     new Date(to),
   ]);
 
+/** Those that are not over and that the user has not answered, the soonest first. */
+export const listUnansweredEvents = (space, userId, limit) =>
+  space.rows(
+    `${IN_CALENDARS} WHERE c.user_id = $1 AND c.last_at >= now() AND e.attendees @> $2
+      ORDER BY c.first_at LIMIT $3`,
+    [userId, JSON.stringify([{ userId, response: 'needsAction' }]), limit],
+  );
+
 export const listWholeCalendar = (space, userId) =>
   space.rows(`${IN_CALENDARS} WHERE c.user_id = $1 ORDER BY c.first_at, e.id`, [userId]);
 

@@ -4,11 +4,11 @@ import { listLimits } from '@turna/common/limits';
 import { eventFilter, eventTerms, nearestFirst } from '@turna/common/search/events';
 import { wholeList } from '../../core/paging.js';
 import { mapInTurns } from '../../core/turns.js';
-import { listMatchingEvents } from '../../repositories/calendar/events.js';
+import { listMatchingEvents, listUnansweredEvents } from '../../repositories/calendar/events.js';
 import { firstOccurrences } from './reading.js';
 import { eventFor } from './series.js';
 
-const AHEAD_MS = 366 * DAY_MS;
+const yearFrom = (now, timeZone) => rangeOf(isoOf(now), isoOf(now + 366 * DAY_MS), timeZone);
 
 /** A series stands for itself unless it has a coming occurrence. A changed one has words of its own. */
 function matchesIn(series, matches, ahead) {
@@ -26,10 +26,21 @@ export async function searchEvents({ db }, actor, { q }) {
     listMatchingEvents(space, actor.userId, eventTerms(q), listLimits.largestPage),
   );
   const now = Date.now();
-  const ahead = rangeOf(isoOf(now), isoOf(now + AHEAD_MS), actor.timeZone);
+  const ahead = yearFrom(now, actor.timeZone);
   const matches = eventFilter(q);
   const found = await mapInTurns(candidates, (series) =>
     matchesIn(series, matches, ahead).map((shown) => eventFor(actor, series, shown)),
   );
   return wholeList(nearestFirst(found.flat(), now, actor.timeZone).slice(0, listLimits.usualPage));
+}
+
+export async function findInvitations({ db }, actor) {
+  const unanswered = await db.inSpace(actor.orgId, (space) =>
+    listUnansweredEvents(space, actor.userId, listLimits.usualPage),
+  );
+  const ahead = yearFrom(Date.now(), actor.timeZone);
+  const coming = await mapInTurns(unanswered, (series) =>
+    firstOccurrences([series], ahead, { count: 1 }),
+  );
+  return wholeList(coming.flat().map(({ series, shown }) => eventFor(actor, series, shown)));
 }
