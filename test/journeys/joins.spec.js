@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, isoOf } from '@turna/common/calendar/times';
 import { formatTime } from '@turna/common/format';
 import { chatter } from '@turna/dev/harness/chat';
@@ -219,6 +220,11 @@ test('one search covers mail, chat, events and people, also without a server', a
   await button(app, 'Her yerde ara').click();
   await app.getByRole('searchbox').fill('zeplin');
   await expect(shown(app, 'Sonuç bulunamadı')).toBeVisible();
+  await deniz.put(`/drafts/${randomUUID()}`, { subject: 'Yarım kalan' });
+  await app.getByRole('searchbox').fill('yarım');
+  await link(app, 'Yarım kalan').click();
+  await expect(app.getByRole('textbox', { name: 'Konu' })).toHaveValue('Yarım kalan');
+  await app.goBack();
   await app.getByRole('searchbox').fill('ISIK');
   await expectAll();
 

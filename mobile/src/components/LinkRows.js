@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { dayIn } from '@turna/common/calendar/times';
 import { formatEventHours } from '@turna/common/calendar/wording';
 import { gistOf } from '@turna/common/chat/rules';
+import { isUnsent } from '@turna/common/folders';
 import { formatListTime, formatNearDay } from '@turna/common/format';
 import { labelOf } from '@turna/common/people';
 import { searchHits, snippetOf } from '@turna/common/search/hits';
@@ -82,7 +83,9 @@ export function MailLink({
       note={formatListTime(receivedAt, useClock())}
       typed={typed}
       onPress={() =>
-        navigation.push(['draft', 'failed'].includes(state) ? 'Compose' : 'Message', { id })
+        isUnsent({ state })
+          ? navigation.push('Compose', { draftId: id })
+          : navigation.push('Message', { id })
       }
       {...suspicious}
     />

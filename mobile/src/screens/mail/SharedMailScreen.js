@@ -38,7 +38,7 @@ export function SharedMailScreen({ route }) {
               icon={ShieldAlert}
               hue="danger"
               title={shareText.suspicious}
-              hint={shareText.suspiciousHint}
+              hint={`${mail.from.email}\n${shareText.suspiciousHint}`}
             />
           </Card>
         )}

@@ -19,7 +19,7 @@ import { useFindings } from '../hooks/useFindings';
 
 export function Findings({ typed }) {
   const navigation = useNavigation();
-  const { found, hasMoreMail, onDevice, searching, error, retry } = useFindings(typed);
+  const { found, hasMoreMail, onDevice, searching, awaited, error, retry } = useFindings(typed);
   const groups = Object.entries(found).filter(([, items]) => items.length > 0);
 
   const draw = {
@@ -80,7 +80,7 @@ export function Findings({ typed }) {
           )}
         </View>
       ))}
-      {groups.length === 0 && nothing}
+      {groups.length === 0 ? nothing : awaited && <RowsSkeleton rows={2} lines={2} />}
     </FormScroll>
   );
 }

@@ -28,6 +28,7 @@ export function useFindings(typed) {
     hasMoreMail: mail.hasNextPage,
     onDevice: mail.data?.onDevice,
     searching: queries.some(({ isFetching }) => isFetching),
+    awaited: queries.some(({ isLoading }) => isLoading),
     error: failed[0]?.error,
     retry: () => failed.forEach(({ refetch }) => refetch()),
   };
