@@ -57,6 +57,18 @@ test("a PushChannel's notification opens its target, and is silent about the scr
   await follow({ type: 'cancelledEvent', id: 'one' });
 });
 
+test('a notification waits until an error has been read', async () => {
+  const pushChannel = { register: () => () => {}, onNotification: jest.fn(() => () => {}) };
+  const server = await renderSignedIn(createFakeServer(), { pushChannel });
+  const [listener] = pushChannel.onNotification.mock.lastCall;
+  await act(async () => {
+    server.socket.receive('undelivered:changed');
+    listener({ title: 'Selin', body: 'İmza', target: { type: 'message', id: aMessage.id } });
+  });
+  expect(screen.queryByText('Selin: İmza')).toBeNull();
+  expect(await screen.findByText('Selin: İmza', {}, { timeout: 20_000 })).toBeOnTheScreen();
+});
+
 test("Ayarlar offers the phone's time zone, and lists the change while it waits", async () => {
   const server = await renderSignedIn(createFakeServer(), { deviceTimeZone: () => 'Asia/Baku' });
   server.answers['PATCH /me'] = () => new Promise(() => {});

@@ -30,6 +30,9 @@ export function useNotifications() {
   useEffect(() => {
     if (!pushChannel) return undefined;
 
+    const { store } = session;
+    let next = null;
+
     function show({ title, body, target: { type, ...params } }) {
       const screen = screenOfTarget[type];
       if (shows(navigator.getCurrentRoute(), screen, params)) return;
@@ -40,7 +43,18 @@ export function useNotifications() {
       toast.show(`${title}: ${body}`, { tone: 'notice', action });
     }
 
-    const subscriptions = [pushChannel.onNotification(show), pushChannel.register(session)];
+    // News must not take away a "Geri al" or an error that the user has yet to read.
+    function offer(notification) {
+      const inView = store.getState().toast;
+      next = inView && inView.tone !== 'notice' ? notification : null;
+      if (!next) show(notification);
+    }
+
+    const subscriptions = [
+      store.subscribe(() => next && offer(next)),
+      pushChannel.onNotification(offer),
+      pushChannel.register(session),
+    ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [pushChannel, session, toast, navigator]);
 }
