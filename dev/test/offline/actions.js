@@ -179,6 +179,6 @@ export const actions = {
 
   sign({ device, wanted }, _n, signature) {
     wanted.signature = signature;
-    return device.write('changeProfile', { signature });
+    return device.write('setSignature', { signature });
   },
 };

@@ -40,6 +40,23 @@ test('a tick waits behind its failed to-do, and follows the retry', async () => 
   expect((await deniz.get('/today')).todos).toMatchObject([{ id: todo.id, done: true }]);
 });
 
+test('a refused signature or automatic reply is kept, unless a later one replaces it', async () => {
+  const device = await readyDevice();
+  const refusal = { response: { status: 400, data: { error: { message: 'Olmadı' } } } };
+  await device.link.cut();
+  device.link.intercept = ({ data }) =>
+    device.link.isUp() && data?.includes('Eski') ? Promise.reject(refusal) : null;
+  await device.write('setOutOfOffice', { enabled: true, text: 'Eski' });
+  await device.write('setSignature', { signature: 'Eski' });
+  await device.write('setSignature', { signature: 'Yeni' });
+  device.link.mend();
+  await expect.poll(device.waiting).toMatchObject([{ kind: 'setOutOfOffice', error: 'Olmadı' }]);
+  expect((await deniz.get('/me')).signature).toBe('Yeni');
+
+  await device.write('setSignature', { signature: 'Eski' });
+  await expect.poll(() => device.waiting()[1]?.error).toBe('Olmadı');
+});
+
 test('deleting a mail for good does not overtake its forward', async () => {
   const attachments = [{ filename: 'teklif.txt', content: 'fiyat' }];
   const mail = await receive(turna, deniz, { subject: 'Teklif', text: 'Ekte', attachments });
@@ -78,7 +95,7 @@ test('a call that times out while the server is there costs a try, and is not of
   const device = await readyDevice();
   device.link.intercept = (config) =>
     config.method === 'patch' ? Promise.reject({ code: 'ETIMEDOUT', config }) : null;
-  await device.write('changeProfile', { signature: 'Deniz' });
+  await device.write('setSignature', { signature: 'Deniz' });
   await expect.poll(() => device.waiting()[0].failures).toBeGreaterThan(0);
   expect(device.state().connection.online).toBe(true);
 });
@@ -87,8 +104,8 @@ test('on a full disk the cache gives way to a write, and no write to another', a
   const device = await readyDevice();
   await device.link.cut();
   device.capacity = device.usedLength();
-  expect(await device.write('changeProfile', { signature: 'Sığar' })).toBe(true);
-  expect(await device.write('changeProfile', { signature: 'x'.repeat(device.capacity) })).toBe(
+  expect(await device.write('setSignature', { signature: 'Sığar' })).toBe(true);
+  expect(await device.write('setSignature', { signature: 'x'.repeat(device.capacity) })).toBe(
     false,
   );
   expect(device.state().toast.text).toMatch('yer kalmadığı');
@@ -101,7 +118,7 @@ test('on a full disk the cache gives way to a write, and no write to another', a
 test('a session that runs out offline ends, keeping only unsent work', async () => {
   const device = await readyDevice(inHours(0));
   await device.link.cut();
-  await device.write('changeProfile', { signature: 'Deniz' });
+  await device.write('setSignature', { signature: 'Deniz' });
   await expect
     .poll(() => [...device.rows.keys()].filter((key) => !key.startsWith('persist')))
     .toEqual([expect.stringMatching(/^outbox/)]);

@@ -5,10 +5,10 @@ import { Text } from './Text';
 import { commonText } from '../strings/common';
 
 /** What the user wrote stays on screen until they send it again or give it up. */
-export function FailedSave({ entry }) {
+export function FailedSave({ entry, className = '' }) {
   const { outbox } = useSession();
   return (
-    <View role="alert" className="gap-1 rounded-card bg-dangerSoft p-3.5">
+    <View role="alert" className={`gap-1 rounded-card bg-dangerSoft p-3.5 ${className}`}>
       <Text weight="semibold" tone="danger">
         {commonText.notSent}
       </Text>

@@ -34,16 +34,14 @@ function todoMark({ done, dismissed }) {
   return done ? 'Yapılacak işi tamamla' : 'Yapılacak işi yeniden aç';
 }
 
-function profileChange({ notifications, timeZone }) {
-  if (notifications) return 'Bildirim ayarını değiştir';
-  return timeZone ? 'Saat dilimini değiştir' : 'İmzayı kaydet';
-}
-
 const ANSWERS = { accepted: 'Katıl', tentative: 'Belki', declined: 'Katılmayacak' };
 
 /** For each kind of write: from its payload, what it does and, if it says, to what. */
 export const writeText = {
-  changeProfile: (changes) => [profileChange(changes), changes.signature],
+  changeProfile: ({ timeZone }) => [
+    timeZone ? 'Saat dilimini değiştir' : 'Bildirim ayarını değiştir',
+  ],
+  setSignature: ({ signature }) => ['İmzayı kaydet', signature],
   saveContact: ({ name }) => ['Kişiyi kaydet', name],
   removeContact: () => ['Kişiyi sil'],
 
@@ -55,7 +53,8 @@ export const writeText = {
   emptyFolder: () => ['Klasörü boşalt'],
   markFolderRead: () => ['Klasörü okundu say'],
   setSenderRule: ({ email }) => ['Gönderen kuralını değiştir', email],
-  setOutOfOffice: ({ enabled }) => [enabled ? 'Otomatik yanıtı aç' : 'Otomatik yanıtı kapat'],
+  setOutOfOffice: ({ enabled, text }) =>
+    enabled ? ['Otomatik yanıtı aç', text] : ['Otomatik yanıtı kapat'],
   saveDraft: ({ draft }) => ['Taslağı kaydet', subjectOf(draft)],
   sendMail: ({ draft }) => ['E-posta gönder', subjectOf(draft)],
   discardDraft: ({ draft }) => ['Taslağı sil', subjectOf(draft)],

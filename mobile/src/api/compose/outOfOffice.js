@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useWaiting, useWrite } from '../outbox/hooks';
+import { useFailed, useWaiting, useWrite } from '../outbox/hooks';
 import { useSession } from '../session/context';
 
 const KEY = ['outOfOffice'];
@@ -8,7 +8,9 @@ const PATH = '/me/out-of-office';
 export const outOfOfficeWrites = {
   setOutOfOffice: {
     topic: 'outOfOffice',
+    authored: true,
     lane: () => 'outOfOffice',
+    replacesFailed: () => true,
     send: ({ http }, setting) => http.put(PATH, setting),
     settle: ({ queryClient }, saved) => queryClient.setQueryData(KEY, saved),
   },
@@ -17,7 +19,7 @@ export const outOfOfficeWrites = {
 export const outOfOfficeQuery = ({ http }) => ({ queryKey: KEY, queryFn: () => http.get(PATH) });
 
 export function useOutOfOffice() {
-  const waiting = useWaiting('setOutOfOffice').at(-1)?.payload;
+  const waiting = useWaiting('setOutOfOffice').findLast(({ error }) => !error)?.payload;
   return useQuery({
     ...outOfOfficeQuery(useSession()),
     select: (saved) => waiting ?? saved,
@@ -25,3 +27,4 @@ export function useOutOfOffice() {
 }
 
 export const useSetOutOfOffice = () => useWrite('setOutOfOffice');
+export const useFailedOutOfOffice = () => useFailed('setOutOfOffice');

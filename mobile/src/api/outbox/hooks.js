@@ -18,3 +18,5 @@ export const useWaiting = (...kinds) =>
     (state) => selectOutbox(state).filter((entry) => kinds.includes(entry.kind)),
     shallowEqual,
   );
+
+export const useFailed = (kind) => useWaiting(kind).findLast(({ error }) => error);

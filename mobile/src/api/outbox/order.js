@@ -6,3 +6,12 @@ export function isHeld(entry, entries, { waitsFor }) {
   if (!waitsFor) return false;
   return entries.some((earlier) => earlier.order < entry.order && waitsFor(earlier, entry));
 }
+
+/** Whether one of the `entries` after this one makes it needless, should it fail. */
+export const isReplaced = (entry, entries, writes) =>
+  entries.some(
+    (later) =>
+      later.order > entry.order &&
+      sameLane(entry, later) &&
+      writes[later.kind].replacesFailed?.(later.payload),
+  );

@@ -6,7 +6,7 @@ import { commonText } from '../../strings/common';
 import { messageOf } from '../ApiError';
 import { pause } from '../pause';
 import { forgetFiles } from '../uploads/uploads';
-import { isHeld } from './order';
+import { isHeld, isReplaced } from './order';
 import { afterFailure } from './retryRules';
 
 const STORAGE_RETRY_MS = 5000;
@@ -82,8 +82,9 @@ export function startOutbox({ session, shelf, writes, waiting }) {
       return pause(waitMs);
     }
     const { authored, topic } = writes[entry.kind];
-    warn(messageOf(error));
     session.refresh(topic);
+    if (isReplaced(entry, entries(), writes)) return remove(entry.id);
+    warn(messageOf(error));
     return authored ? save({ ...entry, failures, error: messageOf(error) }) : remove(entry.id);
   }
 

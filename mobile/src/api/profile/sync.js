@@ -8,13 +8,16 @@ function takeIn({ store, refresh }, user) {
   return user;
 }
 
+const changeProfile = {
+  topic: 'profile',
+  lane: () => 'profile',
+  send: ({ http }, changes) => http.patch('/me', changes),
+  settle: takeIn,
+};
+
 export const profileWrites = {
-  changeProfile: {
-    topic: 'profile',
-    lane: () => 'profile',
-    send: ({ http }, changes) => http.patch('/me', changes),
-    settle: takeIn,
-  },
+  changeProfile,
+  setSignature: { ...changeProfile, authored: true, replacesFailed: () => true },
 };
 
 /** The store holds the profile. As a query, an answer that a write has outdated is cancelled. */

@@ -1,5 +1,25 @@
 import { uploadAdvanced, uploadEnded } from '../../store/uploads';
-import { isUnreachable } from '../ApiError';
+import { isUnreachable, unreachable } from '../ApiError';
+
+const STALL_MS = 120_000;
+
+/** For a call that may take any time while it advances. On a dead link it would never end. */
+async function unlessStalled(call) {
+  const stop = new AbortController();
+  let timer;
+  function advanced() {
+    clearTimeout(timer);
+    timer = setTimeout(() => stop.abort(), STALL_MS);
+  }
+  advanced();
+  try {
+    return await call(stop.signal, advanced);
+  } catch (error) {
+    throw stop.signal.aborted ? unreachable() : error;
+  } finally {
+    clearTimeout(timer);
+  }
+}
 
 async function upload({ http, services, store }, { id, fileName, mimeType, sizeBytes }) {
   const body = await services.keptFiles.bodyOf(id);
@@ -7,14 +27,20 @@ async function upload({ http, services, store }, { id, fileName, mimeType, sizeB
   const report = (share) => store.dispatch(uploadAdvanced({ id, share }));
   report(0);
   try {
-    await http.put(`/uploads/${id}`, body, {
-      params: { fileName, mimeType },
-      headers: { 'Content-Type': 'application/octet-stream' },
-      transformRequest: [],
-      timeout: 0,
-      // Only the server's answer makes it whole.
-      onUploadProgress: ({ loaded }) => loaded < sizeBytes && report(loaded / sizeBytes),
-    });
+    await unlessStalled((signal, advanced) =>
+      http.put(`/uploads/${id}`, body, {
+        params: { fileName, mimeType },
+        headers: { 'Content-Type': 'application/octet-stream' },
+        transformRequest: [],
+        timeout: 0,
+        signal,
+        onUploadProgress({ loaded }) {
+          advanced();
+          // Only the server's answer makes it whole.
+          if (loaded < sizeBytes) report(loaded / sizeBytes);
+        },
+      }),
+    );
     report(1);
   } catch (error) {
     store.dispatch(uploadEnded(id));

@@ -1,7 +1,8 @@
 import { formatDay } from '@turna/common/format';
 import Plane from 'lucide-react-native/icons/plane';
 import { useState } from 'react';
-import { useOutOfOffice } from '../../../api/compose/outOfOffice';
+import { useFailedOutOfOffice, useOutOfOffice } from '../../../api/compose/outOfOffice';
+import { FailedSave } from '../../../components/FailedSave';
 import { useClock } from '../../../hooks/useClock';
 import { commonText } from '../../../strings/common';
 import { outOfOfficeText } from '../../../strings/compose';
@@ -19,6 +20,7 @@ function describe({ enabled, firstDay, lastDay }, today) {
 export function OutOfOfficeSetting() {
   const { today } = useClock();
   const { data: setting, error, refetch } = useOutOfOffice();
+  const failed = useFailedOutOfOffice();
   const [editing, setEditing] = useState(false);
   const unknown = { hint: error ? commonText.loadFailed : commonText.loading };
 
@@ -30,8 +32,13 @@ export function OutOfOfficeSetting() {
         onPress={() => (setting ? setEditing(true) : refetch())}
         {...(setting ? describe(setting, today) : unknown)}
       />
+      {failed && <FailedSave entry={failed} className="mx-2 mb-2" />}
       {setting && (
-        <OutOfOfficeForm setting={setting} open={editing} onClose={() => setEditing(false)} />
+        <OutOfOfficeForm
+          setting={failed?.payload ?? setting}
+          open={editing}
+          onClose={() => setEditing(false)}
+        />
       )}
     </>
   );

@@ -2,9 +2,10 @@ import { mailLimits } from '@turna/common/limits';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useChangeProfile, useMe } from '../../../api/profile/hooks';
+import { useFailedSignature, useMe, useSetSignature } from '../../../api/profile/hooks';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { FailedSave } from '../../../components/FailedSave';
 import { Field } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
 import { GroupLabel } from '../../../components/Section';
@@ -16,13 +17,14 @@ import { settingsText } from '../../../strings/settings';
 
 export function SignatureSetting() {
   const { signature } = useMe();
-  const changeProfile = useChangeProfile();
+  const setSignature = useSetSignature();
+  const failed = useFailedSignature();
   const [editing, setEditing] = useState(false);
   // Kept outside the sheet, so that a stray tap beside it loses nothing.
   const [typed, setTyped] = useState(null);
 
   async function save() {
-    if (typed !== null && !(await changeProfile({ signature: typed.trim() }))) return;
+    if (typed !== null && !(await setSignature({ signature: typed.trim() }))) return;
     setTyped(null);
     setEditing(false);
   }
@@ -42,6 +44,7 @@ export function SignatureSetting() {
           </Text>
           <Icon as={Pencil} size={18} tone="accentText" />
         </Tap>
+        {failed && <FailedSave entry={failed} className="mx-2 mb-2" />}
       </Card>
       {editing && (
         <Sheet
