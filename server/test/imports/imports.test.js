@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { createServer } from 'node:net';
 import {
   endOfImport,
@@ -13,7 +13,8 @@ import {
 import { calendarText, utcStamp } from '@turna/dev/harness/invitations';
 import { expect, onTestFinished, test } from 'vitest';
 import { listen } from '../../src/core/listen.js';
-import { continueImport } from '../../src/services/imports/turns.js';
+import { inspectJobs } from '../../src/repositories/admin/status.js';
+import { continueImport, queueTurn } from '../../src/services/imports/turns.js';
 import { serverForThisFile } from '../support.js';
 
 const turna = await serverForThisFile();
@@ -111,6 +112,15 @@ test('a worker that takes over goes on in the middle of a later part, and the fi
   const [{ id }] = (await efe.mailIn('inbox')).flatMap(({ attachments }) => attachments);
   expect(scan.equals(await efe.get(`/attachments/${id}`))).toBe(true);
   await expect.poll(() => sql('SELECT FROM stored_files WHERE size_bytes = 8388608')).toEqual([]);
+});
+
+test('an import that has waited long for its turn is not a late job', async () => {
+  const hour = 3_600_000;
+  const { nextDueAt } = await turna.context.db.inSpace(organisation.id, async (space) => {
+    await queueTurn(space, randomUUID(), -2 * hour);
+    return inspectJobs(space);
+  });
+  expect(Date.now() - (nextDueAt ?? Date.now())).toBeLessThan(hour);
 });
 
 test('a wrong file, a wrong part and a full mailbox are named', async () => {

@@ -23,13 +23,16 @@ const MINUTES_BEFORE_RETRY = [0.5, 1, 5, 15, 60];
 
 class TurnLost extends Error {}
 
-/** An import has one waiting job at most: this moves it if it exists. */
+/**
+ * An import has one waiting job at most: this moves it if it exists. A whole company's imports wait
+ * long for each other, and only `last` jobs may do so without being reported as late.
+ */
 export const queueTurn = (space, importId, afterMs) =>
   addJob(
     space,
     'continueImport',
     { importId },
-    { key: importId, runAt: afterMs && new Date(Date.now() + afterMs) },
+    { key: importId, turn: 'last', runAt: afterMs && new Date(Date.now() + afterMs) },
   );
 
 /** Ends an import that is under way, and lets go of its password or its file. */
