@@ -66,7 +66,7 @@ test('a notification waits until an error has been read', async () => {
     listener({ title: 'Selin', body: 'İmza', target: { type: 'message', id: aMessage.id } });
   });
   expect(screen.queryByText('Selin: İmza')).toBeNull();
-  expect(await screen.findByText('Selin: İmza', {}, { timeout: 20_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('Selin: İmza')).toBeOnTheScreen();
 });
 
 test("Ayarlar offers the phone's time zone, and lists the change while it waits", async () => {
