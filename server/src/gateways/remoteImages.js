@@ -1,8 +1,11 @@
 import { mailLimits } from '@turna/common/limits';
 import axios from 'axios';
+import PQueue from 'p-queue';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 
 const MOST_REDIRECTS = 3;
+// Each image is held in memory while it comes.
+const MOST_AT_ONCE = 24;
 
 /**
  * Fetches images from the public internet, saying nothing of who asked. The agents check the address
@@ -20,7 +23,8 @@ export function createImageFetcher({ allowIPAddressList = [], timeoutMs = 10_000
     headers: { Accept: 'image/*', 'User-Agent': 'Mozilla/5.0' },
   });
 
-  return {
-    fetch: async (url) => (await client.get(url, { signal: AbortSignal.timeout(timeoutMs) })).data,
-  };
+  const turns = new PQueue({ concurrency: MOST_AT_ONCE });
+  const download = (url) => client.get(url, { signal: AbortSignal.timeout(timeoutMs) });
+
+  return { fetch: async (url) => (await turns.add(() => download(url))).data };
 }
