@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 
-export const easeTo = (value, toValue, duration) =>
+const easeTo = (value, toValue, duration) =>
   Animated.timing(value, {
     toValue,
     duration,
