@@ -41,14 +41,17 @@ service imap-login {
 }
 `;
 
-/** A private Dovecot on loopback, where any user name has a mailbox. */
-export async function startDovecot() {
+/** A private Dovecot on loopback, where any user name has a mailbox. `overrides` end its configuration. */
+export async function startDovecot(overrides = '') {
   const home = await homeFor('dovecot');
   const [port, tlsPort] = await freePorts(2);
   const { key, cert } = await makeCertificate(home);
   await mkdir(join(home, 'mail'));
   await execa`chown nobody ${home}/mail`;
-  await writeFile(join(home, 'dovecot.conf'), configuration({ home, key, cert, port, tlsPort }));
+  await writeFile(
+    join(home, 'dovecot.conf'),
+    configuration({ home, key, cert, port, tlsPort }) + overrides,
+  );
   const child = execa({ reject: false })`dovecot -F -c ${home}/dovecot.conf`;
   await untilListening(port, child);
 
