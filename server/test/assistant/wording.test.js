@@ -67,6 +67,48 @@ test.each([
   expect((await draftsFor(text, { from: { name, email: 'a@b.example' } })).short).toBe(short);
 });
 
+test.each([
+  ['Kiracıyla bir otur konuş.', 'Kiracıyla oturup konuş', 'Kiracıyla oturup konuşacağım.'],
+  ['Git kiracıyla konuş.', 'Git kiracıyla konuş', 'Mesajınızı aldım; en kısa sürede konuşacağım.'],
+  ['Ücreti artık açıklar mısınız?', 'Ücreti açıkla', 'Ücreti açıklayacağım.'],
+  ['Eski müşterimizsiniz, tonajı bildirin.', 'Tonajı bildir', 'Tonajı bildireceğim.'],
+  [
+    'Yazının imzanızla ofisimize gönderilmesini rica ederiz.',
+    '“Yazının imzanızla ofisimize gönderilmesi”',
+    'Yazının imzamla ofisinize gönderilmesini sağlayacağım.',
+  ],
+  [
+    'Please verify the account, or the listing will be closed.',
+    'Verify the account',
+    'I will verify the account.',
+  ],
+])('only the request in "%s" is reworded', async (text, todo, promise) => {
+  expect((await assess(text)).todos).toMatchObject([{ text: todo }]);
+  expect((await draftsFor(text)).short.split('\n\n')[1]).toBe(promise);
+});
+
+test('a choice is not answered with a yes, nor a confirmation with regret', async () => {
+  expect((await draftsFor('Kasaları yükleyelim mi bekletelim mi?')).short).toContain(
+    'yanıt vereceğim',
+  );
+  expect((await draftsFor('Aracınız ayrılmıştır.')).decline).toContain('bir isteğim yok');
+});
+
+test('a summary names a thing before the request that points back to it', async () => {
+  const { summary } = await assess(
+    'Mutfağı gezdik. Kayıtlar düzenliydi. Buz makinesinde koliform üredi. Filtresi değişmemiş. Bu makineyi kullanımdan kaldırmanızı istiyorum.',
+  );
+  expect(summary).toMatch(/uz makinesinde koliform üredi.*u makineyi/);
+});
+
+test.each([
+  ['Ödeme planını çıkarır mısınız? Cumaya kadar görebilirsem karar vereceğiz.', '2027-01-08'],
+  ['Takviye için olurunuzu rica ediyorum, bugün çıkarsa perşembe başlıyorlar.', '2027-01-05'],
+  ["Kredinin taksiti yarın. Talimatı saat 15.00'ten önce imzalamanız lazım.", '2027-01-06'],
+])('the due date of "%s" stands beside the request', async (text, dueDate) => {
+  expect((await assess(text)).todos).toMatchObject([{ dueDate }]);
+});
+
 test('an English order with a German footer is answered in English', async () => {
   const text =
     'Dear Deniz,\n\nPlease send us your invoice by Friday.\n\nMit freundlichen Grüßen\nHans Müller\nSitz der Gesellschaft: München. Diese E-Mail enthält vertrauliche Informationen.';

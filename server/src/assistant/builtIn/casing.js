@@ -1,9 +1,10 @@
 import { capitalise } from '@turna/common/turkish';
+import { languageOf } from '../text/language.js';
 import { isFirstName } from '../text/names.js';
 import { wordLists } from '../text/phrases.js';
 import { lowerTurkish, mapWords, wordsOf } from '../text/words.js';
 
-const { common } = wordLists('summary');
+const { common, leaning } = wordLists('summary');
 const { english } = wordLists('language');
 const { months } = wordLists('dates');
 const { alsoWords, places } = wordLists('names');
@@ -21,8 +22,9 @@ export const withCapital = (text, language) =>
 /** Text typed in capitals, as an ordinary sentence. */
 export function calmed(text) {
   if (!isShouted(text)) return text;
+  // One İ proves nothing: "ACİL INVOICE".
   const lower =
-    hasTurkishLetters(text.replaceAll('İ', '')) || !text.includes('I')
+    hasTurkishLetters(text.replace('İ', '')) || !text.includes('I')
       ? lowerTurkish
       : (word) => word.replaceAll('İ', 'I').toLowerCase();
   const calm = mapWords(text, (word, key) => {
@@ -32,11 +34,13 @@ export function calmed(text) {
   return text[0] + calm.slice(1);
 }
 
-function opensWithName([first, second], context) {
+function opensWithName(sentence, context) {
+  const [first, second] = wordsOf(sentence);
   if (!/^\p{Lu}\p{Ll}*$/u.test(first.text) || first.text === 'I') return true;
-  if (common.is(first.key) || english.is(first.key)) return false;
+  if ([common, leaning, english].some((list) => list.is(first.key))) return false;
   if (isFirstName(first.key) && !alsoWords.is(first.key)) return true;
-  if (months.is(first.key) || places.is(first.key) || /[qwx]/.test(first.key)) return true;
+  if (months.is(first.key) || places.is(first.key)) return true;
+  if (/[qwx]/.test(first.key) && languageOf(sentence, 'tr') === 'tr') return true;
   if (second && !first.mark && /^\p{Lu}\p{Ll}/u.test(second.text)) return true;
   const isMidSentence = (before) => /[\p{Ll},]/u.test(before.slice(-1));
   return context.split(` ${first.text}`).slice(0, -1).some(isMidSentence);
@@ -44,8 +48,8 @@ function opensWithName([first, second], context) {
 
 /** A sentence as the second half of another. It keeps its capital for a name, which `context` may reveal. */
 export function continued(sentence, context = '') {
-  const words = wordsOf(sentence.slice(0, 80));
-  if (words[0]?.start !== 0 || opensWithName(words, context)) return sentence;
+  const opening = sentence.slice(0, 80);
+  if (wordsOf(opening)[0]?.start !== 0 || opensWithName(opening, context)) return sentence;
   return (
     (hasTurkishLetters(sentence) ? lowerTurkish(sentence[0]) : sentence[0].toLowerCase()) +
     sentence.slice(1)

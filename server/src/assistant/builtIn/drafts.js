@@ -84,10 +84,12 @@ const actionOf = (task) =>
     ? conjugate(task.verb, '(y)AcAğIm')
     : REPLIES.tr.anyAction;
 
+/** "Benim için uygun" is no answer to "yükleyelim mi, bekleyelim mi?" */
+const isYesOrNo = ({ folded }) => proposing.isIn(folded) && !/\bm[iu]\b.* m[iu]$/.test(folded);
+
 function situationOf({ kind, tasks: [task] }, isComplaint, canPromise) {
   if (canPromise) return 'request';
-  if (task?.kind === 'question')
-    return proposing.isIn(task.clause.folded) ? 'proposal' : 'question';
+  if (task?.kind === 'question') return isYesOrNo(task.clause) ? 'proposal' : 'question';
   if (task) return consent.isIn(task.clause.folded) ? 'approval' : 'quotedRequest';
   return kind === 'trouble' && isComplaint ? 'complaint' : (SITUATIONS[kind] ?? 'information');
 }

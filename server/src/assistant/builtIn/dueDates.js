@@ -6,6 +6,8 @@ const { attending, moving, postponing } = wordLists('turkishAsks');
 const { meeting } = wordLists('priority');
 const { deadlineNoun, pointingBack } = wordLists('dates');
 
+const IF_DONE = /(?<=[a-z]{2})[aeiu]rs[ae](?:[mkn]|n[iu]z)?\b/;
+
 // "Toplantıyı cumaya al" moves something to a day, and "cumadan kalan" comes from one.
 const isObject = ({ ending, isDeadline }) =>
   !isDeadline && /^'?(s?[iu]n|[yn])?[ae]$|^'y?[iu]$|[dt][ae]n$|[iu]n$/.test(ending);
@@ -67,9 +69,15 @@ export function movesToDay({ words, verb }, from) {
 const comingDayIn = (text, from) =>
   findDays(text, from).findLast((found) => found.day >= from && !found.isImplied);
 
+/** In "bugün çıkarsa perşembe başlarlar" the day of the condition is the one that is asked for. */
+function conditionDayIn(text, from) {
+  const end = foldInPlace(text).search(IF_DONE);
+  return end > 0 ? deadlineIn(text.slice(0, end), from) : null;
+}
+
 /**
  * The mail's own words for when an ask is due, or null. They are looked for in the ask, then where
- * it points ("o güne kadar"), then in a clause nearby that states a deadline.
+ * it points ("o güne kadar"), then in a clause nearby that states a deadline or a condition.
  */
 export function dueWordsOf(ask, clauses, { receivedOn, isOnlyAsk }) {
   const wordsIn = (text, find) => {
@@ -95,6 +103,7 @@ export function dueWordsOf(ask, clauses, { receivedOn, isOnlyAsk }) {
     ask.strength === 'dated' ? [] : others.filter((clause) => isOnlyAsk || isBeside(clause));
   const isTiedToEvent =
     pointingBack.isIn(folded) || (attending.entries.includes(ask.verb) && !/yardimci/.test(folded));
+  const followsFirmAsk = (clause) => ask.strength === 'firm' && clause.index === index + 1;
   const isBareDay = (clause) =>
     clause.index === index + 1 &&
     withoutDays(clause.text, receivedOn).length < 12 &&
@@ -110,6 +119,7 @@ export function dueWordsOf(ask, clauses, { receivedOn, isOnlyAsk }) {
       near.filter((clause) => deadlineNoun.isIn(clause.folded) || isBareDay(clause)),
       deadlineIn,
     ) ??
+    firstIn(near.filter(followsFirmAsk), conditionDayIn) ??
     (isTiedToEvent ? firstIn(earlier, comingDayIn) : null) ??
     (ask.kind === 'quote' && ask.strength === 'hint' && !ask.needsDay
       ? firstIn(others, deadlineIn)

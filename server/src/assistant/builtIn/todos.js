@@ -56,7 +56,8 @@ function textOf(task, mail) {
     writer: personName(mail.from),
     isColleague: mail.sender.colleague,
   });
-  const marked = (words) => (isVerbatim(task) ? `“${words}”` : words);
+  const marked = (words) =>
+    isVerbatim(task) || grammar.keepsOwnWords?.(task) ? `“${words}”` : words;
   const text = marked(withCapital(fitted(worded, language), language));
   const items = task.clause.items.map((item) => continued(item.text));
   if (items.length > 0) return `${text}: ${items.join(', ')}`;

@@ -8,10 +8,10 @@ const SUBJECTS = /^(i|we|you|they|he|she|it|please|could|can|that)('|$)/;
 /** A clause ends at a semicolon or a dash, or before a link that brings a new subject or command. */
 export const clauseEnds = (words) =>
   [...words.keys()].filter((at) => {
-    const [{ mark }, next, second, third] = words.slice(at, at + 4);
+    const [{ key, mark }, next, second, third] = words.slice(at, at + 4);
     if (!third) return false;
     if (/^[;–—-]$/.test(mark)) return !/^\d/.test(next.key);
-    if (!LINKS.test(next.key)) return false;
+    if (!LINKS.test(next.key) || (!mark && /^(only|just)$/.test(key))) return false;
     if (next.key === 'and' && lists.verbs.is(second.key))
       return at > 2 && (lists.objectStart.is(third.key) || /^(confirm|advise)$/.test(second.key));
     return next.key === 'so'

@@ -1,16 +1,12 @@
 // An English ask, reworded as a to-do, as a line of a summary, and as an answer.
 import { tableOf, wordLists } from '../../text/phrases.js';
-import { mapWords, tidy } from '../../text/words.js';
+import { foldInPlace, mapWords, tidy } from '../../text/words.js';
 import { withoutDeadline } from '../dueDates.js';
 
-const { haste, swapped, filler } = wordLists('englishAsks');
+const { haste, swapped, filler, purpose } = wordLists('englishAsks');
 const SWAPPED = tableOf(swapped);
 
-const withoutPurpose = (words) =>
-  words.replace(
-    /,? (so that|so (we|i)|in order to|because|otherwise|failing which|as (we|i|our|the)) .*/i,
-    '',
-  );
+const withoutPurpose = (words) => tidy(words.slice(0, purpose.firstIn(foldInPlace(words))?.index));
 
 export function asTodo(ask, { receivedOn, writer }) {
   if (ask.kind === 'question') return `Answer: ${ask.words}?`;

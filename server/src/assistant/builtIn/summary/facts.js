@@ -15,6 +15,7 @@ const CLOCK = /^\d\d?[:.]\d\d\b(?![.,]\d)/;
 /** The `first` fact of a type has its full worth and each next one a `share` of the last. */
 const WORTH = {
   task: { first: 400, share: 0.9, inRow: 0 },
+  referent: { first: 150, share: 0.5, inRow: 0 },
   money: { first: 90, share: 0.45, inRow: 35 },
   opening: { first: 70, share: 0.5, inRow: 0 },
   day: { first: 65, share: 0.4, inRow: 20 },

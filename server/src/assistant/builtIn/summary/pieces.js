@@ -3,7 +3,7 @@ import { assistantLimits } from '@turna/common/limits';
 import { shorten } from '@turna/common/text';
 import { wordLists } from '../../text/phrases.js';
 import { foldInPlace, tidy } from '../../text/words.js';
-import { objectWordsOf, topicWordsOf } from '../topics.js';
+import { objectWordsOf, stemOf, topicWordsOf } from '../topics.js';
 import { endsInPast } from '../turkish/verbs.js';
 import { factsIn, rowWorthOf } from './facts.js';
 
@@ -17,6 +17,7 @@ const SHORTEST_REST = 30;
 const LONG_CLAUSE = 78;
 const LONGEST_CAPTION = 42;
 const REQUEST_IN_ROW = 120;
+const POINTS_BACK = /^(?:bu|o|soz konusu|anilan) ([a-z]{5})/;
 
 /** The text after the first of some words, if what precedes them holds no fact and no subject. */
 function after(list, text, context, telling) {
@@ -78,6 +79,7 @@ function pieceOf(clause, context) {
     row: rowWorthOf(facts) / (fills ? 2 : 1) + (standsAlone ? REQUEST_IN_ROW : 0),
     isReported: Boolean(report),
     isFiller: fills,
+    pointsBack: false,
     leans:
       clause.index > 0 &&
       Boolean(
@@ -86,11 +88,24 @@ function pieceOf(clause, context) {
   };
 }
 
+/** "Bu makineyi kaldırın" cannot be told without the clause that says which machine. */
+function linkReferent(piece, pieces) {
+  const stem = POINTS_BACK.exec(foldInPlace(piece.text))?.[1];
+  if (!stem) return;
+  const referent = pieces
+    .slice(0, pieces.indexOf(piece))
+    .findLast(({ text }) => topicWordsOf(text).some((word) => stemOf(word) === stem));
+  referent?.facts.push(['referent', stem]);
+  piece.pointsBack = Boolean(referent);
+}
+
 /** `row` is a piece's worth as the summary's first, and one that `leans` needs the clause before it. */
 export function piecesOf(clauses, context) {
   const pieces = clauses.flatMap((clause) => pieceOf(clause, context));
   const opening = pieces.find((piece) => !piece.isFiller)?.clause.sentence;
-  for (const piece of pieces)
+  for (const piece of pieces) {
     if (piece.clause.sentence === opening) piece.facts.push(['opening', piece]);
+    if (piece.task) linkReferent(piece, pieces);
+  }
   return pieces;
 }

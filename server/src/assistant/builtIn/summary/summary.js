@@ -14,6 +14,7 @@ function endMarkOf(passage) {
 }
 
 function written(passage, context) {
+  const hasCommas = passage.some((piece) => piece.text.includes(', '));
   const text = passage.reduce((sofar, piece, at) => {
     const { mark, items } = passage[at - 1]?.clause ?? {};
     if (at === 0) return piece.text;
@@ -21,10 +22,8 @@ function written(passage, context) {
       return `${sofar}${/^[,;:]?$/.test(mark) ? mark : ','} ${piece.clause.text}`;
     // "… göndermeniz isteniyor" twice over is said once, at the end.
     const shared = piece.isReported ? sofar.replace(/ (isteniyor|gerekiyor)$/, '') : sofar;
-    const separator =
-      shared !== sofar || piece.clause.sentence.isField || passage[0].clause.items.length > 0
-        ? ','
-        : ';';
+    const isList = piece.clause.sentence.isField || passage[0].clause.items.length > 0;
+    const separator = shared !== sofar || (isList && !hasCommas) ? ',' : ';';
     return `${shared}${items.length > 0 ? ':' : separator} ${continued(piece.text, context)}`;
   }, '');
   return withCapital(text, passage[0].clause.sentence.language);
@@ -51,8 +50,9 @@ function writtenSentence([first, second], context) {
 
 /** A mail list shows only a summary's first words, so the passage that tells most in them leads. */
 function pointFirst(passages) {
-  const lead = ([{ row, task, leans, clause }], at) => {
+  const lead = ([{ row, task, leans, pointsBack, clause }], at) => {
     if (at === 0) return row + OWN_ORDER_WORTH;
+    if (pointsBack) return -1;
     return leans || passages[at + 1]?.[0].leans || (!task && !clause.opensSentence) ? -1 : row;
   };
   const worths = passages.map(lead);
@@ -68,6 +68,16 @@ function themesOf(clauses) {
   return new Set(stems.filter((stem, at) => stem === stems[at + 1]));
 }
 
+/** Beside the reader's own request, one to someone else would read as the reader's too. */
+function withoutOthersRequests(clauses, tasks) {
+  if (tasks.length === 0) return clauses;
+  const others = clauses
+    .filter(({ asks }) => asks.some((ask) => ask.audience === 'other'))
+    .map(({ sentence }) => sentence)
+    .filter((sentence) => tasks.every((task) => task.clause.sentence !== sentence));
+  return clauses.filter(({ sentence }) => !others.includes(sentence));
+}
+
 /** At most two sentences, made of the clauses that tell the most in the fewest letters. */
 export function summarise(
   { clauses, tasks, addressee, priority },
@@ -81,7 +91,7 @@ export function summarise(
     receivedOn,
     isPromotion: priority === 'canWait',
   };
-  const pieces = piecesOf(clauses, context);
+  const pieces = piecesOf(withoutOthersRequests(clauses, tasks), context);
   if (pieces.length === 0) return '';
 
   const summary = inSentences(pointFirst(choosePassages(pieces)))

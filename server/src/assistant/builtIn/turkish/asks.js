@@ -2,6 +2,7 @@ import { wordLists } from '../../text/phrases.js';
 import { foldInPlace, tidy, wordsOf } from '../../text/words.js';
 import { inflectedAsks, plainCommand } from './commands.js';
 import { awaitedThing, statedNeed, thingInHand } from './statements.js';
+import { withFirstStep } from './steps.js';
 import { isPast, isSurelyFinite, verbOf } from './verbs.js';
 
 const { courtesy, inEarnest, offering, askingFrom, smallTalk, fromReader } =
@@ -26,7 +27,7 @@ function ownWords(before) {
     ({ key, mark }, at) =>
       mark === ';' || (isSurelyFinite(key) && !embedding.is(words[at + 1]?.key ?? '')),
   );
-  return tidy(before.slice(earlier?.end)).replace(STRESSED_YOU, '');
+  return withFirstStep(tidy(before.slice(earlier?.end)).replace(STRESSED_YOU, ''));
 }
 
 /**
@@ -41,11 +42,11 @@ export function asksIn(text, { isQuestion, receivedOn }) {
     return [{ kind: 'question', strength: 'hint', words: text }];
 
   const asks =
-    thingInHand(text, folded) ??
+    thingInHand(text, folded, receivedOn) ??
     inflectedAsks(text, folded) ??
     plainCommand(text, folded) ??
     awaitedThing(text, folded, receivedOn) ??
-    statedNeed(text, folded, isQuestion);
+    statedNeed(text, folded, { isQuestion, receivedOn });
   return asks.map((ask) => ({
     words: text,
     ...ask,

@@ -14,6 +14,7 @@ const OUR = new RegExp(`(?<=..[aeıiuüo])m([ıiuü])z${CASE}`);
 const THAT_I_DID = /(?<=[dt][ıiuü][ğg]|[ae]c[ae][ğg])([ıiuü])m$/;
 const THAT_WE_DID = /(?<=[dt][ıiuü])ğ[ıiuü]m[ıiuü]z$/;
 const IF_YOU = /..([ryz]|[ae]c[ae]k|m[iu]s)s[ae]n([iu]z)?$/;
+const YOU_ARE = /s[iu]n[iu]z$/;
 
 const staysAsItIs = (key) => notPossessed.is(key) || shared.is(key);
 
@@ -50,10 +51,13 @@ export const speaksOfWriter = (text) =>
       (OUR.test(word) || THAT_I_DID.test(word) || (SWAPPED.has(key) && !key.startsWith('si'))),
   );
 
-/** Whether an "if you" is left, or a "my" that no rule tells from a plain noun: kâtibim, teslim. */
+export const speaksOfReader = (text) =>
+  wordsOf(text).some(({ text: word, key }) => YOUR.test(word) && !notPossessed.is(key));
+
+/** Whether an "if you" or a "you are" is left, or a "my" that no rule tells from a plain noun: kâtibim, teslim. */
 export const mayHidePerson = (text) =>
-  wordsOf(text).some(({ text: word, key }) => {
-    if (key === 'kendi' || IF_YOU.test(key)) return true;
+  wordsOf(text).some(({ text: word, key, mark }) => {
+    if (key === 'kendi' || IF_YOU.test(key) || (mark && YOU_ARE.test(key))) return true;
     const stem = /^(.{3,}?)(?:[iu]m|m[ae]m)(?:[aeiu]|[iu]n|d[ae]n?|l[ae])?$/.exec(key)?.[1];
     return (
       stem &&

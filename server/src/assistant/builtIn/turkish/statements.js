@@ -13,18 +13,13 @@ const YOUR_ENDINGS = [/[iu]n[iu]z[iu]$/, /n[iu]z[iu]$/, /[iu]n[iu]$/, /$/];
 const FROM_SOMEONE = /[a-z]'?[dt][ae]n /;
 
 /** "Form cumaya kadar elimde olsun". */
-export function thingInHand(text, folded) {
+export function thingInHand(text, folded, receivedOn) {
   const { 0: words, index } = lists.inHand.firstIn(folded) ?? {};
-  const label = words?.endsWith('olmasi') ? 'iletilmesi' : 'bekleniyor';
-  return index
-    ? [
-        {
-          kind: 'quote',
-          strength: words.endsWith('olsun') ? 'soft' : 'dated',
-          label: text.slice(0, index) + label,
-        },
-      ]
-    : null;
+  if (!index) return null;
+  const ask = { kind: 'quote', strength: words.endsWith('olsun') ? 'soft' : 'dated' };
+  const thing = text.slice(0, index);
+  const label = thing + (words.endsWith('olmasi') ? 'iletilmesi' : 'bekleniyor');
+  return [withoutDays(thing, receivedOn) ? { ...ask, label } : ask];
 }
 
 /** The verb that an awaited thing implies, with the words before it. */
@@ -83,7 +78,7 @@ function strengthOf(folded) {
   return lists.hint.isIn(folded) ? 'hint' : null;
 }
 
-export function statedNeed(text, folded, isQuestion) {
+export function statedNeed(text, folded, { isQuestion, receivedOn }) {
   if (isQuestion || lists.question.isIn(folded))
     return lists.smallTalk.isIn(folded) ? [] : [{ kind: 'question', strength: 'hint' }];
   const strength = strengthOf(folded);
@@ -93,6 +88,8 @@ export function statedNeed(text, folded, isQuestion) {
       ? [{ kind: 'quote', strength: 'hint', needsDay: true }]
       : [];
   }
+  // "Çarşamba sabahı sizde" tells of a delivery.
+  if (folded.endsWith(' sizde') && withoutDays(text, receivedOn) === 'sizde') return [];
   const awaited =
     topicWordsOf(text).length < 3 && /\b(onay|imza|teyid|karar)[iu]?n/.exec(folded)?.[1];
   return [{ kind: 'quote', strength, action: AWAITED.get(awaited) }];

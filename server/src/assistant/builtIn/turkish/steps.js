@@ -1,8 +1,9 @@
-import { wordLists } from '../../text/phrases.js';
-import { tidy, wordsOf } from '../../text/words.js';
+import { tableOf, wordLists } from '../../text/phrases.js';
+import { foldInPlace, tidy, wordsOf } from '../../text/words.js';
 import { conjugate } from './verbs.js';
 
-const { opener, vague, notObjects } = wordLists('turkishAsks');
+const { opener, vague, notObjects, firstSteps } = wordLists('turkishAsks');
+const FIRST_STEPS = tableOf(firstSteps);
 
 const ACCUSATIVE = /...([yn][iu]|l[ae]r[iu]|[^aeiouklc][iu])$|'y?[iu]$/;
 
@@ -16,6 +17,16 @@ export function joinAsks(first, second) {
     before: tidy(`${first.before} ${step} ${opener.cutFromStart(second.before)}`),
   };
 }
+
+/** Speech sets two commands side by side: "bir otur konuş" is "oturup konuş". */
+export const withFirstStep = (before) =>
+  before.replace(
+    /(?<!\S)(?:[Bb]ir? )?(\p{Ll}+)$/u,
+    (words, last) => FIRST_STEPS.get(foldInPlace(last)) ?? words,
+  );
+
+/** "Git müşteriyle konuş" holds a command that no change to its last verb would reach. */
+export const hasLooseStep = (before) => wordsOf(before).some(({ key }) => FIRST_STEPS.has(key));
 
 export const hasOwnObject = ({ before }) =>
   wordsOf(before).some(({ key }) => ACCUSATIVE.test(key) && !notObjects.is(key));

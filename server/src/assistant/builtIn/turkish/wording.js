@@ -5,7 +5,8 @@ import { inflectName } from '../../text/suffixes.js';
 import { foldInPlace, mapWords, tidy } from '../../text/words.js';
 import { withoutDeadline } from '../dueDates.js';
 import { topicWordsOf } from '../topics.js';
-import { fromOtherSide, inOwnNotes, mayHidePerson } from './persons.js';
+import { fromOtherSide, inOwnNotes, mayHidePerson, speaksOfReader } from './persons.js';
+import { hasLooseStep } from './steps.js';
 import { conjugate } from './verbs.js';
 
 const lists = wordLists('turkishAsks');
@@ -13,6 +14,7 @@ const PLACES = tableOf(lists.writersPlaces);
 const THINGS = tableOf(lists.writersThings);
 
 const PARTICLE = /(?<!\bya|\d|\bhem) d[ae](?= |$)/g;
+const OUR_BEFORE_NAME = /\b[Bb]izim (?=\p{Lu}\p{Ll})/u;
 
 /** Drops "… olduğu için" where what is left still says what to do. */
 function withoutReason(text, fewestTopics = 2) {
@@ -37,6 +39,10 @@ const plain = (text) => lists.opener.cutFromStart(lists.politeness.cutFrom(text)
 
 const core = (ask) => plain(ask.before).replace(PARTICLE, '');
 
+/** "Yazının imzanızla gönderilmesi" has no command for a "sen" to agree with. */
+export const keepsOwnWords = (ask) =>
+  ask.kind === 'passive' && speaksOfReader(withoutReason(core(ask)));
+
 export function asTodo(ask, { receivedOn, writer, isColleague }) {
   if (ask.kind === 'question')
     return `Yanıtla: ${capitalise(lists.opener.cutFromStart(ask.words))}?`;
@@ -53,8 +59,9 @@ export function asTodo(ask, { receivedOn, writer, isColleague }) {
   const needed = withoutReason(
     lists.haste.cutFrom(withoutDeadline(core(ask), receivedOn, { verb: ask.verb })),
   );
+  if (keepsOwnWords(ask)) return `${needed} ${inflected(ask, 'mAsI')}`;
   const isWithWriter = ask.verb !== 'paylaş' && writer;
-  const named = mapWords(needed, (word, key) => {
+  const named = mapWords(needed.replace(OUR_BEFORE_NAME, ''), (word, key) => {
     if (/^(beni|bizi)$/.test(key)) return writer ? inflectName(writer, '(y)I') : 'göndereni';
     if (/^(benimle|bizimle)$/.test(key) && isWithWriter) return `${writer} ile`;
     return (
@@ -68,7 +75,7 @@ export function asTodo(ask, { receivedOn, writer, isColleague }) {
 /** Null where the mail's own words say it as well. */
 export function asReport(ask) {
   if (!ask.verb || ask.isImplied || ask.kind === 'joint' || ask.strength === 'dated') return null;
-  if (/\b(beni|benimle)\b/i.test(ask.before)) return null;
+  if (/\b(beni|benimle)\b/i.test(ask.before) || hasLooseStep(ask.before)) return null;
   const action = inflected(ask, ask.kind === 'passive' ? 'mAsI' : 'mAnIz');
   const brief = withoutReason(core(ask));
   // In "cuma gezi olduğundan sayıyı düşürün" the reason holds the day.
@@ -96,6 +103,7 @@ export function asPromise(ask, { isLate, receivedOn, ...terms }) {
 /** Null if the ask cannot safely be turned round. */
 export function asRefusal(ask, terms) {
   if (!ask.verb || mayHidePerson(withoutReason(ask.before, 0))) return null;
+  if (hasLooseStep(ask.before) || lists.writersMood.isIn(foldInPlace(core(ask)))) return null;
   const object = fromOtherSide(withoutReason(lists.haste.cutFrom(core(ask)), 0), terms).replace(
     /^önce | masan(ız)?da$/gi,
     '',
