@@ -4,6 +4,8 @@ import { toE164 } from '../phone.js';
 import { oneLine, storable } from '../text.js';
 
 const REQUIRED = 'Bu alan boş bırakılamaz';
+const BAD_DAY = 'Geçerli bir tarih girin';
+const BAD_INSTANT = 'Geçerli bir tarih ve saat girin';
 
 function turkishMessage({ code, input, origin, minimum, maximum }) {
   const unit = { string: ' karakter', array: ' öğe' }[origin] ?? '';
@@ -18,9 +20,15 @@ z.config({ customError: turkishMessage, jitless: true });
 
 export const id = z.uuid('Geçersiz kimlik').toLowerCase();
 
-export const instant = z.iso.datetime({ offset: true, error: 'Geçerli bir tarih ve saat girin' });
+// PostgreSQL has no year 0, and no offset of 16 hours or more.
+export const instant = z.iso
+  .datetime({ offset: true, error: BAD_INSTANT })
+  .refine((text) => !/^0000|[+-](1[6-9]|2\d):\d\d$/.test(text), BAD_INSTANT);
 
-export const day = z.iso.date('Geçerli bir tarih girin');
+// Room is left at both ends, so that a day counted from this one still has a year of four digits.
+export const day = z.iso
+  .date({ error: BAD_DAY, abort: true })
+  .refine((text) => text >= '1100' && text < '9900', BAD_DAY);
 
 export const email = z
   .string()

@@ -10,6 +10,8 @@ const { currency } = wordLists('summary');
 
 const SEPARATORS = /[^\p{L}\p{N}]+/gu;
 const OPENING = /(^|[\n.!?…:“"(•–-]) *$/;
+// A reference or a code so long that it had to be cut is no new number.
+const CUT_WORD = /(?<!\S)\S{40,}(?=…)/g;
 const ADDRESS = /(?<![\w.+-])[\w.+-]{1,64}@[\w.-]*\w|https?:\/\/\S*\w/g;
 
 /** Each number by its value alone, so that 21,400 is 21.400 and 09:30 is 9.30. */
@@ -92,7 +94,9 @@ export function groundOf({
 
   /** Whether every date, number, address and name in the output is the mail's. */
   function holds(output) {
-    const rest = withoutRewordedDays(foldInPlace(output));
+    const rest = withoutRewordedDays(
+      foldInPlace(output).replace(CUT_WORD, (start) => (source.includes(start) ? '' : start)),
+    );
     return (
       rest !== null &&
       numbersIn(rest).every(hasNumber) &&

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createAssistant } from '../../src/assistant/assistant.js';
 import { sentencesOf } from '../../src/assistant/text/sentences.js';
-import { assistant, mailSaying } from './builtIn.js';
+import { assess, assistant, mailSaying } from './builtIn.js';
 
 const MAIL = mailSaying('Ali Bey 6500 TL’yi ve iki belgeyi cumaya kadar bekliyor.');
 
@@ -90,4 +90,9 @@ test('the assess command answers each line with no settings, and names a line th
     drafts: [{ tone: 'short' }, { tone: 'detailed' }, { tone: 'decline' }],
   });
   expect([status, stderr]).toEqual([1, expect.stringMatching(/^Line 3: owner/)]);
+});
+
+test('a number too long for the summary is cut, and does not fail the assessment', async () => {
+  const { summary } = await assess(`Takip numarası ${'1005'.repeat(100)} olarak kaydedildi.`);
+  expect(summary).toMatch(/^Takip numarası 1005\d+…/);
 });
