@@ -87,6 +87,45 @@ test.each([
   expect((await draftsFor(text)).short.split('\n\n')[1]).toBe(promise);
 });
 
+test.each([
+  'Stokta var mı yok mu yazar mısınız',
+  'Muhasebe faturaları imzalamanızı istiyor',
+  'Senedin aslını stajyerime verin',
+])('"%s" is quoted, and not turned into a promise', async (text) => {
+  const { todos, summary } = await assess(text);
+  expect(todos[0].text).toContain(`“${text}”`);
+  expect(summary).toContain(text);
+  expect((await draftsFor(text)).short).toContain('Mesajınızı aldım;');
+});
+
+test('what may be a "your" said with sen is kept out of a report and a promise', async () => {
+  const text = 'Yeni fiyatları ekibine duyurur musun?';
+  expect((await assess(text)).summary).toBe(text);
+  expect((await draftsFor(text)).short).not.toContain('ekibine');
+});
+
+test('an order given with sen is answered with siz', async () => {
+  const { short } = await draftsFor('Senden stok listesini istiyorum, bana gönder.');
+  expect(short).toMatch(/^Merhaba \S+ (Hanım|Bey),/);
+  expect(short).not.toContain('sana');
+});
+
+test.each([
+  ['Kaşeli imzalı olarak cuma gönderin.', 'Kaşeli imzalı olarak gönder (Kira protokolü)'],
+  ['Üç bankadan kredi faizini öğren, cuma önümde olsun.', 'Üç bankadan kredi faizini öğren'],
+  [
+    'Ek sayfalar hâlâ eksik. Cumaya kadar gelse iyi olur.',
+    '“Kira protokolü” ile ilgilen: ek sayfalar hâlâ eksik',
+  ],
+  [
+    'Please amend the lease to 30 June and have it done by Friday.',
+    expect.stringContaining('Amend the lease to 30 June'),
+  ],
+])('"%s" makes one to-do that can be read alone', async (text, todo) => {
+  const { todos } = await assess(text, { subject: 'Kira protokolü' });
+  expect(todos).toMatchObject([{ text: todo, dueDate: '2027-01-08' }]);
+});
+
 test('a choice is not answered with a yes, nor a confirmation with regret', async () => {
   expect((await draftsFor('Kasaları yükleyelim mi bekletelim mi?')).short).toContain(
     'yanıt vereceğim',

@@ -2,12 +2,13 @@ import { capitalise } from '@turna/common/turkish';
 import { languageOf } from '../text/language.js';
 import { isFirstName } from '../text/names.js';
 import { wordLists } from '../text/phrases.js';
-import { lowerTurkish, mapWords, wordsOf } from '../text/words.js';
+import { foldInPlace, lowerTurkish, mapWords, wordsOf } from '../text/words.js';
 
 const { common, leaning } = wordLists('summary');
 const { english } = wordLists('language');
 const { months } = wordLists('dates');
 const { alsoWords, places } = wordLists('names');
+const { needsTurkishLetters } = wordLists('turkishAsks');
 
 const KEPT_IN_CAPITALS = /^(tl|usd|eur|kdv|sgk|iban|erp|pdf)$|\d/;
 
@@ -15,6 +16,9 @@ export const isShouted = (text) =>
   !/\p{Ll}/u.test(text) && /\p{Lu}{4} .*\p{Lu}{4}/u.test(text.slice(0, 200));
 
 export const hasTurkishLetters = (text) => /[çğıöşüÇĞİÖŞÜ]/.test(text);
+
+export const lacksTurkishLetters = (text) =>
+  !hasTurkishLetters(text) && needsTurkishLetters.isIn(foldInPlace(text));
 
 export const withCapital = (text, language) =>
   language === 'tr' ? capitalise(text) : text.charAt(0).toUpperCase() + text.slice(1);

@@ -5,14 +5,13 @@ import { wordLists } from '../text/phrases.js';
 import { asDrafts, filled, inRegister, REPLIES } from '../text/replies.js';
 import { foldInPlace, lowerTurkish } from '../text/words.js';
 import { analyse } from './analysis.js';
-import { continued, hasTurkishLetters, isShouted, withCapital } from './casing.js';
+import { continued, isShouted, lacksTurkishLetters, withCapital } from './casing.js';
 import { isVague } from './reading/tasks.js';
 import { bareSubject } from './topics.js';
 import { conjugate, verbOf } from './turkish/verbs.js';
 
 const { complaint, goodNews } = wordLists('summary');
-const { light, polite, informal, proposing, consent, needsTurkishLetters } =
-  wordLists('turkishAsks');
+const { light, polite, informal, proposing, consent } = wordLists('turkishAsks');
 
 const MOST_PROMISES = 4;
 const LONGEST_QUOTE = 160;
@@ -25,24 +24,25 @@ const SITUATIONS = {
   goodNews: 'goodNews',
 };
 
-/** "Sen" is answered with "sen". So is a colleague who calls the reader by first name alone. */
-function isOnFamiliarTerms({ owner, sender }, folded) {
-  if (informal.isIn(folded)) return true;
-  const firstName = nameWordsOf(owner?.name)[0]?.key;
-  return (
-    Boolean(sender.colleague) && !polite.isIn(folded) && folded.slice(0, 30).includes(firstName)
-  );
+/** Bey or Hanım, if the reader called the sender so in the quoted mail. */
+function earlierTitleOf({ from, quoted }) {
+  const first = nameWordsOf(personName(from))[0]?.text;
+  return first && ['Bey', 'Hanım'].find((title) => quoted.includes(`${first} ${title}`));
 }
 
+/** A boss says "sen" too, and expects "siz". So only one who asks as an equal is answered with "sen". */
+const isOnFamiliarTerms = (mail, folded) =>
+  informal.isIn(folded) && !polite.isIn(folded) && !earlierTitleOf(mail);
+
 /** Bey or Hanım where the name leaves no doubt, or where the reader has called them so before. */
-function greetingOf({ from, language, quoted }, isFamiliar) {
+function greetingOf(mail, isFamiliar) {
+  const { from, language } = mail;
   const { hello, dear } = REPLIES[language];
   const names = nameWordsOf(personName(from));
   if (names.length === 0) return hello;
   const [{ text: first, key }] = names;
   if (isFamiliar || language === 'en') return `${hello} ${first}`;
-  const title =
-    ['Bey', 'Hanım'].find((each) => quoted.includes(`${first} ${each}`)) ?? titleFor(key);
+  const title = earlierTitleOf(mail) ?? titleFor(key);
   return title
     ? `${hello} ${first} ${title}`
     : `${names.length > 1 ? dear : hello} ${personName(from)}`;
@@ -50,8 +50,7 @@ function greetingOf({ from, language, quoted }, isFamiliar) {
 
 /** The sender's words go into the reader's mouth only if they are properly spelt. */
 const isWellWritten = ({ text, language }) =>
-  !isShouted(text) &&
-  (language === 'en' || hasTurkishLetters(text) || !needsTurkishLetters.isIn(foldInPlace(text)));
+  !isShouted(text) && (language === 'en' || !lacksTurkishLetters(text));
 
 function promisesOf(tasks, mail, terms) {
   const { receivedOn, today, language } = mail;
@@ -105,9 +104,17 @@ export function drafts(mail) {
   const say = (words, blanks) => filled(inRegister(words, isFamiliar), blanks);
 
   const quotable = isWellWritten(mail)
-    ? analysis.tasks.filter((task) => task.clause.sentence.language === mail.language)
+    ? analysis.tasks.filter(
+        ({ clause: { sentence } }) =>
+          sentence.language === mail.language && isWellWritten(sentence),
+      )
     : [];
-  const turnable = quotable.filter((task) => task.clause.sentence.grammar.asRefusal(task, terms));
+  // After another promise, "onu onaylayacağım" would seem to speak of the same thing.
+  const turnable = quotable.filter(
+    (task, at) =>
+      task.clause.sentence.grammar.asRefusal(task, terms) &&
+      (at === 0 || !isVague(task) || task.clause.sentence.grammar.namesItsObject(task)),
+  );
   const refusal = turnable[0]?.clause.sentence.grammar.asRefusal(turnable[0], terms).trim();
   const quoted = quotable.find((task) => !isVague(task) && task.words.length <= LONGEST_QUOTE);
   const subject = bareSubject(mail.subject);

@@ -7,6 +7,8 @@ const { meeting } = wordLists('priority');
 const { deadlineNoun, pointingBack } = wordLists('dates');
 
 const IF_DONE = /(?<=[a-z]{2})[aeiu]rs[ae](?:[mkn]|n[iu]z)?\b/;
+// "Extend it to 30 September".
+const CHANGED_TO = /(?<!prior|up) to $/;
 
 // "Toplantıyı cumaya al" moves something to a day, and "cumadan kalan" comes from one.
 const isObject = ({ ending, isDeadline }) =>
@@ -33,7 +35,10 @@ export const withoutDays = (text, from) =>
   );
 
 function deadlineIn(text, from) {
-  const days = findDays(text, from).filter((found) => found.day >= from && !found.describes);
+  const days = findDays(text, from).filter(
+    (found) =>
+      found.day >= from && !found.describes && !CHANGED_TO.test(text.slice(0, found.phraseStart)),
+  );
   return (
     days.find((found) => found.isDeadline) ?? days.findLast((found) => !isObject(found)) ?? days[0]
   );

@@ -22,19 +22,24 @@ function fitted(text, language) {
 
 /** "Dönüş yap" or "Listeyi gönder" would mean little in a list of to-dos from many mails. */
 function needsSubject(task, subject) {
+  const { grammar, isItem } = task.clause.sentence;
   const own = topicWordsOf(task.action ?? task.before ?? task.words).map(stemOf);
   const topics = topicWordsOf(subject).map(stemOf);
   return (
     !topics.some((topic) => own.some((stem) => stem.startsWith(topic))) &&
-    (objectWordsOf(task).length < 2 || !(task.verb || task.clause.sentence.isItem))
+    (objectWordsOf(task).length < 2 ||
+      !(task.verb || isItem) ||
+      (task.kind === 'command' && !grammar.namesItsObject(task)))
   );
 }
 
 /** The clause before a bare request, if that names the thing: "Taslak ekte. Bakar mısın?" */
 function causeOf(task) {
   const [{ previous, sentence }] = task.clauses;
-  if (previous?.asks.length !== 0 || task.kind === 'question' || objectWordsOf(task).length > 1)
-    return null;
+  const onlyTells = previous?.asks.every(
+    ({ kind, strength }) => kind === 'quote' && strength === 'hint',
+  );
+  if (!onlyTells || task.kind === 'question' || objectWordsOf(task).length > 1) return null;
   const topics = topicWordsOf(previous.unaddressed).length;
   const namesThing = handingOver.isIn(previous.folded)
     ? topics > 1
@@ -51,21 +56,22 @@ function textOf(task, mail) {
   const subject = bareSubject(mail.subject);
   if (task.kind === 'unspoken' && subject)
     return `“${subject}” ile ilgilen: ${continued(opener.cutFromStart(task.words), mail.text)}`;
-  const worded = grammar.asTodo(task, {
+  const terms = {
     receivedOn: mail.receivedOn,
     writer: personName(mail.from),
     isColleague: mail.sender.colleague,
-  });
-  const marked = (words) =>
-    isVerbatim(task) || grammar.keepsOwnWords?.(task) ? `“${words}”` : words;
-  const text = marked(withCapital(fitted(worded, language), language));
+  };
+  const worded = grammar.asTodo(task, terms);
+  const isQuoted = isVerbatim(task) || grammar.keepsOwnWords?.(task, terms);
+  const line = withCapital(fitted(worded, language), language);
+  const text = isQuoted ? `“${line}”` : line;
   const items = task.clause.items.map((item) => continued(item.text));
   if (items.length > 0) return `${text}: ${items.join(', ')}`;
   if (!needsSubject(task, subject)) return text;
   if (subject && BARE_PASSIVE.test(worded))
     return `${withCapital(subject, language)}: ${continued(worded)} gerekiyor`;
   const cause = causeOf(task);
-  const withCause = cause && marked(`${withCapital(cause, language)}; ${continued(worded)}`);
+  const withCause = cause && `${text} (“${withCapital(cause, language)}”)`;
   return (
     [withCause, topicWordsOf(subject).length > 0 && `${text} (${subject})`].find(
       (longer) => longer && longer.length <= LONGEST,

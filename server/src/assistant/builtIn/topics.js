@@ -1,9 +1,11 @@
 import { wordLists } from '../text/phrases.js';
 import { foldInPlace, remembering, tidy, withoutEndMark, wordsOf } from '../text/words.js';
 import { calmed } from './casing.js';
+import { withoutDays } from './dueDates.js';
 import { verbOf } from './turkish/verbs.js';
 
 const { empty } = wordLists('language');
+const { bareWish } = wordLists('summary');
 const { vague, vagueThing, circumstanceEnd, politeness } = wordLists('turkishAsks');
 const { weekdays, months, partOfDay, afterDeadline } = wordLists('dates');
 
@@ -27,6 +29,10 @@ export function objectWordsOf({ action, before, words }) {
   const rest = circumstance ? text.slice(circumstance.index + circumstance[0].length) : text;
   return topicWordsOf(politeness.cutFrom(rest)).filter((word) => !isStep(word));
 }
+
+/** "Ay sonuna kadar gelse iyi olur" means nothing without the clause that says what. */
+export const isBareWish = (text, receivedOn) =>
+  Boolean(bareWish.opens(foldInPlace(withoutDays(text, receivedOn))));
 
 /** A word's first letters stand for it under any suffix. */
 export const stemOf = ({ base }) => base.slice(0, 5);

@@ -131,3 +131,5 @@ export const joinAsks = (first, second) => ({
 });
 
 export const hasOwnObject = ({ before }) => !/^(it|them|me know|us know|back)\b/.test(before);
+
+export const namesItsObject = ({ before }) => !/^(it|them)\b/.test(before);

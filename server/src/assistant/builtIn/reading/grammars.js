@@ -3,6 +3,7 @@ import * as englishAsks from '../english/asks.js';
 import * as englishWording from '../english/wording.js';
 import * as turkishAsks from '../turkish/asks.js';
 import { clauseEnds } from '../turkish/clauses.js';
+import { isUnturnable } from '../turkish/doubt.js';
 import * as turkishSteps from '../turkish/steps.js';
 import * as turkishWording from '../turkish/wording.js';
 
@@ -13,6 +14,7 @@ export const GRAMMARS = {
     ...turkishSteps,
     ...turkishWording,
     clauseEnds,
+    isUnturnable,
     offerCondition: wordLists('turkishAsks').offerCondition,
   },
   en: {

@@ -23,6 +23,14 @@ const onlyWantsAnswer = (ask) =>
   ask.clause.items.length === 0 &&
   (!ask.verb || answering.entries.includes(ask.verb));
 
+/** In "fiyat topla, perşembe önümde olsun" the second clause only says by when. */
+export const isOutcome = ({ kind, words, clause }) =>
+  kind === 'quote' &&
+  /s[iu]n$/.test(clause.folded) &&
+  !clause.opensSentence &&
+  clause.previous?.asks.some((ask) => ask.verb) &&
+  topicWordsOf(words.replace(/\S+$/, '')).every(({ key }) => /[dt][ae]$/.test(key));
+
 /** "Formu doldurun ve bize gönderin" is one piece of work, "formu gönderin ve faturayı ödeyin" two. */
 function joinSteps(asks, receivedOn) {
   const isDated = (ask) => withoutDays(ask.words, receivedOn).length < ask.words.trim().length - 3;
@@ -103,6 +111,7 @@ export function tasksOf({ audience, clauses }, { receivedOn, isAutomatic }) {
   const isEcho = (ask) =>
     onlyWantsAnswer(ask) ||
     ask.warns ||
+    isOutcome(ask) ||
     (isVague(ask) && isApproval(ask) && tasks.filter(isApproval).length > 1) ||
     (!ask.verb &&
       ask.strength === 'dated' &&

@@ -1,5 +1,6 @@
 import { findDays } from '../../dates/findDays.js';
 import { wordLists } from '../../text/phrases.js';
+import { isBareWish } from '../topics.js';
 import { endsInPast } from '../turkish/verbs.js';
 
 const { ownPromise, unreal, closing, ...signs } = wordLists('unspoken');
@@ -33,16 +34,17 @@ export function unspokenTask(clauses, receivedOn) {
       .map((found) => ({ ...found, clause })),
   );
   const wished = days.find(({ clause }) => unreal.isIn(clause.folded));
-  if (wished) return taskAt(wished.clause, wished);
-
   const deadline = days.find(({ isDeadline, clause }) => isDeadline || closing.isIn(clause.folded));
   const showing = (list) => open.find((clause) => list.isIn(clause.folded));
   const shown = Object.values(signs).map(showing).filter(Boolean);
+  if (wished && (shown.length === 0 || !isBareWish(wished.clause.text, receivedOn)))
+    return taskAt(wished.clause, wished);
+
   const turnsToReader = showing(signs.pleading) ?? showing(signs.readersPart);
-  if (shown.length + Number(Boolean(deadline)) < ENOUGH_SIGNS + (turnsToReader ? 0 : 1))
+  if (!wished && shown.length + Number(Boolean(deadline)) < ENOUGH_SIGNS + (turnsToReader ? 0 : 1))
     return null;
 
-  const due = deadline ?? days.at(-1);
+  const due = wished ?? deadline ?? days.at(-1);
   return taskAt(shown[0], due, {
     kind: 'unspoken',
     clauses: [...new Set([shown[0], due?.clause ?? shown[0]])],

@@ -3,7 +3,8 @@ import { assistantLimits } from '@turna/common/limits';
 import { shorten } from '@turna/common/text';
 import { wordLists } from '../../text/phrases.js';
 import { foldInPlace, tidy } from '../../text/words.js';
-import { objectWordsOf, stemOf, topicWordsOf } from '../topics.js';
+import { isOutcome } from '../reading/tasks.js';
+import { isBareWish, objectWordsOf, stemOf, topicWordsOf } from '../topics.js';
 import { endsInPast } from '../turkish/verbs.js';
 import { factsIn, rowWorthOf } from './facts.js';
 
@@ -58,10 +59,10 @@ function isFiller({ clause, text, facts }, { isPromotion, tasks }) {
   return isEmpty || asksInVain || isCaption(clause.sentence) || pleasantry.isIn(foldInPlace(text));
 }
 
-function pieceOf(clause, context) {
+function pieceOf(clause, context, mayReport) {
   const tasks = context.tasks.filter((each) => each.clauses.includes(clause));
   const [task] = tasks;
-  const report = tasks.length === 1 && clause.sentence.grammar.asReport(task);
+  const report = mayReport && tasks.length === 1 && clause.sentence.grammar.asReport(task);
   // A request of several steps is reported once, at its last.
   if (report && task.clause !== clause) return [];
   const text = shorten(withoutRunUp(report || clause.unaddressed, context, Boolean(task)), LONGEST);
@@ -69,7 +70,8 @@ function pieceOf(clause, context) {
   if (!text || (!task && isLinkOrCode)) return [];
 
   const facts = factsIn(text, context);
-  const standsAlone = task && objectWordsOf(task).length > 1;
+  const standsAlone =
+    task && objectWordsOf(task).length > 1 && (task.verb || !isBareWish(text, context.receivedOn));
   const fills = !task && isFiller({ clause, text, facts }, context);
   return {
     clause,
@@ -101,7 +103,11 @@ function linkReferent(piece, pieces) {
 
 /** `row` is a piece's worth as the summary's first, and one that `leans` needs the clause before it. */
 export function piecesOf(clauses, context) {
-  const pieces = clauses.flatMap((clause) => pieceOf(clause, context));
+  // One request quoted with "sen" would jar beside another reported with "siz".
+  const mayReport =
+    !context.tasks.some((task) => task.clause.sentence.grammar.isUnturnable?.(task)) &&
+    !clauses.some(({ asks }) => asks.some(isOutcome));
+  const pieces = clauses.flatMap((clause) => pieceOf(clause, context, mayReport));
   const opening = pieces.find((piece) => !piece.isFiller)?.clause.sentence;
   for (const piece of pieces) {
     if (piece.clause.sentence === opening) piece.facts.push(['opening', piece]);

@@ -5,12 +5,14 @@ import { choosePassages, follows, MOST_PASSAGES } from './choice.js';
 import { piecesOf } from './pieces.js';
 
 const OWN_ORDER_WORTH = 20;
+const UNMARKED_QUESTION = /(r ?m[iu]s[iu]?n([iu]z)?| m[iu] \S+l[iu]m)$/;
 
 /** English asks at a sentence's start, so the rest of it is no question alone. */
 function endMarkOf(passage) {
   const [{ clause: first }, last] = [passage[0], passage.at(-1)];
   const asks = first.opensSentence || first.sentence.language === 'tr' || last.task;
-  return last.clause.mark === '?' && !last.isReported && asks ? '?' : '.';
+  const isQuestion = last.clause.mark === '?' || UNMARKED_QUESTION.test(last.clause.folded);
+  return isQuestion && !last.isReported && asks ? '?' : '.';
 }
 
 function written(passage, context) {

@@ -38,7 +38,7 @@ export function asksIn(text, { isQuestion, receivedOn }) {
   const folded = foldInPlace(text);
   if (isOnlyPolite(folded)) return [];
   // "Hangisini seçelim?" wants an answer, not the choosing done together.
-  if (isQuestion && /[ae]l[iu]m$/.test(folded))
+  if (/[ae]l[iu]m$/.test(folded) && (isQuestion || / m[iu] /.test(folded)))
     return [{ kind: 'question', strength: 'hint', words: text }];
 
   const asks =

@@ -27,7 +27,7 @@ function verbAt(text, start, stem, anyVerb) {
 }
 
 /** "Formu doldurmanızı, faturayı da ödemenizi rica ederim" asks for two things under one ending. */
-function linkedAsks(before, last) {
+function linkedAsks(before, asking, last) {
   const asks = [];
   let from = 0;
   for (const { 0: words, 1: stem, 2: ending, index } of foldInPlace(before).matchAll(LINKED)) {
@@ -36,15 +36,13 @@ function linkedAsks(before, last) {
       ? /((?<!b)[iu]l|[aeiu]n)$/.test(stem) && verbAt(before, index, stem, true)
       : verbOf(stem);
     if (verb && isPassive === (last.kind === 'passive')) {
-      asks.push({ ...last, before: before.slice(from, index), verb });
+      const own = before.slice(from, index + stem.length + ending.length);
+      asks.push({ ...last, before: before.slice(from, index), words: own, verb });
       from = index + words.length;
     }
   }
   if (asks.length === 0) return [{ ...last, before }];
-  return [...asks, { ...last, before: before.slice(from) }].map((ask) => ({
-    ...ask,
-    words: ask.before,
-  }));
+  return [...asks, { ...last, before: before.slice(from), words: before.slice(from) + asking }];
 }
 
 /** Speech puts words after the verb: "gönderir misin raporu yarına kadar". */
@@ -106,7 +104,8 @@ export function inflectedAsks(text, folded) {
       if (quoted)
         return [{ kind: 'quote', strength: pending.isIn(folded) ? 'firm' : ask.strength }];
       const moved = inverts ? afterthought(text.slice(index + words.length)) : '';
-      return linkedAsks(before + moved, { ...ask, verb }).map(withAlternative);
+      const asking = text.slice(index, index + words.length);
+      return linkedAsks(before + moved, asking, { ...ask, verb }).map(withAlternative);
     }
   }
   return null;
@@ -114,7 +113,10 @@ export function inflectedAsks(text, folded) {
 
 export function plainCommand(text, folded) {
   const words = wordsOf(text.slice(0, folded.search(TRAILING)));
-  const verb = words.length > 0 && commandOf(words.at(-1), words.at(-2));
+  // The object may stand before a particle: "dökümünü de çıkar".
+  const places = /^d[ae]$/.test(words.at(-2)?.key) ? [-2, -3] : [-2];
+  const verb =
+    words.length > 0 && places.map((at) => commandOf(words.at(-1), words.at(at))).find(Boolean);
   if (!verb) return null;
   const before = text.slice(0, words.at(-1).start);
   return [withAlternative({ kind: 'command', strength: 'firm', verb, before })];

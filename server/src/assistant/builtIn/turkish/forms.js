@@ -92,6 +92,9 @@ export const FORMS = [
     '{verb}(y)AcAksIn(Iz)',
     '{verb}(A)(I)rsIn(Iz) artık/herhalde/değil',
   ]),
+  form('command', 'dated', ['{verb}(A)(I)rsAn(Iz) … kalmaz/durmaz/aksamaz/gecikmez/beklemez'], {
+    quoted: true,
+  }),
   form(
     'passive',
     'firm',

@@ -4,7 +4,8 @@ import { suffixAfter } from '../../text/suffixes.js';
 import { isCapitalised, mapWords, wordsOf } from '../../text/words.js';
 import { verbOf } from './verbs.js';
 
-const { swapped, familiar, notPossessed, shared, personal, nounsInIm } = wordLists('turkishAsks');
+const { swapped, familiar, notPossessed, shared, personal, nounsInIm, nounsInN, notOwners } =
+  wordLists('turkishAsks');
 const SWAPPED = tableOf(swapped);
 const FAMILIAR = tableOf(familiar);
 
@@ -15,6 +16,10 @@ const THAT_I_DID = /(?<=[dt][ıiuü][ğg]|[ae]c[ae][ğg])([ıiuü])m$/;
 const THAT_WE_DID = /(?<=[dt][ıiuü])ğ[ıiuü]m[ıiuü]z$/;
 const IF_YOU = /..([ryz]|[ae]c[ae]k|m[iu]s)s[ae]n([iu]z)?$/;
 const YOU_ARE = /s[iu]n[iu]z$/;
+
+const POSSESSED = /^(.{2,}[aeiu]n)(?:[aeiu]|d[ae](?:n|ki)?|l[ae])$/;
+const OWNER = /..[iu]n$/;
+const IN_A_CASE = /(?:[dt][ae]n|[^aeiu][dt][ae]|[yn][aeiu]|l[ae]r[aeiu]|yl[ae])$|'/;
 
 const staysAsItIs = (key) => notPossessed.is(key) || shared.is(key);
 
@@ -44,12 +49,27 @@ export const fromOtherSide = (text, { isFamiliar, isColleague }) =>
     return isFamiliar && turned !== word ? inSingular(turned) : turned;
   });
 
-export const speaksOfWriter = (text) =>
-  wordsOf(text).some(
-    ({ text: word, key }) =>
-      !notPossessed.is(key) &&
-      (OUR.test(word) || THAT_I_DID.test(word) || (SWAPPED.has(key) && !key.startsWith('si'))),
-  );
+/** With `onlyOwn`, "ofisime" and "beni" count, but "ofisimize" and "yazdığım" do not. */
+export const speaksOfWriter = (text, { onlyOwn } = {}) =>
+  wordsOf(text).some(({ text: word, key }) => {
+    if (notPossessed.is(key)) return false;
+    if (OUR.test(word) || THAT_I_DID.test(word) || key === 'bizim') return !onlyOwn;
+    return SWAPPED.has(key) && !key.startsWith('si');
+  });
+
+/** Whether a thing is someone's, with no word to say whose: "bir nüshasını", but not "staj defterini". */
+export const hasUnownedThing = (text) =>
+  wordsOf(text).some(({ key }, at, words) => {
+    const stem = POSSESSED.exec(key)?.[1];
+    if (!stem || key.includes("'") || nounsInN.is(stem)) return false;
+    const previous = words[at - 1];
+    const endsCompound =
+      previous && !previous.mark && !notOwners.is(previous.key) && !IN_A_CASE.test(previous.key);
+    return (
+      !endsCompound &&
+      !words.slice(0, at).some((word) => OWNER.test(word.key) && !notOwners.is(word.key))
+    );
+  });
 
 export const speaksOfReader = (text) =>
   wordsOf(text).some(({ text: word, key }) => YOUR.test(word) && !notPossessed.is(key));

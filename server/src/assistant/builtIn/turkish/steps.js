@@ -1,11 +1,13 @@
 import { tableOf, wordLists } from '../../text/phrases.js';
 import { foldInPlace, tidy, wordsOf } from '../../text/words.js';
+import { hasUnownedThing } from './persons.js';
 import { conjugate } from './verbs.js';
 
 const { opener, vague, notObjects, firstSteps } = wordLists('turkishAsks');
 const FIRST_STEPS = tableOf(firstSteps);
 
 const ACCUSATIVE = /...([yn][iu]|l[ae]r[iu]|[^aeiouklc][iu])$|'y?[iu]$/;
+const PRONOUN = /^(bu|su|o)n(u|lari)\b/;
 
 /** Two steps as one: "formu doldur" and "gönder" make "formu doldurup gönder". */
 export function joinAsks(first, second) {
@@ -30,3 +32,7 @@ export const hasLooseStep = (before) => wordsOf(before).some(({ key }) => FIRST_
 
 export const hasOwnObject = ({ before }) =>
   wordsOf(before).some(({ key }) => ACCUSATIVE.test(key) && !notObjects.is(key));
+
+/** Neither "kaşeli olarak gönder" nor "bir nüshasını gönder" nor "bunları gönder" says what. */
+export const namesItsObject = (ask) =>
+  hasOwnObject(ask) && !hasUnownedThing(ask.before) && !PRONOUN.test(foldInPlace(ask.before));

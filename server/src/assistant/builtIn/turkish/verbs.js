@@ -98,7 +98,9 @@ export function commandOf({ text, key, mark }, previous) {
     !previous.mark &&
     !notBeforeCommand.is(previous.key) &&
     (key === 'et' ||
-      /([aeiu]|[dt][ae]n|bugun|yarin|hemen|lutfen|kadar|acil|tekrar)$/.test(previous.key));
+      /([aeiu]|[dt][ae]n|bugun|yarin|hemen|lutfen|kadar|acil|tekrar|mesaj|mail)$/.test(
+        previous.key,
+      ));
   return followsObject ? verb : undefined;
 }
 

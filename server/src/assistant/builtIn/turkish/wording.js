@@ -5,7 +5,14 @@ import { inflectName } from '../../text/suffixes.js';
 import { foldInPlace, mapWords, tidy } from '../../text/words.js';
 import { withoutDeadline } from '../dueDates.js';
 import { topicWordsOf } from '../topics.js';
-import { fromOtherSide, inOwnNotes, mayHidePerson, speaksOfReader } from './persons.js';
+import { isUnturnable, mayBeMisread } from './doubt.js';
+import {
+  fromOtherSide,
+  inOwnNotes,
+  mayHidePerson,
+  speaksOfReader,
+  speaksOfWriter,
+} from './persons.js';
 import { hasLooseStep } from './steps.js';
 import { conjugate } from './verbs.js';
 
@@ -39,43 +46,57 @@ const plain = (text) => lists.opener.cutFromStart(lists.politeness.cutFrom(text)
 
 const core = (ask) => plain(ask.before).replace(PARTICLE, '');
 
-/** "Yazının imzanızla gönderilmesi" has no command for a "sen" to agree with. */
-export const keepsOwnWords = (ask) =>
-  ask.kind === 'passive' && speaksOfReader(withoutReason(core(ask)));
+const neededWords = (ask, receivedOn) =>
+  withoutReason(lists.haste.cutFrom(withoutDeadline(core(ask), receivedOn, { verb: ask.verb })));
 
-export function asTodo(ask, { receivedOn, writer, isColleague }) {
-  if (ask.kind === 'question')
-    return `Yanıtla: ${capitalise(lists.opener.cutFromStart(ask.words))}?`;
-  if (ask.action) return ask.action;
-  if (!ask.verb)
-    return lists.opener.cutFromStart(
-      withoutDeadline(
-        (ask.label && lists.haste.cutFrom(ask.label)) ??
-          ask.words.replace(/mekte olup,? .*/, 'mektedir'),
-        receivedOn,
-      ),
-    );
-
-  const needed = withoutReason(
-    lists.haste.cutFrom(withoutDeadline(core(ask), receivedOn, { verb: ask.verb })),
-  );
-  if (keepsOwnWords(ask)) return `${needed} ${inflected(ask, 'mAsI')}`;
+/** The words before a to-do's verb, with the writer as a third person. */
+function objectOf(ask, { receivedOn, writer, isColleague }) {
   const isWithWriter = ask.verb !== 'paylaş' && writer;
-  const named = mapWords(needed.replace(OUR_BEFORE_NAME, ''), (word, key) => {
+  const named = mapWords(neededWords(ask, receivedOn).replace(OUR_BEFORE_NAME, ''), (word, key) => {
     if (/^(beni|bizi)$/.test(key)) return writer ? inflectName(writer, '(y)I') : 'göndereni';
     if (/^(benimle|bizimle)$/.test(key) && isWithWriter) return `${writer} ile`;
     return (
       (!isColleague && PLACES.get(key)) || THINGS.get(key) || inOwnNotes(word, key, isColleague)
     );
   });
-  const object = lists.toWriter.cutFrom(named).replace(/(^|(?<![dt][ae]) )(acil|bir)$/i, '');
-  return tidy(`${object} ${inflected(ask, ask.kind === 'passive' ? 'mAsI' : '')}`);
+  return lists.toWriter.cutFrom(named).replace(/(^|(?<![dt][ae]) )(acil|bir)$/i, '');
+}
+
+/** A to-do is quoted if its grammar is in doubt, or if it would keep the writer's "I" or "you". */
+export function keepsOwnWords(ask, terms) {
+  if (!ask.verb) return false;
+  if (mayBeMisread(ask)) return true;
+  // "Yazının imzanızla gönderilmesi" has no command for a "sen" to agree with.
+  if (ask.kind === 'passive' && speaksOfReader(withoutReason(core(ask)))) return true;
+  const object = objectOf(ask, terms);
+  return (
+    speaksOfWriter(lists.shared.cutFrom(object), { onlyOwn: terms.isColleague }) ||
+    mayHidePerson(object)
+  );
+}
+
+function asQuote({ label, words, verb }, receivedOn) {
+  const said = label ? lists.haste.cutFrom(label) : words.replace(/mekte olup,? .*/, 'mektedir');
+  return lists.opener.cutFromStart(
+    withoutDeadline(verb ? withoutReason(said, 4) : said, receivedOn),
+  );
+}
+
+export function asTodo(ask, terms) {
+  if (ask.kind === 'question')
+    return `Yanıtla: ${capitalise(lists.opener.cutFromStart(ask.words))}?`;
+  if (ask.action) return ask.action;
+  const isQuoted = keepsOwnWords(ask, terms);
+  const isPassive = ask.kind === 'passive' && !mayBeMisread(ask);
+  if (!ask.verb || (isQuoted && !isPassive)) return asQuote(ask, terms.receivedOn);
+  const object = isQuoted ? neededWords(ask, terms.receivedOn) : objectOf(ask, terms);
+  return tidy(`${object} ${inflected(ask, isPassive ? 'mAsI' : '')}`);
 }
 
 /** Null where the mail's own words say it as well. */
 export function asReport(ask) {
   if (!ask.verb || ask.isImplied || ask.kind === 'joint' || ask.strength === 'dated') return null;
-  if (/\b(beni|benimle)\b/i.test(ask.before) || hasLooseStep(ask.before)) return null;
+  if (isUnturnable(ask) || hasLooseStep(ask.before)) return null;
   const action = inflected(ask, ask.kind === 'passive' ? 'mAsI' : 'mAnIz');
   const brief = withoutReason(core(ask));
   // In "cuma gezi olduğundan sayıyı düşürün" the reason holds the day.
@@ -84,6 +105,7 @@ export function asReport(ask) {
     /(^| )(bana|bize|tarafımıza|tarafıma)(?= |$)/i,
     '',
   );
+  if (speaksOfWriter(object, { onlyOwn: true }) || mayHidePerson(object)) return null;
   return tidy(
     `${object} ${action} ${ask.obliges || ask.verb === 'iste' ? 'gerekiyor' : 'isteniyor'}`,
   );
@@ -102,7 +124,7 @@ export function asPromise(ask, { isLate, receivedOn, ...terms }) {
 
 /** Null if the ask cannot safely be turned round. */
 export function asRefusal(ask, terms) {
-  if (!ask.verb || mayHidePerson(withoutReason(ask.before, 0))) return null;
+  if (!ask.verb || isUnturnable(ask) || mayHidePerson(withoutReason(ask.before, 0))) return null;
   if (hasLooseStep(ask.before) || lists.writersMood.isIn(foldInPlace(core(ask)))) return null;
   const object = fromOtherSide(withoutReason(lists.haste.cutFrom(core(ask)), 0), terms).replace(
     /^önce | masan(ız)?da$/gi,
