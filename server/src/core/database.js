@@ -1,8 +1,11 @@
 import pg from 'pg';
 import { unavailable } from './errors.js';
+import { transactionOn } from './transaction.js';
 
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
+const READ_ONLY = 'READ ONLY';
+const READ_WRITE = '';
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -49,7 +52,9 @@ export function queriesOn(client) {
 
 /** `onCommitted` hears what each transaction announced, once it has been committed. */
 export function openDatabase({ url, log, onCommitted }) {
-  const pool = openPool(url, log, { max: 16, options: '-c jit=off' });
+  const pool = openPool(url, log, { max: 16, options: '-c jit=off', pipeline: true });
+  // An organisation's row never changes, so work can start while its existence is being checked.
+  const seenOrganisations = new Map();
 
   async function connect() {
     try {
@@ -60,51 +65,67 @@ export function openDatabase({ url, log, onCommitted }) {
     }
   }
 
-  async function transact(orgId, work) {
+  async function enter(client, orgId, access) {
+    const [, entered] = await client.query(`
+      BEGIN ${access};
+      SELECT id, name, mail_domain AS "mailDomain",
+             set_config('search_path', storage_space_id, true) AS "storageSpaceId"
+        FROM registry.organisations WHERE id = ${pg.escapeLiteral(orgId)}`);
+    const [organisation] = entered.rows;
+    if (!organisation) {
+      seenOrganisations.delete(orgId);
+      throw new UnknownOrganisation();
+    }
+    seenOrganisations.set(orgId, organisation);
+    return organisation;
+  }
+
+  async function transact(orgId, access, work) {
     const client = await connect();
+    const entering = enter(client, orgId, access);
+    const transaction = transactionOn(client, entering);
     const events = [];
+    // `atHand` never leaves this process. It spares the relay here from reading the rows back.
+    const announce = (type, ids, atHand) => void events.push([{ type, orgId, ...ids }, atHand]);
     let result;
     try {
-      const [, entered] = await client.query(`
-        BEGIN;
-        SELECT id, name, mail_domain AS "mailDomain",
-               set_config('search_path', storage_space_id, true) AS "storageSpaceId"
-          FROM registry.organisations WHERE id = ${pg.escapeLiteral(orgId)}`);
-      const [organisation] = entered.rows;
-      if (!organisation) throw new UnknownOrganisation();
-      // `atHand` never leaves this process. It spares the relay here from reading the rows back.
-      const announce = (type, ids, atHand) => void events.push([{ type, orgId, ...ids }, atHand]);
-      result = await work({ ...queriesOn(client), organisation, announce });
-      const { command } = await client.query('COMMIT');
-      // PostgreSQL answers a COMMIT with ROLLBACK when the work swallowed a failed query.
-      if (command !== 'COMMIT') throw new Error('The transaction had already failed');
+      const organisation = seenOrganisations.get(orgId) ?? (await entering);
+      result = await work({ ...queriesOn(transaction), organisation, announce });
+      await entering;
     } catch (error) {
-      await client.query('ROLLBACK').catch(() => {});
+      await transaction.rollBack();
+      await entering;
       throw error;
-    } finally {
-      client.release();
     }
+    if (access === READ_ONLY) transaction.leave();
+    else await transaction.commit();
     for (const [event, atHand] of events) onCommitted(event, atHand);
     return result;
   }
+
+  const spaceFor = (access) => async (orgId, work) => {
+    for (let tries = 1; ; tries += 1) {
+      try {
+        return await transact(orgId, access, work);
+      } catch (error) {
+        if (error.code !== DEADLOCK || tries === DEADLOCK_TRIES) throw error;
+      }
+    }
+  };
 
   return {
     /** Single statements on the tables that all organisations share. */
     registry: queriesOn(pool),
 
     /**
-     * The one way to an organisation's tables: runs `work(space)` in a transaction that sees only them.
+     * The way to an organisation's tables: runs `work(space)` in a transaction that sees only them.
      * `work` runs again after a deadlock, so it must do nothing outside the database.
+     * Statements that it starts together travel together, and run in the order they were started.
      */
-    async inSpace(orgId, work) {
-      for (let tries = 1; ; tries += 1) {
-        try {
-          return await transact(orgId, work);
-        } catch (error) {
-          if (error.code !== DEADLOCK || tries === DEADLOCK_TRIES) throw error;
-        }
-      }
-    },
+    inSpace: spaceFor(READ_WRITE),
+
+    /** The same for work that neither writes nor locks, and so need not wait for a commit. */
+    readSpace: spaceFor(READ_ONLY),
 
     pool,
     close: () => pool.end(),

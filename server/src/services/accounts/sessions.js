@@ -10,7 +10,7 @@ import {
   revokeSessions,
 } from '../../repositories/accounts/sessions.js';
 import { profileOf } from './profile.js';
-import { inTokenSpace } from './tokenSpace.js';
+import { readTokenSpace } from './tokenSpace.js';
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -41,7 +41,7 @@ export async function startSession(space, userId, device) {
 
 /** The actor behind a session token: who is asking, and in which organisation. */
 export const authenticate = (context, token) =>
-  inTokenSpace(context, token, sessionEnded, async (space, tokenHash) => {
+  readTokenSpace(context, token, sessionEnded, async (space, tokenHash) => {
     const session = await findSession(space, tokenHash);
     if (!session || session.ended) throw sessionEnded(session?.ended);
     const { id, userId, createdAt, email, displayName, role, timeZone } = session;

@@ -13,14 +13,14 @@ export const announceTyping = ({ db }, actor, { channelId, parentId = null }) =>
   });
 
 export const readAudience = ({ db }, { orgId, channelId }) =>
-  db.inSpace(orgId, (space) => listActiveMemberIds(space, channelId));
+  db.readSpace(orgId, (space) => listActiveMemberIds(space, channelId));
 
 export const readCounter = ({ db }, { orgId, channelId }) =>
-  db.inSpace(orgId, (space) => readChannelChangeNo(space, channelId));
+  db.readSpace(orgId, (space) => readChannelChangeNo(space, channelId));
 
 /** Members are read after the messages, so that nobody gets what was written once they were out. */
 export const readNews = ({ db }, { orgId, channelId }, since) =>
-  db.inSpace(orgId, async (space) => ({
+  db.readSpace(orgId, async (space) => ({
     messages: await listChatChanges(space, channelId, { since }),
     memberIds: await listActiveMemberIds(space, channelId),
   }));

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { withoutTag } from '@turna/common/addresses';
 import { gatewayVerdict } from '../../formats/authenticationResults.js';
 import { listMailboxesBehind } from '../../repositories/mail/mailboxes.js';
+import { findOutOfOffice } from '../../repositories/mail/outOfOffice.js';
 import { organisationOf } from '../accounts/organisations.js';
 import { queueCalendarMail } from '../calendar/incomingMail.js';
 import { withNewFiles } from '../storedFiles.js';
@@ -16,7 +17,7 @@ export async function findRecipient(context, address) {
   const email = withoutTag(address.toLowerCase());
   const organisation = await organisationOf(context, email);
   if (!organisation) return undefined;
-  const mailboxes = await context.db.inSpace(organisation.id, (space) =>
+  const mailboxes = await context.db.readSpace(organisation.id, (space) =>
     listMailboxesBehind(space, email),
   );
   if (mailboxes.length === 0) return undefined;
@@ -27,13 +28,17 @@ export async function findRecipient(context, address) {
 
 /** Resolves to false when the mailbox already has this mail. */
 async function fileInMailbox(space, userId, mail) {
-  const placement = await placementOf(space, userId, mail);
+  // Read before the mailbox is locked, since every other delivery to it waits from then on.
+  const [placement, outOfOffice] = await Promise.all([
+    placementOf(space, userId, mail),
+    findOutOfOffice(space, userId),
+  ]);
   const message = { ...mail, ...placement, id: randomUUID(), userId, state: 'received' };
   if (!(await storeMessage(space, message))) return false;
   // Junk sets nothing off: no to-do, alert, event or automatic reply.
   if (message.folderKind === 'junk') return true;
   await queueCalendarMail(space, message);
-  await answerIfAway(space, userId, mail);
+  await answerIfAway(space, userId, mail, outOfOffice);
   return true;
 }
 

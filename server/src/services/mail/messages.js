@@ -29,21 +29,18 @@ export const noSuchMessage = () => notFound('İleti bulunamadı');
 
 // The counter is read before the rows: a change in between is then listed again later, never missed.
 export const listMessages = ({ db }, actor, { folderId, priority, limit, cursor }) =>
-  db.inSpace(actor.orgId, async (space) => {
-    await requireFolder(space, actor.userId, folderId);
-    const changeNo = await readChangeNo(space, actor.userId);
+  db.readSpace(actor.orgId, async (space) => {
     const before = readCursor(cursor, position);
-    const rows = await listMessagesInFolder(space, {
-      folderId,
-      priority,
-      before,
-      limit: limit + 1,
-    });
+    const [, changeNo, rows] = await Promise.all([
+      requireFolder(space, actor.userId, folderId),
+      readChangeNo(space, actor.userId),
+      listMessagesInFolder(space, { folderId, priority, before, limit: limit + 1 }),
+    ]);
     return { ...toPage(rows, limit, (row) => [row.receivedAt, row.id]), changeNo };
   });
 
 export const listChanges = ({ db }, actor, { since }) =>
-  db.inSpace(actor.orgId, async (space) => {
+  db.readSpace(actor.orgId, async (space) => {
     const changeNo = await readChangeNo(space, actor.userId);
     const range = { since, limit: MOST_CHANGES + 1 };
     const items = await listMessagesChangedSince(space, actor.userId, range);
@@ -56,7 +53,7 @@ export const listChanges = ({ db }, actor, { since }) =>
   });
 
 export async function readMessageRow({ db }, actor, messageId) {
-  const row = await db.inSpace(actor.orgId, (space) =>
+  const row = await db.readSpace(actor.orgId, (space) =>
     findMessageRow(space, actor.userId, messageId),
   );
   if (!row) throw noSuchMessage();
@@ -64,25 +61,25 @@ export async function readMessageRow({ db }, actor, messageId) {
 }
 
 /** Reading a message does not mark it read. It does give a failed summary another try. */
-export const readMessage = ({ db }, actor, messageId) =>
-  db.inSpace(actor.orgId, async (space) => {
-    const message = await findMessage(space, actor.userId, messageId);
-    if (!message) throw noSuchMessage();
-    await hurryAssessment(space, message);
-    return message;
-  });
+export async function readMessage({ db }, { orgId, userId }, messageId) {
+  const message = await db.readSpace(orgId, (space) => findMessage(space, userId, messageId));
+  if (!message) throw noSuchMessage();
+  if (message.aiStatus !== 'done')
+    await db.inSpace(orgId, (space) => hurryAssessment(space, message));
+  return message;
+}
 
 /** For keeping on a device: nothing is marked or tried again. Ask anew for any that are left out. */
 export async function listBodies({ db }, actor, { ids }) {
   return wholeList(
-    await db.inSpace(actor.orgId, (space) =>
+    await db.readSpace(actor.orgId, (space) =>
       listWholeMessages(space, actor.userId, ids, BODY_BYTES_AT_ONCE),
     ),
   );
 }
 
 export const listConversation = ({ db }, actor, messageId) =>
-  db.inSpace(actor.orgId, async (space) => {
+  db.readSpace(actor.orgId, async (space) => {
     const message = await findMessageRow(space, actor.userId, messageId);
     if (!message) throw noSuchMessage();
     const ids = await listThreadIds(space, message, mailboxLimits.conversationRows);
@@ -91,7 +88,7 @@ export const listConversation = ({ db }, actor, messageId) =>
   });
 
 export async function readAttachment({ db, gateways }, actor, attachmentId) {
-  const attachment = await db.inSpace(
+  const attachment = await db.readSpace(
     actor.orgId,
     async (space) =>
       (await findAttachment(space, actor.userId, attachmentId)) ??

@@ -18,7 +18,7 @@ export async function searchMessages({ db }, actor, { q, limit, cursor, ...filte
   const tsquery = [typed, anyPerson && `(${anyPerson})`].filter(Boolean).join('&');
   const search = { ...filters, tsquery, before: readCursor(cursor, position), limit: limit + 1 };
 
-  return db.inSpace(actor.orgId, async (space) => {
+  return db.readSpace(actor.orgId, async (space) => {
     if (filters.folderId) await requireFolder(space, actor.userId, filters.folderId);
     const matches = await findMatches(space, actor.userId, search);
     const { items, nextCursor } = toPage(matches, limit, (row) => [row.receivedAt, row.id]);

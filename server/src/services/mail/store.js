@@ -60,8 +60,13 @@ async function threadKeyFor(space, { id, userId, internetId, referenceIds }) {
 export async function storeMessage(space, given) {
   const message = withDefaults(given);
   const { id, userId, attachments } = message;
-  message.changeNo = await beginMailboxChange(space, userId);
-  if (await isSpent(space, message)) return false;
+  const lexemes = lexemesOf(searchableText(message));
+  const [changeNo, spent] = await Promise.all([
+    beginMailboxChange(space, userId),
+    isSpent(space, message),
+  ]);
+  if (spent) return false;
+  message.changeNo = changeNo;
   message.threadKey ??= await threadKeyFor(space, message);
   const saved = await upsertMessage(space, message);
   if (!saved) return false;
@@ -69,13 +74,15 @@ export async function storeMessage(space, given) {
 
   const { former } = saved;
   const formerKeys = former && [former.rawKey, ...(await deleteMessageContent(space, id))];
-  await insertMessageBody(space, message);
-  await insertWords(space, message, lexemesOf(searchableText(message)));
-  if (attachments.length > 0) await insertAttachments(space, id, attachments);
-  await addUsedBytes(space, userId, message.sizeBytes - (former?.sizeBytes ?? 0));
+  await Promise.all([
+    insertMessageBody(space, message),
+    insertWords(space, message, lexemes),
+    attachments.length > 0 && insertAttachments(space, id, attachments),
+    addUsedBytes(space, userId, message.sizeBytes - (former?.sizeBytes ?? 0)),
+    handToAssistant(space, message),
+  ]);
   const isDropped = (key) => !attachments.some((file) => file.storageKey === key);
   if (former) await releaseFiles(space, formerKeys.filter(isDropped));
-  await handToAssistant(space, message);
   return true;
 }
 

@@ -64,14 +64,16 @@ const announce = (space, mail, summary) =>
  * Running it twice changes nothing.
  */
 export async function assessMessage(context, { orgId, messageId }, options) {
-  const mail = await context.db.inSpace(orgId, (space) => findMailForAssistant(space, messageId));
+  const mail = await context.db.readSpace(orgId, (space) => findMailForAssistant(space, messageId));
   if (mail?.aiStatus !== 'pending') return undefined;
   const { todos, failure, ...assessment } = await askAssistant(context, mail, options);
 
   await context.db.inSpace(orgId, async (space) => {
     const changeNo = await beginMailboxChange(space, mail.userId);
-    const saved = await saveAssessment(space, messageId, { ...assessment, changeNo });
-    await noteOutcome(space, 'assistant', failure);
+    const [saved] = await Promise.all([
+      saveAssessment(space, messageId, { ...assessment, changeNo }),
+      noteOutcome(space, 'assistant', failure),
+    ]);
     if (!saved || raisesNothing(mail, saved)) return;
     if (todos.length > 0) await addFoundTodos(space, mail, todos);
     hint(space, 'today', [mail.userId]);

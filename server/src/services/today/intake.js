@@ -1,19 +1,16 @@
 import { addJob } from '../../repositories/jobs.js';
 import { insertCorrespondents } from '../../repositories/today/correspondents.js';
 
-async function takeReceived(space, message) {
-  const { id: messageId, userId, origin, receivedAt: seenAt } = message;
+async function noteSender(space, { userId, from, origin, folderKind, authentication, receivedAt }) {
   // Junk and forgeries must not make their senders familiar.
-  if (
-    origin !== 'colleague' &&
-    message.folderKind !== 'junk' &&
-    message.authentication !== 'fail'
-  ) {
-    await insertCorrespondents(space, userId, [message.from], { writtenTo: false, seenAt });
-  }
+  if (origin === 'colleague' || folderKind === 'junk' || authentication === 'fail') return;
+  await insertCorrespondents(space, userId, [from], { writtenTo: false, seenAt: receivedAt });
+}
+
+async function queueReading(space, { id: messageId, origin, aiStatus }) {
   if (origin === 'smtp') {
     await addJob(space, 'screenMessage', { messageId });
-  } else if (message.aiStatus === 'pending') {
+  } else if (aiStatus === 'pending') {
     const turn = origin === 'import' ? 'last' : 'usual';
     await addJob(space, 'assessMessage', { messageId }, { turn });
   }
@@ -26,6 +23,7 @@ async function takeSent(space, { id: messageId, userId, origin, to, cc, bcc, rec
 
 /** Notes whom a newly stored mail is from or to, and queues the assistant's work on it. */
 export async function handToAssistant(space, message) {
-  if (message.state === 'received') await takeReceived(space, message);
+  if (message.state === 'received')
+    await Promise.all([noteSender(space, message), queueReading(space, message)]);
   if (['queued', 'sent'].includes(message.state)) await takeSent(space, message);
 }

@@ -30,9 +30,8 @@ const isFromPerson = (returnPath, { headers, authentication }) =>
   authentication !== 'fail';
 
 /** Answers a mail that has just arrived, if its reader is away. */
-export async function answerIfAway(space, userId, mail) {
-  const setting = mail.returnPath && (await findOutOfOffice(space, userId));
-  if (!setting?.enabled) return;
+export async function answerIfAway(space, userId, mail, setting) {
+  if (!mail.returnPath || !setting?.enabled) return;
   const { displayName, emails, timeZone } = await findAddressee(space, userId);
   if (!isAway(setting, dayOf(Date.now(), timeZone))) return;
 
