@@ -36,6 +36,8 @@ export function createClient(url, token) {
         forceNew: true,
       });
       socket.once('connect', () => resolve(socket)).once('connect_error', reject);
+      // A server that dies in the middle of the handshake causes no connect_error.
+      socket.once('disconnect', (reason) => reject(new Error(reason)));
     });
 
   /** Sends a file ahead of its message, and gives the answer as `call` does. */
