@@ -117,3 +117,13 @@ test.each([
 ])('whether the sent mail %j awaits an answer', (text, awaits) => {
   expect(assistant.asksQuestion(text)).toBe(awaits);
 });
+
+test.each([
+  ['Fiyat teklifinizi perşembeye kadar alabilir miyiz?', 'Fiyat teklifini ilet'],
+  [
+    'Sertifika cumaya kadar portala yüklenmediği takdirde siparişler durur.',
+    '“Sertifika portala yüklenmediği takdirde siparişler durur”',
+  ],
+])('"%s" keeps its sense and grammar as a to-do', async (sentence, text) => {
+  expect((await assess(sentence)).todos).toMatchObject([{ text }]);
+});

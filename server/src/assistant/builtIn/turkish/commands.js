@@ -15,6 +15,7 @@ const ALTERNATIVE = asWholeWords(
   `([a-z]+?)(?:${VERBAL_NOUN}|y?[iu]n(?:[iu]z)?),? (?:veya|ya da|yahut)`,
 );
 const SPANS_ANOTHER = new RegExp(`^m[ae]\\S+ .*${VERBAL_NOUN} `);
+const READERS = /n[iu]z[iu]\b|\bs(iz|en)den\b/;
 const TRAILING = new RegExp(`(?:,? ${afterCommand.pattern}){0,4}(?: \\([^()]*\\))?$`);
 
 /** The verb whose stem a pattern cut off, one letter too early where the stem ends in a vowel or y. */
@@ -101,6 +102,8 @@ export function inflectedAsks(text, folded) {
       // "Görürseniz" only supposes.
       if (verb === 'gör' && ask.strength === 'dated') continue;
       if (ask.kind === 'joint' && folded.startsWith(' diye', index + words.length)) continue;
+      // "Teklifinizi alabilir miyiz?" awaits the reader's thing; nobody is asked to take it.
+      if (ask.kind === 'joint' && words.startsWith('alabilir') && READERS.test(folded)) continue;
       if (quoted)
         return [{ kind: 'quote', strength: pending.isIn(folded) ? 'firm' : ask.strength }];
       const moved = inverts ? afterthought(text.slice(index + words.length)) : '';

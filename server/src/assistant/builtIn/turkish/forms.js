@@ -147,7 +147,13 @@ export const FORMS = [
     ['{verb}mAdIğInIz takdirde', '{verb}mAmAnIz halinde/durumunda', '{verb}mAzsAn(Iz)'],
     { warns: true },
   ),
-  form('passive', 'dated', ['{passive}mAdIğI takdirde', '{passive}mAmAsI halinde/durumunda'], {
+  // The subject of "belge yüklenmediği takdirde" lacks the ending that "belgenin yüklenmesi" needs.
+  form('passive', 'dated', ['{passive}mAdIğI takdirde'], {
+    anyVerb: true,
+    warns: true,
+    quoted: true,
+  }),
+  form('passive', 'dated', ['{passive}mAmAsI halinde/durumunda'], {
     anyVerb: true,
     warns: true,
   }),

@@ -127,7 +127,7 @@ export function asRefusal(ask, terms) {
   if (!ask.verb || isUnturnable(ask) || mayHidePerson(withoutReason(ask.before, 0))) return null;
   if (hasLooseStep(ask.before) || lists.writersMood.isIn(foldInPlace(core(ask)))) return null;
   const object = fromOtherSide(withoutReason(lists.haste.cutFrom(core(ask)), 0), terms).replace(
-    /^önce | masan(ız)?da$/gi,
+    /^önce | masan(ız)?da$|(?<![dt][ae]) bir$/gi,
     '',
   );
   if (ask.kind === 'command') return `${object} ${inflected(ask, '(y)AmAyAcAğIm')}`;
