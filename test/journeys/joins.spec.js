@@ -197,7 +197,7 @@ test('one search covers mail, chat, events and people, also without a server', a
   team,
   receive,
 }) => {
-  await receive({ subject: 'Işıklı tabela', text: 'Montaj bitti.' });
+  const mail = await receive({ subject: 'Işıklı tabela', text: 'Montaj bitti.' });
   await ayse.say(team, 'Depoda ışıklar yanmıyor');
   await plan(deniz, 'Işık ölçümü', ayse.email);
   await deniz.post('/contacts', { name: 'Cem Işık', emails: ['cem@isik.example'], phones: [] });
@@ -228,6 +228,7 @@ test('one search covers mail, chat, events and people, also without a server', a
   await app.getByRole('searchbox').fill('ISIK');
   await expectAll();
 
+  await expect.poll(async () => String(await storedKeys(app))).toContain(mail.id);
   await loseServer(context);
   await app.reload();
   await expect(shown(app, 'Yalnızca bu cihazdakiler arandı')).toBeVisible();

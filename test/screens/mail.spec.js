@@ -22,7 +22,7 @@ test('a list that is loading, failed and empty', async ({ page, demo, enterAs, s
   await Promise.all(held.map((route) => route.fulfill({ status: 500 })));
   await shoot('mail-failed', shown(page, 'Yüklenemedi'), PHONES);
   await page.unrouteAll();
-  await button(page, 'Tekrar dene').click();
+  await page.reload();
   await shoot('mail-empty', shown(page, 'Bu klasör boş'));
 });
 
