@@ -38,7 +38,7 @@ function DraftCard({ draft: { tone, body }, inRow, onPress }) {
         <Icon as={ChevronRight} size={16} tone="textMuted" />
       </View>
       <Text size={inRow ? 'caption' : 'secondary'} tone="textSoft" lines={inRow ? 3 : 6}>
-        {oneLine(body)}
+        {body.replace(/\n+/g, '\n')}
       </Text>
     </Tap>
   );
