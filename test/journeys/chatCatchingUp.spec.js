@@ -37,11 +37,13 @@ test('after time offline, all that was missed is there once, in order and rightl
   app,
   context,
   ayse,
+  deniz,
   team,
 }) => {
   const [first, wrong] = await sayAll(ayse, team, ['Başlıyoruz', 'Yanlış oldu']);
   await open(app, team);
   await expect(message(app, 'Yanlış oldu')).toBeVisible();
+  await expect.poll(() => deniz.get(`/channels/${team.id}`)).toMatchObject({ unreadCount: 0 });
   await button(app, 'Geri').click();
   await expect(button(app, /^operasyon, Ayşe/)).toBeVisible();
   const regain = await loseServer(context);
@@ -95,6 +97,7 @@ test('after a restart or a lost socket, the view starts at what is really unread
   await app.route('**/channels', (route) => lists.push(route), { times: 1 });
   await open(app, team);
   await expect(app.getByRole('article').first()).toBeVisible();
+  await expect.poll(() => lists.length).toBe(1);
   await lists[0].continue();
   await expectNewFrom('Sefer 30.');
 
