@@ -42,6 +42,8 @@ export function FollowingList({ ref, start, endless, fromBottom, onFollowing, ..
   }
 
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    // In a browser, a list that was just replaced reports the end of its scroll, with no size.
+    if (layoutMeasurement.height === 0) return;
     const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
     if (below <= layoutMeasurement.height * NEAR_END) setFollowing(true);
     else if (contentOffset.y < lastOffset.current) setFollowing(false);
