@@ -1,8 +1,9 @@
+import { REFUSED } from '@turna/dev/harness/doors/calls/shapes';
+import { callerOf, callsByDoor, doors } from '@turna/dev/harness/doors/doors';
+import { closedGateways, createWorld, INTERNAL, PRIVATE } from '@turna/dev/harness/doors/world';
 import { expect, test } from 'vitest';
 import { serverForThisFile } from '../support.js';
-import { REFUSED } from './calls/shapes.js';
-import { callerOf, callsByDoor, doors } from './doors.js';
-import { closedGateways, createWorld, INTERNAL, PRIVATE, untilJobsAreDone } from './world.js';
+import { untilJobsAreDone } from './jobs.js';
 
 const SERVED = [200, 201, 204];
 const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;

@@ -1,10 +1,11 @@
+import { callerOf, doors } from '@turna/dev/harness/doors/doors';
+import { closedGateways, createWorld } from '@turna/dev/harness/doors/world';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { serverForThisFile } from '../support.js';
-import { callerOf, doors } from './doors.js';
 import { fieldsAt, hostileValue } from './hostile.js';
+import { untilJobsAreDone } from './jobs.js';
 import { sized } from './size.js';
-import { closedGateways, createWorld, untilJobsAreDone } from './world.js';
 
 const TRIES_PER_FIELD = sized(3, 50);
 // Fewer than one user may write in a minute.

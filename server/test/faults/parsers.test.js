@@ -1,15 +1,16 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { adminLimits, calendarLimits, contactLimits } from '@turna/common/limits';
+import { formWith } from '@turna/dev/harness/doors/calls/shapes';
+import { samples } from '@turna/dev/harness/doors/samples';
+import { closedGateways } from '@turna/dev/harness/doors/world';
 import { importMbox, oldMail } from '@turna/dev/harness/imports';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { serverForThisFile } from '../support.js';
-import { formWith } from './calls/shapes.js';
 import { damaged } from './hostile.js';
-import { samples } from './samples.js';
+import { untilJobsAreDone } from './jobs.js';
 import { sized } from './size.js';
-import { closedGateways, untilJobsAreDone } from './world.js';
 
 const TRIES = sized(6, 300);
 

@@ -1,9 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { chatter } from '@turna/dev/harness/chat';
-import { calendarMail } from '@turna/dev/harness/invitations';
-import { stripedPng } from '@turna/dev/harness/png';
-import { expect } from 'vitest';
-import { ImapFailure } from '../../src/gateways/imap.js';
+import { ImapFailure } from '@turna/server/gateways/imap';
+import { chatter } from '../chat.js';
+import { calendarMail } from '../invitations.js';
+import { stripedPng } from '../png.js';
 
 /** In all that only the owner and their partner may see. */
 export const PRIVATE = 'gizlisir';
@@ -106,13 +105,4 @@ export async function createWorld(turna) {
     Object.keys(make).map((kind) => [kind, async (how) => (await make[kind](how)).id]),
   );
   return { turna, company, owner, partner, make, idOf };
-}
-
-/** A job that failed counts as not done. */
-export function untilJobsAreDone({ context }) {
-  const open = () =>
-    context.db.registry.values(
-      'SELECT task_identifier FROM graphile_worker.jobs WHERE run_at <= now() OR last_error IS NOT NULL',
-    );
-  return expect.poll(open, { interval: 10 }).toEqual([]);
 }

@@ -1,5 +1,5 @@
-import { routes } from '../../src/api/routes/index.js';
-import { socketEvents } from '../../src/realtime/events.js';
+import { routes } from '@turna/server/api/routes/index';
+import { socketEvents } from '@turna/server/realtime/events';
 import { accountCalls } from './calls/accounts.js';
 import { adminCalls } from './calls/admin.js';
 import { chatCalls } from './calls/chat.js';

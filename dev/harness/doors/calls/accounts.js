@@ -1,5 +1,5 @@
-import { lastCodeFor, tokenIn } from '@turna/dev/harness/company';
 import { TOTP } from 'otpauth';
+import { lastCodeFor, tokenIn } from '../../company.js';
 import { unique } from '../world.js';
 import { own } from './shapes.js';
 

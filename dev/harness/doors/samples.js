@@ -1,5 +1,5 @@
-import { mboxOf, oldMail } from '@turna/dev/harness/imports';
-import { calendarText } from '@turna/dev/harness/invitations';
+import { mboxOf, oldMail } from '../imports.js';
+import { calendarText } from '../invitations.js';
 
 const MEETING = {
   UID: 'sayim@mavikil.example',
