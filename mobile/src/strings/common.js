@@ -17,6 +17,7 @@ export const commonText = {
   wentWrong: 'Bir sorun oluştu. Lütfen tekrar deneyin.',
   deviceFull: 'Cihazda yer kalmadığı için kaydedilemedi',
   fileNotAdded: 'Dosya eklenemedi. Okunamıyor ya da cihazda yer kalmamış olabilir.',
+  dropHere: 'Eklemek için bırakın',
   clearSearch: 'Aramayı temizle',
   noResults: 'Sonuç bulunamadı',
   copied: 'Kopyalandı',

@@ -32,7 +32,6 @@ export const composeText = {
   wrongAddress: (address) => `“${address}” geçerli bir e-posta adresi değil`,
   file: 'Dosya',
   photo: 'Fotoğraf',
-  dropHere: 'Eklemek için bırakın',
   totalSize: 'Eklerin toplam boyutu',
   uploading: (share) => `Yükleniyor %${Math.floor(share * 100)}`,
   overLimit: 'Sınırı aşıyor',

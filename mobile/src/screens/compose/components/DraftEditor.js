@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { AttachmentDrop } from '../../../components/DropTarget';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { Span } from '../../../components/Text';
@@ -14,7 +15,6 @@ import { AttachmentBar } from './AttachmentBar';
 import { DraftBody } from './DraftBody';
 import { DraftHead } from './DraftHead';
 import { DraftNotice } from './DraftNotice';
-import { DropTarget } from './DropTarget';
 
 const SAVED_NOTE = (
   <>
@@ -81,7 +81,7 @@ export function DraftEditor({ initial, saved, tone }) {
           />
         </View>
       </ScrollView>
-      <DropTarget onAttach={attach} />
+      <AttachmentDrop onAttach={attach} />
       {discarding && (
         <ConfirmSheet
           title={composeText.discardQuestion}
