@@ -13,3 +13,6 @@ export function shorten(text, length) {
   const kept = text.slice(0, lastSpace > length / 2 ? lastSpace : length - 1);
   return `${storable(kept).replace(/[,;:]$/, '')}…`;
 }
+
+/** Orders days, instants, ids and addresses. On a phone, `localeCompare` builds a collator for each call. */
+export const compareCodes = (left, right) => Number(left > right) - Number(left < right);

@@ -3,7 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { contactChanges } from '@turna/common/schemas/contacts';
 import { compareTurkish } from '@turna/common/turkish';
 import fc from 'fast-check';
-import { withChanges } from '../src/api/contacts/book';
+import { withChanges } from '../src/api/contacts/effects';
 import { createFakeServer } from './support/fakeServer';
 import { press, renderSignedIn } from './support/renderApp';
 

@@ -1,17 +1,22 @@
 import { holidaysQuery, nearEventsQuery } from './calendar/queries';
 import { calendarWrites } from './calendar/writes';
-import { channelsQuery, followChat } from './chat/live';
+import { followChat } from './chat/live';
+import { channelsQuery } from './chat/queries';
 import { chatWrites } from './chat/writes';
 import { outOfOfficeQuery, outOfOfficeWrites } from './compose/outOfOffice';
 import { composeWrites, followUndelivered } from './compose/writes';
-import { bookQuery, contactWrites, groupsQuery } from './contacts/sync';
-import { directoryQuery } from './directory/hooks';
+import { bookQuery, groupsQuery } from './contacts/queries';
+import { contactWrites } from './contacts/writes';
+import { directoryQuery } from './directory/queries';
 import { fetchMailAhead } from './mail/fetchAhead';
 import { foldersQuery } from './mail/queries';
 import { senderRulesQuery, senderRuleWrites } from './mail/senderRules';
 import { mailWrites } from './mail/writes';
-import { profileQuery, profileWrites } from './profile/sync';
-import { followMailForToday, todayQuery, todayWrites } from './today/writes';
+import { profileQuery } from './profile/queries';
+import { profileWrites } from './profile/writes';
+import { followMailForToday } from './today/live';
+import { todayQuery } from './today/queries';
+import { todayWrites } from './today/writes';
 
 /**
  * Every kind of write that the outbox can carry. A write is:

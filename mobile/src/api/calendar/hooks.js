@@ -5,12 +5,12 @@ import { useWaiting, useWrite } from '../outbox/hooks';
 import { postFile } from '../postFile';
 import { useMe } from '../profile/hooks';
 import { useSession } from '../session/context';
-import { concerns, eventChanges, withWrites } from './changes';
+import { concerns, eventEffects, withWrites } from './effects';
 import { fetchRange, holidaysQuery, nearEventsQuery, nearRange } from './queries';
 
 const NO_HOLIDAYS = [];
 
-const useEventWrites = () => useWaiting(...Object.keys(eventChanges));
+const useEventWrites = () => useWaiting(...Object.keys(eventEffects));
 
 function useEventQuery(options) {
   const waiting = useEventWrites();

@@ -1,6 +1,6 @@
 import { unlessGone } from '../ApiError';
 import { sameLane } from '../outbox/order';
-import { withWrites } from './changes';
+import { withWrites } from './effects';
 
 const CALLS = {
   // `event` is how it should look; `changes` is what the server is told.

@@ -5,7 +5,7 @@ import { selectOnline } from '../../store/connection';
 import { useWaiting, useWrite } from '../outbox/hooks';
 import { useMe } from '../profile/hooks';
 import { useSession } from '../session/context';
-import { channelsQuery } from './live';
+import { channelsQuery } from './queries';
 import { channelEffects, withWaitingChannels } from './waitingChannels';
 import { MESSAGE_WRITES } from './waitingMessages';
 

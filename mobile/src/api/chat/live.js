@@ -3,15 +3,6 @@ import { chatKeys } from './keys';
 
 export const NEW_MESSAGE_EVENTS = ['message:new', 'thread:reply'];
 
-/** Live events keep the list current only while the connection that it was `listedOn` lasts. */
-export const channelsQuery = ({ http, socket }) => ({
-  queryKey: chatKeys.channels,
-  async queryFn() {
-    const listedOn = socket.id ?? null;
-    return (await http.get('/channels')).items.map((channel) => ({ ...channel, listedOn }));
-  },
-});
-
 /** The channel's row once the message is in, or nothing if only the server can tell. */
 function channelAfter(channel, message, myId) {
   const { id, parentId, authorId, position, changeNo, text, deleted, editedAt } = message;

@@ -3,10 +3,11 @@ import { searchableText } from '@turna/common/chat/rules';
 import { listLimits } from '@turna/common/limits';
 import { searchFilter } from '@turna/common/search/hits';
 import { lexemesOf } from '@turna/common/search/lexemes';
+import { compareCodes } from '@turna/common/text';
 import { askOrElse } from '../askOrElse';
 import { useSession } from '../session/context';
 import { chatKeys } from './keys';
-import { channelsQuery } from './live';
+import { channelsQuery } from './queries';
 import { syncHistory } from './syncHistory';
 
 async function keptMessages({ http, queryClient }, scopes) {
@@ -36,7 +37,7 @@ async function searchDevice(session, typed) {
   const matches = searchFilter(typed);
   const items = [...messages, ...replies]
     .filter((message) => !message.deleted && matches(lexemesOf(searchableText(message))))
-    .sort((left, right) => right.createdAt.localeCompare(left.createdAt));
+    .sort((left, right) => compareCodes(right.createdAt, left.createdAt));
   return { items: items.slice(0, listLimits.largestPage), nextCursor: null };
 }
 

@@ -6,7 +6,7 @@ import { toastShown } from '../../store/toast';
 import { composeText } from '../../strings/compose';
 import { useWaiting } from '../outbox/hooks';
 import { useSession } from '../session/context';
-import { draftQuery } from './keptDrafts';
+import { draftQuery } from './queries';
 import { DRAFT_WRITES, stateOf } from './unsentRows';
 
 const entriesOf = (store, id) =>
@@ -25,9 +25,9 @@ function editable({ id, from, to, cc, bcc, subject, bodyText, signature, attachm
  * It is `gone` once the server has taken it for sending.
  */
 export function useDraft(id, { enabled }) {
-  const { http } = useSession();
+  const session = useSession();
   const entry = useWaiting(...DRAFT_WRITES).findLast(({ payload }) => payload.draft.id === id);
-  const query = useQuery({ ...draftQuery(http, id), enabled: enabled && !entry });
+  const query = useQuery({ ...draftQuery(session, id), enabled: enabled && !entry });
   const saved = query.data;
   const draft = useMemo(() => entry?.payload.draft ?? (saved && editable(saved)), [entry, saved]);
 
@@ -61,13 +61,13 @@ export function useWriteDraft() {
 
 /** Sends a failed mail again, as it is. */
 export function useResend() {
-  const { http, queryClient, store } = useSession();
+  const session = useSession();
   const write = useWriteDraft();
   return async (id) => {
-    const waiting = entriesOf(store, id).at(-1)?.payload.draft;
+    const waiting = entriesOf(session.store, id).at(-1)?.payload.draft;
     await write(
       'sendMail',
-      waiting ?? editable(await queryClient.fetchQuery(draftQuery(http, id))),
+      waiting ?? editable(await session.queryClient.fetchQuery(draftQuery(session, id))),
     );
   };
 }

@@ -5,7 +5,6 @@ import { unlessGone } from '../ApiError';
 import { mailKeys } from '../mail/keys';
 import { withMessages } from '../mail/listRules';
 import { forgetFiles, withUploads } from '../uploads/uploads';
-import { draftKey } from './keptDrafts';
 
 const contentOf = ({ attachments, ...content }) => ({
   ...content,
@@ -29,7 +28,7 @@ function settleDraft({ queryClient }, saved) {
   if (!saved) return;
   const { bodyText, signature, original, undelivered, sentOtherwise, ...row } = saved;
   showInLists(queryClient, row);
-  queryClient.setQueryData(draftKey(saved.id), saved);
+  queryClient.setQueryData(mailKeys.draft(saved.id), saved);
 }
 
 async function sendOrKeep(http, draft, spareId) {

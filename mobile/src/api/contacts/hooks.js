@@ -5,8 +5,8 @@ import { useDirectory } from '../directory/hooks';
 import { useWaiting } from '../outbox/hooks';
 import { useMe } from '../profile/hooks';
 import { useSession } from '../session/context';
-import { withWaiting } from './book';
-import { bookQuery, groupsQuery } from './sync';
+import { withWaiting } from './effects';
+import { bookQuery, groupsQuery } from './queries';
 
 const NO_GROUPS = [];
 

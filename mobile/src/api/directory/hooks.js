@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSession } from '../session/context';
+import { directoryQuery } from './queries';
 
 function withLookup({ items }) {
   const people = items.map((colleague) => ({ ...colleague, name: colleague.displayName }));
@@ -8,11 +9,6 @@ function withLookup({ items }) {
     byId: new Map(people.map((person) => [person.id, person])),
   };
 }
-
-export const directoryQuery = ({ http }) => ({
-  queryKey: ['directory'],
-  queryFn: () => http.get('/directory'),
-});
 
 /** Its data is `{ active, byId }`. Each colleague is also an Address; `byId` knows those who have left, too. */
 export function useDirectory() {

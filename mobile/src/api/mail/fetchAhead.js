@@ -1,7 +1,7 @@
 // Keeps the newest messages of every folder on the device, with their bodies, and no others' bodies.
 import { isUnsent } from '@turna/common/folders';
 import { mailboxLimits } from '@turna/common/limits';
-import { keepDrafts } from '../compose/keptDrafts';
+import { keepDrafts } from '../compose/queries';
 import { pause } from '../pause';
 import { bodyKeyOf, keepBody, listBodyKeys } from './keptBodies';
 import { mailKeys } from './keys';

@@ -4,6 +4,7 @@ export const mailKeys = {
   list: (filter) => ['mail', 'list', filter],
   rows: ['mail', 'row'],
   row: (id) => ['mail', 'row', id],
+  draft: (id) => ['mail', 'draft', id],
   conversations: ['mail', 'conversation'],
   conversation: (id) => ['mail', 'conversation', id],
   searches: ['mail', 'search'],

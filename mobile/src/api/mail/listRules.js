@@ -1,7 +1,7 @@
-export const newestFirst = (left, right) => {
-  const [a, b] = [left.receivedAt + left.id, right.receivedAt + right.id];
-  return Number(a < b) - Number(a > b);
-};
+import { compareCodes } from '@turna/common/text';
+
+export const newestFirst = (left, right) =>
+  compareCodes(right.receivedAt, left.receivedAt) || compareCodes(right.id, left.id);
 
 export const belongsIn = ({ folderId, priority }, message) =>
   message.folderId === folderId && (!priority || message.priority === priority);

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { compareCodes } from '@turna/common/text';
 import { useCallback } from 'react';
 import { useWaiting, useWrite } from '../outbox/hooks';
 import { useSession } from '../session/context';
@@ -8,7 +9,7 @@ const queryKey = ['senderRules'];
 const withRule = (rules, changed) =>
   [...rules.filter(({ email }) => email !== changed.email), changed]
     .filter(({ rule }) => rule)
-    .sort((left, right) => left.email.localeCompare(right.email));
+    .sort((left, right) => compareCodes(left.email, right.email));
 
 export const senderRulesQuery = ({ http }) => ({
   queryKey,

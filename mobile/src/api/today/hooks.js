@@ -1,17 +1,17 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { mailKeys } from '../mail/keys';
 import { useWaiting, useWrite } from '../outbox/hooks';
 import { useSession } from '../session/context';
-import { effectOf, todayKey, todayQuery } from './writes';
+import { todayEffects } from './effects';
+import { todayKey, todayQuery } from './queries';
 
 export function useToday() {
-  const waiting = useWaiting(...Object.keys(effectOf));
+  const waiting = useWaiting(...Object.keys(todayEffects));
   return useQuery({
     ...todayQuery(useSession()),
     select: useCallback(
       (today) =>
-        waiting.reduce((shown, { kind, payload }) => effectOf[kind](shown, payload), today),
+        waiting.reduce((shown, { kind, payload }) => todayEffects[kind](shown, payload), today),
       [waiting],
     ),
   });
@@ -55,10 +55,4 @@ export function useWarnings({ id, warnings = [] }) {
   const write = useWrite('verifyMessage');
   const verified = useWaiting('verifyMessage').some(({ payload }) => payload.id === id);
   return { warnings: verified ? [] : warnings, verify: () => write({ id }) };
-}
-
-/** Fetching a message again is what has the server retry its summary. */
-export function useRetrySummary(id) {
-  const { queryClient } = useSession();
-  return () => queryClient.refetchQueries({ queryKey: mailKeys.body(id) });
 }

@@ -1,45 +1,12 @@
 import { mailKeys } from '../mail/keys';
 import { sameLane } from '../outbox/order';
-
-export const todayKey = ['today'];
-
-export const todayQuery = ({ http }) => ({ queryKey: todayKey, queryFn: () => http.get('/today') });
-
-const NO_DATE = '9999';
-const byDueDate = (left, right) =>
-  (left.dueDate ?? NO_DATE).localeCompare(right.dueDate ?? NO_DATE);
-const newestFirst = (left, right) => right.receivedAt.localeCompare(left.receivedAt);
-
-const without = (items, id) => items.filter((item) => item.id !== id);
-const including = (items, item) =>
-  items.some(({ id }) => id === item.id) ? items : [...items, item];
-
-// Payloads carry the whole row, so that "Geri al" can put it back while offline.
-function withTodo(today, { todo, changes }) {
-  const todos = including(today.todos, todo)
-    .map((listed) => (listed.id === todo.id ? { ...listed, ...changes } : listed))
-    .filter((listed) => !listed.dismissed);
-  return { ...today, todos: todos.sort(byDueDate) };
-}
-
-const withDismissal = (today, { list, mail, dismissed }) => ({
-  ...today,
-  [list]: [...without(today[list], mail.id), ...(dismissed ? [] : [mail])].sort(newestFirst),
-});
-
-/** What each kind of write does to Bugün, both while it waits and once it is sent. */
-export const effectOf = {
-  addTodo: withTodo,
-  editTodo: withTodo,
-  markTodo: withTodo,
-  dismissFromToday: withDismissal,
-  verifyMessage: (today, { id }) => ({ ...today, alerts: without(today.alerts, id) }),
-};
+import { todayEffects } from './effects';
+import { todayKey } from './queries';
 
 const settling =
   (kind) =>
   ({ queryClient }, _answer, payload) =>
-    queryClient.setQueryData(todayKey, (today) => today && effectOf[kind](today, payload));
+    queryClient.setQueryData(todayKey, (today) => today && todayEffects[kind](today, payload));
 
 const todoWrite = (kind) => ({
   topic: 'today',
@@ -75,8 +42,3 @@ export const todayWrites = {
     },
   },
 };
-
-/** Answering, archiving or reprioritising a mail changes Bugün too. */
-export function followMailForToday({ socket, refresh }) {
-  socket.on('mail:changed', () => refresh('today'));
-}

@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
-import { useRetrySummary } from '../../../api/today/hooks';
+import { useRetrySummary } from '../../../api/mail/hooks';
 import { TextButton } from '../../../components/Button';
 import { AssistantCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -10,7 +10,7 @@ import { commonText } from '../../../strings/common';
 import { messageText } from '../../../strings/mail';
 
 export function MessageSummary({ message: { id, aiStatus, aiSummary } }) {
-  const retry = useRetrySummary(id);
+  const retry = useRetrySummary();
   if (aiStatus === 'done' && !aiSummary) return null;
   return (
     <AssistantCard role="region" aria-label={messageText.summary} className="gap-1">
@@ -31,7 +31,7 @@ export function MessageSummary({ message: { id, aiStatus, aiSummary } }) {
           <Text size="secondary" tone="textMuted" className="shrink">
             {messageText.summaryFailed}
           </Text>
-          <TextButton title={commonText.retry} onPress={retry} />
+          <TextButton title={commonText.retry} onPress={() => retry({ id })} />
         </View>
       )}
     </AssistantCard>

@@ -21,7 +21,7 @@ function itemsFor(event, scope) {
   return shown.map((one) => ({ ...event, ...one, series: one.occurrence && detailsOf(event) }));
 }
 
-export const eventChanges = {
+export const eventEffects = {
   saveEvent({ scope, items }, { event, changes }) {
     if ('start' in changes || 'repeat' in changes)
       return [...items.filter((item) => !concerns(item, event)), ...itemsFor(event, scope)].sort(
@@ -49,6 +49,6 @@ export const eventChanges = {
 
 export const withWrites = (cached, entries) =>
   entries.reduce(
-    (shown, { kind, payload }) => ({ ...shown, items: eventChanges[kind](shown, payload) }),
+    (shown, { kind, payload }) => ({ ...shown, items: eventEffects[kind](shown, payload) }),
     cached,
   );

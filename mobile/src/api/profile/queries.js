@@ -1,6 +1,6 @@
 import { profileLoaded } from '../../store/account';
 
-function takeIn({ store, refresh }, user) {
+export function takeInProfile({ store, refresh }, user) {
   const moved = store.getState().account.user?.timeZone !== user.timeZone;
   store.dispatch(profileLoaded(user));
   // The server cuts days by the user's zone.
@@ -8,21 +8,9 @@ function takeIn({ store, refresh }, user) {
   return user;
 }
 
-const changeProfile = {
-  topic: 'profile',
-  lane: () => 'profile',
-  send: ({ http }, changes) => http.patch('/me', changes),
-  settle: takeIn,
-};
-
-export const profileWrites = {
-  changeProfile,
-  setSignature: { ...changeProfile, authored: true, replacesFailed: () => true },
-};
-
 /** The store holds the profile. As a query, an answer that a write has outdated is cancelled. */
 export const profileQuery = (session) => ({
   queryKey: ['profile'],
-  queryFn: async ({ signal }) => takeIn(session, await session.http.get('/me', { signal })),
+  queryFn: async ({ signal }) => takeInProfile(session, await session.http.get('/me', { signal })),
   meta: { transient: true },
 });

@@ -1,0 +1,4 @@
+export const directoryQuery = ({ http }) => ({
+  queryKey: ['directory'],
+  queryFn: () => http.get('/directory'),
+});

@@ -1,0 +1,4 @@
+/** Answering, archiving or reprioritising a mail changes Bugün too. */
+export function followMailForToday({ socket, refresh }) {
+  socket.on('mail:changed', () => refresh('today'));
+}
