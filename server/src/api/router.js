@@ -14,9 +14,11 @@ const BODY_LIMITS = { public: '16kb', user: '4mb', admin: '4mb' };
  *   method, path, summary
  *   access                 'public', 'admin', or by default 'user'
  *   params, query, body    zod schemas for what it takes
+ *   upload                 `formFile(…)` or `rawFile(…)`, if it takes a file
  *   gives                  the schema of its answer, or 'download'
  *   status                 by default 200, or 204 if it gives nothing
- *   handle(context, { actor, params, query, body, request })
+ *   refuses                for the API's description: its own refusals, by status
+ *   handle(context, { actor, params, query, body, file, request })
  */
 export function createRouter(context, routes) {
   const router = express.Router();
@@ -40,6 +42,7 @@ export function createRouter(context, routes) {
     for (const part of ['params', 'query', 'body']) {
       if (route[part]) input[part] = validated(route[part], request[part] ?? {});
     }
+    if (route.upload) input.file = await route.upload.read(request);
     const result = await route.handle(context, input);
     if (route.gives === 'download') await sendDownload(response, result);
     else if (route.gives) response.status(route.status ?? 200).json(result);

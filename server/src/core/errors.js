@@ -26,10 +26,17 @@ export class ServerStopping extends Error {
 export const invalid = (field, message) =>
   new Refusal(400, 'invalid', message, { fields: { [field]: message } });
 
+export const forbidden = (message) => new Refusal(403, 'forbidden', message);
+
 export const notFound = (message = 'Aradığınız kayıt bulunamadı') =>
   new Refusal(404, 'notFound', message);
 
 export const conflict = (message) => new Refusal(409, 'conflict', message);
+
+/** The caller chose an id for a new thing, and something else has it. */
+export const idTaken = () => conflict('Bu kimlik başka bir kayda ait');
+
+export const tooLarge = (message) => new Refusal(413, 'tooLarge', message);
 
 export const tooOften = (
   waitMs,

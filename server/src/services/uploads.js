@@ -1,6 +1,5 @@
-import { formatSize } from '@turna/common/format';
 import { uploadLimits } from '@turna/common/limits';
-import { conflict, invalid, Refusal } from '../core/errors.js';
+import { idTaken, invalid, tooLarge } from '../core/errors.js';
 import { describeFile } from '../formats/fileNames.js';
 import {
   deleteOldUploads,
@@ -11,17 +10,12 @@ import {
 } from '../repositories/uploads.js';
 import { releaseFiles, withNewFiles } from './storedFiles.js';
 
-const tooLarge = (message) => new Refusal(413, 'tooLarge', message);
-
-async function requireRoom({ db }, actor, sizeBytes) {
-  if (sizeBytes > uploadLimits.fileBytes)
-    throw tooLarge(`Bir dosya en fazla ${formatSize(uploadLimits.fileBytes)} olabilir`);
-  return db.inSpace(actor.orgId, async (space) => {
+const requireRoom = ({ db }, actor, sizeBytes) =>
+  db.inSpace(actor.orgId, async (space) => {
     if ((await sumUploadedBytes(space, actor.userId)) + sizeBytes > uploadLimits.unclaimedBytes)
       throw tooLarge('Gönderilmeyi bekleyen çok fazla dosyanız var. Daha sonra tekrar deneyin.');
     return space.organisation;
   });
-}
 
 /** Streams `content` to the file store. Sending an id again keeps the first file. */
 export async function receiveUpload(
@@ -37,7 +31,7 @@ export async function receiveUpload(
       if (!(await insertUpload(space, actor.userId, given)))
         await releaseFiles(space, [file.storageKey]);
       const upload = await findUpload(space, actor.userId, id);
-      if (!upload) throw conflict('Bu kimlik başka bir dosyaya ait');
+      if (!upload) throw idTaken();
       return upload;
     });
   } catch (error) {

@@ -21,6 +21,7 @@ export const authRoutes = [
     access: 'public',
     body: activationLink,
     gives: activationOffer,
+    refuses: { 400: '`linkExpired`' },
     handle: (context, { body }) => describeActivation(context, body),
   },
   {
@@ -30,6 +31,7 @@ export const authRoutes = [
     access: 'public',
     body: activation,
     gives: activationOffer.pick({ email: true }),
+    refuses: { 400: '`linkExpired`' },
     handle: (context, { body }) => activate(context, body),
   },
   {
@@ -39,6 +41,13 @@ export const authRoutes = [
     access: 'public',
     body: credentials,
     gives: challenge,
+    refuses: {
+      401: '`wrongCredentials`',
+      403: '`disabled`',
+      423: '`locked`: five wrong codes',
+      429: 'Too many wrong passwords or unused codes',
+      503: '`codeNotSent`',
+    },
     handle: (context, { body, request }) => signIn(context, body, request.ip),
   },
   {
@@ -48,6 +57,12 @@ export const authRoutes = [
     access: 'public',
     body: codeRequest,
     gives: challenge,
+    refuses: {
+      401: '`challengeExpired`: sign in again',
+      423: '`locked`: five wrong codes',
+      429: 'Too soon, or too many unused codes',
+      503: '`codeNotSent`',
+    },
     handle: (context, { body }) => resendCode(context, body),
   },
   {
@@ -57,6 +72,11 @@ export const authRoutes = [
     access: 'public',
     body: codeAnswer,
     gives: session,
+    refuses: {
+      400: '`wrongCode` or `codeExpired`',
+      401: '`challengeExpired`: sign in again',
+      423: '`locked`: five wrong codes',
+    },
     handle: (context, { body, request }) => verifyCode(context, body, request.get('User-Agent')),
   },
   {

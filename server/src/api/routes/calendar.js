@@ -8,7 +8,7 @@ import { addOfferedEvents, readInvitation } from '../../services/calendar/incomi
 import { changeEvent, createEvent, deleteEvent } from '../../services/calendar/organising.js';
 import { listEvents, readEvent, readHolidays } from '../../services/calendar/reading.js';
 import { findInvitations, searchEvents } from '../../services/calendar/search.js';
-import { readFormFile } from '../formFile.js';
+import { formFile } from '../uploads.js';
 
 export const calendarRoutes = [
   {
@@ -26,6 +26,7 @@ export const calendarRoutes = [
     body: schemas.newEvent,
     gives: schemas.event,
     status: 201,
+    refuses: { 409: 'The id is taken' },
     handle: (context, { actor, body }) => createEvent(context, actor, body),
   },
   {
@@ -39,10 +40,10 @@ export const calendarRoutes = [
   {
     method: 'post',
     path: '/events/import',
-    summary: 'Add the events of a multipart `file` in iCalendar, telling nobody',
+    summary: 'Add the events of an iCalendar file, telling nobody',
+    upload: formFile(calendarLimits.importBytes),
     gives: schemas.calendarImport,
-    handle: async (context, { actor, request }) =>
-      importCalendar(context, actor, await readFormFile(request, calendarLimits.importBytes)),
+    handle: (context, { actor, file }) => importCalendar(context, actor, file),
   },
   {
     method: 'get',
@@ -82,6 +83,7 @@ export const calendarRoutes = [
     params: byId,
     body: schemas.eventChange,
     gives: schemas.event,
+    refuses: { 403: 'The caller is only invited' },
     handle: (context, { actor, params, body }) => changeEvent(context, actor, params.id, body),
   },
   {
@@ -90,6 +92,7 @@ export const calendarRoutes = [
     summary: 'Cancel an event, or one occurrence of it, as its organiser',
     params: byId,
     query: schemas.whichOccurrence,
+    refuses: { 403: 'The caller is only invited' },
     handle: (context, { actor, params, query }) => deleteEvent(context, actor, params.id, query),
   },
   {

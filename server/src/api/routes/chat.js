@@ -50,6 +50,7 @@ export const chatRoutes = [
     body: newChannel,
     gives: channel,
     status: 201,
+    refuses: { 409: 'The id is taken' },
     handle: (context, { actor, body }) => createChannel(context, actor, body),
   },
   {
@@ -83,6 +84,7 @@ export const chatRoutes = [
     path: '/channels/:id/members/:userId',
     summary: 'Leave a channel, or take someone out of it',
     params: byMember,
+    refuses: { 403: 'Only its creator removes others' },
     handle: (context, { actor, params }) => removeMember(context, actor, params.id, params.userId),
   },
   {
@@ -142,6 +144,7 @@ export const chatRoutes = [
     params: byId,
     body: chatMessageEdit,
     gives: chatMessage,
+    refuses: { 403: 'Someone else wrote it' },
     handle: (context, { actor, params, body }) => editChatMessage(context, actor, params.id, body),
   },
   {
@@ -150,6 +153,7 @@ export const chatRoutes = [
     summary: 'Delete my chat message and its files',
     params: byId,
     gives: chatMessage,
+    refuses: { 403: 'Someone else wrote it' },
     handle: (context, { actor, params }) => deleteChatMessage(context, actor, params.id),
   },
   {

@@ -15,7 +15,7 @@ import { createContact, removeContact, saveContact } from '../../services/contac
 import { exportContacts, importContacts } from '../../services/contacts/files.js';
 import { readGroups } from '../../services/contacts/groups.js';
 import { listContacts, readContact, readContactChanges } from '../../services/contacts/reading.js';
-import { readFormFile } from '../formFile.js';
+import { formFile } from '../uploads.js';
 
 export const contactRoutes = [
   {
@@ -33,6 +33,10 @@ export const contactRoutes = [
     body: newContact,
     gives: contact,
     status: 201,
+    refuses: {
+      404: 'A contact with this id was deleted',
+      409: 'The id is taken, or the address book is full',
+    },
     handle: (context, { actor, body }) => createContact(context, actor, body),
   },
   {
@@ -46,13 +50,13 @@ export const contactRoutes = [
   {
     method: 'post',
     path: '/contacts/import',
-    summary: 'Take in a vCard or CSV file, sent as the multipart field "file"',
+    summary: 'Take in a vCard or CSV file',
     query: contactImportQuery,
+    upload: formFile(contactLimits.importBytes),
     gives: contactImport,
-    async handle(context, { actor, query, request }) {
-      const bytes = await readFormFile(request, contactLimits.importBytes);
-      return importContacts(context, actor, { ...query, bytes });
-    },
+    refuses: { 409: 'The address book is full' },
+    handle: (context, { actor, query, file }) =>
+      importContacts(context, actor, { ...query, bytes: file }),
   },
   {
     method: 'get',
@@ -84,6 +88,10 @@ export const contactRoutes = [
     params: byId,
     body: contactDetails,
     gives: contact,
+    refuses: {
+      403: 'It is a colleague, or shared by someone else',
+      409: 'The address book is full',
+    },
     handle: (context, { actor, params, body }) => saveContact(context, actor, params.id, body),
   },
   {
@@ -91,6 +99,7 @@ export const contactRoutes = [
     path: '/contacts/:id',
     summary: 'Delete a contact of mine',
     params: byId,
+    refuses: { 403: 'It is a colleague, or shared by someone else' },
     handle: (context, { actor, params }) => removeContact(context, actor, params.id),
   },
   {

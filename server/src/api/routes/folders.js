@@ -25,6 +25,7 @@ export const folderRoutes = [
     body: newFolder,
     gives: folder,
     status: 201,
+    refuses: { 409: 'The name or the id is taken, or there are too many folders' },
     handle: (context, { actor, body }) => createFolder(context, actor, body),
   },
   {
@@ -34,6 +35,7 @@ export const folderRoutes = [
     params: byId,
     body: folderChange,
     gives: folder,
+    refuses: { 409: 'The name is taken' },
     handle: (context, { actor, params, body }) => renameFolder(context, actor, params.id, body),
   },
   {

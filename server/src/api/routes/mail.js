@@ -34,6 +34,7 @@ export const mailRoutes = [
     summary: "A folder's messages, newest first, without bodies",
     query: messagesQuery,
     gives: messagePage,
+    refuses: { 404: 'No such folder' },
     handle: (context, { actor, query }) => listMessages(context, actor, query),
   },
   {
@@ -50,6 +51,7 @@ export const mailRoutes = [
     summary: 'Search my mail, newest first',
     query: searchQuery,
     gives: listOf(messageGlimpse),
+    refuses: { 404: 'No such folder' },
     handle: (context, { actor, query }) => searchMessages(context, actor, query),
   },
   {
@@ -66,6 +68,7 @@ export const mailRoutes = [
     summary: 'Mark, flag or move several messages',
     body: messagesChange,
     gives: mailboxWritten,
+    refuses: { 404: 'No such folder, or none of the messages exists' },
     handle: (context, { actor, body }) => changeMessages(context, actor, body),
   },
   {

@@ -12,6 +12,7 @@ export const privacyRoutes = [
     summary: "One of a message's remote images, fetched by the server",
     params: remoteImageParams,
     gives: 'download',
+    refuses: { 422: '`imageUnavailable`', 429: 'Too many images' },
     handle: (context, { actor, params }) => readRemoteImage(context, actor, params),
   },
   {
@@ -20,6 +21,7 @@ export const privacyRoutes = [
     summary: "One of a shared mail's remote images, fetched by the server",
     params: remoteImageParams,
     gives: 'download',
+    refuses: { 422: '`imageUnavailable`', 429: 'Too many images' },
     handle: (context, { actor, params }) => readSharedRemoteImage(context, actor, params),
   },
   {

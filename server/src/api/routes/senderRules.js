@@ -15,6 +15,7 @@ export const senderRuleRoutes = [
     path: '/sender-rules',
     summary: "Set one sender's rule, or take it away with null",
     body: senderRuleChange,
+    refuses: { 409: 'There are too many rules' },
     handle: (context, { actor, body }) => setSenderRule(context, actor, body),
   },
 ];

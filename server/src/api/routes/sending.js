@@ -22,6 +22,7 @@ export const sendingRoutes = [
     summary: 'Send a mail. A repeat succeeds and sends nothing, unless the mail had failed',
     body: outgoingMail,
     gives: sentMail.nullable(),
+    refuses: { 404: 'No such `original`', 409: 'The id is taken' },
     handle: (context, { actor, body }) => sendMail(context, actor, body),
   },
   {
@@ -39,6 +40,7 @@ export const sendingRoutes = [
     params: byId,
     body: draftContent,
     gives: draft.nullable(),
+    refuses: { 409: 'The id is taken' },
     handle: (context, { actor, params, body }) => saveDraft(context, actor, params.id, body),
   },
   {

@@ -21,6 +21,7 @@ export const todayRoutes = [
     path: '/today/regenerate',
     summary: "Rebuild the day's summary, at most three times a day",
     gives: today,
+    refuses: { 429: '`regenerationLimit`' },
     handle: (context, { actor }) => regenerateToday(context, actor),
   },
   {
@@ -38,6 +39,7 @@ export const todayRoutes = [
     body: newTodo,
     gives: todo,
     status: 201,
+    refuses: { 404: 'No such chat message', 409: 'The id is taken' },
     handle: (context, { actor, body }) => createTodo(context, actor, body),
   },
   {
@@ -55,6 +57,7 @@ export const todayRoutes = [
     summary: 'Up to three drafts of a reply: short, detailed and declining',
     params: byId,
     gives: replyDrafts,
+    refuses: { 409: 'It is not a received mail', 503: '`assistantFailed`' },
     handle: (context, { actor, params }) => suggestReplies(context, actor, params.id),
   },
   {

@@ -1,5 +1,5 @@
 import { signInLimits } from '@turna/common/limits';
-import { Refusal } from '../../core/errors.js';
+import { forbidden, Refusal } from '../../core/errors.js';
 import { issueToken } from '../../core/tokens.js';
 import { insertAuditEntry } from '../../repositories/accounts/audit.js';
 import { deleteChallengesOf } from '../../repositories/accounts/challenges.js';
@@ -58,8 +58,7 @@ export const authenticate = (context, token) =>
   });
 
 export function requireAdministrator(actor) {
-  if (actor.role !== 'admin')
-    throw new Refusal(403, 'forbidden', 'Bu işlem için yönetici olmalısınız');
+  if (actor.role !== 'admin') throw forbidden('Bu işlem için yönetici olmalısınız');
   if (Date.now() - actor.signedInAt > signInLimits.adminSessionHours * HOUR_MS)
     throw sessionEnded('expired');
 }

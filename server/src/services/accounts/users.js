@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_TIME_ZONE } from '@turna/common/days';
-import { conflict, invalid } from '../../core/errors.js';
+import { conflict, idTaken, invalid } from '../../core/errors.js';
 import { domainOf } from '../../formats/addresses.js';
 import { insertAuditEntry } from '../../repositories/accounts/audit.js';
 import { insertCredentials } from '../../repositories/accounts/credentials.js';
@@ -48,7 +48,7 @@ export async function addUser(context, space, details) {
   const user = await insertUser(space, wanted);
   if (!user) {
     const repeated = await findUserCreatedBy(space, wanted);
-    if (!repeated) throw conflict('Bu kimlik başka bir kayıtta kullanılıyor');
+    if (!repeated) throw idTaken();
     return { ...repeated, activationUrl: null };
   }
   await insertCredentials(space, user.id);

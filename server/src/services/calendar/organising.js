@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { hasOccurrence } from '@turna/common/calendar/occurrences';
 import { isDay } from '@turna/common/calendar/times';
-import { invalid, Refusal } from '../../core/errors.js';
+import { forbidden, idTaken, invalid } from '../../core/errors.js';
 import {
   deleteOutsideCopies,
   lockCalendar,
@@ -12,7 +12,7 @@ import { listPeopleByEmail } from '../../repositories/calendar/people.js';
 import { checkedDetails, withOccurrenceEdited, withSeriesEdited } from './edits.js';
 import { tellAttendees } from './outgoingMail.js';
 import { findEvent, noSuchEvent } from './reading.js';
-import { idTaken, saveEvents } from './saving.js';
+import { saveEvents } from './saving.js';
 import { eventFor, memberIdsOf, newSeries, personOf } from './series.js';
 
 const without = (people, others) =>
@@ -41,11 +41,7 @@ async function lockAsOrganiser(space, actor, eventId) {
   const series = await lockEvent(space, eventId);
   if (!series || !memberIdsOf(series).includes(actor.userId)) throw noSuchEvent();
   if (series.organiser.userId !== actor.userId)
-    throw new Refusal(
-      403,
-      'forbidden',
-      'Etkinliği yalnızca düzenleyen değiştirebilir ya da silebilir',
-    );
+    throw forbidden('Etkinliği yalnızca düzenleyen değiştirebilir ya da silebilir');
   return series;
 }
 

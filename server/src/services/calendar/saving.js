@@ -1,14 +1,12 @@
 import { timesOn } from '@turna/common/calendar/occurrences';
 import { DAY_MS, isoOf } from '@turna/common/calendar/times';
 import { calendarLimits } from '@turna/common/limits';
-import { conflict } from '../../core/errors.js';
+import { idTaken } from '../../core/errors.js';
 import { deleteEntries, insertEntries } from '../../repositories/calendar/entries.js';
 import { upsertEvents } from '../../repositories/calendar/events.js';
 import { hint } from '../hints.js';
 import { nextReminderAt } from './reminders.js';
 import { memberIdsOf } from './series.js';
-
-export const idTaken = () => conflict('Bu kimlik başka bir etkinlikte kullanılıyor');
 
 /** The time within which all occurrences lie, with a day to spare for all-day ones in any zone. */
 function reachOf(series) {

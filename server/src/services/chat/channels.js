@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { directIdOf } from '@turna/common/chat/directId';
 import { mayRemoveMembers } from '@turna/common/chat/rules';
-import { conflict, invalid, Refusal } from '../../core/errors.js';
+import { forbidden, idTaken, invalid } from '../../core/errors.js';
 import { wholeList } from '../../core/paging.js';
 import { insertChannel, listChannelsOf, updateChannel } from '../../repositories/chat/channels.js';
 import {
@@ -71,8 +71,7 @@ export const createChannel = ({ db }, actor, { type = 'channel', ...wanted }) =>
       announceChange(space, { channelId: id, changeNo: 0 });
     }
     const channel = await channelOf(space, actor, id);
-    if (type !== 'direct' && channel?.createdBy !== actor.userId)
-      throw conflict('Bu kimlikle bir kanal zaten var');
+    if (type !== 'direct' && channel?.createdBy !== actor.userId) throw idTaken();
     return channel;
   });
 
@@ -104,7 +103,7 @@ export const removeMember = ({ db }, actor, channelId, userId) =>
     refuseIfDirect(channel);
     const memberIds = await listActiveMemberIds(space, channelId);
     if (userId !== actor.userId && !mayRemoveMembers(actor.userId, channel, memberIds))
-      throw new Refusal(403, 'forbidden', 'Üyeleri yalnızca kanalın kurucusu çıkarabilir');
+      throw forbidden('Üyeleri yalnızca kanalın kurucusu çıkarabilir');
     await deleteMember(space, channelId, userId);
     hint(space, 'chat', memberIds);
   });

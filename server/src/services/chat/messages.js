@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { searchableText, withReaction } from '@turna/common/chat/rules';
 import { chatLimits } from '@turna/common/limits';
 import { lexemesOf } from '@turna/common/search/lexemes';
-import { conflict, invalid, notFound, Refusal } from '../../core/errors.js';
+import { forbidden, idTaken, invalid, notFound } from '../../core/errors.js';
 import { standardEmoji } from '../../formats/emoji.js';
 import { deleteChatFiles, insertChatFiles } from '../../repositories/chat/files.js';
 import {
@@ -54,14 +54,14 @@ async function recountThread(space, { parentId, channelId }) {
 async function repeatOf(space, actor, { id, channelId }) {
   const stored = await findChatMessage(space, id);
   if (stored && (stored.authorId !== actor.userId || stored.channelId !== channelId))
-    throw conflict('Bu kimlikle bir mesaj zaten var');
+    throw idTaken();
   return stored;
 }
 
 async function lockOwnMessage(space, actor, messageId) {
   const locked = await lockMessage(space, actor, messageId);
   if (locked.message.authorId !== actor.userId)
-    throw new Refusal(403, 'forbidden', 'Yalnızca kendi mesajlarınızı değiştirebilirsiniz');
+    throw forbidden('Yalnızca kendi mesajlarınızı değiştirebilirsiniz');
   return locked;
 }
 

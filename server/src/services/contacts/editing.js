@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { conflict, Refusal } from '../../core/errors.js';
+import { forbidden, idTaken } from '../../core/errors.js';
 import { findProfile } from '../../repositories/accounts/users.js';
 import {
   findContactStanding,
@@ -9,15 +9,13 @@ import {
 import { hintContacts, mayChange, storeContacts } from './book.js';
 import { contactNotFound, requireContact } from './reading.js';
 
-const readOnly = (message) => new Refusal(403, 'forbidden', message);
-
 /** How a contact stands, or nothing if the id is free. Refuses unless the actor may change it. */
 async function standingForChange(space, actor, id) {
-  if (await findProfile(space, id)) throw readOnly('Kurum içi kişileri yöneticiniz düzenler');
+  if (await findProfile(space, id)) throw forbidden('Kurum içi kişileri yöneticiniz düzenler');
   const standing = await findContactStanding(space, id);
   if (!standing || mayChange(actor, standing)) return standing;
   if (standing.deleted || !standing.shared) throw contactNotFound();
-  throw readOnly('Bu kişiyi yalnızca ekleyen ya da yöneticiniz değiştirebilir');
+  throw forbidden('Bu kişiyi yalnızca ekleyen ya da yöneticiniz değiştirebilir');
 }
 
 /** A repeat of the same id gives the contact back as it now is. */
@@ -26,7 +24,7 @@ export const createContact = ({ db }, actor, { id = randomUUID(), ...details }) 
     const changeNo = await raiseBookChangeNo(space);
     const standing = await findContactStanding(space, id);
     const taken = standing ? standing.ownerId !== actor.userId : await findProfile(space, id);
-    if (taken) throw conflict('Bu kimlik başka bir kayıtta kullanılıyor');
+    if (taken) throw idTaken();
     if (!standing) await storeContacts(space, actor, [{ ...details, id }], changeNo);
     return requireContact(space, actor, id);
   });

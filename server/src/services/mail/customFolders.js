@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { folderNameFault } from '@turna/common/folders';
 import { mailboxLimits } from '@turna/common/limits';
-import { conflict, invalid } from '../../core/errors.js';
+import { conflict, idTaken, invalid } from '../../core/errors.js';
 import {
   deleteFolderInto,
   insertCustomFolder,
@@ -35,7 +35,7 @@ export const createFolder = (context, actor, { id = randomUUID(), name }) =>
     if (folders.filter(({ kind }) => kind === 'custom').length >= mailboxLimits.customFolders)
       throw conflict(`En fazla ${mailboxLimits.customFolders} klasör oluşturabilirsiniz`);
     const folder = await insertCustomFolder(space, actor.userId, { id, name });
-    if (!folder) throw conflict('Bu kimlik kullanılıyor');
+    if (!folder) throw idTaken();
     return folder;
   });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isSameTask } from '../../assistant/sameTask.js';
-import { conflict, notFound } from '../../core/errors.js';
+import { idTaken, notFound } from '../../core/errors.js';
 import {
   findTodo,
   insertFoundTodos,
@@ -39,7 +39,7 @@ export const createTodo = ({ db }, { orgId, userId }, { id = randomUUID(), ...fi
     if (fields.chatMessageId) await requireReadableMessage(space, userId, fields.chatMessageId);
     await insertOwnTodo(space, userId, { id, ...fields });
     const todo = await findTodo(space, userId, id);
-    if (!todo) throw conflict('Bu kimlik başka bir kayda ait');
+    if (!todo) throw idTaken();
     hint(space, 'today', [userId]);
     return todo;
   });

@@ -1,4 +1,4 @@
-import { conflict, invalid, notFound } from '../../../core/errors.js';
+import { idTaken, invalid, notFound } from '../../../core/errors.js';
 import { bodiesOf, threadingOf } from '../../../formats/quoting.js';
 import { findProfile } from '../../../repositories/accounts/users.js';
 import { listAddressesOf } from '../../../repositories/admin/addresses.js';
@@ -72,7 +72,7 @@ export async function storeOwnMail(space, userId, written, earlier) {
     referenceIds: mail.references,
     threadKey: original?.threadKey,
   });
-  if (!stored) throw conflict('Bu kimlik başka bir iletiye ait');
+  if (!stored) throw idTaken();
   await upsertDraft(space, { ...written, original, copiedIds });
   return mail;
 }

@@ -9,8 +9,8 @@ import {
   readGroupAddresses,
   removeGroupAddress,
   saveGroupAddress,
-} from '../../services/admin/groupAddresses.js';
-import { changeMailbox, readMailboxes } from '../../services/admin/mailboxes.js';
+} from '../../../services/admin/groupAddresses.js';
+import { changeMailbox, readMailboxes } from '../../../services/admin/mailboxes.js';
 
 export const adminMailboxRoutes = [
   {
@@ -27,6 +27,7 @@ export const adminMailboxRoutes = [
     params: byId,
     body: mailboxChange,
     gives: managedMailbox,
+    refuses: { 409: 'An alias is taken' },
     handle: (context, { actor, params, body }) => changeMailbox(context, actor, params.id, body),
   },
   {
@@ -43,6 +44,7 @@ export const adminMailboxRoutes = [
     body: groupAddressDetails,
     gives: groupAddress,
     status: 201,
+    refuses: { 409: 'The address is taken' },
     handle: (context, { actor, body }) => saveGroupAddress(context, actor, body),
   },
   {
@@ -52,6 +54,7 @@ export const adminMailboxRoutes = [
     params: byId,
     body: groupAddressDetails,
     gives: groupAddress,
+    refuses: { 409: 'The address is taken' },
     handle: (context, { actor, params, body }) => saveGroupAddress(context, actor, body, params.id),
   },
   {

@@ -6,9 +6,9 @@ import {
   serviceStatus,
   storageUse,
 } from '@turna/common/schemas/organisation';
-import { readAuditLog } from '../../services/admin/audit.js';
-import { readStatus } from '../../services/admin/status.js';
-import { readMailVolume, readStorageUse } from '../../services/admin/usage.js';
+import { readAuditLog } from '../../../services/admin/audit.js';
+import { readStatus } from '../../../services/admin/status.js';
+import { readMailVolume, readStorageUse } from '../../../services/admin/usage.js';
 
 export const adminOrganisationRoutes = [
   {

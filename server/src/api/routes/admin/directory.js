@@ -13,9 +13,9 @@ import {
   readSharedBook,
   removeSharedContact,
   saveSharedContact,
-} from '../../services/admin/sharedBook.js';
-import { removeGroup, saveGroup } from '../../services/contacts/groups.js';
-import { readFormFile } from '../formFile.js';
+} from '../../../services/admin/sharedBook.js';
+import { removeGroup, saveGroup } from '../../../services/contacts/groups.js';
+import { formFile } from '../../uploads.js';
 
 export const adminDirectoryRoutes = [
   {
@@ -32,15 +32,17 @@ export const adminDirectoryRoutes = [
     body: contactDetails,
     gives: contact,
     status: 201,
+    refuses: { 409: 'The address book is full' },
     handle: (context, { actor, body }) => saveSharedContact(context, actor, body),
   },
   {
     method: 'post',
     path: '/admin/contacts/import',
     summary: 'Take a vCard or CSV file into the shared address book',
+    upload: formFile(contactLimits.importBytes),
     gives: contactImport,
-    handle: async (context, { actor, request }) =>
-      importSharedBook(context, actor, await readFormFile(request, contactLimits.importBytes)),
+    refuses: { 409: 'The address book is full' },
+    handle: (context, { actor, file }) => importSharedBook(context, actor, file),
   },
   {
     method: 'get',
@@ -56,6 +58,7 @@ export const adminDirectoryRoutes = [
     params: byId,
     body: contactDetails,
     gives: contact,
+    refuses: { 403: 'It is a colleague', 409: 'The address book is full' },
     handle: (context, { actor, params, body }) =>
       saveSharedContact(context, actor, body, params.id),
   },
@@ -64,6 +67,7 @@ export const adminDirectoryRoutes = [
     path: '/admin/contacts/:id',
     summary: 'Delete a shared contact',
     params: byId,
+    refuses: { 403: 'It is a colleague' },
     handle: (context, { actor, params }) => removeSharedContact(context, actor, params.id),
   },
   {
@@ -73,6 +77,7 @@ export const adminDirectoryRoutes = [
     body: groupDetails,
     gives: contactGroup,
     status: 201,
+    refuses: { 409: 'The name is taken' },
     handle: (context, { actor, body }) => saveGroup(context, actor, body),
   },
   {
@@ -82,6 +87,7 @@ export const adminDirectoryRoutes = [
     params: byId,
     body: groupDetails,
     gives: contactGroup,
+    refuses: { 409: 'The name is taken' },
     handle: (context, { actor, params, body }) => saveGroup(context, actor, { ...body, ...params }),
   },
   {

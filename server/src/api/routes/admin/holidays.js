@@ -1,6 +1,6 @@
 import { holidayDetails, holidayYear } from '@turna/common/schemas/calendar';
 import { z } from 'zod';
-import { fillHolidays, removeHoliday, saveHoliday } from '../../services/admin/holidays.js';
+import { fillHolidays, removeHoliday, saveHoliday } from '../../../services/admin/holidays.js';
 
 const byDate = holidayDetails.pick({ date: true });
 
@@ -12,6 +12,7 @@ export const adminHolidayRoutes = [
     body: holidayDetails,
     gives: holidayDetails,
     status: 201,
+    refuses: { 409: 'The day has a holiday already' },
     handle: (context, { actor, body }) => saveHoliday(context, actor, body),
   },
   {
@@ -29,6 +30,7 @@ export const adminHolidayRoutes = [
     params: byDate,
     body: holidayDetails,
     gives: holidayDetails,
+    refuses: { 409: 'The new day has a holiday already' },
     handle: (context, { actor, params, body }) => saveHoliday(context, actor, body, params.date),
   },
   {

@@ -11,17 +11,17 @@ import {
   userImportQuery,
   userImportRow,
 } from '@turna/common/schemas/users';
-import { createUser } from '../../services/accounts/users.js';
+import { createUser } from '../../../services/accounts/users.js';
 import {
   remindWaitingUsers,
   resetPassword,
   resetSecondStep,
   signOutUser,
   unlockUser,
-} from '../../services/admin/resets.js';
-import { exportUsers, importUsers } from '../../services/admin/userFiles.js';
-import { changeUser, readUsers } from '../../services/admin/users.js';
-import { readFormFile } from '../formFile.js';
+} from '../../../services/admin/resets.js';
+import { exportUsers, importUsers } from '../../../services/admin/userFiles.js';
+import { changeUser, readUsers } from '../../../services/admin/users.js';
+import { formFile } from '../../uploads.js';
 
 export const adminUserRoutes = [
   {
@@ -38,6 +38,7 @@ export const adminUserRoutes = [
     body: newUser.extend(linkRequest.shape),
     gives: createdUser,
     status: 201,
+    refuses: { 409: 'The address or the id is taken' },
     handle: (context, { actor, body }) => createUser(context, actor, body),
   },
   {
@@ -45,9 +46,9 @@ export const adminUserRoutes = [
     path: '/admin/users/import',
     summary: 'Add the users in a CSV or Excel file, or preview what that would do',
     query: userImportQuery,
+    upload: formFile(adminLimits.importBytes),
     gives: listOf(userImportRow),
-    handle: async (context, { actor, query, request }) =>
-      importUsers(context, actor, await readFormFile(request, adminLimits.importBytes), query),
+    handle: (context, { actor, query, file }) => importUsers(context, actor, file, query),
   },
   {
     method: 'get',
@@ -70,6 +71,7 @@ export const adminUserRoutes = [
     params: byId,
     body: userChange,
     gives: managedUser,
+    refuses: { 409: 'No administrator would be left' },
     handle: (context, { actor, params, body }) => changeUser(context, actor, params.id, body),
   },
   {
@@ -79,6 +81,7 @@ export const adminUserRoutes = [
     params: byId,
     body: linkRequest,
     gives: issuedLink,
+    refuses: { 409: 'The user is the caller, or is disabled' },
     handle: (context, { actor, params, body }) => resetPassword(context, actor, params.id, body),
   },
   {

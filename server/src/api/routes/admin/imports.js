@@ -1,4 +1,4 @@
-import { calendarLimits } from '@turna/common/limits';
+import { calendarLimits, importLimits } from '@turna/common/limits';
 import { calendarImport } from '@turna/common/schemas/calendar';
 import { byId } from '@turna/common/schemas/fields';
 import * as schemas from '@turna/common/schemas/imports';
@@ -9,12 +9,11 @@ import {
   startImapImport,
   startMboxImport,
   stopImport,
-} from '../../services/imports/imports.js';
-import { receivePart } from '../../services/imports/parts.js';
-import { readFormFile } from '../formFile.js';
-import { bytesOf } from '../rawBody.js';
+} from '../../../services/imports/imports.js';
+import { receivePart } from '../../../services/imports/parts.js';
+import { formFile, rawFile } from '../../uploads.js';
 
-export const importRoutes = [
+export const adminImportRoutes = [
   {
     method: 'get',
     path: '/admin/imports',
@@ -38,6 +37,10 @@ export const importRoutes = [
     body: schemas.imapAccount,
     gives: schemas.mailImport,
     status: 201,
+    refuses: {
+      400: 'Signing in there failed. The code, such as `wrongPassword`, says why',
+      409: 'An import over IMAP is running already',
+    },
     handle: (context, { actor, params, body }) => startImapImport(context, actor, params.id, body),
   },
   {
@@ -53,22 +56,23 @@ export const importRoutes = [
   {
     method: 'post',
     path: '/admin/mailboxes/:id/imports/calendar',
-    summary: "Add the events of a multipart `file` in iCalendar to a user's calendar",
+    summary: "Add the events of an iCalendar file to a user's calendar",
     params: byId,
+    upload: formFile(calendarLimits.importBytes),
     gives: calendarImport,
-    async handle(context, { actor, params, request }) {
-      const bytes = await readFormFile(request, calendarLimits.importBytes);
-      return importCalendarFor(context, actor, params.id, bytes);
-    },
+    handle: (context, { actor, params, file }) =>
+      importCalendarFor(context, actor, params.id, file),
   },
   {
     method: 'put',
     path: '/admin/imports/:id/parts/:number',
-    summary: 'Send 8 MB of an mbox file, as application/octet-stream. Parts count from 0',
+    summary: 'Send 8 MB of an mbox file. Parts count from 0, and the last starts the import',
     params: schemas.byPart,
+    upload: rawFile(importLimits.partBytes),
     gives: schemas.mailImport,
-    handle: (context, { actor, params, request }) =>
-      receivePart(context, actor, { ...params, ...bytesOf(request) }),
+    refuses: { 409: 'The import was stopped' },
+    handle: (context, { actor, params, file }) =>
+      receivePart(context, actor, { ...params, ...file }),
   },
   {
     method: 'post',
@@ -78,4 +82,4 @@ export const importRoutes = [
     gives: schemas.mailImport,
     handle: (context, { actor, params }) => stopImport(context, actor, params.id),
   },
-].map((route) => ({ ...route, access: 'admin' }));
+];
