@@ -25,10 +25,11 @@ const answer = z.enum(['accepted', 'tentative', 'declined']);
 const response = z.enum(['needsAction', ...answer.options]);
 
 const repeat = z.object({
-  /** An iCalendar RRULE, without COUNT or UNTIL. */
-  rule: z.string().regex(KNOWN_RULE, 'Bu yineleme kuralı desteklenmiyor'),
-  /** The last day on which an occurrence may start. */
-  until: day.nullable().default(null),
+  rule: z
+    .string()
+    .regex(KNOWN_RULE, 'Bu yineleme kuralı desteklenmiyor')
+    .describe('An iCalendar RRULE, without COUNT or UNTIL.'),
+  until: day.nullable().default(null).describe('The last day on which an occurrence may start.'),
 });
 
 export const eventTimes = z
@@ -66,14 +67,16 @@ export const eventFields = z.object({
     .max(mostAttendees, `En fazla ${mostAttendees} kişi davet edilebilir`)
     .optional(),
   repeat: repeat.nullish(),
-  /** The zone whose clocks a repeating event follows; by default the organiser's. */
-  timeZone: timeZone.optional(),
+  timeZone: timeZone
+    .optional()
+    .describe("The zone whose clocks a repeating event follows; by default the organiser's."),
 });
 
 export const newEvent = eventFields.extend({ id: id.optional() });
 
-/** With `occurrence`, a call concerns that one of a repeating event; without, all of it. */
-export const whichOccurrence = z.object({ occurrence: day.nullish() });
+export const whichOccurrence = z.object({
+  occurrence: day.nullish().describe('The day of one occurrence. Without it, the whole series.'),
+});
 
 export const eventChange = eventFields.partial().extend(whichOccurrence.shape);
 
@@ -90,8 +93,7 @@ const details = z.object({
   location: z.string().nullable(),
   notes: z.string().nullable(),
   conferenceUrl: z.string().nullable(),
-  /** Null for the usual: busy unless all day. */
-  busy: z.boolean().nullable(),
+  busy: z.boolean().nullable().describe('Null for the usual: busy unless all day.'),
   allDay: z.boolean(),
   start: moment,
   end: moment,
@@ -100,24 +102,24 @@ const details = z.object({
 export const event = details.extend({
   id,
   orgId: id,
-  /** Null for an event that was organised outside Turna. */
-  organiserId: id.nullable(),
+  organiserId: id.nullable().describe('Null for an event that was organised outside Turna.'),
   organiser: person,
   attendees: z.array(person.extend({ response })),
-  /** The reader's own answer; null for the organiser. */
-  response: response.nullable(),
+  response: response.nullable().describe("The reader's own answer; null for the organiser."),
   ...reminderChange.shape,
   timeZone: z.string(),
   repeat: repeat.nullable(),
   occurrence: day.nullable(),
-  /** For an occurrence, the details of its series and the reader's answer to that. */
-  series: details.extend({ response: response.nullable() }).nullable(),
+  series: details
+    .extend({ response: response.nullable() })
+    .nullable()
+    .describe("For an occurrence, the details of its series and the reader's answer to that."),
 });
 
 export const eventsQuery = pageQuery
   .extend({
     from: moment,
-    to: moment,
+    to: moment.describe('Exclusive.'),
     limit: z.coerce.number().int().min(1).max(eventsPerPage).default(eventsPerPage),
   })
   .refine(({ from, to }) => Date.parse(to) > Date.parse(from), {
@@ -150,8 +152,7 @@ export const availabilityQuestion = z.object({
     .int()
     .min(1)
     .max(24 * 60),
-  /** The event that is being moved, which is not in its own way. */
-  eventId: id.optional(),
+  eventId: id.optional().describe('The event that is being moved, which is not in its own way.'),
 });
 
 const period = z.object({ start: instant, end: instant });
@@ -174,8 +175,10 @@ export const mailInvitation = z.object({
     'none',
   ]),
   event: event.nullable(),
-  /** The other time that an attendee asks for. */
-  proposal: details.pick({ allDay: true, start: true, end: true }).optional(),
+  proposal: details
+    .pick({ allDay: true, start: true, end: true })
+    .optional()
+    .describe('The other time that an attendee asks for.'),
 });
 
 export const calendarImport = z.object({

@@ -17,8 +17,7 @@ const text = z
 const chatFile = z.object({ id, fileName: z.string(), mimeType: z.string(), sizeBytes: z.int() });
 
 const mailHeading = mail.pick({ subject: true, from: true }).extend({
-  /** It bore a fraud warning when it was shared. */
-  suspicious: z.boolean(),
+  suspicious: z.boolean().describe('It bore a fraud warning when it was shared.'),
 });
 
 /** Its id is that of the chat message. */
@@ -41,16 +40,16 @@ export const chatMessage = z.object({
   channelId: id,
   authorId: id,
   parentId: id.nullable(),
-  /** The channel's change number when it was stored: the one order that everyone sees. */
-  position: changeNo,
+  position: changeNo.describe(
+    "The channel's change number when it was stored: the one order that everyone sees.",
+  ),
   changeNo,
   text: z.string(),
   attachments: z.array(chatFile),
   mail: mailHeading.extend({ fileCount: z.int() }).nullable().default(null),
   reactions: z.record(z.string(), z.array(id)),
   replyCount: z.int(),
-  /** The first few who replied. */
-  replierIds: z.array(id),
+  replierIds: z.array(id).describe('The first few who replied.'),
   lastReplyAt: instant.nullable(),
   createdAt: instant,
   editedAt: instant.nullable(),
@@ -61,8 +60,7 @@ export const channel = z.object({
   id,
   orgId: id,
   type: z.enum(['channel', 'direct']),
-  /** Of a direct conversation, the other person's. */
-  name: z.string(),
+  name: z.string().describe("Of a direct conversation, the other person's."),
   description: z.string().nullable(),
   memberIds: z.array(id),
   createdBy: id,
@@ -122,8 +120,7 @@ export const newChatMessage = z.object({
   parentId: id.nullish(),
   text,
   attachmentIds: z.array(id).max(chatLimits.files).default([]),
-  /** A mail of the sender's, to share. */
-  mailId: id.optional(),
+  mailId: id.optional().describe("A mail of the sender's, to share."),
 });
 
 export const chatMessageEdit = z.object({ text });

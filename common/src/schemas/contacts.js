@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { adminLimits, contactLimits, searchLimits } from '../limits.js';
-import { changeNo, email, id, line, pageQuery, paragraphs, phone } from './fields.js';
+import { changeNo, email, flag, id, line, pageQuery, paragraphs, phone } from './fields.js';
 
 const kind = z.enum(['internal', 'external']);
 
@@ -51,31 +51,31 @@ export const contactQuery = pageQuery.extend({
 
 export const contactChangesQuery = z.object({ since: changeNo.default(0) });
 
-/** With `whole`, the items are all there are, and replace what the caller holds. */
 export const contactChanges = z.object({
   items: z.array(contact),
   removedIds: z.array(id),
   changeNo,
-  whole: z.boolean(),
+  whole: z.boolean().describe('The items are all there are, and replace what the caller holds.'),
 });
 
-export const contactImportQuery = z.object({ shared: z.stringbool().default(false) });
+export const contactImportQuery = z.object({ shared: flag });
 
 export const contactImport = z.object({
-  added: z.number(),
-  updated: z.number(),
-  unchanged: z.number(),
-  skipped: z.number(),
-  problemCount: z.number(),
-  /** Without a `value`, the whole row or card was left out. */
-  problems: z.array(
-    z.object({
-      place: z.string(),
-      name: z.string(),
-      value: z.string().nullable(),
-      cause: z.string(),
-    }),
-  ),
+  added: z.int(),
+  updated: z.int(),
+  unchanged: z.int(),
+  skipped: z.int(),
+  problemCount: z.int(),
+  problems: z
+    .array(
+      z.object({
+        place: z.string(),
+        name: z.string(),
+        value: z.string().nullable(),
+        cause: z.string(),
+      }),
+    )
+    .describe('Without a `value`, the whole row or card was left out.'),
 });
 
 export const contactGroup = z.object({

@@ -37,7 +37,8 @@ export const email = z
   .min(1, { error: 'E-posta adresini girin', abort: true })
   .max(254, { abort: true })
   .regex(z.regexes.html5Email, { error: 'Geçerli bir e-posta adresi girin', abort: true })
-  .regex(/@.+\./, 'Geçerli bir e-posta adresi girin');
+  .regex(/@.+\./, 'Geçerli bir e-posta adresi girin')
+  .meta({ format: 'email' });
 
 export const phone = z
   .string()
@@ -65,6 +66,9 @@ export const paragraphs = (longest) => z.string().overwrite(storable).max(longes
 
 /** A change counter's value, also as it comes in a query string. */
 export const changeNo = z.coerce.number().int().min(0);
+
+/** A switch in a query string. */
+export const flag = z.stringbool().default(false).meta({ type: 'boolean' });
 
 export const byId = z.object({ id });
 

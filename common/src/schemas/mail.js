@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { mailboxLimits, searchLimits } from '../limits.js';
 import { meeting, warning } from './assistant.js';
-import { changeNo, day, id, instant, line, listOf, pageQuery } from './fields.js';
+import { changeNo, day, flag, id, instant, line, listOf, pageQuery } from './fields.js';
 import { trackers } from './privacy.js';
 
 export const priority = z.enum(['important', 'other', 'canWait']);
 
-const address = z.object({ name: z.string().nullable(), email: z.string() });
+export const address = z.object({ name: z.string().nullable(), email: z.string() });
 
 export const folder = z.object({
   id,
@@ -55,15 +55,13 @@ export const messageRow = z.object({
 
 export const message = messageRow.extend({
   replyTo: z.array(address),
-  /** Sanitised; empty when the mail is plain text. */
-  bodyHtml: z.string(),
+  bodyHtml: z.string().describe('Sanitised; empty when the mail is plain text.'),
   bodyText: z.string(),
   remoteImageCount: z.int(),
   trackers,
-  /** The images that `bodyHtml` shows as `cid:<contentId>`. Fetched like attachments. */
-  inlineImages: z.array(
-    attachment.omit({ messageId: true, storageKey: true }).extend({ contentId: z.string() }),
-  ),
+  inlineImages: z
+    .array(attachment.omit({ messageId: true, storageKey: true }).extend({ contentId: z.string() }))
+    .describe('The images that `bodyHtml` shows as `cid:<contentId>`. Fetched like attachments.'),
 });
 
 export const messagesQuery = pageQuery.extend({ folderId: id, priority: priority.optional() });
@@ -74,11 +72,9 @@ export const changesQuery = z.object({ since: changeNo });
 
 export const mailChanges = z.object({
   items: z.array(messageRow),
-  /** Deleted for good. */
-  removedIds: z.array(id),
+  removedIds: z.array(id).describe('Deleted for good.'),
   changeNo,
-  /** Too much changed to list: load the folders afresh. */
-  reload: z.boolean(),
+  reload: z.boolean().describe('Too much changed to list: load the folders afresh.'),
 });
 
 export const messageChange = z
@@ -103,24 +99,30 @@ export const folderChange = z.object({ name: line(mailboxLimits.folderNameLength
 
 export const newFolder = folderChange.extend({ id: id.optional() });
 
-/** `upTo` is the counter of the list that the user saw. What changed later is spared, but for `alsoIds`. */
-export const folderSweep = z.object({ priority, upTo: changeNo, alsoIds: z.array(id) }).partial();
+export const folderSweep = z
+  .object({
+    priority,
+    upTo: changeNo.describe(
+      'The counter of the list that the user saw. What changed later is spared.',
+    ),
+    alsoIds: z.array(id).describe('Messages to take although they changed later.'),
+  })
+  .partial();
 
 export const searchQuery = pageQuery.extend({
   q: line(searchLimits.queryLength).default(''),
   folderId: id.optional(),
-  /** Days in the user's zone, both included. */
-  from: day.optional(),
+  from: day.optional().describe("Days in the user's zone, both included."),
   to: day.optional(),
-  hasAttachment: z.stringbool().default(false),
-  flagged: z.stringbool().default(false),
-  /** Addresses, with commas between: only mail from one of them, or that I sent to one. */
+  hasAttachment: flag,
+  flagged: flag,
   people: line(searchLimits.peopleLength)
     .toLowerCase()
     .min(1)
     .transform((text) => text.split(/ ?, ?/))
     .pipe(z.array(z.string()).max(searchLimits.people))
-    .optional(),
+    .optional()
+    .describe('Addresses, with commas between: only mail from one of them, or that I sent to one.'),
 });
 
 export const messageGlimpse = messageRow.extend({ snippet: z.string() });

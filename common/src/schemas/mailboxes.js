@@ -4,13 +4,12 @@ import { id, line } from './fields.js';
 import { ownAddress } from './users.js';
 
 export const managedMailbox = z.object({
-  /** Its owner's id. */
-  id,
+  id: id.describe("Its owner's id."),
   email: z.string(),
   displayName: z.string(),
   disabled: z.boolean(),
-  usedBytes: z.number(),
-  quotaBytes: z.number(),
+  usedBytes: z.int(),
+  quotaBytes: z.int(),
   aliases: z.array(z.string()),
   leaverMail: z.enum(['kept', 'redirected', 'refused']),
   redirectTo: id.nullable(),

@@ -14,8 +14,9 @@ const notification = z.object({
   module: notificationToggles.keyof(),
   title: z.string(),
   body: z.string(),
-  /** What a tap opens: a type, such as "message", and that thing's ids. */
-  target: z.looseObject({ type: z.string() }),
+  target: z
+    .looseObject({ type: z.string() })
+    .describe('What a tap opens: a type, such as "message", and that thing\'s ids.'),
   createdAt: instant,
 });
 

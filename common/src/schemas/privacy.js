@@ -12,6 +12,5 @@ export const remoteImageParams = byId.extend({
 export const privacyReport = z.object({
   assistant: z.enum(['builtIn', 'languageModel']),
   trackerCount: z.int(),
-  /** The most frequent ones. */
-  trackers,
+  trackers: trackers.describe('The most frequent ones.'),
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { mailLimits, sendingLimits } from '../limits.js';
 import { day, email, id, instant, line, paragraphs } from './fields.js';
-import { messageRow } from './mail.js';
+import { address, messageRow } from './mail.js';
 
 const LONGEST_NAME = 1000;
 
@@ -21,16 +21,20 @@ function contentWith(addressField) {
     .max(sendingLimits.recipients)
     .default([]);
   return z.object({
-    /** An alias or a group address of the user's, in place of their own. */
-    fromEmail: email.nullish(),
+    fromEmail: email
+      .nullish()
+      .describe("An alias or a group address of the user's, in place of their own."),
     to: recipients,
     cc: recipients,
     bcc: recipients,
     subject: line(sendingLimits.subjectLength).default(''),
     bodyText: paragraphs(sendingLimits.bodyLength).default(''),
     signature: paragraphs(mailLimits.signatureLength).default(''),
-    /** Uploads, or attachments of the user's own messages. */
-    attachmentIds: z.array(id).max(sendingLimits.attachments).default([]),
+    attachmentIds: z
+      .array(id)
+      .max(sendingLimits.attachments)
+      .default([])
+      .describe("Uploads, or attachments of the user's own messages."),
     original: original.nullable().default(null),
   });
 }
@@ -49,19 +53,22 @@ export const outgoingMail = contentWith(email)
   });
 
 export const draft = messageRow.extend({
-  /** The writer's own words, without signature or quote. Empty once the mail has been sent. */
-  bodyText: z.string(),
+  bodyText: z
+    .string()
+    .describe(
+      "The writer's own words, without signature or quote. Empty once the mail has been sent.",
+    ),
   signature: z.string(),
-  original: original
-    .extend({ from: messageRow.shape.from, receivedAt: instant, excerpt: z.string() })
-    .nullable(),
-  /** Whom a failed mail did not reach, and why. */
-  undelivered: z.array(z.object({ email: z.string(), reason: z.string() })),
+  original: original.extend({ from: address, receivedAt: instant, excerpt: z.string() }).nullable(),
+  undelivered: z
+    .array(z.object({ email: z.string(), reason: z.string() }))
+    .describe('Whom a failed mail did not reach, and why.'),
 });
 
 export const sentMail = draft.extend({
-  /** Another version went out under this id earlier, and this one was not sent. */
-  sentOtherwise: z.boolean(),
+  sentOtherwise: z
+    .boolean()
+    .describe('Another version went out under this id earlier, and this one was not sent.'),
 });
 
 export const outOfOffice = z

@@ -14,15 +14,17 @@ const dailySummary = z.object({
   date: day,
   status: z.enum(['pending', 'ready', 'failed']),
   bullets: z.array(z.string()),
-  /** For each bullet, the opening words that name its topic. */
-  bulletLeads: z.array(z.string()),
-  /** For each bullet, the ids of the mails that it speaks of. */
-  bulletSources: z.array(z.array(id)),
-  /** The mails that the bullets speak of, as far as they still exist. */
-  sources: z.array(mailHeading),
+  bulletLeads: z
+    .array(z.string())
+    .describe('For each bullet, the opening words that name its topic.'),
+  bulletSources: z
+    .array(z.array(id))
+    .describe('For each bullet, the ids of the mails that it speaks of.'),
+  sources: z
+    .array(mailHeading)
+    .describe('The mails that the bullets speak of, as far as they still exist.'),
   sourceMessageIds: z.array(id),
-  /** How many mails its 24 hours held, and how many have come since. */
-  arrivedCount: z.int(),
+  arrivedCount: z.int().describe('How many mails its 24 hours held, and how many have come since.'),
   newCount: z.int(),
   regenCount: z.int(),
   builtAt: instant.nullable(),
@@ -38,8 +40,9 @@ export const todo = z.object({
     .default(null),
   text: z.string(),
   people: z.array(z.string()),
-  /** The addresses of those `people` whom its mail or chat message identifies. */
-  addresses: messageRow.shape.to.default([]),
+  addresses: messageRow.shape.to
+    .default([])
+    .describe('The addresses of those `people` whom its mail or chat message identifies.'),
   dueDate: day.nullable(),
   done: z.boolean(),
 });
@@ -48,10 +51,8 @@ export const today = z.object({
   summary: dailySummary,
   todos: z.array(todo),
   alerts: z.array(mailHeading.extend({ warnings: messageRow.shape.warnings })),
-  /** Important mail that the user has not answered. */
-  toAnswer: z.array(followUp),
-  /** The user's own questions that nobody has answered. */
-  awaited: z.array(followUp),
+  toAnswer: z.array(followUp).describe('Important mail that the user has not answered.'),
+  awaited: z.array(followUp).describe("The user's own questions that nobody has answered."),
   events: z.array(event),
 });
 

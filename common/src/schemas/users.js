@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { contactLimits, mailLimits } from '../limits.js';
-import { email, id, instant, line, paragraphs, phone, timeZone } from './fields.js';
+import { email, flag, id, instant, line, paragraphs, phone, timeZone } from './fields.js';
 import { notificationToggles } from './notifications.js';
 
 const displayName = line(120).min(1);
@@ -40,10 +40,9 @@ export const user = colleague.extend({
   orgId: id,
   organisation,
   role,
-  /** The aliases and group addresses that they may also send from. */
-  otherAddresses: z.array(
-    z.object({ name: z.string(), email: z.string(), kind: z.enum(['alias', 'group']) }),
-  ),
+  otherAddresses: z
+    .array(z.object({ name: z.string(), email: z.string(), kind: z.enum(['alias', 'group']) }))
+    .describe('The aliases and group addresses that they may also send from.'),
   mfaEnabled: z.literal(true),
   locale: z.literal('tr'),
   timeZone: z.string(),
@@ -69,8 +68,9 @@ export const newUser = z.object({
   groupIds: z.array(id).max(contactLimits.groups).optional(),
 });
 
-/** With `mailLink`, the link also goes to the user's recovery address. */
-export const linkRequest = z.object({ mailLink: z.boolean().default(false) });
+export const linkRequest = z.object({
+  mailLink: z.boolean().default(false).describe('Also mail the link to the recovery address.'),
+});
 
 export const issuedLink = z.object({ activationUrl: z.string().nullable(), mailed: z.boolean() });
 
@@ -90,18 +90,18 @@ export const managedUser = colleague.extend({
   hasAuthenticator: z.boolean(),
   lockedUntil: instant.nullable(),
   lastSignInAt: instant.nullable(),
-  deviceCount: z.number(),
+  deviceCount: z.int(),
   groupIds: z.array(id),
-  usedBytes: z.number(),
+  usedBytes: z.int(),
 });
 
 export const userImportQuery = z.object({
-  preview: z.stringbool().default(false),
-  mailLinks: z.stringbool().default(false),
+  preview: flag,
+  mailLinks: flag,
 });
 
 export const userImportRow = z.object({
-  number: z.number(),
+  number: z.int(),
   status: z.enum(['new', 'exists', 'invalid']),
   displayName: z.string(),
   email: z.string(),

@@ -20,7 +20,7 @@ export const adminHolidayRoutes = [
     path: '/admin/holidays/fill',
     summary: "Add a year's Turkish public holidays, on the days that have none",
     body: holidayYear,
-    gives: z.object({ added: z.number() }),
+    gives: z.object({ added: z.int() }),
     handle: (context, { actor, body }) => fillHolidays(context, actor, body),
   },
   {
