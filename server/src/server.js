@@ -24,6 +24,7 @@ export function createServer({ settings, gateways, pages, log = createLog(settin
   }
 
   async function open() {
+    await gateways.files.verify();
     await migrateEverything(context);
     doors.push(startRealtime(context, http));
     doors.push(await startJobs(context));

@@ -10,7 +10,7 @@ export const storageUse = z.object({
 export const mailVolumeDay = z.object({ day, received: z.int(), sent: z.int() });
 
 export const serviceStatus = z.object({
-  service: z.enum(['mailIn', 'mailOut', 'sms', 'jobs', 'assistant']),
+  service: z.enum(['mailIn', 'mailOut', 'files', 'sms', 'jobs', 'assistant']),
   state: z.enum(['working', 'failing', 'unknown', 'off']),
   detail: z.string(),
   at: instant

@@ -8,6 +8,12 @@ CREATE TABLE stored_files (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 
+-- Folders of the store in which a failure may have left a file that has no row.
+CREATE TABLE unswept_folders (
+  folder text PRIMARY KEY,
+  noted_at timestamptz NOT NULL DEFAULT now()
+);
+
 -- A file that a device has sent ahead of the mail or chat message that will claim it.
 CREATE TABLE uploads (
   id uuid PRIMARY KEY,

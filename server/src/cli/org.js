@@ -51,6 +51,7 @@ await runProgram(async () => {
     log: createLog('error', process.stderr),
   });
   try {
+    await context.gateways.files.verify();
     await migrateRegistry(context);
     await commands[name].run(context, values);
   } finally {

@@ -44,6 +44,18 @@ const modelSchema = z.object({
   AI_TIMEOUT_SECONDS: countUpTo(300).default(60),
 });
 
+const folderSettings = { STORAGE_DIR: text };
+
+const bucketSettings = {
+  S3_URL: url(/^https?$/, 'https://s3.example.com/turna').refine(
+    (address) => !/[@?#]/.test(address),
+    "must be the bucket's address alone, without a password or a query",
+  ),
+  S3_ACCESS_KEY: text,
+  S3_SECRET_KEY: text,
+  S3_REGION: text.default('us-east-1'),
+};
+
 const schema = z.object({
   DATABASE_URL: text.regex(
     /^postgres(ql)?:\/\//,
@@ -55,7 +67,6 @@ const schema = z.object({
   ),
   SMTP_URL: url(/^smtps?$/, 'smtp://127.0.0.1:25'),
   MAIL_FROM: text.includes('@', { error: 'must be a mail address' }),
-  STORAGE_DIR: text,
   HOST: text.default('127.0.0.1'),
   PORT: port(4000),
   INBOUND_HOST: text.default('127.0.0.1'),
@@ -89,7 +100,11 @@ function read(wanted, environment) {
   return Object.freeze(data);
 }
 
-export const readSettings = (environment) => read(schema, environment);
+export function readSettings(environment) {
+  // Half of a bucket's settings must not quietly leave the files on one machine.
+  const usesBucket = Object.keys(bucketSettings).some((name) => environment[name]);
+  return read(schema.extend(usesBucket ? bucketSettings : folderSettings), environment);
+}
 
 /** For a program that needs the assistant and nothing else. */
 export const readModelSettings = (environment) => read(modelSchema, environment);

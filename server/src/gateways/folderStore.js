@@ -1,5 +1,4 @@
-import { accessSync, constants, mkdirSync } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
+import { access, constants, mkdir, open, readdir, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { SetupError } from '../core/errors.js';
 
@@ -17,14 +16,18 @@ const syncFolder = (path) => withHandle(path, 'r', (folder) => folder.sync());
 /** Keeps files under one folder. Keys are made by the server and written once. */
 export function createFolderStore(storageDir) {
   const root = resolve(storageDir);
-  try {
-    mkdirSync(root, { recursive: true, mode: 0o700 });
-    accessSync(root, constants.W_OK);
-  } catch (error) {
-    throw new SetupError(`Turna cannot write to STORAGE_DIR (${root}): ${error.code}`);
-  }
 
   return {
+    /** Called at start. It tells the operator what is wrong with the settings. */
+    async verify() {
+      try {
+        await mkdir(root, { recursive: true, mode: 0o700 });
+        await access(root, constants.W_OK);
+      } catch (error) {
+        throw new SetupError(`Turna cannot write to STORAGE_DIR (${root}): ${error.code}`);
+      }
+    },
+
     /** Takes bytes or a stream, and resolves once they would survive a power cut. */
     async put(key, content) {
       const path = join(root, key);
@@ -43,6 +46,15 @@ export function createFolderStore(storageDir) {
     },
 
     read: async (key) => (await open(join(root, key))).createReadStream(),
+
+    /** The keys in a folder that holds only files, in pages. */
+    async *list(folder) {
+      const names = await readdir(join(root, folder)).catch((error) => {
+        if (error.code !== 'ENOENT') throw error;
+        return [];
+      });
+      yield names.map((name) => `${folder}/${name}`);
+    },
 
     remove: (key) => rm(join(root, key), { force: true }),
 

@@ -1,10 +1,12 @@
 import { mailActivation } from '../services/accounts/activationMail.js';
+import { removeRemains } from '../services/accounts/organisations.js';
 import { applyCalendarMails } from '../services/calendar/incomingMail.js';
 import { sendReminders } from '../services/calendar/reminders.js';
 import { clearOutExpired } from '../services/housekeeping.js';
 import { continueImport } from '../services/imports/turns.js';
 import { sendOutgoing } from '../services/mail/outgoing/attempts.js';
 import { removeUnusedFiles } from '../services/storedFiles.js';
+import { sweepStrayFiles } from '../services/strayFiles.js';
 import { assessMessage } from '../services/today/assessment.js';
 import { buildSummary } from '../services/today/dailySummary.js';
 import { noteQuestion } from '../services/today/followUps.js';
@@ -17,11 +19,13 @@ export const tasks = {
   clearOutExpired,
   mailActivation,
   noteQuestion,
+  removeRemains,
   removeUnusedFiles,
   screenMessage,
   sendOutgoing,
   startMorningSummaries,
   sendReminders,
+  sweepStrayFiles,
 };
 
 /** Jobs that may wait long for a language model. They have workers of their own, and so hold up no others. */

@@ -14,6 +14,10 @@ export function addJob(space, task, ids, { key, runAt, turn = 'usual' } = {}) {
   );
 }
 
+/** A job that belongs to no organisation. */
+export const addServerJob = (registry, task, ids, runAt) =>
+  registry.run('SELECT graphile_worker.add_job($1, $2, run_at => $3)', [task, ids, runAt]);
+
 /** The queue's public view shows no payloads, so `addJob` flags each job with its organisation. */
 export const deleteJobsOf = (registry, orgId) =>
   registry.run(

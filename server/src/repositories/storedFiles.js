@@ -18,3 +18,28 @@ export async function deleteStoredFileIfUnused(space, key) {
     return false;
   }
 }
+
+export const listUnrecordedKeys = (space, keys) =>
+  space.values(
+    'SELECT k FROM unnest($1::text[]) k WHERE NOT EXISTS (SELECT FROM stored_files WHERE key = k)',
+    [keys],
+  );
+
+/** A key from the first day and one from the last, if there are any files. */
+export const listOutermostKeys = (space) =>
+  space.values('SELECT unnest(array_remove(ARRAY[min(key), max(key)], NULL)) FROM stored_files');
+
+export const noteUnsweptFolders = (space, folders) =>
+  space.run(
+    `INSERT INTO unswept_folders (folder) SELECT DISTINCT unnest($1::text[]) ORDER BY 1
+     ON CONFLICT (folder) DO UPDATE SET noted_at = now()`,
+    [folders],
+  );
+
+const AT_REST = 'noted_at < now() - make_interval(hours => $1)';
+
+export const listFoldersAtRest = (space, hours) =>
+  space.values(`SELECT folder FROM unswept_folders WHERE ${AT_REST} ORDER BY noted_at`, [hours]);
+
+export const forgetFolderAtRest = (space, folder, hours) =>
+  space.run(`DELETE FROM unswept_folders WHERE ${AT_REST} AND folder = $2`, [hours, folder]);

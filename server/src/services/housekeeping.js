@@ -1,4 +1,5 @@
 import { deleteExpiredChallenges } from '../repositories/accounts/challenges.js';
+import { addJob } from '../repositories/jobs.js';
 import { deleteOldNotifications } from '../repositories/notifications.js';
 import { deleteOldSummaries } from '../repositories/today/dailySummaries.js';
 import { inEverySpace } from './accounts/organisations.js';
@@ -15,4 +16,5 @@ export const clearOutExpired = (context) =>
     await deleteOldSummaries(space, SUMMARY_DAYS);
     await sweepUploads(space);
     await sweepImportUploads(space);
+    await addJob(space, 'sweepStrayFiles', {}, { key: 'hourly', turn: 'last' });
   });

@@ -1,24 +1,22 @@
-import { randomUUID } from 'node:crypto';
+import { dirname } from 'node:path/posix';
 import { addJob } from '../repositories/jobs.js';
-import { deleteStoredFileIfUnused, insertStoredFiles } from '../repositories/storedFiles.js';
+import {
+  deleteStoredFileIfUnused,
+  insertStoredFiles,
+  noteUnsweptFolders,
+} from '../repositories/storedFiles.js';
+import { newStorageKeys } from './strayFiles.js';
 
 const KEYS_PER_JOB = 50;
-
-function newStorageKey({ storageSpaceId }) {
-  const id = randomUUID();
-  return `${storageSpaceId}/${id.slice(0, 2)}/${id}`;
-}
 
 /**
  * Writes `contents` (byte arrays, or streams with a `byteLength`) to the organisation's folder, then
  * runs `work(space, files)` in the transaction that records them. If that fails, they are removed.
  */
-export async function withNewFiles({ db, gateways }, organisation, contents, work) {
-  const files = contents.map((content) => ({
-    storageKey: newStorageKey(organisation),
-    sizeBytes: content.byteLength,
-  }));
-  const keys = files.map((file) => file.storageKey);
+export async function withNewFiles(context, organisation, contents, work) {
+  const { db, gateways } = context;
+  const keys = await newStorageKeys(context, organisation, contents.length);
+  const files = keys.map((storageKey, at) => ({ storageKey, sizeBytes: contents[at].byteLength }));
 
   let mayBeCommitted = false;
   try {
@@ -30,7 +28,7 @@ export async function withNewFiles({ db, gateways }, organisation, contents, wor
       return result;
     });
   } catch (error) {
-    // A commit can succeed although its answer is lost. A stray file is better than a missing one.
+    // A commit can succeed although its answer is lost. If it did not, the files are swept later.
     if (!mayBeCommitted) await Promise.allSettled(keys.map(gateways.files.remove));
     throw error;
   }
@@ -47,6 +45,7 @@ export async function removeUnusedFiles({ db, gateways }, { orgId, keys }) {
   const unused = await db.inSpace(orgId, async (space) => {
     const deleted = [];
     for (const key of keys) if (await deleteStoredFileIfUnused(space, key)) deleted.push(key);
+    await noteUnsweptFolders(space, deleted.map(dirname));
     return deleted;
   });
   await Promise.all(unused.map((key) => gateways.files.remove(key)));

@@ -35,7 +35,7 @@ export async function receiveUpload(
       return upload;
     });
   } catch (error) {
-    throw content.errored === error ? invalid('file', 'Dosyanın tamamı ulaşmadı') : error;
+    throw content.errored ? invalid('file', 'Dosyanın tamamı ulaşmadı') : error;
   }
 }
 

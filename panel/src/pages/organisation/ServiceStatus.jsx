@@ -3,6 +3,7 @@ import {
   Check,
   CircleAlert,
   CircleHelp,
+  HardDrive,
   Inbox,
   ListChecks,
   MessageSquareText,
@@ -20,6 +21,7 @@ import { Tag } from '../../components/Tag.jsx';
 const SERVICES = {
   mailIn: { title: 'Gelen posta', icon: Inbox },
   mailOut: { title: 'Giden posta', icon: Send },
+  files: { title: 'Dosya deposu', icon: HardDrive },
   sms: { title: 'SMS', icon: MessageSquareText },
   jobs: { title: 'Arka plan işleri', icon: ListChecks },
   assistant: { title: 'Yapay zekâ', icon: Sparkles },

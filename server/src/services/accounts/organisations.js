@@ -8,9 +8,11 @@ import {
   listOrganisations,
 } from '../../repositories/accounts/organisations.js';
 import { readSpaceSize } from '../../repositories/exports.js';
-import { deleteJobsOf } from '../../repositories/jobs.js';
+import { addServerJob, deleteJobsOf } from '../../repositories/jobs.js';
 import { domainOf } from '../../formats/addresses.js';
 import { addUser } from './users.js';
+
+const SECOND_PASS_MS = 60 * 60_000;
 
 export async function migrateEverything(context) {
   await migrateRegistry(context);
@@ -60,9 +62,21 @@ export async function describeOrganisations({ db }) {
   return described;
 }
 
-/** The files go last, when no server can write any more of them. */
-export async function deleteOrganisation({ db, gateways }, organisation) {
+/** The files go last, when no server can commit any more of them. */
+async function removeEverything({ db, gateways }, organisation) {
   await dropOrganisation(db.registry, organisation);
   await deleteJobsOf(db.registry, organisation.id);
   await gateways.files.removeSpace(organisation.storageSpaceId);
+}
+
+/** A job goes over it again, in case this is cut short or an upload was still under way. */
+export async function deleteOrganisation(context, { id, storageSpaceId }) {
+  const runAt = new Date(Date.now() + SECOND_PASS_MS);
+  await addServerJob(context.db.registry, 'removeRemains', { id, storageSpaceId }, runAt);
+  await removeEverything(context, { id, storageSpaceId });
+}
+
+export async function removeRemains(context, deleted) {
+  const living = await listOrganisations(context.db.registry);
+  if (!living.some(({ id }) => id === deleted.id)) await removeEverything(context, deleted);
 }

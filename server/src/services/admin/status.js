@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { wholeList } from '../../core/paging.js';
 import { findLastArrival, inspectJobs, listOutcomes } from '../../repositories/admin/status.js';
+import { listOutermostKeys } from '../../repositories/storedFiles.js';
+import { newStorageKeys } from '../strayFiles.js';
 
 const QUIET_DAYS = 1;
 const LATE_JOB_MS = 5 * 60_000;
@@ -10,6 +11,11 @@ const RELAY_CAUSES = {
   EDNS: 'Posta sunucusunun adı çözülemiyor',
   ETLS: 'Posta sunucusuyla güvenli bağlantı kurulamıyor',
   ETIMEDOUT: 'Posta sunucusu yanıt vermiyor',
+};
+
+const STORE_CAUSES = {
+  ENOSPC: 'Sunucunun diski dolu; yeni ileti ve dosya alınamaz',
+  ENOENT: 'Kayıtlı dosyalardan bazıları depoda bulunamıyor',
 };
 
 const MODEL_CAUSES = {
@@ -23,13 +29,7 @@ const verdict = (state) => (detail, at) => ({ state, detail, at });
 const [working, failing, unknown, off] = ['working', 'failing', 'unknown', 'off'].map(verdict);
 
 const checks = {
-  async mailIn({ gateways: { files } }, { organisation, lastArrival }) {
-    const key = `${organisation.storageSpaceId}/probe-${randomUUID()}`;
-    try {
-      await files.put(key, Buffer.from('probe')).finally(() => files.remove(key));
-    } catch ({ code }) {
-      return failing(code === 'ENOSPC' ? 'Sunucunun diski dolu' : `Diske yazılamıyor (${code})`);
-    }
+  mailIn(_context, { lastArrival }) {
     return lastArrival
       ? working('Dışarıdan ileti geliyor', lastArrival)
       : unknown('Son 24 saatte dışarıdan ileti gelmedi. MX kaydını ve posta geçidini denetleyin.');
@@ -44,6 +44,22 @@ const checks = {
     return last?.failure
       ? unknown(`Bağlantı var, ancak son ileti gitmedi: ${last.failure}`, last.at)
       : working('Posta sunucusuna bağlanılıyor');
+  },
+
+  async files(context, { organisation, fileKeys }) {
+    const { files } = context.gateways;
+    const [probe] = await newStorageKeys(context, organisation, 1);
+    try {
+      await files.put(probe, Buffer.from('probe'));
+      await files.remove(probe);
+      // Shows a store that was not copied over, or that the servers do not share.
+      for (const key of fileKeys) await (await files.read(key)).find(Boolean);
+    } catch ({ code }) {
+      return failing(
+        STORE_CAUSES[code] ?? `Depo kullanılamıyor; yeni ileti ve dosya alınamaz (${code})`,
+      );
+    }
+    return working('Dosyalar yazılıyor ve okunuyor');
   },
 
   sms({ gateways }, { sms: last }) {
@@ -83,6 +99,7 @@ async function gatherFacts(space) {
     organisation: space.organisation,
     lastArrival: await findLastArrival(space, QUIET_DAYS),
     jobs: await inspectJobs(space),
+    fileKeys: await listOutermostKeys(space),
   };
 }
 

@@ -12,7 +12,7 @@ async function bytesOf(store, message) {
   if (rawKey) return buffer(await store.read(rawKey));
   const files = [];
   for (const file of attachments)
-    files.push({ ...file, content: await store.read(file.storageKey) });
+    files.push({ ...file, content: await buffer(await store.read(file.storageKey)) });
   return writeMail({ from, to, cc, subject, text, date: receivedAt, files });
 }
 

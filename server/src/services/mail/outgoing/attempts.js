@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { writeMail } from '../../../formats/outgoingMime.js';
 import { noteOutcome } from '../../../repositories/admin/status.js';
 import { addJob } from '../../../repositories/jobs.js';
@@ -18,12 +19,9 @@ async function bytesOf({ gateways, mailParser }, { id, from, createdAt, content 
   const contentIds = attachments.flatMap((file) => file.contentId ?? []);
   const html =
     fields.html && (await mailParser.cleanOutgoingHtml({ html: fields.html, contentIds }));
-  const files = await Promise.all(
-    attachments.map(async (file) => ({
-      ...file,
-      content: await gateways.files.read(file.storageKey),
-    })),
-  );
+  const files = [];
+  for (const file of attachments)
+    files.push({ ...file, content: await buffer(await gateways.files.read(file.storageKey)) });
   const identity = { from, messageId: internetId, date: createdAt, baseBoundary: id };
   return writeMail({ ...fields, ...identity, html, files });
 }
