@@ -32,7 +32,7 @@ const suites = [
         ? build
         : run({ cwd: 'test', env })`playwright test --project=journeys --reporter=list,json`;
     },
-    counts: ({ stats }) => [stats.expected + stats.flaky, stats.unexpected],
+    counts: ({ stats }) => [stats.expected, stats.unexpected],
   },
 ];
 

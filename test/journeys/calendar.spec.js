@@ -1,79 +1,8 @@
-import { isoOf, msAt } from '@turna/common/calendar/times';
-import { addDays, dayOf, DEFAULT_TIME_ZONE } from '@turna/common/days';
+import { addDays } from '@turna/common/days';
 import { calendarMail, calendarText, utcStamp } from '@turna/dev/harness/invitations';
+import { at, dayFromNow, eventsOf, meetingOn, setHour } from '../support/calendar.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, loseServer, openTab, shown, storedKeys } from '../support/steps.js';
-
-const dayFromNow = (days) => addDays(dayOf(Date.now(), DEFAULT_TIME_ZONE), days);
-const at = (day, time) => isoOf(msAt(day, time, DEFAULT_TIME_ZONE));
-const meetingOn = (day, title, ...attendees) => ({
-  title,
-  start: at(day, '10:00'),
-  end: at(day, '11:00'),
-  attendees: attendees.map(({ email }) => ({ email })),
-});
-const eventsOf = async (user) =>
-  (await user.get(`/events?from=${dayFromNow(-60)}&to=${dayFromNow(60)}`)).items;
-const field = (page, name) => page.getByRole('textbox', { name });
-
-async function setHour(page, label, hour) {
-  await button(page, new RegExp(`^${label}`)).click();
-  await page.getByRole('radiogroup', { name: 'Saat' }).getByRole('radio', { name: hour }).click();
-  await button(page, 'Tamam').click();
-}
-
-test('acceptance 10: an invitee taps Katıl, and the organiser sees it', async ({
-  app,
-  company,
-  deniz,
-  openAs,
-  turna,
-}) => {
-  const day = dayFromNow(1);
-  const { id } = await company.admin.post('/events', meetingOn(day, 'Bütçe', deniz));
-  const organiser = await openAs(company.admin);
-  await organiser.goto(`${turna.url}/app/takvim/etkinlik/${id}`);
-  const row = organiser.getByRole('group', { name: 'Deniz Aksoy' });
-  await expect(row).toContainText('Yanıt bekleniyor');
-
-  await app.goto(`/app/takvim?day=${day}`);
-  await button(app, 'Bütçe, 10:00 – 11:00, Yanıtınız bekleniyor').click();
-  await button(app, 'Katıl').click();
-  await expect(shown(app, 'Yanıtınız düzenleyene iletildi')).toBeVisible();
-  await expect(button(app, 'Düzenle')).toHaveCount(0);
-  await expect(row).toContainText('Katılıyor');
-  expect(await eventsOf(deniz)).toMatchObject([{ response: 'accepted' }]);
-});
-
-test('acceptance 11: an end before the start is refused; mended, the event invites everyone', async ({
-  app,
-  company,
-  deniz,
-  turna,
-}) => {
-  const day = dayFromNow(2);
-  await company.admin.post('/events', meetingOn(day, 'Gizli'));
-  await app.goto(`/app/takvim?day=${day}`);
-  await button(app, /10:00, etkinlik ekle/).click();
-  await field(app, 'Başlık').fill('Sevkiyat');
-  await setHour(app, 'Bitiş saati', '09');
-  await button(app, 'Kaydet').click();
-  await expect(shown(app, 'Bitiş, başlangıçtan sonra olmalı')).toBeVisible();
-  expect(await eventsOf(deniz)).toEqual([]);
-
-  await setHour(app, 'Bitiş saati', '11');
-  await expect(shown(app, 'Bitiş, başlangıçtan sonra olmalı')).toHaveCount(0);
-  await field(app, 'Katılımcılar').fill(`${company.admin.email}, selin@mavikil.example,`);
-  const colleague = app.getByRole('group', { name: 'Burak Öztürk' });
-  await expect(colleague).toContainText('Meşgul');
-  await button(app.getByRole('region', { name: 'Uygunluk' }), /09:00/).click();
-  await expect(colleague).toContainText('Uygun');
-  await button(app, 'Kaydet ve davet gönder').click();
-  await expect(app.getByRole('heading', { name: 'Takvim' })).toBeVisible();
-  await expect
-    .poll(() => turna.catcher.mailsTo('selin@mavikil.example').at(-1)?.subject)
-    .toBe('Davet: Sevkiyat');
-});
+import { button, field, loseServer, openTab, shown, storedKeys } from '../support/steps.js';
 
 test('outside invitations are answered in the mail and on Bugün', async ({ app, deniz, turna }) => {
   for (const SUMMARY of ['Sözleşme', 'Fuar']) {

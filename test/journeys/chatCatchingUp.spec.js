@@ -1,6 +1,6 @@
-import { choose, field, hold, message, open, test, write } from '../support/chat.js';
-import { expect } from '../support/fixtures.js';
-import { button, loseServer, openTab, shown } from '../support/steps.js';
+import { composer, hold, message, open, write } from '../support/chat.js';
+import { expect, test } from '../support/fixtures.js';
+import { button, choose, loseServer, openTab, shown } from '../support/steps.js';
 
 const numbered = (from, to) => Array.from({ length: to - from }, (_, at) => `Sefer ${from + at}.`);
 const sayAll = (user, team, texts) => Promise.all(texts.map((text) => user.say(team, text)));
@@ -124,12 +124,12 @@ test('offline, a new direct message and a half-typed one outlast a restart', asy
   await app.goto('/app/sohbet/yeni-mesaj');
   await button(app, 'Ayşe Demir').click();
   for (const text of ['Bir', 'İki']) await write(app, text);
-  await field(app).fill('Yarım kal');
+  await composer(app).fill('Yarım kal');
   await button(app, 'Geri').click();
   await button(app, /^Ayşe Demir, Taslak/).click();
   await app.reload();
   await expect(shown(app, 'Sırada')).toHaveCount(2);
-  await expect(field(app)).toHaveValue('Yarım kal');
+  await expect(composer(app)).toHaveValue('Yarım kal');
 
   regain();
   await expect(shown(app, 'Sırada')).toHaveCount(0);
@@ -182,13 +182,13 @@ test('words queued for a channel that one was removed from are not lost', async 
   team,
 }) => {
   await open(app, team);
-  await expect(field(app)).toBeVisible();
+  await expect(composer(app)).toBeVisible();
   const regain = await loseServer(context);
   await app.reload();
   await write(app, 'Uzun bir rapor');
   await ayse.delete(`/channels/${team.id}/members/${deniz.id}`);
   regain();
-  await expect(field(app)).toHaveCount(0);
+  await expect(composer(app)).toHaveCount(0);
   await button(app, 'Geri').click();
   await expect(shown(app, 'Gönderilemeyen mesajlar')).toBeVisible();
   await expect(shown(app, 'Uzun bir rapor')).toBeVisible();

@@ -1,18 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, isoOf } from '@turna/common/calendar/times';
 import { formatTime } from '@turna/common/format';
-import { chatter } from '@turna/dev/harness/chat';
 import { stripedPng } from '@turna/dev/harness/png';
-import { test as base, expect } from '../support/mailBody.js';
-import { button, loseServer, openTab, shown, storedKeys } from '../support/steps.js';
+import { eventsOf } from '../support/calendar.js';
+import { test as base, expect } from '../support/fixtures.js';
+import { button, choose, loseServer, openTab, shown, storedKeys } from '../support/steps.js';
 
 const test = base.extend({
-  async ayse({ company }, use) {
-    const ayse = await chatter(await company.addUser('Ayşe Demir'));
-    await use(ayse);
-    ayse.socket.close();
-  },
-  team: async ({ ayse, deniz }, use) => use(await ayse.openChannel('operasyon', deniz)),
   receive: ({ turna, deniz }, use) =>
     use(async (mail) => {
       await turna.deliver({ from: `Selin Koç <${SELIN}>`, to: deniz.email, ...mail });
@@ -27,10 +21,7 @@ const SELIN = 'selin@mavikil.example';
 
 const link = (scope, name) => scope.getByRole('link', { name });
 const region = (page, name) => page.getByRole('region', { name, exact: true });
-const choose = (page, name) => button(page.getByRole('dialog'), name).click();
 const inDays = (days) => isoOf(Date.now() + days * DAY_MS);
-const eventsOf = async (user) =>
-  (await user.get(`/events?from=${inDays(-1)}&to=${inDays(9)}`)).items;
 const plan = (user, title, email) =>
   user.post('/events', {
     title,

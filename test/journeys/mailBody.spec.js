@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { fairInvitation, packingList } from '@turna/dev/demo/designedMail';
 import { loadersOf } from '@turna/dev/harness/trackingMail';
-import { expect, openNewest, test } from '../support/mailBody.js';
+import { expect, test } from '../support/fixtures.js';
+import { openNewest } from '../support/mail.js';
 import { button, loseServer, shown } from '../support/steps.js';
 
 const DRAWN = /^url\("data:image\/png/;

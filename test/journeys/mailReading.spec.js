@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/fixtures.js';
+import { ASK } from '../support/mail.js';
 import { button, loseServer, openTab, shown } from '../support/steps.js';
-
-const ASK = 'Teklifi yarın gönderir misiniz?';
 
 test('new mail appears without a refresh, and opening it marks it read', async ({
   app,

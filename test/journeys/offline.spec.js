@@ -1,18 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { lastCodeFor } from '@turna/dev/harness/company';
+import { composer, write } from '../support/chat.js';
 import { expect, test } from '../support/fixtures.js';
 import { button, enterCode, enterPassword, openTab, shown, storedKeys } from '../support/steps.js';
-
-const composer = (page) => page.getByRole('textbox', { name: /^Mesaj/ });
 
 async function openChannel(page) {
   await openTab(page, 'Sohbet');
   await button(page, /genel/).click();
-}
-
-async function say(page, text) {
-  await composer(page).fill(text);
-  await button(page, 'Gönder').click();
 }
 
 const isKept = (page, word) =>
@@ -62,8 +56,8 @@ test('the strip leads to what waits; what then fails is retried or given up ther
   const { id } = await admin.post('/channels', { name: 'genel', memberIds: [deniz.id] });
   await openChannel(app);
   await app.context().setOffline(true);
-  await say(app, 'Evrak hazır');
-  await say(app, 'Yanlış kanal');
+  await write(app, 'Evrak hazır');
+  await write(app, 'Yanlış kanal');
   await button(app, '2 işlem bekliyor').click();
   const row = (text) => app.getByRole('group', { name: 'Mesaj gönder' }).filter({ hasText: text });
   await expect(row('Evrak hazır')).toBeVisible();

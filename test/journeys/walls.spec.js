@@ -1,7 +1,8 @@
 import { loadersOf } from '@turna/dev/harness/trackingMail';
 import { startSenderSite } from '@turna/dev/standIns/senderSite';
 import { sanitiseMailHtml } from '@turna/server/formats/html/sanitise';
-import { expect, openNewest, test } from '../support/mailBody.js';
+import { expect, test } from '../support/fixtures.js';
+import { openNewest } from '../support/mail.js';
 import { signIn } from '../support/steps.js';
 
 const END = '<p>Son satır</p>';

@@ -1,7 +1,7 @@
-import { attach, field, writeMail } from '../support/compose.js';
+import { attach, writeMail } from '../support/compose.js';
 import { openFolder } from '../support/mail.js';
 import { PHONES, test } from '../support/screenshots.js';
-import { button, openTab, shown } from '../support/steps.js';
+import { button, field, openTab, shown } from '../support/steps.js';
 
 const megabytes = (count) => Buffer.alloc(count * 1024 * 1024);
 

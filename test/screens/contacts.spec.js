@@ -1,7 +1,6 @@
-import { field } from '../support/compose.js';
 import { chooseTransfer, importFiles, openExternalContacts } from '../support/contactSteps.js';
 import { PHONES, test } from '../support/screenshots.js';
-import { button, loseServer, openTab, shown } from '../support/steps.js';
+import { button, field, loseServer, openTab, shown } from '../support/steps.js';
 
 const LIST = `Ad Soyad;Telefon;E-posta
 Selin Koç;0532 000 02 01;

@@ -1,6 +1,6 @@
 import { fairInvitation, packingList } from '@turna/dev/demo/designedMail';
 import { startSenderSite } from '@turna/dev/standIns/senderSite';
-import { openNewest } from '../support/mailBody.js';
+import { openNewest } from '../support/mail.js';
 import { PHONES, test } from '../support/screenshots.js';
 import { button, shown } from '../support/steps.js';
 

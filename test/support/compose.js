@@ -1,8 +1,6 @@
 import { writeFile } from 'node:fs/promises';
-import { test } from '@playwright/test';
-import { button, openTab } from './steps.js';
-
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { expect, test } from '@playwright/test';
+import { button, field, openTab } from './steps.js';
 
 /** Opens Compose from the mail list, and types into the fields named by their labels. */
 export async function writeMail(page, fields = {}) {
@@ -20,4 +18,10 @@ export async function attach(page, files) {
   await button(page, 'Dosya').click();
   await (await choosing).setFiles(paths);
   return paths;
+}
+
+/** The one mail that has left for an outside address. */
+export async function onlyMailTo(turna, address) {
+  await expect.poll(() => turna.catcher.mailsTo(address).length).toBe(1);
+  return turna.catcher.mailsTo(address)[0];
 }

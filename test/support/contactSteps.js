@@ -21,3 +21,5 @@ export async function importFiles(page, texts) {
   }));
   await (await chooser).setFiles(files);
 }
+
+export const externalOf = async (user) => (await user.get('/contacts?kind=external')).items;

@@ -1,5 +1,7 @@
 import { test as base, expect } from '@playwright/test';
+import { chatter } from '@turna/dev/harness/chat';
 import { startTurna } from '@turna/dev/harness/startTurna';
+import { startSenderSite } from '@turna/dev/standIns/senderSite';
 import { createImageFetcher } from '@turna/server/gateways/remoteImages';
 import { signIn } from './steps.js';
 
@@ -34,6 +36,21 @@ export const test = base.extend({
   company: async ({ turna }, use) => use(await turna.createCompany()),
 
   deniz: async ({ company }, use) => use(await company.addUser('Deniz Aksoy')),
+
+  // A colleague with an open socket, and her channel with Deniz.
+  async ayse({ company }, use) {
+    const ayse = await chatter(await company.addUser('Ayşe Demir'));
+    await use(ayse);
+    ayse.socket.close();
+  },
+  team: async ({ ayse, deniz }, use) => use(await ayse.openChannel('operasyon', deniz)),
+
+  // Where a sender keeps images and counts who asks for them.
+  async site({}, use) {
+    const site = await startSenderSite();
+    await use(site);
+    await site.stop();
+  },
 
   async faults({}, use) {
     const faults = [];

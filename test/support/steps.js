@@ -4,6 +4,11 @@ import { lastCodeFor } from '@turna/dev/harness/company';
 export const button = (scope, name) =>
   scope.getByRole('button', { name, exact: typeof name === 'string' });
 
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+/** Presses a button of the open sheet or dialog. */
+export const choose = (page, name) => button(page.getByRole('dialog'), name).click();
+
 /** Text on the screen in view. Screens under it stay in the page, hidden. */
 export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
 
