@@ -1,6 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { createAssistant } from './assistant/assistant.js';
-import { chooseEngine } from './assistant/chooseEngine.js';
+import { startAssistant } from './assistant/startAssistant.js';
 import { openDatabase } from './core/database.js';
 import { createRateLimits } from './core/rateLimits.js';
 import { createSecrets } from './core/secrets.js';
@@ -13,6 +12,7 @@ export function createContext({ settings, gateways, log }) {
   const db = openDatabase({ url: settings.DATABASE_URL, log, onCommitted });
   const secrets = createSecrets(settings.SECRET_KEY);
   const mailParser = createMailParser(log);
+  const assistant = startAssistant(gateways.modelServer, log);
 
   return {
     settings,
@@ -23,7 +23,7 @@ export function createContext({ settings, gateways, log }) {
     secrets,
     mailParser,
     rateLimits: createRateLimits({ pool: db.pool, secrets }),
-    assistant: createAssistant(chooseEngine(gateways.modelServer)),
-    close: () => Promise.all([mailParser.close(), db.close()]),
+    assistant,
+    close: () => Promise.all([mailParser.close(), assistant.close(), db.close()]),
   };
 }

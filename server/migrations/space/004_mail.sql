@@ -106,7 +106,8 @@ CREATE TABLE message_words (
   words tsvector NOT NULL
 ) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON message_words (user_id, received_at DESC, message_id DESC);
-CREATE INDEX ON message_words USING gin (user_id, words);
+-- Each search reads through the words that are not merged into the index yet, so few may wait (kB).
+CREATE INDEX message_words_index ON message_words USING gin (user_id, words) WITH (gin_pending_list_limit = 512);
 
 CREATE TABLE sender_rules (
   user_id uuid NOT NULL REFERENCES mailboxes ON DELETE CASCADE,
@@ -116,6 +117,7 @@ CREATE TABLE sender_rules (
 );
 
 -- Apart from messages, so that lists and flag changes never touch the large columns.
+-- Short bodies stay uncompressed, since a page of search results reads fifty.
 CREATE TABLE message_bodies (
   message_id uuid PRIMARY KEY REFERENCES messages ON DELETE CASCADE,
   body_html text NOT NULL,
@@ -126,7 +128,7 @@ CREATE TABLE message_bodies (
   reply_to jsonb NOT NULL,
   reference_ids text[] NOT NULL,
   headers jsonb NOT NULL
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON message_bodies (message_id) WHERE trackers <> '[]';
 
 CREATE TABLE attachments (

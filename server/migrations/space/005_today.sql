@@ -1,5 +1,14 @@
 -- Up Migration
 
+-- Mail from outside that waits to be checked for fraud. One job takes all of a mailbox's.
+CREATE TABLE arrivals (
+  message_id uuid PRIMARY KEY,
+  user_id uuid NOT NULL,
+  text_length integer NOT NULL,
+  arrived_at timestamptz NOT NULL DEFAULT clock_timestamp()
+);
+CREATE INDEX ON arrivals (user_id, arrived_at);
+
 CREATE TABLE todos (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

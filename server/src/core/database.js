@@ -1,16 +1,23 @@
+import { Socket } from 'node:net';
 import pg from 'pg';
 import { unavailable } from './errors.js';
+import { prepared, queriesOn } from './queries.js';
 import { transactionOn } from './transaction.js';
 
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
-const READ_ONLY = 'READ ONLY';
-const READ_WRITE = '';
+const READ_ONLY = prepared('BEGIN READ ONLY');
+const READ_WRITE = prepared('BEGIN');
+const ENTER_SPACE = prepared(`
+  SELECT id, name, mail_domain, set_config('search_path', storage_space_id, true) AS storage_space_id
+    FROM registry.organisations WHERE id = $1`);
 
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-// A date stays YYYY-MM-DD; as a Date it would shift with the server's zone.
-types.setTypeParser(pg.types.builtins.DATE, String);
+/** Sends all the statements of one turn of the event loop in one write. */
+class GatheringSocket extends Socket {
+  uncork() {
+    setImmediate(() => super.uncork());
+  }
+}
 
 export class UnknownOrganisation extends Error {
   name = 'UnknownOrganisation';
@@ -26,33 +33,15 @@ export function openPool(url, log, options) {
   return pool;
 }
 
-const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
-
-/** Queries on one connection. Rows come back with camelCase keys. */
-export function queriesOn(client) {
-  async function rows(text, values) {
-    const result = await client.query({ text, values, types, rowMode: 'array' });
-    const keys = result.fields.map((field) => camelCase(field.name));
-    return result.rows.map((cells) => {
-      const row = {};
-      keys.forEach((key, index) => (row[key] = cells[index]));
-      return row;
-    });
-  }
-
-  return {
-    rows,
-    row: async (text, values) => (await rows(text, values))[0],
-    /** The first column of each row. */
-    values: async (text, values) => (await rows(text, values)).map((row) => Object.values(row)[0]),
-    /** Resolves to the number of rows written. */
-    run: async (text, values) => (await client.query(text, values)).rowCount,
-  };
-}
-
 /** `onCommitted` hears what each transaction announced, once it has been committed. */
 export function openDatabase({ url, log, onCommitted }) {
-  const pool = openPool(url, log, { max: 16, options: '-c jit=off', pipeline: true });
+  const pool = openPool(url, log, {
+    min: 2,
+    max: 16,
+    options: '-c jit=off',
+    pipeline: true,
+    stream: () => new GatheringSocket(),
+  });
   // An organisation's row never changes, so work can start while its existence is being checked.
   const seenOrganisations = new Map();
 
@@ -66,12 +55,8 @@ export function openDatabase({ url, log, onCommitted }) {
   }
 
   async function enter(client, orgId, access) {
-    const [, entered] = await client.query(`
-      BEGIN ${access};
-      SELECT id, name, mail_domain AS "mailDomain",
-             set_config('search_path', storage_space_id, true) AS "storageSpaceId"
-        FROM registry.organisations WHERE id = ${pg.escapeLiteral(orgId)}`);
-    const [organisation] = entered.rows;
+    const { run, row } = queriesOn(client);
+    const [, organisation] = await Promise.all([run(access), row(ENTER_SPACE, [orgId])]);
     if (!organisation) {
       seenOrganisations.delete(orgId);
       throw new UnknownOrganisation();

@@ -46,9 +46,9 @@ export const tooOften = (
 export const unavailable = () =>
   new Refusal(503, 'unavailable', 'Sunucu şu anda yanıt veremiyor. Biraz sonra tekrar deneyin.');
 
-// The system's own codes, the bucket's, and PostgreSQL's for a lost connection, a lack of resources,
+// Ours, the system's, the bucket's, and PostgreSQL's for a lost connection, a lack of resources,
 // a database that takes no connections and a shutdown.
-const OUTAGE_CODE = /^(E[A-Z]+|EAI_AGAIN|S3_.+|0800\d|53\d00|55000|57P0\d)$/;
+const OUTAGE_CODE = /^(unavailable|E[A-Z]+|EAI_AGAIN|S3_.+|0800\d|53\d00|55000|57P0\d)$/;
 // pg gives these no code.
 const OUTAGE_MESSAGE = /^Connection terminated|is not queryable$|^timeout exceeded when trying/;
 

@@ -1,3 +1,5 @@
+import { prepared } from './queries.js';
+
 const AFTER_FAILURE = '25P02';
 
 const ignore = () => {};
@@ -45,9 +47,11 @@ export function transactionOn(client, beginning) {
 
     rollBack: () => end('ROLLBACK').catch(ignore),
 
-    /** Ends a transaction that only read, without waiting for the answer. */
+    /** Ends a transaction that only read, without waiting: the next one queues behind its commit. */
     leave() {
-      end('COMMIT').catch(ignore);
+      isOver = true;
+      client.query(prepared('COMMIT')).catch(ignore);
+      client.release();
       if (failure) throw alreadyFailed();
     },
   };

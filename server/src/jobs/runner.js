@@ -11,7 +11,9 @@ const IMPORT_WORKERS = 3;
 
 export async function startJobs(context) {
   const { settings, log } = context;
-  const pgPool = openPool(settings.DATABASE_URL, log, { max: CONCURRENCY });
+  // Taking and closing a job need not wait for the disk: at worst it runs again.
+  const options = '-c synchronous_commit=off';
+  const pgPool = openPool(settings.DATABASE_URL, log, { max: CONCURRENCY, options });
   const runners = new Map();
   const running = new Set();
 

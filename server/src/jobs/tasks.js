@@ -7,11 +7,11 @@ import { continueImport } from '../services/imports/turns.js';
 import { sendOutgoing } from '../services/mail/outgoing/attempts.js';
 import { removeUnusedFiles } from '../services/storedFiles.js';
 import { sweepStrayFiles } from '../services/strayFiles.js';
-import { assessMessage } from '../services/today/assessment.js';
+import { assessMessages } from '../services/today/assessment.js';
 import { buildSummary } from '../services/today/dailySummary.js';
 import { noteQuestion } from '../services/today/followUps.js';
-import { screenMessage } from '../services/today/fraud.js';
 import { buildMorningSummary, startMorningSummaries } from '../services/today/morningRun.js';
+import { screenArrivals } from '../services/today/screening.js';
 
 /** Jobs by name. Each is called as `task(context, { orgId, ...ids })`, and may run more than once. */
 export const tasks = {
@@ -21,7 +21,7 @@ export const tasks = {
   noteQuestion,
   removeRemains,
   removeUnusedFiles,
-  screenMessage,
+  screenArrivals,
   sendOutgoing,
   startMorningSummaries,
   sendReminders,
@@ -29,7 +29,7 @@ export const tasks = {
 };
 
 /** Jobs that may wait long for a language model. They have workers of their own, and so hold up no others. */
-export const assistantTasks = { assessMessage, buildMorningSummary, buildSummary };
+export const assistantTasks = { assessMessages, buildMorningSummary, buildSummary };
 
 /** Imports have workers of their own too, and break off once the `stopping` signal is aborted. */
 export const importTasks = (stopping) => ({

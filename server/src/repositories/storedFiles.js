@@ -1,8 +1,12 @@
+import { prepared } from '../core/queries.js';
+
 const STILL_REFERRED_TO = '23503';
 
 export const insertStoredFiles = (space, files) =>
   space.run(
-    'INSERT INTO stored_files (key, size_bytes) SELECT * FROM unnest($1::text[], $2::bigint[])',
+    prepared(
+      'INSERT INTO stored_files (key, size_bytes) SELECT * FROM unnest($1::text[], $2::bigint[])',
+    ),
     [files.map((file) => file.storageKey), files.map((file) => file.sizeBytes)],
   );
 

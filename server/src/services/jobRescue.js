@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { openPool, queriesOn } from '../core/database.js';
+import { openPool } from '../core/database.js';
+import { queriesOn } from '../core/queries.js';
 import { freeJobsOf, holdRunnerLocks, listUnvouchedJobs } from '../repositories/jobs.js';
 
 const ROUND_MS = 3000;

@@ -106,10 +106,11 @@ test("filters narrow by folder, attachment, flag and the user's own days, and pa
   const user = await company.addUser('Elif Şahin');
   const mail = async (subject, receivedAt, more) => {
     const { id } = await receive(turna, user, { subject, text: 'Navlun', ...more });
-    await company.sql('UPDATE message_words SET received_at = $2 WHERE message_id = $1', [
-      id,
-      receivedAt,
-    ]);
+    await company.sql(
+      `WITH words AS (UPDATE message_words SET received_at = $2 WHERE message_id = $1)
+       UPDATE messages SET received_at = $2 WHERE id = $1`,
+      [id, receivedAt],
+    );
     return id;
   };
   const { id: folderId } = await user.folder('archive');

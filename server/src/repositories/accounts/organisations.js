@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { prepared } from '../../core/queries.js';
 
 const COLUMNS = 'id, name, mail_domain, storage_space_id';
 
@@ -6,7 +7,9 @@ export const listOrganisations = (registry) =>
   registry.rows(`SELECT ${COLUMNS} FROM registry.organisations ORDER BY created_at`);
 
 export const findOrganisationByDomain = (registry, domain) =>
-  registry.row(`SELECT ${COLUMNS} FROM registry.organisations WHERE mail_domain = $1`, [domain]);
+  registry.row(prepared(`SELECT ${COLUMNS} FROM registry.organisations WHERE mail_domain = $1`), [
+    domain,
+  ]);
 
 /** Resolves to 0 when the domain is taken. */
 export const insertOrganisation = (registry, { id, name, mailDomain, storageSpaceId }) =>

@@ -1,3 +1,5 @@
+import { prepared } from '../../core/queries.js';
+
 const SESSION = `
   SELECT s.id, s.user_id, s.created_at, u.email, u.display_name, u.role, u.time_zone,
          CASE WHEN u.disabled THEN 'disabled'
@@ -13,7 +15,7 @@ export const insertSession = (space, { tokenHash, userId, days, device }) =>
   );
 
 export const findSession = (space, tokenHash) =>
-  space.row(`${SESSION} WHERE s.token_hash = $1`, [tokenHash]);
+  space.row(prepared(`${SESSION} WHERE s.token_hash = $1`), [tokenHash]);
 
 export const listSessionsById = (space, ids) =>
   space.rows(`${SESSION} WHERE s.id = ANY($1)`, [ids]);

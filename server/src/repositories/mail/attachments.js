@@ -9,6 +9,10 @@ export const insertAttachments = (space, messageId, attachments) =>
     [messageId, JSON.stringify(attachments)],
   );
 
+/** Resolves to the keys of their files. */
+export const deleteAttachments = (space, messageId) =>
+  space.values('DELETE FROM attachments WHERE message_id = $1 RETURNING storage_key', [messageId]);
+
 export const findAttachment = (space, userId, attachmentId) =>
   space.row(
     `SELECT a.file_name, a.mime_type, a.size_bytes, a.storage_key

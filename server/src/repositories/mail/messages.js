@@ -1,3 +1,4 @@
+import { prepared } from '../../core/queries.js';
 import { MESSAGE_BODY } from './bodies.js';
 
 /** A message without its body, from `messages m`, under the API's field names. */
@@ -13,16 +14,21 @@ export const MESSAGE_ROW = `
 
 const WHOLE_MESSAGE = `${MESSAGE_ROW}, ${MESSAGE_BODY}, b.reply_to`;
 
-/** Newest first, starting below the `[receivedAt, id]` position `before`. */
-export const listMessagesInFolder = (space, { folderId, priority, before = [], limit }) =>
-  space.rows(
-    `SELECT ${MESSAGE_ROW} FROM messages m
-      WHERE m.folder_id = $1
-        AND ($2::text IS NULL OR m.priority = $2)
-        AND ($3::timestamptz IS NULL OR (m.received_at, m.id) < ($3, $4::uuid))
-      ORDER BY m.received_at DESC, m.id DESC LIMIT $5`,
-    [folderId, priority, before[0], before[1], limit],
-  );
+/** The `[receivedAt, id]` position above every message. */
+export const TOP_OF_LIST = ['infinity', '00000000-0000-0000-0000-000000000000'];
+
+// A limit that the planner cannot see keeps it from planning each page anew.
+const pageOfFolder = (condition) =>
+  prepared(`SELECT ${MESSAGE_ROW} FROM messages m
+             WHERE m.folder_id = $1 AND (m.received_at, m.id) < ($2::timestamptz, $3::uuid) AND ${condition}
+             ORDER BY m.received_at DESC, m.id DESC LIMIT (SELECT $4::integer)`);
+const [PAGE_OF_ALL, PAGE_OF_PRIORITY] = ['true', 'm.priority = $5'].map(pageOfFolder);
+
+/** Newest first, starting below the position `before`. */
+export const listMessagesInFolder = (space, { folderId, priority, before = TOP_OF_LIST, limit }) =>
+  priority
+    ? space.rows(PAGE_OF_PRIORITY, [folderId, ...before, limit, priority])
+    : space.rows(PAGE_OF_ALL, [folderId, ...before, limit]);
 
 export const listMessagesChangedSince = (space, userId, { since, limit }) =>
   space.rows(
@@ -37,13 +43,12 @@ export const findMessageRow = (space, userId, messageId) =>
     messageId,
   ]);
 
+const FIND_MESSAGE = prepared(`
+  SELECT ${WHOLE_MESSAGE} FROM messages m JOIN message_bodies b ON b.message_id = m.id
+   WHERE m.user_id = $1 AND m.id = $2`);
+
 export const findMessage = (space, userId, messageId) =>
-  space.row(
-    `SELECT ${WHOLE_MESSAGE}
-       FROM messages m JOIN message_bodies b ON b.message_id = m.id
-      WHERE m.user_id = $1 AND m.id = $2`,
-    [userId, messageId],
-  );
+  space.row(FIND_MESSAGE, [userId, messageId]);
 
 /** Newest first, stopping after the one with which the bodies pass `bytes`. */
 export const listWholeMessages = (space, userId, ids, bytes) =>

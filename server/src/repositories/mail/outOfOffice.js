@@ -1,7 +1,10 @@
+import { prepared } from '../../core/queries.js';
+
 export const findOutOfOffice = (space, userId) =>
-  space.row('SELECT enabled, text, first_day, last_day FROM out_of_office WHERE user_id = $1', [
-    userId,
-  ]);
+  space.row(
+    prepared('SELECT enabled, text, first_day, last_day FROM out_of_office WHERE user_id = $1'),
+    [userId],
+  );
 
 export const upsertOutOfOffice = (space, userId, { enabled, text, firstDay, lastDay }) =>
   space.run(

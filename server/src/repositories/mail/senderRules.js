@@ -1,3 +1,5 @@
+import { prepared } from '../../core/queries.js';
+
 export const listRules = (space, userId) =>
   space.rows('SELECT email, rule FROM sender_rules WHERE user_id = $1 ORDER BY email', [userId]);
 
@@ -7,7 +9,7 @@ export const countRules = async (space, userId) =>
 /** 'blocked', a priority, or nothing. */
 export const findSenderRule = async (space, userId, email) =>
   (
-    await space.row('SELECT rule FROM sender_rules WHERE user_id = $1 AND email = $2', [
+    await space.row(prepared('SELECT rule FROM sender_rules WHERE user_id = $1 AND email = $2'), [
       userId,
       email,
     ])

@@ -9,7 +9,14 @@ export const insertCorrespondents = (space, userId, addresses, { writtenTo, seen
     [userId, JSON.stringify(addresses), writtenTo, seenAt],
   );
 
-const AS_SENDER = `user_id = $1 AND email = $2 AND name = left(coalesce($3, ''), 200) AND NOT written_to`;
+const asSender = (userId, email, name) =>
+  `user_id = ${userId} AND email = ${email} AND name = left(coalesce(${name}, ''), 200) AND NOT written_to`;
+
+const AS_SENDER = asSender('$1', '$2', '$3');
+
+/** Of a row of `messages m`. */
+export const SENDER_IS_TRUSTED = `
+  (SELECT trusted FROM correspondents WHERE ${asSender('m.user_id', 'm.from_email', 'm.from_name')})`;
 
 export const findSender = (space, userId, { email, name }) =>
   space.row(`SELECT first_seen_at, trusted FROM correspondents WHERE ${AS_SENDER}`, [

@@ -22,9 +22,11 @@ export async function openMailbox(space, userId) {
   await insertFolders(space, userId, STANDARD_FOLDERS);
 }
 
+export const noSuchFolder = () => notFound('Klasör bulunamadı');
+
 export async function requireFolder(space, userId, folderId) {
   const folder = await findFolder(space, userId, folderId);
-  if (!folder) throw notFound('Klasör bulunamadı');
+  if (!folder) throw noSuchFolder();
   return folder;
 }
 

@@ -18,7 +18,7 @@ import {
 } from '../../repositories/mail/messages.js';
 import { listIdsRemovedSince } from '../../repositories/mail/removals.js';
 import { hurryAssessment } from '../today/assessment.js';
-import { requireFolder } from './folders.js';
+import { noSuchFolder } from './folders.js';
 
 const MOST_CHANGES = 500;
 const BODY_BYTES_AT_ONCE = 2 * 1024 * 1024;
@@ -31,11 +31,11 @@ export const noSuchMessage = () => notFound('İleti bulunamadı');
 export const listMessages = ({ db }, actor, { folderId, priority, limit, cursor }) =>
   db.readSpace(actor.orgId, async (space) => {
     const before = readCursor(cursor, position);
-    const [, changeNo, rows] = await Promise.all([
-      requireFolder(space, actor.userId, folderId),
-      readChangeNo(space, actor.userId),
+    const [changeNo, rows] = await Promise.all([
+      readChangeNo(space, actor.userId, folderId),
       listMessagesInFolder(space, { folderId, priority, before, limit: limit + 1 }),
     ]);
+    if (changeNo === undefined) throw noSuchFolder();
     return { ...toPage(rows, limit, (row) => [row.receivedAt, row.id]), changeNo };
   });
 

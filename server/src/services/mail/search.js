@@ -1,7 +1,6 @@
 import { glimpseOf } from '@turna/common/search/mail';
 import { tsqueryOf } from '@turna/common/search/query';
 import { readCursor, toPage, wholeList } from '../../core/paging.js';
-import { listRowsWithText } from '../../repositories/mail/messages.js';
 import { findMatches } from '../../repositories/mail/search.js';
 import { requireFolder } from './folders.js';
 import { position } from './messages.js';
@@ -16,14 +15,18 @@ export async function searchMessages({ db }, actor, { q, limit, cursor, ...filte
   // Addresses are among a mail's words, so the index narrows that filter too.
   const anyPerson = filters.people?.map(tsqueryOf).filter(Boolean).join('|');
   const tsquery = [typed, anyPerson && `(${anyPerson})`].filter(Boolean).join('&');
-  const search = { ...filters, tsquery, before: readCursor(cursor, position), limit: limit + 1 };
+  const search = {
+    ...filters,
+    tsquery,
+    before: readCursor(cursor, position),
+    limit: limit + 1,
+    textLength: SNIPPET_REACH,
+  };
 
   return db.readSpace(actor.orgId, async (space) => {
     if (filters.folderId) await requireFolder(space, actor.userId, filters.folderId);
     const matches = await findMatches(space, actor.userId, search);
     const { items, nextCursor } = toPage(matches, limit, (row) => [row.receivedAt, row.id]);
-    const ids = items.map(({ id }) => id);
-    const rows = await listRowsWithText(space, ids, SNIPPET_REACH);
-    return { items: rows.map((row) => glimpseOf(row, q)), nextCursor };
+    return { items: items.map((row) => glimpseOf(row, q)), nextCursor };
   });
 }

@@ -1,17 +1,9 @@
 import { lexemesOf } from '@turna/common/search/lexemes';
 import { searchableText } from '@turna/common/search/mail';
-import { insertAttachments } from '../../repositories/mail/attachments.js';
+import { deleteAttachments, insertAttachments } from '../../repositories/mail/attachments.js';
 import { addUsedBytes } from '../../repositories/mail/mailboxes.js';
-import {
-  deleteMessageContent,
-  findThreadKey,
-  insertMessageBody,
-  isSpent,
-  joinThreads,
-  upsertMessage,
-} from '../../repositories/mail/newMessages.js';
+import { joinThreads, saveMessage } from '../../repositories/mail/newMessages.js';
 import { deleteMessages } from '../../repositories/mail/removals.js';
-import { insertWords } from '../../repositories/mail/search.js';
 import { releaseFiles } from '../storedFiles.js';
 import { handToAssistant } from '../today/intake.js';
 import { beginMailboxChange } from './changes.js';
@@ -44,9 +36,12 @@ function withDefaults(given) {
   return { ...message, sizeBytes: sizeOf(message) };
 }
 
-async function threadKeyFor(space, { id, userId, internetId, referenceIds }) {
-  if (referenceIds.length === 0) return internetId ?? id;
-  return (await findThreadKey(space, userId, referenceIds)) ?? referenceIds[0];
+/** Puts a message's attachments in place of those of its former version, if it had one. */
+async function attachFiles(space, { id, attachments, isRewritten, formerRawKey }) {
+  const formerKeys = isRewritten ? [formerRawKey, ...(await deleteAttachments(space, id))] : [];
+  if (attachments.length > 0) await insertAttachments(space, id, attachments);
+  const isDropped = (key) => !attachments.some((file) => file.storageKey === key);
+  await releaseFiles(space, formerKeys.filter(isDropped));
 }
 
 /**
@@ -59,30 +54,18 @@ async function threadKeyFor(space, { id, userId, internetId, referenceIds }) {
  */
 export async function storeMessage(space, given) {
   const message = withDefaults(given);
-  const { id, userId, attachments } = message;
   const lexemes = lexemesOf(searchableText(message));
-  const [changeNo, spent] = await Promise.all([
-    beginMailboxChange(space, userId),
-    isSpent(space, message),
-  ]);
-  if (spent) return false;
-  message.changeNo = changeNo;
-  message.threadKey ??= await threadKeyFor(space, message);
-  const saved = await upsertMessage(space, message);
-  if (!saved) return false;
-  if (message.referenceIds.length > 0) await joinThreads(space, message);
-
-  const { former } = saved;
-  const formerKeys = former && [former.rawKey, ...(await deleteMessageContent(space, id))];
-  await Promise.all([
-    insertMessageBody(space, message),
-    insertWords(space, message, lexemes),
-    attachments.length > 0 && insertAttachments(space, id, attachments),
-    addUsedBytes(space, userId, message.sizeBytes - (former?.sizeBytes ?? 0)),
+  const [, saved] = await Promise.all([
+    beginMailboxChange(space, message.userId),
+    saveMessage(space, message, lexemes),
     handToAssistant(space, message),
   ]);
-  const isDropped = (key) => !attachments.some((file) => file.storageKey === key);
-  if (former) await releaseFiles(space, formerKeys.filter(isDropped));
+  if (!saved) return false;
+  const stored = { ...message, ...saved };
+  await Promise.all([
+    message.referenceIds.length > 0 && joinThreads(space, stored),
+    attachFiles(space, stored),
+  ]);
   return true;
 }
 

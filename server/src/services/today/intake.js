@@ -1,4 +1,5 @@
 import { addJob } from '../../repositories/jobs.js';
+import { insertArrival } from '../../repositories/today/arrivals.js';
 import { insertCorrespondents } from '../../repositories/today/correspondents.js';
 
 async function noteSender(space, { userId, from, origin, folderKind, authentication, receivedAt }) {
@@ -7,12 +8,15 @@ async function noteSender(space, { userId, from, origin, folderKind, authenticat
   await insertCorrespondents(space, userId, [from], { writtenTo: false, seenAt: receivedAt });
 }
 
-async function queueReading(space, { id: messageId, origin, aiStatus }) {
+export const bookScreening = (space, userId) => addJob(space, 'screenArrivals', { userId });
+
+async function queueReading(space, message) {
+  const { id, userId, origin, aiStatus } = message;
   if (origin === 'smtp') {
-    await addJob(space, 'screenMessage', { messageId });
+    if (await insertArrival(space, message)) await bookScreening(space, userId);
   } else if (aiStatus === 'pending') {
     const turn = origin === 'import' ? 'last' : 'usual';
-    await addJob(space, 'assessMessage', { messageId }, { turn });
+    await addJob(space, 'assessMessages', { messageIds: [id] }, { turn });
   }
 }
 
@@ -21,7 +25,7 @@ async function takeSent(space, { id: messageId, userId, origin, to, cc, bcc, rec
   if (origin !== 'import') await addJob(space, 'noteQuestion', { messageId });
 }
 
-/** Notes whom a newly stored mail is from or to, and queues the assistant's work on it. */
+/** Notes whom a mail is from or to, and queues the assistant's work on it. Harmless for a repeated one. */
 export async function handToAssistant(space, message) {
   if (message.state === 'received')
     await Promise.all([noteSender(space, message), queueReading(space, message)]);

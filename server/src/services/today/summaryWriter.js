@@ -5,7 +5,7 @@ import {
   markSummaryFailed,
 } from '../../repositories/today/dailySummaries.js';
 import { hint } from '../hints.js';
-import { assessMessage } from './assessment.js';
+import { assessMessages } from './assessment.js';
 import { warnOfFraud } from './fraud.js';
 
 async function assessedMail(context, { orgId, userId }, options) {
@@ -16,10 +16,9 @@ async function assessedMail(context, { orgId, userId }, options) {
   const mails = await read();
   const waiting = mails.filter((mail) => mail.aiStatus === 'pending');
   if (waiting.length === 0) return mails;
-  for (const { id: messageId } of waiting) await warnOfFraud(context, { orgId, messageId });
-  for (const { id: messageId } of waiting) {
-    if ((await assessMessage(context, { orgId, messageId }, options)) === 'failed') break;
-  }
+  const oneByOne = waiting.map(({ id }) => ({ orgId, messageIds: [id] }));
+  for (const one of oneByOne) await warnOfFraud(context, one);
+  for (const one of oneByOne) if (!(await assessMessages(context, one, options))) break;
   // Mail that came meanwhile may not have been screened yet.
   const listed = new Set(mails.map((mail) => mail.id));
   return (await read()).filter((mail) => listed.has(mail.id) || mail.aiStatus !== 'pending');
