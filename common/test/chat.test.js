@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { directIdOf, isDirectId } from '../src/chat/directId.js';
-import { findMentions, mentionInProgress } from '../src/chat/mentions.js';
+import { findMentions, mentionInProgress, mentionNameOf } from '../src/chat/mentions.js';
 import { withReaction } from '../src/chat/rules.js';
 import { id } from '../src/schemas/fields.js';
 
-const members = ['Ali Can', 'Ali Can Işık', 'İrem Çelik'].map((name) => ({
+const members = ['Ali Can', 'Ali Can Işık', 'İrem Çelik'].map((name, index) => ({
   id: name,
   displayName: name,
+  email: `uye${index}@poyraz.example`,
 }));
 const mentioned = (text) => findMentions(text, members).flatMap(({ userIds }) => userIds);
 
@@ -39,6 +40,21 @@ test('a mention is found, to the letter, whatever stands around it', () => {
       expect([text.slice(start, end), userIds]).toEqual([`@${member.displayName}`, [member.id]]);
     }),
   );
+});
+
+test('of two members with one name, the picked one alone is mentioned', () => {
+  const all = [
+    ...members,
+    { id: 'namesake', displayName: 'ALİ CAN', email: 'ali2@poyraz.example' },
+  ];
+  const names = all.map((member) => mentionNameOf(member, all));
+  expect(names).toEqual(['Ali Can (uye0)', 'Ali Can Işık', 'İrem Çelik', 'ALİ CAN (ali2)']);
+  names.forEach((name, index) =>
+    expect(findMentions(`@${name} bakar mısın?`, all)).toEqual([
+      { start: 0, end: name.length + 1, userIds: [all[index].id] },
+    ]),
+  );
+  expect(findMentions('@Ali Can (acil)', all)[0].userIds).toEqual(['Ali Can', 'namesake']);
 });
 
 test('a mention is in progress for two words after an @ that starts a word', () => {

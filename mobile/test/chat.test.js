@@ -30,6 +30,7 @@ const aChannel = channel.parse({
   readPosition: 0,
   unreadCount: 0,
   unreadMentions: [],
+  unreadReplies: [],
 });
 
 const messageAt = (position, given) =>

@@ -78,3 +78,73 @@ test('a channel is made, written in with mentions and files, tidied and left', a
     .poll(() => ayse.get(`/channels/${team.id}`))
     .toMatchObject({ name: 'tuzla-depo', memberIds: [ayse.id] });
 });
+
+test('a dropped file waits in its conversation through leaving and a reload', async ({
+  app,
+  ayse,
+  team,
+}) => {
+  await open(app, team);
+  await expect(composer(app)).toBeVisible();
+  const dataTransfer = await app.evaluateHandle(() => {
+    const carried = new DataTransfer();
+    carried.items.add(new File(['a;b'], 'döküm.csv'));
+    return carried;
+  });
+  await app.dispatchEvent('body', 'dragover', { dataTransfer });
+  await expect(shown(app, 'Eklemek için bırakın')).toBeVisible();
+  await app.dispatchEvent('body', 'drop', { dataTransfer });
+  await expect(button(app, 'döküm.csv, kaldır')).toBeVisible();
+  await button(app, 'Geri').click();
+  await button(app, /^operasyon/).click();
+  await app.reload();
+  await expect(button(app, 'döküm.csv, kaldır')).toBeVisible();
+  await button(app, 'Gönder').click();
+  await expect
+    .poll(() => ayse.historyOf(team))
+    .toMatchObject([{ attachments: [{ fileName: 'döküm.csv', sizeBytes: 3 }] }]);
+  await expect(button(app, 'döküm.csv, kaldır')).toHaveCount(0);
+});
+
+test('a reply to my message shows in the list and leads to its thread, and a reactor to their page', async ({
+  app,
+  ayse,
+  team,
+}) => {
+  await open(app, team);
+  await write(app, 'Belge kimde?');
+  await button(app, 'Geri').click();
+  await expect.poll(() => ayse.historyOf(team)).toHaveLength(1);
+  const [question] = await ayse.historyOf(team);
+  await ayse.say(team, 'Bende', { parentId: question.id });
+  await ayse.react(question, '👀');
+  await button(app, /^operasyon, 1 okunmamış, 1 yeni yanıt/).click();
+  await button(app, 'Okunmamış yanıta git').click();
+  await expect(message(app, 'Bende')).toBeVisible();
+  await button(app, 'Geri').click();
+  await expect(button(app, '1 yanıt')).toBeVisible();
+  await expect(button(app, 'Okunmamış yanıta git')).toHaveCount(0);
+
+  await hold(app, 'Belge kimde?');
+  await choose(app, 'Tepki verenler');
+  await app.getByRole('dialog').getByRole('link', { name: 'Ayşe Demir' }).click();
+  await expect(shown(app, ayse.email)).toBeVisible();
+});
+
+test('of two colleagues with one name, only the picked one is mentioned', async ({
+  app,
+  company,
+  ayse,
+  team,
+}) => {
+  const namesake = await company.addUser('Ayşe Demir', { email: `ayse.d@${company.domain}` });
+  await ayse.post(`/channels/${team.id}/members`, { memberIds: [namesake.id] });
+  await open(app, team);
+  await composer(app).pressSequentially('@ays');
+  await button(app, `Ayşe Demir, ${namesake.email}`).click();
+  await button(app, 'Gönder').click();
+  await expect(app.getByRole('link', { name: '@Ayşe Demir (ayse.d)' })).toBeVisible();
+  const path = `/channels/${team.id}`;
+  await expect.poll(() => namesake.get(path)).toMatchObject({ unreadMentions: [{}] });
+  expect(await ayse.get(path)).toMatchObject({ unreadMentions: [] });
+});

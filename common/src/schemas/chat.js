@@ -56,6 +56,8 @@ export const chatMessage = z.object({
   deleted: z.boolean(),
 });
 
+const unreadPlaces = z.array(chatMessage.pick({ id: true, parentId: true, position: true }));
+
 export const channel = z.object({
   id,
   orgId: id,
@@ -70,7 +72,9 @@ export const channel = z.object({
   muted: z.boolean(),
   readPosition: changeNo,
   unreadCount: z.int(),
-  unreadMentions: z.array(chatMessage.pick({ id: true, parentId: true, position: true })),
+  unreadMentions: unreadPlaces,
+  /** Replies that do not name the user, in their threads or a direct conversation. */
+  unreadReplies: unreadPlaces,
 });
 
 const memberIds = z.array(id).max(chatLimits.members);
@@ -101,7 +105,8 @@ export const historyQuery = pageQuery.extend({
   parentId: id.optional(),
   before: changeNo.optional(),
   after: changeNo.optional(),
-  around: id.optional(),
+  /** A message's id, or a position. */
+  around: z.union([id, changeNo]).optional(),
 });
 
 export const historyPage = listOf(chatMessage).extend({

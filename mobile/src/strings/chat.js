@@ -32,6 +32,8 @@ export const conversationText = {
   older: 'Eski mesajları yükle',
   toLatest: 'En yeni mesaja git',
   toMention: 'Sizden bahsedilen yanıta git',
+  toReply: 'Okunmamış yanıta git',
+  newReplies: (count) => `${count} yeni yanıt`,
   thread: 'Yanıtlar',
   replies: (count) => (count ? `${count} yanıt` : 'Henüz yanıt yok'),
   deleted: 'Bu mesaj silindi',

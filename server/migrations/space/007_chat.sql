@@ -100,6 +100,8 @@ CREATE TABLE unread_mentions (
   message_id uuid NOT NULL REFERENCES chat_messages ON DELETE CASCADE,
   parent_id uuid,
   position bigint NOT NULL,
+  -- False for a reply that concerns the user without naming them.
+  named boolean NOT NULL DEFAULT true,
   PRIMARY KEY (channel_id, user_id, position),
   FOREIGN KEY (channel_id, user_id) REFERENCES channel_members ON DELETE CASCADE
 );

@@ -92,6 +92,30 @@ test('a mention stays unread until its own place is read, or it is edited away',
   expect(await mentions()).toEqual([]);
 });
 
+test('a reply is unread for those in its thread, until the thread is read or it is deleted', async () => {
+  const channel = await deniz.openChannel('yanıtlar', ayse, can);
+  const repliesFor = async (user, place = channel) =>
+    (await viewOf(user, place)).unreadReplies.map(({ id }) => id);
+  const { id: parentId } = await ayse.say(channel, 'Belge kimde?');
+  const reply = await deniz.say(channel, 'Bende', { parentId });
+  const wrong = await deniz.say(channel, 'Yanlış', { parentId });
+  await deniz.delete(`/chat/messages/${wrong.id}`);
+  await deniz.patch(`/chat/messages/${reply.id}`, { text: '@Can Yıldız’da' });
+  await ayse.post(`/channels/${channel.id}/read`, { position: 99 });
+  expect(await Promise.all([ayse, deniz, can].map((user) => repliesFor(user)))).toEqual([
+    [reply.id],
+    [],
+    [],
+  ]);
+  expect((await ayse.get('/chat/mentions')).items.map(({ id }) => id)).not.toContain(reply.id);
+  await ayse.post(`/channels/${channel.id}/read`, { position: 99, parentId });
+  expect(await repliesFor(ayse)).toEqual([]);
+
+  const direct = await deniz.openDirect(can);
+  const addition = await deniz.say(direct, 'Ek', { parentId: (await deniz.say(direct, 'Not')).id });
+  expect(await repliesFor(can, direct)).toEqual([addition.id]);
+});
+
 test('any member renames; only the creator removes others, until the creator has left', async () => {
   const channel = await deniz.openChannel('eski', ayse, can);
   const path = `/channels/${channel.id}`;

@@ -6,6 +6,7 @@ import { useWaiting, useWrite } from '../outbox/hooks';
 import { useMe } from '../profile/hooks';
 import { useSession } from '../session/context';
 import { channelsQuery } from './queries';
+import { unreadTotalOf } from './unread';
 import { channelEffects, withWaitingChannels } from './waitingChannels';
 import { MESSAGE_WRITES } from './waitingMessages';
 
@@ -45,9 +46,10 @@ export function useCreateChannel() {
     });
 }
 
-/** What asks for attention: unread messages, and mentions that these do not already count. */
+/** What asks for attention. In a muted conversation, only mentions do. */
 export const useChatBadge = () =>
-  useChannels().data?.reduce((sum, { muted, unreadCount, unreadMentions }) => {
-    const apart = unreadMentions.filter(({ parentId }) => muted || parentId);
-    return sum + (muted ? 0 : unreadCount) + apart.length;
-  }, 0);
+  useChannels().data?.reduce(
+    (sum, channel) =>
+      sum + (channel.muted ? channel.unreadMentions.length : unreadTotalOf(channel)),
+    0,
+  );

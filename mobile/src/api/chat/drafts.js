@@ -1,18 +1,27 @@
+// What is half-written in a channel or a thread is held in the cache,
+// so it outlasts a restart and goes with the session.
 import { useQuery } from '@tanstack/react-query';
 import { useSession } from '../session/context';
 import { chatKeys } from './keys';
 
-/**
- * `[text, keep]` for what is half-typed in a channel or a thread. It is held in the cache,
- * so it outlasts a restart and goes with the session.
- */
-export function useKeptDraft(placeId) {
+function useKept(queryKey, nothing) {
   const { queryClient } = useSession();
-  const queryKey = chatKeys.draft(placeId);
-  const { data = '' } = useQuery({
+  const { data = nothing } = useQuery({
     queryKey,
-    queryFn: () => queryClient.getQueryData(queryKey) ?? '',
+    queryFn: () => queryClient.getQueryData(queryKey) ?? nothing,
     staleTime: 'static',
   });
-  return [data, (text) => queryClient.setQueryData(queryKey, text)];
+  return [data, (change) => queryClient.setQueryData(queryKey, change)];
+}
+
+/** Gives `[text, keep]`. */
+export const useKeptDraft = (placeId) => useKept(chatKeys.draft(placeId), '');
+
+export function useKeptFiles(placeId) {
+  const [files, change] = useKept(chatKeys.draftFiles(placeId), []);
+  return {
+    files,
+    add: (more) => change((held = []) => [...held, ...more]),
+    drop: (gone) => change((held) => held.filter(({ id }) => !gone.some((file) => file.id === id))),
+  };
 }

@@ -7,4 +7,5 @@ export const chatKeys = {
   sharedMail: (messageId) => ['sharedMail', messageId],
   search: (typed) => ['chatSearch', typed],
   draft: (placeId) => ['chatDraft', placeId],
+  draftFiles: (placeId) => ['chatDraftFiles', placeId],
 };

@@ -12,7 +12,7 @@ import { MESSAGE_WRITES, withWaitingMessages } from './waitingMessages';
 
 /**
  * The newest messages of a channel or, with `parentId`, of a thread; with `around`, those about
- * that message. Shaped like a query, with `loadMore('older' | 'newer')`.
+ * that message id or position. Shaped like a query, with `loadMore('older' | 'newer')`.
  */
 export function useHistory({ id: channelId, ...channel }, parentId, around) {
   const { http, queryClient } = useSession();

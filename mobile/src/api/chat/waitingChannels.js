@@ -13,15 +13,18 @@ const NOTHING_YET = {
   readPosition: 0,
   unreadCount: 0,
   unreadMentions: [],
+  unreadReplies: [],
 };
 
 function afterReading(channel, { position, parentId }) {
-  const unreadMentions = channel.unreadMentions.filter(
-    (mention) => mention.parentId !== parentId || mention.position > position,
-  );
-  if (parentId || position <= channel.readPosition) return { unreadMentions };
+  const isLeft = (unread) => unread.parentId !== parentId || unread.position > position;
+  const left = {
+    unreadMentions: channel.unreadMentions.filter(isLeft),
+    unreadReplies: channel.unreadReplies.filter(isLeft),
+  };
+  if (parentId || position <= channel.readPosition) return left;
   const unreadCount = position < channel.lastMessage?.position ? channel.unreadCount : 0;
-  return { unreadMentions, unreadCount, readPosition: position };
+  return { ...left, unreadCount, readPosition: position };
 }
 
 /** What each kind of write does to the list of channels, both while it waits and once it is through. */

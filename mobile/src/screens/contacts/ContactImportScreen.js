@@ -8,6 +8,7 @@ import { useSelector } from 'react-redux';
 import { useImportContacts } from '../../api/contacts/importing';
 import { Button } from '../../components/Button';
 import { CardList, CardRow } from '../../components/Card';
+import { DropTarget } from '../../components/DropTarget';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Footnote } from '../../components/Labels';
@@ -19,13 +20,12 @@ import { importText } from '../../strings/contacts';
 import { ImportResult } from './components/ImportResult';
 import { ShareSwitch } from './components/ShareSwitch';
 
-function FileChoice({ busy, onChosen }) {
+function FileChoice({ busy, shared, onShare, onChosen }) {
   const { pickFiles } = useServices();
   const { showError } = useToast();
   const online = useSelector(selectOnline);
-  const [shared, setShared] = useState(false);
   const pick = () =>
-    pickFiles('files').then((files) => files.length > 0 && onChosen({ files, shared }), showError);
+    pickFiles('files').then((files) => files.length > 0 && onChosen(files), showError);
 
   return (
     <>
@@ -46,7 +46,7 @@ function FileChoice({ busy, onChosen }) {
           />
         </CardList>
       </View>
-      <ShareSwitch hint={importText.shareHint} on={shared} disabled={busy} onChange={setShared} />
+      <ShareSwitch hint={importText.shareHint} on={shared} disabled={busy} onChange={onShare} />
       <Button title={importText.pick} busy={busy} disabled={!online} onPress={pick} />
       {!online && <Footnote icon={WifiOff}>{importText.needsConnection}</Footnote>}
     </>
@@ -55,6 +55,8 @@ function FileChoice({ busy, onChosen }) {
 
 export function ContactImportScreen({ navigation }) {
   const { data: outcomes, mutate, isPending, reset } = useImportContacts();
+  const [shared, setShared] = useState(false);
+  const start = (files) => mutate({ files, shared });
   const footer = outcomes && (
     <View className="w-full max-w-[528px] flex-row gap-3 self-center">
       <Button kind="secondary" title={importText.another} className="flex-1" onPress={reset} />
@@ -68,9 +70,10 @@ export function ContactImportScreen({ navigation }) {
         {outcomes ? (
           <ImportResult outcomes={outcomes} />
         ) : (
-          <FileChoice busy={isPending} onChosen={mutate} />
+          <FileChoice busy={isPending} shared={shared} onShare={setShared} onChosen={start} />
         )}
       </FormScroll>
+      {!isPending && <DropTarget onDrop={start} />}
     </Screen>
   );
 }

@@ -29,6 +29,12 @@ export const findJoinedChannel = (space, userId, channelId) =>
 export const lockJoinedChannel = (space, userId, channelId) =>
   space.row(`${JOINED_CHANNEL} FOR NO KEY UPDATE OF c FOR KEY SHARE OF me`, [userId, channelId]);
 
+const unreadPlaces = (condition) => `
+  (SELECT coalesce(json_agg(place ORDER BY position), '[]')
+     FROM (SELECT message_id AS id, parent_id AS "parentId", position FROM unread_mentions
+            WHERE channel_id = c.id AND user_id = $1 AND ${condition}
+            ORDER BY position LIMIT ${MOST_MENTIONS}) place)`;
+
 /** A user's channels, or just one of them, the most recently written in first. */
 export const listChannelsOf = (space, userId, channelId) =>
   space.rows(
@@ -45,10 +51,8 @@ export const listChannelsOf = (space, userId, channelId) =>
               - (SELECT count(*) FROM chat_messages
                   WHERE channel_id = c.id AND parent_id IS NULL AND ordinal > me.read_count
                     AND author_id = $1 AND NOT deleted) AS unread_count,
-            (SELECT coalesce(json_agg(mention ORDER BY position), '[]')
-               FROM (SELECT message_id AS id, parent_id AS "parentId", position
-                       FROM unread_mentions WHERE channel_id = c.id AND user_id = $1
-                      ORDER BY position LIMIT ${MOST_MENTIONS}) mention) AS unread_mentions
+            ${unreadPlaces('named')} AS unread_mentions,
+            ${unreadPlaces('NOT named')} AS unread_replies
        FROM channel_members me
        JOIN channels c ON c.id = me.channel_id
        LEFT JOIN LATERAL (SELECT id, created_at FROM chat_messages

@@ -18,7 +18,7 @@ export const deleteMember = (space, channelId, userId) =>
 
 export const listActiveMembers = (space, channelId) =>
   space.rows(
-    `SELECT u.id, u.display_name, m.muted FROM channel_members m JOIN users u ON u.id = m.user_id
+    `SELECT u.id, u.display_name, u.email, m.muted FROM channel_members m JOIN users u ON u.id = m.user_id
       WHERE m.channel_id = $1 AND NOT u.disabled`,
     [channelId],
   );

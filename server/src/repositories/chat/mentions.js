@@ -1,12 +1,21 @@
-export const insertUnreadMentions = (space, { id, channelId, parentId, position }, userIds) =>
-  space.run(
-    `INSERT INTO unread_mentions (message_id, channel_id, parent_id, position, user_id)
-     SELECT $1, $2, $3, $4, unnest($5::uuid[]) ON CONFLICT DO NOTHING`,
-    [id, channelId, parentId, position, userIds],
-  );
+const insertUnread =
+  (named) =>
+  (space, { id, channelId, parentId, position }, userIds) =>
+    space.run(
+      `INSERT INTO unread_mentions (message_id, channel_id, parent_id, position, named, user_id)
+     SELECT $1, $2, $3, $4, $5, unnest($6::uuid[])
+     ON CONFLICT (channel_id, user_id, position) DO UPDATE SET named = excluded.named`,
+      [id, channelId, parentId, position, named, [...new Set(userIds)]],
+    );
+
+export const insertUnreadMentions = insertUnread(true);
+export const insertUnreadReplies = insertUnread(false);
+
+export const deleteUnreadOf = (space, messageId) =>
+  space.run('DELETE FROM unread_mentions WHERE message_id = $1', [messageId]);
 
 export const deleteMentionsExcept = (space, messageId, userIds) =>
-  space.run('DELETE FROM unread_mentions WHERE message_id = $1 AND user_id <> ALL($2)', [
+  space.run('DELETE FROM unread_mentions WHERE message_id = $1 AND named AND user_id <> ALL($2)', [
     messageId,
     userIds,
   ]);

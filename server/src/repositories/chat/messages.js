@@ -133,6 +133,6 @@ export const searchChatMessages = (space, userId, { tsquery, before = [], limit 
 export const listUnreadMentions = (space, userId, limit) =>
   space.rows(
     `SELECT ${MESSAGE} FROM unread_mentions u JOIN chat_messages m ON m.id = u.message_id
-      WHERE u.user_id = $1 ORDER BY m.created_at DESC LIMIT $2`,
+      WHERE u.user_id = $1 AND u.named ORDER BY m.created_at DESC LIMIT $2`,
     [userId, limit],
   );

@@ -1,7 +1,13 @@
 import { findMentions } from '@turna/common/chat/mentions';
 import { gistOf } from '@turna/common/chat/rules';
 import { listActiveMembers } from '../../repositories/chat/members.js';
-import { deleteMentionsExcept, insertUnreadMentions } from '../../repositories/chat/mentions.js';
+import {
+  deleteMentionsExcept,
+  deleteUnreadOf,
+  insertUnreadMentions,
+  insertUnreadReplies,
+} from '../../repositories/chat/mentions.js';
+import { hint } from '../hints.js';
 import { notify } from '../notifications.js';
 
 function mentionedIn({ text, authorId }, members) {
@@ -31,6 +37,15 @@ async function alert(space, { channel, message, members, mentionedIds, followerI
   });
 }
 
+async function markReplyUnread(space, { message, members, mentionedIds, followerIds }) {
+  const unnamed = new Set(followerIds);
+  for (const id of [message.authorId, ...mentionedIds]) unnamed.delete(id);
+  const userIds = members.filter(({ id }) => unnamed.has(id)).map(({ id }) => id);
+  if (userIds.length === 0) return;
+  await insertUnreadReplies(space, message, userIds);
+  hint(space, 'chat', userIds);
+}
+
 /** Tells those whom a new message concerns: the other of a pair, the mentioned, and a thread's writers. */
 export async function drawAttention(space, channel, message, threadWriterIds) {
   const direct = channel.type === 'direct';
@@ -38,12 +53,15 @@ export async function drawAttention(space, channel, message, threadWriterIds) {
   const members = await listActiveMembers(space, channel.id);
   const followerIds = direct ? members.map(({ id }) => id) : threadWriterIds;
   const mentionedIds = mentionedIn(message, members);
-  await alert(space, { channel, message, members, mentionedIds, followerIds });
+  const news = { channel, message, members, mentionedIds, followerIds };
+  if (message.parentId) await markReplyUnread(space, news);
+  await alert(space, news);
 }
 
 /** After an edit or a deletion: drops the mentions that are gone, and tells the newly mentioned. */
 export async function redrawAttention(space, channel, before, message) {
-  if (!(before.text + message.text).includes('@')) return;
+  if (message.deleted) await deleteUnreadOf(space, message.id);
+  if (message.deleted || !(before.text + message.text).includes('@')) return;
   const members = await listActiveMembers(space, channel.id);
   const earlier = new Set(mentionedIn(before, members));
   const current = mentionedIn(message, members);

@@ -108,7 +108,7 @@ export const removeMember = ({ db }, actor, channelId, userId) =>
     hint(space, 'chat', memberIds);
   });
 
-/** With `parentId` it is a thread that was read, which only clears the mentions in it. */
+/** With `parentId` it is a thread that was read, which only clears its mentions and replies. */
 export const markRead = ({ db }, actor, channelId, mark) =>
   db.inSpace(actor.orgId, async (space) => {
     await requireChannel(space, actor, channelId);

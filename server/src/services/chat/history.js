@@ -29,8 +29,11 @@ async function pageAfter(space, scope, position, limit) {
   return { items: rows.slice(0, limit).reverse(), hasNewer: rows.length > limit };
 }
 
-async function pageAround(space, scope, messageId, limit) {
-  const { position } = await requireMessageIn(space, scope.channelId, messageId);
+async function pageAround(space, scope, place, limit) {
+  const position =
+    typeof place === 'number'
+      ? place
+      : (await requireMessageIn(space, scope.channelId, place)).position;
   const newer = await pageAfter(space, scope, position, Math.floor(limit / 2));
   const older = await pageBefore(space, scope, position + 1, limit - newer.items.length);
   return { ...newer, ...older, items: [...newer.items, ...older.items] };

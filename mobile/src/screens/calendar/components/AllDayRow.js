@@ -40,7 +40,7 @@ export function AllDayRow({ columns }) {
                 <EventBlock
                   key={keyOfEvent(event)}
                   event={event}
-                  height={BLOCK_HEIGHT}
+                  height={BLOCK_HEIGHT * measures.fontScale}
                   measures={measures}
                 />
               ))}

@@ -16,6 +16,7 @@ import { tonesOf } from '../../../theme/colors';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { textStyles } from '../../../theme/typography';
 
+// A block's `room` is its height at the usual type size.
 const TWO_LINES = 42;
 const THREE_LINES = 72;
 const FOUR_LINES = 84;
@@ -35,18 +36,18 @@ function SpineContent({ event, height, ink }) {
   );
 }
 
-function WeekContent({ event, hours, height, ink, narrow, shared }) {
+function WeekContent({ event, hours, room, ink, narrow, shared }) {
   const { timeZone } = useMe();
   const size = narrow ? 'micro' : 'meta';
-  const room = Math.max(1, Math.floor((height - 6) / textStyles[size].lineHeight));
-  const timed = !event.allDay && room > (narrow ? 2 : 1);
+  const lines = Math.max(1, Math.floor((room - 6) / textStyles[size].lineHeight));
+  const timed = !event.allDay && lines > (narrow ? 2 : 1);
   return (
     <View className={`py-[3px] ${narrow ? 'pl-0.5' : 'px-1.5'}`}>
       <Text
         size={size}
         weight="semibold"
         tone={ink}
-        lines={room - Number(timed)}
+        lines={lines - Number(timed)}
         className={strikeOf(event)}
         style={narrow && { letterSpacing: -0.4 }}
       >
@@ -61,8 +62,8 @@ function WeekContent({ event, hours, height, ink, narrow, shared }) {
   );
 }
 
-function DayContent({ event, hours, status, height, shared }) {
-  const short = height < TWO_LINES;
+function DayContent({ event, hours, status, room, shared }) {
+  const short = room < TWO_LINES;
   const facts = [!(short && shared) && hours, status || (!short && event.location)].filter(Boolean);
   const end =
     event.response === 'needsAction' ? (
@@ -72,19 +73,19 @@ function DayContent({ event, hours, status, height, shared }) {
     );
   return (
     <View
-      className={`flex-row items-center gap-2 px-2.5 ${short ? 'flex-1' : ''} ${height > 50 ? 'pt-1.5' : ''}`}
+      className={`flex-row items-center gap-2 px-2.5 ${short ? 'flex-1' : ''} ${room > 50 ? 'pt-1.5' : ''}`}
     >
       <View className={short ? 'flex-1 flex-row items-baseline gap-2' : 'flex-1'}>
         <Text
           size="secondary"
           weight="semibold"
-          lines={height < FOUR_LINES ? 1 : 2}
+          lines={room < FOUR_LINES ? 1 : 2}
           className={`shrink ${strikeOf(event)}`}
         >
           {event.title}
         </Text>
-        <Text size="meta" tone="textSoft" lines={height < THREE_LINES ? 1 : 2} className="shrink-0">
-          {facts.join(height < THREE_LINES ? ' · ' : '\n')}
+        <Text size="meta" tone="textSoft" lines={room < THREE_LINES ? 1 : 2} className="shrink-0">
+          {facts.join(room < THREE_LINES ? ' · ' : '\n')}
         </Text>
       </View>
       {!short && !shared && end}
@@ -99,7 +100,7 @@ function statusOf({ response }, writes) {
 }
 
 /** An event in the grid. `shared` says that another stands beside it. */
-export function EventBlock({ event, height, shared, measures: { isWeek, narrow } }) {
+export function EventBlock({ event, height, shared, measures: { isWeek, narrow, fontScale } }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const hours = formatEventHours(event, useMe().timeZone);
@@ -119,7 +120,10 @@ export function EventBlock({ event, height, shared, measures: { isWeek, narrow }
       style={{ ...face, height, borderColor: colors[ink], boxShadow: `0 0 0 1px ${colors.bg}` }}
       onPress={() => navigation.navigate('Event', paramsOfEvent(event))}
     >
-      <Content {...{ event, hours, status, height, shared, ink, narrow }} />
+      <Content
+        room={height / fontScale}
+        {...{ event, hours, status, height, shared, ink, narrow }}
+      />
     </Tap>
   );
 }

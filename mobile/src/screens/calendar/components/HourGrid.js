@@ -29,7 +29,8 @@ function firstMinuteInView(columns, timeZone, nowMinute = 0) {
 
 export function HourGrid({ columns }) {
   const measures = useGridMeasures(columns);
-  const { hourHeight, labelWidth, endPadding, narrow } = measures;
+  const { hourHeight, labelWidth, endPadding, narrow, fontScale } = measures;
+  const nowLabelHeight = NOW_LABEL_HEIGHT * fontScale;
   const { today, timeZone } = useClock();
   const { listEnd } = useLayout();
   const now = useNow();
@@ -41,7 +42,7 @@ export function HourGrid({ columns }) {
     ? minuteOfDay(now, timeZone)
     : undefined;
   const nowAt = (nowMinute * hourHeight) / 60;
-  const isUnderNow = (hour) => Math.abs(hour * hourHeight - nowAt) < NOW_LABEL_HEIGHT;
+  const isUnderNow = (hour) => Math.abs(hour * hourHeight - nowAt) < nowLabelHeight;
 
   function open(_width, height) {
     if (hasOpened.current || height === 0) return;
@@ -73,7 +74,7 @@ export function HourGrid({ columns }) {
           {nowMinute !== undefined && !narrow && (
             <View
               className="absolute left-2 right-0 items-center rounded-full bg-danger py-0.5"
-              style={{ top: nowAt - NOW_LABEL_HEIGHT / 2 }}
+              style={{ top: nowAt - nowLabelHeight / 2 }}
             >
               <Text size="micro" weight="bold" tone="onStatus">
                 {formatTime(now, timeZone)}

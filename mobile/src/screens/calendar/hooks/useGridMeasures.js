@@ -1,14 +1,20 @@
+import { useWindowDimensions } from 'react-native';
 import { useLayout } from '../../../hooks/useLayout';
 
-/** The grid's sizes, shared by the rows above it. `narrow` is a week on a phone. */
+/**
+ * The grid's sizes, shared by the rows above it. `narrow` is a week on a phone.
+ * Heights grow with the system's `fontScale`, so that a block keeps room for its lines.
+ */
 export function useGridMeasures(columns) {
+  const { fontScale } = useWindowDimensions();
   const isWeek = columns.length > 1;
   const narrow = !useLayout().wide && isWeek;
   return {
     isWeek,
     narrow,
-    hourHeight: isWeek ? 52 : 60,
-    labelWidth: narrow ? 30 : 56,
+    fontScale,
+    hourHeight: (isWeek ? 52 : 60) * fontScale,
+    labelWidth: (narrow ? 30 : 56) * fontScale,
     endPadding: narrow ? 2 : 14,
   };
 }

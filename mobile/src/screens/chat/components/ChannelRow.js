@@ -7,6 +7,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 import { useKeptDraft } from '../../../api/chat/drafts';
+import { unreadTotalOf } from '../../../api/chat/unread';
 import { Icon } from '../../../components/Icon';
 import { Badge } from '../../../components/Labels';
 import { MarkedText } from '../../../components/MarkedText';
@@ -28,13 +29,17 @@ function previewOf({ type, lastMessage }, { myId, personOf }) {
 }
 
 export function ChannelRow({ channel, people, clock, typed, selected, onPress }) {
-  const { name, lastMessage, createdAt, unreadCount, muted, hasFailure } = channel;
+  const { name, lastMessage, createdAt, muted, hasFailure } = channel;
+  const unreadCount = unreadTotalOf(channel);
   const [kept] = useKeptDraft(channel.id);
   const unread = unreadCount > 0;
   const draft = !selected && !unread && oneLine(kept);
   const mentioned = channel.unreadMentions.length > 0;
   const lit = mentioned || (unread && !muted);
-  const preview = previewOf(channel, people);
+  const onlyReplies = unread && channel.unreadCount === 0;
+  const preview = onlyReplies
+    ? conversationText.newReplies(unreadCount)
+    : previewOf(channel, people);
   const time = formatListTime(lastMessage?.createdAt ?? createdAt, clock);
   const spoken = [
     name,
@@ -50,6 +55,7 @@ export function ChannelRow({ channel, people, clock, typed, selected, onPress })
     <ListRow
       label={spoken.filter(Boolean).join(', ')}
       face={<ChannelFace channel={channel} people={people} lit={lit} />}
+      person={channel.type === 'direct' && people.partnerIn(channel)}
       selected={selected}
       onPress={onPress}
     >

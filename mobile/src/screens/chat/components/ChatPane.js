@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHistory } from '../../../api/chat/messageHooks';
+import { useKeptFiles } from '../../../api/chat/drafts';
 import { useMessageWrites } from '../../../api/chat/useMessageWrites';
+import { AttachmentDrop } from '../../../components/DropTarget';
 import { ImageViewer } from '../../../components/ImageViewer';
 import { Loaded } from '../../../components/Loaded';
 import { RowsSkeleton } from '../../../components/Skeleton';
@@ -11,6 +12,7 @@ import { useClock } from '../../../hooks/useClock';
 import { useLayout } from '../../../hooks/useLayout';
 import { PaneContext } from '../hooks/pane';
 import { usePeople } from '../hooks/usePeople';
+import { useShownHistory } from '../hooks/useShownHistory';
 import { Composer } from './Composer';
 import { MessageEditor } from './MessageEditor';
 import { MessageFeed } from './MessageFeed';
@@ -31,9 +33,8 @@ export function ChatPane({ channel, parentId, soughtId }) {
   const [photo, setPhoto] = useState(null);
   const [editedId, setEditedId] = useState(null);
 
-  const latest = useHistory(channel, parentId);
-  const sought = useHistory(channel, parentId, soughtId);
-  const history = sought.error && !sought.data ? latest : sought;
+  const attached = useKeptFiles(parentId ?? channel.id);
+  const history = useShownHistory(channel, parentId, soughtId);
   const messageWith = (id) =>
     id && [history.data?.parent, ...(history.data?.items ?? [])].find((one) => one?.id === id);
   const [inSheet, edited] = [sheet?.id, editedId].map(messageWith);
@@ -59,7 +60,7 @@ export function ChatPane({ channel, parentId, soughtId }) {
         <Loaded query={history} skeleton={<RowsSkeleton lines={2} />}>
           {() => (
             <MessageFeed
-              key={soughtId}
+              key={history.place}
               ref={feed}
               channel={channel}
               parentId={parentId}
@@ -81,6 +82,7 @@ export function ChatPane({ channel, parentId, soughtId }) {
           onSent={() => feed.current?.showLatest()}
         />
       </View>
+      <AttachmentDrop onAttach={attached.add} />
       {inSheet && (
         <MessageSheets name={sheet.name} message={inSheet} onClose={() => setSheet(null)} />
       )}

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import AtSign from 'lucide-react-native/icons/at-sign';
+import MessageSquareReply from 'lucide-react-native/icons/message-square-reply';
 import { View } from 'react-native';
+import { unreadInThreads } from '../../../api/chat/unread';
 import { IconButton } from '../../../components/Button';
 import { Badge } from '../../../components/Labels';
 import { useLayout } from '../../../hooks/useLayout';
@@ -18,26 +20,27 @@ function Floating({ count, className, ...button }) {
   );
 }
 
-/** Float over the feed: the way to a mention inside a thread, and back to the newest message. */
+/** Float over the feed: the way to what is unread in a thread, and back to the newest message. */
 export function FeedButtons({ channel, atEnd, onShowLatest }) {
   const navigation = useNavigation();
   const { inThread } = usePane();
-  const mentions = inThread ? [] : channel.unreadMentions.filter(({ parentId }) => parentId);
+  const replies = inThread ? [] : unreadInThreads(channel);
+  const named = channel.unreadMentions.includes(replies[0]);
 
-  function openMention() {
-    const [{ id: messageId, parentId }] = mentions;
+  function openReply() {
+    const [{ id: messageId, parentId }] = replies;
     navigation.navigate('Thread', { id: parentId, channelId: channel.id, messageId });
   }
 
   return (
     <>
-      {mentions.length > 0 && (
+      {replies.length > 0 && (
         <Floating
           className="top-2"
-          icon={AtSign}
-          label={conversationText.toMention}
-          count={mentions.length}
-          onPress={openMention}
+          icon={named ? AtSign : MessageSquareReply}
+          label={named ? conversationText.toMention : conversationText.toReply}
+          count={replies.length}
+          onPress={openReply}
         />
       )}
       {!atEnd && (

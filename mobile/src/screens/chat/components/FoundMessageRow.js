@@ -18,6 +18,7 @@ export function FoundMessageRow({ message, people, clock, typed, onPress }) {
     <ListRow
       label={[channel.name, author, snippet, time].join(', ')}
       face={<ChannelFace channel={channel} people={people} />}
+      person={channel.type === 'direct' && people.partnerIn(channel)}
       onPress={onPress}
     >
       <View className="flex-row items-center gap-2">

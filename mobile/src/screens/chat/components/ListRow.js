@@ -1,10 +1,11 @@
 import { View } from 'react-native';
+import { PersonLink } from '../../../components/PersonLink';
 import { Tap } from '../../../components/Tap';
 
-/** A face, some lines of text and something at the `end`, over a divider. */
-export function ListRow({ face, end, selected, children, ...tap }) {
+/** A face, some lines of text and something at the `end`, over a divider. The face leads to its `person`. */
+export function ListRow({ face, person, end, selected, children, ...tap }) {
   const Frame = tap.onPress ? Tap : View;
-  return (
+  const row = (
     <Frame
       className="flex-row items-center gap-3 pl-4"
       {...(tap.onPress && { feedback: 'row', 'aria-current': selected, ...tap })}
@@ -20,5 +21,18 @@ export function ListRow({ face, end, selected, children, ...tap }) {
         {end}
       </View>
     </Frame>
+  );
+  // The link lies over the row, since a control cannot hold another.
+  return (
+    <View className="justify-center">
+      {row}
+      {person && (
+        <PersonLink
+          person={person}
+          tabIndex={-1}
+          className="absolute left-3.5 h-11 w-11 rounded-full active:bg-scrim"
+        />
+      )}
+    </View>
   );
 }

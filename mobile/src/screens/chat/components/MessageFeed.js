@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { unreadInThreads } from '../../../api/chat/unread';
 import { EmptyState } from '../../../components/EmptyState';
 import { conversationText } from '../../../strings/chat';
 import { feedRowsOf } from '../feedRows';
@@ -12,10 +12,9 @@ import { FeedStart } from './FeedStart';
 import { FollowingList } from './FollowingList';
 import { MessageRow } from './MessageRow';
 
-/** `history` is useHistory's. The `ref` offers `showLatest()`. */
+/** `history` is useShownHistory's. The `ref` offers `showLatest()`. */
 export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
-  const { data, loadMore } = history;
-  const navigation = useNavigation();
+  const { data, loadMore, skipToLatest } = history;
   const {
     people: { myId },
     clock: { timeZone },
@@ -29,7 +28,7 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
   );
 
   function showLatest() {
-    if (data.hasNewer) navigation.setParams({ messageId: undefined });
+    if (data.hasNewer) skipToLatest();
     else list.current?.follow();
   }
   useImperativeHandle(ref, () => ({ showLatest }));
@@ -48,6 +47,7 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
   );
   // A row or two above it show what it follows.
   const start = wanted < 0 ? undefined : Math.max(0, wanted - (soughtId ? 2 : 1));
+  const unreadThreadIds = new Set(unreadInThreads(channel).map((reply) => reply.parentId));
 
   return (
     <View role="log" className="flex-1">
@@ -57,7 +57,13 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
         start={start}
         data={rows}
         keyExtractor={({ message }) => message.id}
-        renderItem={({ item }) => <MessageRow {...item} sought={item.message.id === soughtId} />}
+        renderItem={({ item }) => (
+          <MessageRow
+            {...item}
+            sought={item.message.id === soughtId}
+            newReplies={unreadThreadIds.has(item.message.id)}
+          />
+        )}
         endless={data.hasNewer}
         fromBottom={!parentId}
         onStartReached={() => loadMore('older')}

@@ -34,7 +34,7 @@ function Stamp({ message: { createdAt, entry } }) {
   );
 }
 
-function Footer({ message, mine, stamped }) {
+function Footer({ message, mine, stamped, newReplies }) {
   const reacted = Object.keys(message.reactions).length > 0;
   const threaded = message.replyCount > 0;
   if (!stamped && !reacted && !threaded) return null;
@@ -42,12 +42,12 @@ function Footer({ message, mine, stamped }) {
     <View className={`mt-1 flex-row flex-wrap items-center gap-1.5 ${mine ? 'justify-end' : ''}`}>
       {stamped && <Stamp message={message} />}
       <Reactions message={message} inviting={reacted && !threaded && !mine} />
-      {threaded && <ThreadLink message={message} />}
+      {threaded && <ThreadLink message={message} lit={newReplies} />}
     </View>
   );
 }
 
-function Row({ message, newDay, firstUnread, opens, closes, sought }) {
+function Row({ message, newDay, firstUnread, opens, closes, sought, newReplies }) {
   const navigation = useNavigation();
   const { people, clock } = usePane();
   const { wide, gutter } = useLayout();
@@ -96,6 +96,7 @@ function Row({ message, newDay, firstUnread, opens, closes, sought }) {
           <Footer
             message={message}
             mine={mine}
+            newReplies={newReplies}
             stamped={mine && (closes || Boolean(message.entry))}
           />
           <SendFailure message={message} />

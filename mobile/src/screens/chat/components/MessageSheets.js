@@ -2,16 +2,15 @@ import { gistOf } from '@turna/common/chat/rules';
 import { formatMoment } from '@turna/common/format';
 import { shorten } from '@turna/common/text';
 import SmilePlus from 'lucide-react-native/icons/smile-plus';
-import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { CardList, CardRow } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { chatText, messageActionText } from '../../../strings/chat';
+import { messageActionText } from '../../../strings/chat';
 import { usePane } from '../hooks/pane';
 import { useMessageActions } from '../hooks/useMessageActions';
 import { EmojiPicker, UsualEmoji } from './EmojiPicker';
+import { ReactorsSheet } from './ReactorsSheet';
 
 const QUOTE_LENGTH = 80;
 
@@ -58,25 +57,6 @@ const EmojiSheet = ({ onReact, onClose }) => (
     <EmojiPicker onPick={onReact} />
   </Sheet>
 );
-
-function ReactorsSheet({ message, onClose }) {
-  const { myId, personOf } = usePane().people;
-  const nameOf = (id) => (id === myId ? chatText.you : personOf(id).name);
-  return (
-    <Sheet title={messageActionText.reactors} onClose={onClose}>
-      <CardList>
-        {Object.entries(message.reactions).map(([emoji, userIds]) => (
-          <View key={emoji} className="flex-row gap-3 px-3.5 py-3">
-            <Text weight="semibold">{`${emoji} ${userIds.length}`}</Text>
-            <Text tone="textSoft" className="flex-1">
-              {userIds.map(nameOf).join(', ')}
-            </Text>
-          </View>
-        ))}
-      </CardList>
-    </Sheet>
-  );
-}
 
 function RemoveSheet({ message, onClose }) {
   const { writes } = usePane();

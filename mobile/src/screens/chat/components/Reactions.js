@@ -52,11 +52,11 @@ export function Reactions({ message, inviting }) {
   );
 }
 
-export function ThreadLink({ message }) {
+export function ThreadLink({ message, lit }) {
   const { people, clock, openThread } = usePane();
   const replies = conversationText.replies(message.replyCount);
   return (
-    <Pill label={replies} onPress={() => openThread(message)}>
+    <Pill lit={lit} label={replies} onPress={() => openThread(message)}>
       <View className="-ml-1">
         <FacePile people={message.replierIds.map(people.personOf)} size={20} />
       </View>
@@ -66,7 +66,11 @@ export function ThreadLink({ message }) {
       <Text size="meta" tone="textMuted">
         {formatListTime(message.lastReplyAt, clock)}
       </Text>
-      <Icon as={ChevronRight} size={14} tone="textMuted" />
+      {lit ? (
+        <View className="mx-[3px] h-2 w-2 rounded-full bg-accentText" />
+      ) : (
+        <Icon as={ChevronRight} size={14} tone="textMuted" />
+      )}
     </Pill>
   );
 }

@@ -1,10 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { chatLimits, uploadLimits } from '@turna/common/limits';
-import { useCallback, useState } from 'react';
-import { useKeptDraft } from '../../../api/chat/drafts';
+import { useState } from 'react';
+import { useKeptDraft, useKeptFiles } from '../../../api/chat/drafts';
 import { useTypingSign } from '../../../api/chat/typing';
 import { useFilePicker } from '../../../api/uploads/hooks';
-import { useServices } from '../../../services/context';
 import { composerText } from '../../../strings/chat';
 import { usePane } from './pane';
 
@@ -14,24 +12,15 @@ function problemWith(files) {
   return huge && composerText.fileTooLarge(huge.fileName);
 }
 
-/** The message that is being written: its text, which is kept, and its files. */
+/** The message that is being written: its text and its files. */
 export function useComposer(channelId, parentId) {
   const { writes } = usePane();
-  const { onFileDrop } = useServices();
   const picker = useFilePicker();
   const signTyping = useTypingSign(channelId, parentId);
   const [kept, keep] = useKeptDraft(parentId ?? channelId);
   // The field needs each keystroke back at once, and the cache answers a moment later.
   const [typed, setTyped] = useState(null);
-  const [files, setFiles] = useState([]);
-  const add = useCallback((more) => setFiles((held) => [...held, ...more]), []);
-
-  useFocusEffect(
-    useCallback(
-      () => onFileDrop?.({ onHover() {}, onDrop: (dropped) => picker.keep(dropped).then(add) }),
-      [onFileDrop, picker, add],
-    ),
-  );
+  const { files, add, drop } = useKeptFiles(parentId ?? channelId);
 
   function write(text) {
     setTyped(text);
@@ -47,13 +36,13 @@ export function useComposer(channelId, parentId) {
     attach: (kind) => picker.pick(kind).then(add),
 
     detach(file) {
-      setFiles(files.filter((held) => held !== file));
+      drop([file]);
       picker.forget([file]);
     },
 
     async send(text) {
       write('');
-      setFiles([]);
+      drop(files);
       if (await writes.send({ channelId, parentId, text, attachments: files })) return;
       write(text);
       add(files);

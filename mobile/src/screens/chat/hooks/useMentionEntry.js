@@ -1,4 +1,4 @@
-import { EVERYONE, mentionInProgress } from '@turna/common/chat/mentions';
+import { EVERYONE, mentionInProgress, mentionNameOf } from '@turna/common/chat/mentions';
 import { nameFilter, nameKey } from '@turna/common/turkish';
 import { useState } from 'react';
 import { composerText } from '../../../strings/chat';
@@ -27,7 +27,8 @@ export function useMentionEntry(text, onChange) {
   const suggestions = mention ? suggestionsFor(mention) : [];
   const marked = suggestions.at(steps % suggestions.length);
 
-  function pick({ name }) {
+  function pick(person) {
+    const name = person === WHOLE_CHANNEL ? EVERYONE : mentionNameOf(person, members);
     const head = `${text.slice(0, mention.start)}@${name} `;
     onChange(head + text.slice(caret).replace(/^ /, ''));
     setCaret(head.length);

@@ -17,7 +17,7 @@ const isInFront = () => AppState.currentState !== 'background';
  * whenever the view should start anew from that line.
  */
 export function useReading(channel, parentId, { lastPosition, changeNo }, atEnd) {
-  const { id: channelId, readPosition, unreadMentions, outdated } = channel;
+  const { id: channelId, readPosition, unreadMentions, unreadReplies, outdated } = channel;
   const markRead = useWrite('markChatRead');
   const focused = useIsFocused();
   const visible = useSyncExternalStore(onAppStateChange, isInFront) && focused;
@@ -28,7 +28,9 @@ export function useReading(channel, parentId, { lastPosition, changeNo }, atEnd)
     atEnd || parentId ? lastPosition : Math.min(lastPosition, opening.lastMessage?.position ?? 0);
   const due =
     (hasUnread && position > readPosition) ||
-    unreadMentions.some((mention) => mention.parentId === parentId && mention.position <= position);
+    [...unreadMentions, ...unreadReplies].some(
+      (unread) => unread.parentId === parentId && unread.position <= position,
+    );
 
   // One at a time, so that a burst of messages does not queue a mark for each.
   const marking = useWaiting('markChatRead').some(
