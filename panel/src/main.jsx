@@ -2,7 +2,7 @@ import '@fontsource-variable/inter';
 import './styles.css';
 import { QueryClientProvider } from '@tanstack/react-query';
 import logo from '@turna/common/look/logo.svg';
-import { App, ConfigProvider } from 'antd';
+import { ConfigProvider } from 'antd';
 import turkish from 'antd/es/locale/tr_TR';
 import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router';
@@ -13,10 +13,8 @@ import { theme } from './theme.js';
 createRoot(document.getElementById('root')).render(
   <QueryClientProvider client={queryClient}>
     <ConfigProvider locale={turkish} theme={theme}>
-      <App>
-        <link rel="icon" href={logo} />
-        <RouterProvider router={router} />
-      </App>
+      <link rel="icon" href={logo} />
+      <RouterProvider router={router} />
     </ConfigProvider>
   </QueryClientProvider>,
 );

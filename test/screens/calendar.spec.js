@@ -1,6 +1,7 @@
 import { isoOf } from '@turna/common/calendar/times';
 import { calendarMail, utcStamp } from '@turna/dev/harness/invitations';
 import { createEvent } from '@turna/server/services/calendar/organising';
+import { holdCalls } from '../support/heldCalls.js';
 import { test } from '../support/screenshots.js';
 import { button, openTab, shown } from '../support/steps.js';
 
@@ -81,4 +82,13 @@ test('an invitation in a mail', async ({ page, turna, demo, enterAs, shoot }) =>
     ATTENDEE: `mailto:${selin.email}`,
   });
   await shoot('calendar-proposal', button(page, 'Kabul et'));
+});
+
+test('a calendar that is loading, and failed', async ({ page, demo, enterAs, shoot }) => {
+  const fail = await holdCalls(page, /\/events\b/);
+  await enterAs(demo.esra);
+  await openTab(page, 'Takvim');
+  await shoot('calendar-loading', page.getByRole('progressbar'));
+  fail();
+  await shoot('calendar-failed', shown(page, 'Yüklenemedi'));
 });

@@ -1,3 +1,4 @@
+import { holdCalls } from '../support/heldCalls.js';
 import { PHONES, test } from '../support/screenshots.js';
 import { button, openTab, shown } from '../support/steps.js';
 
@@ -13,6 +14,9 @@ test('a channel, its thread and its sheets', async ({ page, context, demo, enter
   await shoot('chat-actions', button(page, 'Düzenle'));
   await button(page, 'Tüm emojiler').click();
   await shoot('chat-emoji', button(page, 'İfadeler'));
+  await button(page, 'Kapat').click();
+  await hold(button(page, '🙏 3 tepki'));
+  await shoot('chat-reactors', shown(page, 'Tepki verenler'));
   await button(page, 'Kapat').click();
   await button(page, '4 yanıt').click();
   await page.getByRole('textbox', { name: 'Yanıt yazın' }).fill('Harika, eline sağlık');
@@ -61,11 +65,10 @@ test('no conversations, and one with no messages', async ({ page, demo, enterAs,
 
 test('a conversation that is loading, and failed', async ({ page, demo, enterAs, shoot }) => {
   await enterAs(demo.esra);
-  const held = [];
-  await page.route(/channels\/.+\/messages/, (route) => held.push(route));
+  const fail = await holdCalls(page, /channels\/.+\/messages/);
   await openTab(page, 'Sohbet');
   await button(page, /^genel/).click();
   await shoot('chat-loading', page.getByRole('progressbar'));
-  await Promise.all(held.map((route) => route.fulfill({ status: 500 })));
+  fail();
   await shoot('chat-failed', shown(page, 'Yüklenemedi'));
 });

@@ -1,4 +1,5 @@
 import { chooseTransfer, importFiles, openExternalContacts } from '../support/contactSteps.js';
+import { holdCalls } from '../support/heldCalls.js';
 import { PHONES, test } from '../support/screenshots.js';
 import { button, field, loseServer, openTab, shown } from '../support/steps.js';
 
@@ -53,4 +54,17 @@ test('contacts: empty and offline', async ({ page, context, demo, enterAs, shoot
   await loseServer(context);
   await page.reload();
   await shoot('contacts-empty', shown(page, 'Çevrimdışısınız'));
+});
+
+test('contacts: loading, and failed', async ({ page, demo, enterAs, shoot }) => {
+  const fail = await holdCalls(page, /\/(contacts|directory)\b/);
+  await enterAs(demo.esra);
+  await openTab(page, 'Kişiler');
+  await shoot('contacts-loading', page.getByRole('progressbar'));
+  await page.goto(`/app/kisiler/kisi?id=${demo.ayse.userId}`);
+  await shoot('contacts-person-loading', page.getByRole('progressbar'));
+  fail();
+  await shoot('contacts-person-failed', shown(page, 'Yüklenemedi'));
+  await button(page, 'Geri').click();
+  await shoot('contacts-failed', shown(page, 'Yüklenemedi'));
 });

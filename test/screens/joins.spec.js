@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { holdCalls } from '../support/heldCalls.js';
 import { test } from '../support/screenshots.js';
 import { button, shown } from '../support/steps.js';
 
@@ -33,4 +35,37 @@ test('a mention, a shared mail, the search and a person', async ({
   await page.getByRole('radio', { name: 'Ayşe Demir' }).click();
   await button(page, 'Paylaş: Ayşe Demir').click();
   await shoot('joins-shared', link(page, 'Paylaşılan e-posta'));
+});
+
+test('the search and a shared mail: empty, loading, failed and offline', async ({
+  page,
+  context,
+  demo,
+  enterAs,
+  shoot,
+}) => {
+  const search = page.getByRole('searchbox');
+  const sharedMail = `/app/sohbet/paylasilan-ileti/${randomUUID()}`;
+  await enterAs(demo.elif);
+  await page.goto(sharedMail);
+  await shoot('joins-shared-gone', shown(page, 'Bulunamadı'));
+  await page.goto('/app/bugun/ara');
+  await shoot('joins-search-start', shown(page, 'Ne arıyorsunuz?'));
+  await search.fill('zürafa');
+  await shoot('joins-search-empty', shown(page, 'Sonuç bulunamadı'));
+
+  const fail = await holdCalls(page, /\/search\?|\/chat\/messages\//);
+  await search.fill('belge');
+  await shoot('joins-search-loading', page.getByRole('progressbar'));
+  fail();
+  await shoot('joins-search-failed', button(page, 'Tekrar dene'));
+  await page.goto(sharedMail);
+  await shoot('joins-shared-failed', shown(page, 'Yüklenemedi'));
+
+  await page.unrouteAll();
+  await page.goto('/app/bugun/ara');
+  await search.waitFor();
+  await context.setOffline(true);
+  await search.fill('mavi');
+  await shoot('joins-search-offline', shown(page, 'Yalnızca bu cihazdakiler arandı'));
 });

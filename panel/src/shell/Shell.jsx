@@ -1,4 +1,4 @@
-import { Button, Drawer, Skeleton } from 'antd';
+import { App, Button, Drawer, Skeleton } from 'antd';
 import { Menu, ShieldOff } from 'lucide-react';
 import { Suspense, useState } from 'react';
 import { Link, Outlet } from 'react-router';
@@ -51,7 +51,7 @@ export function Shell({ me }) {
   if (me.role !== 'admin') return <AdministratorsOnly />;
 
   return (
-    <div className="min-h-dvh bg-bg lg:pl-[248px]">
+    <App className="min-h-dvh bg-bg lg:pl-[248px]">
       <aside className="fixed inset-y-0 left-0 hidden w-[248px] overflow-y-auto border-r border-border bg-surface lg:block">
         <Sidebar />
       </aside>
@@ -73,6 +73,6 @@ export function Shell({ me }) {
           <Outlet />
         </Suspense>
       </main>
-    </div>
+    </App>
   );
 }

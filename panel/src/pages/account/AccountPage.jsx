@@ -1,4 +1,4 @@
-import { Button } from 'antd';
+import { App, Button } from 'antd';
 import { useSecurity } from '../../api/account.js';
 import { AuditList } from '../../components/AuditList.jsx';
 import { Brand } from '../../components/Brand.jsx';
@@ -19,7 +19,7 @@ export function AccountPage({ me }) {
   );
 
   return (
-    <div className="min-h-dvh bg-bg">
+    <App className="min-h-dvh bg-bg">
       <header className="border-b border-border bg-surface">
         <div className="mx-auto flex max-w-[760px] items-center justify-between px-4 py-3">
           <Brand caption="Hesabım" />
@@ -45,6 +45,6 @@ export function AccountPage({ me }) {
           </TitledCard>
         </Page>
       </main>
-    </div>
+    </App>
   );
 }

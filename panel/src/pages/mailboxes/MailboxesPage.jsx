@@ -1,6 +1,6 @@
 import { formatSize } from '@turna/common/format';
 import { AtSign, Database, Inbox, TriangleAlert } from 'lucide-react';
-import { useState } from 'react';
+import { useSearchParams } from 'react-router';
 import { useMailboxes } from '../../api/mailboxes.js';
 import { AddButton } from '../../components/AddButton.jsx';
 import { Choices } from '../../components/Choices.jsx';
@@ -40,7 +40,9 @@ function countsOf(mailboxes) {
 
 export function MailboxesPage() {
   const { data: mailboxes } = useMailboxes();
-  const [view, setView] = useState('people');
+  const [search, setSearch] = useSearchParams();
+  const view = search.get('view') === 'groups' ? 'groups' : 'people';
+  const setView = (wanted) => setSearch({ view: wanted }, { replace: true });
   const List = view === 'people' ? MailboxList : GroupAddressList;
 
   const newAddress = (close) => (

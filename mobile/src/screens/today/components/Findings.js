@@ -10,6 +10,7 @@ import { Card, CardRow } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Footnote } from '../../../components/Labels';
 import { ChatLink, EventLink, LinkRow, MailLink } from '../../../components/LinkRows';
+import { Loaded } from '../../../components/Loaded';
 import { FormScroll } from '../../../components/Screen';
 import { ShortList } from '../../../components/ShortList';
 import { RowsSkeleton } from '../../../components/Skeleton';
@@ -48,16 +49,17 @@ export function Findings({ typed }) {
     events: (event) => <EventLink key={event.id} event={event} typed={typed} />,
   };
 
-  const nothing = searching ? (
-    <RowsSkeleton rows={4} lines={2} />
-  ) : (
-    <EmptyState icon={SearchX} title={commonText.noResults} hint={words.noResultsHint} />
+  const outcome = error ? { error, refetch: retry } : { data: groups };
+  const nothing = (
+    <Loaded query={searching ? {} : outcome} skeleton={<RowsSkeleton rows={4} lines={2} />}>
+      {() => <EmptyState icon={SearchX} title={commonText.noResults} hint={words.noResultsHint} />}
+    </Loaded>
   );
 
   return (
     <FormScroll>
       {onDevice && <Footnote icon={CloudOff}>{words.onDevice}</Footnote>}
-      {error && (
+      {error && groups.length > 0 && (
         <Card role="alert">
           <CardRow
             title={words.incomplete}
