@@ -1,16 +1,20 @@
 import { z } from 'zod';
 import { day, id, instant, listOf } from './fields.js';
 
-/** A sign of fraud. `known` is the familiar domain, address or IBAN that the mail departs from. */
+/** A sign of fraud. */
 export const warning = z.object({
   kind: z.enum([
     'lookAlikeDomain',
     'knownName',
     'failedAuthentication',
     'ownDomain',
+    'divertedReply',
     'changedIban',
   ]),
-  known: z.string().nullable(),
+  known: z
+    .string()
+    .nullable()
+    .describe('The familiar domain, address or IBAN; for `divertedReply`, where a reply goes.'),
 });
 
 /** When a mail proposes to meet, in its reader's zone. `time` is HH:mm. */

@@ -4,6 +4,7 @@ const EXPLANATIONS = {
   knownName: (known) => `Bu adı başka bir adresle tanıyorsunuz: ${known}`,
   failedAuthentication: () => 'İletinin gerçekten bu adresten geldiği doğrulanamadı.',
   ownDomain: () => 'Kurumunuzun adresini taşıyor ama dışarıdan geldi ve doğrulanamadı.',
+  divertedReply: (address) => `Yanıtınız gönderene değil, başka bir adrese gidecek: ${address}`,
   changedIban: (known) =>
     known
       ? `Banka hesabı değişmiş görünüyor. Daha önce bildirilen IBAN: ${known.match(/.{1,4}/g).join(' ')}`
@@ -19,6 +20,7 @@ export const warningText = {
     knownName: 'Tanıdık ad, yeni adres',
     failedAuthentication: 'Doğrulanamadı',
     ownDomain: 'Kurum dışından geldi',
+    divertedReply: 'Farklı yanıt adresi',
     changedIban: 'IBAN değişikliği',
   },
   advice: 'Ödeme yapmadan ya da bilgi paylaşmadan önce göndereni bildiğiniz bir numaradan arayın.',

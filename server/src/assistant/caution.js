@@ -11,9 +11,9 @@ const isAboutMoney = (text) => money.isIn(foldInPlace(text));
 
 /** Haste earns no priority, and where money or a password is at stake the one thing to do is to verify. */
 export function cautiousAssessment(assessment, { subject, text, from }) {
-  if (assessment.priority === 'canWait') return assessment;
-  const isAtStake =
-    isAboutMoney(`${subject}\n${text}`) || assessment.todos.some((todo) => isAboutMoney(todo.text));
+  const asksForMoney = assessment.todos.some((todo) => isAboutMoney(todo.text));
+  if (assessment.priority === 'canWait' && !asksForMoney) return assessment;
+  const isAtStake = asksForMoney || isAboutMoney(`${subject}\n${text}`);
   return {
     ...assessment,
     priority: 'other',

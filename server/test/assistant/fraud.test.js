@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { ibansIn } from '../../src/assistant/fraud/ibans.js';
 import { findImpersonation } from '../../src/assistant/fraud/impersonation.js';
-import { warningsFor } from '../../src/assistant/fraud/warnings.js';
+import { familiarIbans, warningsFor } from '../../src/assistant/fraud/warnings.js';
 
 const OLD = 'TR330006100519786457841326';
 const NEW = 'TR56 0009 9000 0000 4471 2093 18';
@@ -32,6 +32,7 @@ function kindsFor(
     subject: '',
     text,
     headers: {},
+    replyTo: [],
     authentication: 'unknown',
     ...more,
   };
@@ -121,6 +122,84 @@ describe('warns of', () => {
       { text: 'Our bank details have changed, see attached.' },
       ['changedIban'],
     ],
+    [
+      'a disguised name with an added word',
+      null,
+      'a@mue11er-gmbh.example',
+      { text: PAY },
+      ['lookAlikeDomain'],
+    ],
+    ['our name with a word run on', null, 'a@kuzeyyapiltd.com', {}, ['lookAlikeDomain']],
+    [
+      "our domain in front of another's",
+      null,
+      'a@kuzeyyapi.com.tr.odeme.example',
+      {},
+      ['lookAlikeDomain'],
+    ],
+    [
+      'a known name with a title',
+      'Dr. Ayşe Demir | Genel Müdür',
+      'mudur77@gmail.com',
+      {},
+      ['knownName'],
+    ],
+    [
+      'a known name with a Cyrillic letter',
+      '\u0410yşe De\u200bmir',
+      'mudur77@gmail.com',
+      {},
+      ['knownName'],
+    ],
+    [
+      'a known address inside the name',
+      'Hans <hans@mueller.example>',
+      'x@baska.example',
+      {},
+      ['knownName'],
+    ],
+    [
+      'our subdomain from outside',
+      'Ayşe Demir',
+      'ayse@posta.kuzeyyapi.com.tr',
+      { behindGateway: true },
+      ['ownDomain'],
+    ],
+    [
+      'our domain with a closing dot',
+      'Ayşe Demir',
+      'ayse@kuzeyyapi.com.tr.',
+      { behindGateway: true },
+      ['ownDomain'],
+    ],
+    [
+      'a reply that goes to a look-alike',
+      null,
+      'hans@mueller.example',
+      { replyTo: [{ email: 'hans@mue11er.example' }] },
+      ['divertedReply'],
+    ],
+    [
+      'a reply on money that goes to a free address',
+      null,
+      'hans@mueller.example',
+      { text: PAY, replyTo: [{ email: 'hans77@gmail.com' }] },
+      ['divertedReply'],
+    ],
+    [
+      'a replaced IBAN in the signature',
+      null,
+      'hans@mueller.example',
+      { text: `Fatura ektedir.\n\nSaygılarımla\nHans\nIBAN: ${NEW}`, earlierIbans: [OLD] },
+      ['changedIban'],
+    ],
+    ...[
+      'IBAN’ımız değişti, eski hesaba asla ödeme yapmayın.',
+      'Banka hesabımız değişmiştir, eski IBAN’ı dikkate almayınız.',
+      'Hesap bilgilerimiz\ndeğişmiştir.',
+      'Our bank details have changed, never use the old ones.',
+      'Our bank details have changed, do not hesitate to contact us.',
+    ].map((text) => [text, null, 'a@baska.example', { text }, ['changedIban']]),
   ])('%s', (_, name, email, more, kinds) => expect(kindsFor(name, email, more)).toEqual(kinds));
 });
 
@@ -159,7 +238,27 @@ describe('does not warn of', () => {
       'a@baska.example',
       { text: 'IBAN değişikliği bildiren e-postalara itibar etmeyiniz.' },
     ],
+    [
+      'a promise against fraud',
+      null,
+      'a@baska.example',
+      { text: 'We will never notify you of changed bank details by email.' },
+    ],
+    [
+      'a web form that is answered to its writer',
+      null,
+      'noreply@form.example',
+      { text: PAY, replyTo: [{ email: 'alici@gmail.com' }] },
+    ],
   ])('%s', (_, name, email, more = {}) => expect(kindsFor(name, email, more)).toEqual([]));
+});
+
+test('an IBAN does not become familiar in a quote, or in a mail that has yet to get its warning', () => {
+  const mail = (text, screened) => ({ subject: '', text, screened });
+  const invoice = mail(`Hesap: ${OLD}`, false);
+  expect(familiarIbans([mail(`Aldım.\n\n> Hesap: ${NEW}`, true), invoice])).toEqual([OLD]);
+  expect(familiarIbans([mail(`Hesap: ${NEW}`, false), invoice])).toEqual([OLD]);
+  expect(familiarIbans([mail(`Hesap: ${NEW}`, true), invoice])).toEqual([...ibansIn(NEW), OLD]);
 });
 
 test('an IBAN is found however it is spaced, cased or surrounded', () => {

@@ -66,6 +66,17 @@ test('a changed IBAN is warned of until its reader verifies it', async () => {
   expect(kindsOf(await receive(turna, user, changed))).toEqual([]);
 });
 
+test('a Reply-To at a look-alike domain is named, and a bulk header brings no pay to-do back', async () => {
+  const user = await company.addUser('Can Yıldız');
+  const { warnings } = await receive(turna, user, {
+    ...invoice('ekte'),
+    replyTo: 'hans@mue11er.example',
+    headers: { 'List-Unsubscribe': '<mailto:hans@mue11er.example>' },
+  });
+  expect(warnings).toEqual([{ kind: 'divertedReply', known: 'hans@mue11er.example' }]);
+  expect(JSON.stringify((await settledToday(user)).todos)).not.toMatch(/öde/);
+});
+
 test("the gateway's verdict marks forged mail", async () => {
   const user = await company.addUser('Mert Kaya');
   const judged = async (from, verdict) =>

@@ -1,14 +1,23 @@
 import { nameKey } from '@turna/common/turkish';
 import { domainOf } from '../../formats/addresses.js';
-import { likenessOf, partyOf, siteOf } from './domains.js';
-import { ROLES } from './words.js';
+import { setOf, wordLists } from '../text/phrases.js';
+import { likenessOf, partyOf, shapeOf, siteOf } from './domains.js';
 
-/** "DEMİR, Ayşe" and "Ayse Demir" are one name. One word, or a role such as "Destek Ekibi", is nobody's. */
+const ROLES = setOf(wordLists('fraud').roles);
+const HONORIFICS = setOf(wordLists('fraud').honorifics);
+// What people put after their name: a title, a firm or an address.
+const ADDITION = /(?<=\S) ?([|([<·]| [-–—/] ).*/;
+
+/**
+ * "DEMİR, Ayşe" and "Dr. Ayse Demir | Genel Müdür" are one name. One word, or a role such as
+ * "Destek Ekibi", is nobody's.
+ */
 function personalName(name) {
-  const words = nameKey(name ?? '')
-    .trim()
-    .split(' ');
-  return words.length > 1 && !words.some((word) => ROLES.has(word)) ? words.sort().join(' ') : null;
+  const words = nameKey((name ?? '').replace(/\p{Cf}/gu, '').replace(ADDITION, ''))
+    .split(' ')
+    .filter((word) => word && !HONORIFICS.has(word));
+  const isPersonal = words.length > 1 && !words.some((word) => ROLES.has(word));
+  return isPersonal ? shapeOf(words.join(' ')).split(' ').sort().join(' ') : null;
 }
 
 function described(addresses) {
@@ -31,11 +40,11 @@ function imitatedSite(sender, known) {
 function namesakeOf(sender, known) {
   const atSameParty = ({ party }) => party === sender.party;
   const person = personalName(sender.name);
+  const shownAddress = sender.name?.toLowerCase().match(/[\w.+-]+@[\w.-]+/)?.[0];
   // Two firms that the user deals with can each have a Mehmet Yılmaz.
   if (known.find(atSameParty)?.chosen) return undefined;
   const namesake = known.find(
-    ({ name, email }) =>
-      (person && person === personalName(name)) || email === sender.name?.toLowerCase(),
+    ({ name, email }) => (person && person === personalName(name)) || email === shownAddress,
   );
   return namesake && !atSameParty(namesake) ? namesake : undefined;
 }

@@ -5,7 +5,7 @@ import { SENDER_IS_TRUSTED } from './correspondents.js';
 export const listMailForAssistant = (space, messageIds) =>
   space.rows(
     prepared(`SELECT m.id, m.user_id, m.thread_key, m.state, m.origin, m.authentication, m.ai_status,
-            m.subject, m.received_at, b.body_text AS text, b.headers,
+            m.subject, m.received_at, b.body_text AS text, b.headers, b.reply_to,
             json_build_object('name', m.from_name, 'email', m.from_email) AS "from",
             m.to_list AS "to", m.cc_list AS cc, u.time_zone,
             json_build_object('name', u.display_name, 'email', u.email) AS owner,

@@ -1,7 +1,6 @@
 import { partyOf } from '../../assistant/fraud/domains.js';
-import { ibansIn } from '../../assistant/fraud/ibans.js';
 import { findImpersonation } from '../../assistant/fraud/impersonation.js';
-import { namesAnIban, warningsFor } from '../../assistant/fraud/warnings.js';
+import { familiarIbans, namesAnIban, warningsFor } from '../../assistant/fraud/warnings.js';
 import { isOutage, notFound } from '../../core/errors.js';
 import { findMessageRow } from '../../repositories/mail/messages.js';
 import { listMailForAssistant } from '../../repositories/today/assessments.js';
@@ -40,7 +39,7 @@ async function earlierIbansOf(space, mail) {
     party,
     before: mail.receivedAt,
   });
-  return earlier.flatMap(({ text }) => ibansIn(text));
+  return familiarIbans(earlier);
 }
 
 async function screen({ db, settings }, organisation, mail) {
