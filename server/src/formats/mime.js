@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
 import { oneLine, shorten, storable } from '@turna/common/text';
-import PostalMime from 'postal-mime';
+import { parseWithWholeLetters } from './encodedWords.js';
 import { contentOf, unreadableContent } from './mailContent.js';
-import { subjectOf } from './subject.js';
 
 const STRUCTURE_LIMITS = { maxNestingDepth: 50, maxPartCount: 1000, maxRfc822NestingDepth: 5 };
 const LONGEST_HEADER = 1000;
@@ -60,7 +59,7 @@ function envelopeOf(raw, email) {
     cc: toAddresses(email.cc),
     writtenBcc: toAddresses(email.bcc),
     replyTo: toAddresses(email.replyTo),
-    subject: headerText(subjectOf(email.headerLines)),
+    subject: headerText(email.subject),
     headers: Object.fromEntries(kept.map(({ key, value }) => [key, headerText(value)])),
     authenticationResults: email.headers
       .find(({ key }) => key === 'authentication-results')
@@ -70,13 +69,13 @@ function envelopeOf(raw, email) {
 
 /** Raw bytes to everything that Turna stores of a mail. Throws on absurd structure. */
 export async function parseMail(raw) {
-  const email = await PostalMime.parse(raw, STRUCTURE_LIMITS);
+  const email = await parseWithWholeLetters(raw, STRUCTURE_LIMITS);
   return { ...envelopeOf(raw, email), ...(await contentOf(raw, email)) };
 }
 
 /** A mail that `parseMail` gave up on: its own headers, a line that says so, and itself as a download. */
 export async function wrapUnreadableMail(raw) {
-  const headersOnly = await PostalMime.parse(raw.subarray(0, headerBlockLength(raw)), {
+  const headersOnly = await parseWithWholeLetters(raw.subarray(0, headerBlockLength(raw)), {
     maxHeadersSize: Number.MAX_SAFE_INTEGER,
   });
   return { ...envelopeOf(raw, headersOnly), ...unreadableContent(raw) };
