@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { request } from 'node:http';
 import { io } from 'socket.io-client';
 
 /** Turna's API as one user. `get`, `post` and the like give the body and throw on a refusal; `call` never throws. */
@@ -46,9 +47,20 @@ export function createClient(url, token) {
     return call('PUT', `/uploads/${id}?${new URLSearchParams(names)}`, bytes);
   }
 
+  /** An upload that has announced its size, as a request for the caller to write to or break off. */
+  const startUpload = (sizeBytes) =>
+    request(`${url}/uploads/${randomUUID()}?fileName=dosya`, {
+      method: 'PUT',
+      headers: {
+        Authorization: `Bearer ${token}`,
+        'Content-Type': 'application/octet-stream',
+        'Content-Length': sizeBytes,
+      },
+    });
+
   const verbs = ['get', 'post', 'put', 'patch', 'delete'].map((verb) => [
     verb,
     expectingSuccess(verb.toUpperCase()),
   ]);
-  return { token, call, connect, upload, ...Object.fromEntries(verbs) };
+  return { token, call, connect, upload, startUpload, ...Object.fromEntries(verbs) };
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { execa } from 'execa';
 import { S3mini } from 's3mini';
 import { freePorts, homeFor, untilListening } from './programs.js';
@@ -52,11 +53,15 @@ export async function startSeaweed() {
   );
   await untilListening(ports['s3.port'], child);
   const endpoint = `http://127.0.0.1:${ports['s3.port']}/turna`;
-  await new S3mini({
+  const s3 = new S3mini({
     endpoint,
     accessKeyId: operator.accessKey,
     secretAccessKey: operator.secretKey,
-  }).createBucket();
+  });
+  await s3.createBucket();
+  // It answers before its volume server has joined, and takes no file until then.
+  while (child.exitCode === null && !(await s3.putObject('ready', 'ready').catch(() => false)))
+    await sleep(200);
 
   return {
     settings: { S3_URL: endpoint, S3_ACCESS_KEY: turna.accessKey, S3_SECRET_KEY: turna.secretKey },

@@ -25,12 +25,15 @@ test('a change shows at once, and is undone with a toast after three server fail
   expect(server.calls.filter(({ route }) => route === TICK)).toHaveLength(3);
 });
 
-test('a 401 on any call returns to Sign-in', async () => {
-  const server = await renderSignedIn();
-  server.answers['GET /today'] = refusal(401, { code: 'expired', message: '' });
-  await act(async () => server.socket.receive('today:changed'));
-  expect(await screen.findByText(/Oturumunuzun süresi doldu/)).toBeOnTheScreen();
-});
+test.each(['today:changed', 'everything:changed'])(
+  'a 401 on the call after %s returns to Sign-in',
+  async (hint) => {
+    const server = await renderSignedIn();
+    server.answers['GET /today'] = refusal(401, { code: 'expired', message: '' });
+    await act(async () => server.socket.receive(hint));
+    expect(await screen.findByText(/Oturumunuzun süresi doldu/)).toBeOnTheScreen();
+  },
+);
 
 test("a PushChannel's notification opens its target, and is silent about the screen in view", async () => {
   const pushChannel = { register: () => () => {}, onNotification: jest.fn(() => () => {}) };

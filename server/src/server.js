@@ -19,7 +19,9 @@ export function createServer({ settings, gateways, pages, log = createLog(settin
 
   async function stop() {
     gateways.modelServer?.stop();
-    await Promise.all(doors.splice(0).map((door) => door.stop()));
+    const opened = doors.splice(0);
+    await Promise.all(opened.map((door) => door.stop()));
+    await Promise.all(opened.map((door) => door.leave?.()));
     await context.close();
   }
 

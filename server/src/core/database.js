@@ -23,8 +23,20 @@ export class UnknownOrganisation extends Error {
   name = 'UnknownOrganisation';
 }
 
-export function openPool(url, log, options) {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 10_000, ...options });
+// A machine that loses power closes nothing. With these, both ends notice within a minute,
+// where PostgreSQL would otherwise keep that machine's locks for two hours.
+const OUR_KEEPALIVES = { keepAlive: true, keepAliveInitialDelayMillis: 30_000 };
+const POSTGRES_KEEPALIVES =
+  '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3 -c tcp_user_timeout=60s';
+
+export function openPool(url, log, { options = '', ...more }) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    options: `${POSTGRES_KEEPALIVES} ${options}`,
+    ...OUR_KEEPALIVES,
+    ...more,
+  });
   // Unheard, a dropped connection would end the process. The pool replaces it by itself.
   pool.on('connect', (client) =>
     client.on('error', (err) => log.warn({ err }, 'database connection lost')),

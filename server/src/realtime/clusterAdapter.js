@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { openPool } from '../core/database.js';
 
@@ -17,12 +18,16 @@ export function openClusterAdapter({ settings, log }) {
     errorHandler: (err) => log.warn({ err }, 'an event did not reach the other server processes'),
   });
 
+  /** The connection on which this process hears the others, if it has one. */
+  const listener = () => [...held].find((client) => client.listenerCount('notification') > 0);
+
   async function close() {
+    while (pool.waitingCount > 0) await sleep(10);
     // Nor does it give back one that it was still opening when it was closed.
     const sweep = setInterval(() => held.forEach((client) => client.end()), 200);
     await pool.end();
     clearInterval(sweep);
   }
 
-  return { adapter, close };
+  return { adapter, listener, close };
 }

@@ -1,7 +1,7 @@
 import { readNotificationCopies } from '../services/notifications.js';
 import { relayChatChange, relayTyping } from './chatRelay.js';
 import { emitToUsers, localSocketsIn, organisationRoom, userRoom } from './rooms.js';
-import { endSocket } from './sessionWatch.js';
+import { dropEndedSessions, endSocket } from './sessionWatch.js';
 
 /**
  * What each announced event means for this process's own sockets, by the event's type.
@@ -11,6 +11,11 @@ export const relays = {
   hint(_context, io, { orgId, topic, userIds }) {
     if (userIds) emitToUsers(io, orgId, userIds, `${topic}:changed`);
     else io.local.to(organisationRoom(orgId)).emit(`${topic}:changed`);
+  },
+
+  async gap(context, io) {
+    io.local.emit('everything:changed');
+    await dropEndedSessions(context, io.sockets.sockets.values());
   },
 
   chatChanged: relayChatChange,

@@ -1,9 +1,9 @@
 import { Server } from 'socket.io';
 import { authenticate } from '../services/accounts/sessions.js';
 import { openClusterAdapter } from './clusterAdapter.js';
+import { startEventBus } from './eventBus.js';
 import { createEventRouter, refusalFor } from './eventRouter.js';
 import { socketEvents } from './events.js';
-import { relays } from './relays.js';
 import { organisationRoom, userRoom } from './rooms.js';
 import { dropEndedSessions } from './sessionWatch.js';
 
@@ -13,7 +13,6 @@ const SHUTDOWN_GRACE_MS = 10_000;
 
 /** The socket door. It shares `http` with the API, and closes it on stop. */
 export function startRealtime(context, http) {
-  const { log, events } = context;
   const cluster = openClusterAdapter(context);
   const io = new Server(http, {
     adapter: cluster.adapter,
@@ -26,7 +25,7 @@ export function startRealtime(context, http) {
       socket.data.actor = await authenticate(context, socket.handshake.auth.token);
       next();
     } catch (error) {
-      const data = refusalFor(error, log);
+      const data = refusalFor(error, context.log);
       next(Object.assign(new Error(data.message), { data }));
     }
   });
@@ -40,21 +39,7 @@ export function startRealtime(context, http) {
 
   io.on('connection', createEventRouter(context, socketEvents));
 
-  async function relay(event, atHand) {
-    try {
-      await relays[event.type](context, io, event, atHand);
-    } catch (err) {
-      log.error({ err, type: event.type }, 'a live event could not be relayed');
-    }
-  }
-
-  function publish(event, atHand) {
-    io.serverSideEmit('committed', event);
-    relay(event, atHand);
-  }
-
-  io.on('committed', relay);
-  events.on('committed', publish);
+  const stopEventBus = startEventBus(context, io, cluster);
   const sessionCheck = setInterval(
     () => dropEndedSessions(context, io.sockets.sockets.values()),
     SESSION_CHECK_MS,
@@ -63,10 +48,14 @@ export function startRealtime(context, http) {
   return {
     async stop() {
       clearInterval(sessionCheck);
-      events.off('committed', publish);
       const impatience = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
       await io.close();
       clearTimeout(impatience);
+    },
+
+    /** Once every door has stopped, so that the other processes hear of the last work done here. */
+    async leave() {
+      stopEventBus();
       await cluster.close();
     },
   };

@@ -4,9 +4,6 @@ import { queriesOn } from '../core/queries.js';
 import { freeJobsOf, holdRunnerLocks, listUnvouchedJobs } from '../repositories/jobs.js';
 
 const ROUND_MS = 3000;
-// With these, PostgreSQL notices within a minute that a machine has lost power.
-const KEEPALIVES =
-  '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3';
 
 /**
  * Puts back the jobs that are taken but that nobody works on, which the queue would leave for four
@@ -16,7 +13,6 @@ export function startRescue({ settings, log }, { runners, running }) {
   const pool = openPool(settings.DATABASE_URL, log, {
     max: 1,
     idleTimeoutMillis: 0,
-    options: KEEPALIVES,
   });
   const connection = queriesOn(pool);
   const stopping = new AbortController();

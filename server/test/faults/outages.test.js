@@ -6,7 +6,10 @@ import { finishSending } from '@turna/dev/harness/sending';
 import { startServerProcess } from '@turna/dev/harness/serverProcess';
 import { startScriptedModel } from '@turna/dev/standIns/scriptedModel';
 import { afterAll, expect, test } from 'vitest';
+import { removeUnusedFiles } from '../../src/services/storedFiles.js';
+import { sweepStrayFiles } from '../../src/services/strayFiles.js';
 import { receive, serverForThisFile } from '../support.js';
+import { keysOnDisk, sweepNextDay } from './files.js';
 
 const REQUEST = { subject: 'Rapor', text: 'Raporu yarın gönderir misiniz?' };
 const UNAVAILABLE = { status: 503, body: { error: { code: 'unavailable' } } };
@@ -43,12 +46,44 @@ async function holdJob(user) {
   return answer;
 }
 
-test('a job that a killed server had taken is run by the next one', async () => {
+test('after a kill the next server runs the job that was taken, and sweeps the file that got no row', async () => {
   const user = await company.addUser('Can Yıldız');
+  await user.upload({ fileName: 'not.txt', content: 'not' });
   await holdJob(user);
+  const kept = await keysOnDisk(turna, company);
+  user
+    .startUpload(2000)
+    .on('error', () => {})
+    .write('Yarısı');
+  await expect.poll(() => keysOnDisk(turna, company)).toHaveLength(kept.length + 1);
+
   await server.stop('SIGKILL');
   server = await start();
   await expect.poll(newestOf(user)).toMatchObject({ aiStatus: 'done' });
+
+  await sweepStrayFiles(turna.context, { orgId: company.organisation.id });
+  expect(await keysOnDisk(turna, company)).toHaveLength(kept.length + 1);
+  await sweepNextDay(turna, company);
+  expect(await keysOnDisk(turna, company)).toEqual(kept);
+});
+
+test('a file that could not be removed with its row is swept too', async () => {
+  const kept = await keysOnDisk(turna, company);
+  const { body } = await company.admin.upload({ fileName: 'eski.txt', content: 'eski' });
+  const [{ key }] = await company.sql(
+    'DELETE FROM uploads WHERE id = $1 RETURNING storage_key AS key',
+    [body.id],
+  );
+  const gateways = { files: { remove: () => Promise.reject(new Error('Disk error')) } };
+  await expect(
+    removeUnusedFiles(
+      { ...turna.context, gateways },
+      { orgId: company.organisation.id, keys: [key] },
+    ),
+  ).rejects.toThrow('Disk error');
+
+  await sweepNextDay(turna, company);
+  expect(await keysOnDisk(turna, company)).toEqual(kept);
 });
 
 test('without the database every door says "later", and a job that was under way is finished afterwards', async () => {

@@ -7,7 +7,7 @@ import { signIn, tokenIn } from '@turna/dev/harness/company';
 import { importMbox } from '@turna/dev/harness/imports';
 import { runProgramOf } from '@turna/dev/harness/serverProcess';
 import { expect, onTestFinished, test } from 'vitest';
-import { addJob } from '../../src/repositories/jobs.js';
+import { addJob, addServerJob } from '../../src/repositories/jobs.js';
 import { receive, serverForThisFile } from '../support.js';
 
 const turna = await serverForThisFile();
@@ -78,6 +78,13 @@ test("org delete wants the domain twice, and takes one organisation's tables, fi
 
   await org('delete', '--domain', leaving.domain, '--confirm', leaving.domain);
   expect(await partsOf(leaving)).toEqual({ schemas: 0, jobs: 0, files: false, answer: 401 });
+  expect(await partsOf(staying)).toEqual(whole);
+
+  await turna.context.gateways.files.put(`${leaving.organisation.storageSpaceId}/late`, 'geç');
+  await addServerJob(db.registry, 'removeRemains', staying.organisation);
+  await db.registry.run(`SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
+                           FROM graphile_worker.jobs WHERE task_identifier = 'removeRemains'`);
+  await expect.poll(() => partsOf(leaving)).toMatchObject({ files: false });
   expect(await partsOf(staying)).toEqual(whole);
   const { stdout } = await org('list');
   expect(stdout).toContain(staying.organisation.storageSpaceId);

@@ -22,7 +22,7 @@ export function openSocket({ services, store, serverUrl, token, refresh, onSessi
 
   socket.onAny((event) => {
     const [topic, happening] = event.split(':');
-    if (happening === 'changed') refresh(topic);
+    if (happening === 'changed') refresh(topic === 'everything' ? undefined : topic);
   });
 
   socket.on('session:ended', ({ code }) => onSessionEnded(code));
