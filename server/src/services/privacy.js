@@ -1,5 +1,5 @@
-import { Readable } from 'node:stream';
 import { notFound, Refusal } from '../core/errors.js';
+import { asDownload } from '../formats/downloads.js';
 import { describeFile } from '../formats/fileNames.js';
 import { rasterTypeOf } from '../formats/rasterImages.js';
 import { findSharedRemoteImage } from '../repositories/chat/sharedMails.js';
@@ -20,11 +20,7 @@ const imageReader =
     const bytes = await gateways.remoteImages.fetch(url).catch(() => null);
     const mimeType = bytes && (await rasterTypeOf(bytes));
     if (!mimeType) throw new Refusal(422, 'imageUnavailable', 'Görsel yüklenemedi');
-    return {
-      ...describeFile(null, mimeType),
-      sizeBytes: bytes.length,
-      content: Readable.from(bytes),
-    };
+    return asDownload(bytes, describeFile(null, mimeType));
   };
 
 export const readRemoteImage = imageReader(findRemoteImage);

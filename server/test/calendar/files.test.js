@@ -113,3 +113,14 @@ test.each([
   await admin.patch(`/events/${id}`, { start: '2037-01-13', end: '2037-01-14' });
   expect((await startsOf(admin)).slice(0, 2)).toEqual(['2037-01-13', second]);
 });
+
+test.each([
+  ['spaces at the ends of lines', ' \r\n'],
+  ['carriage returns alone', '\r'],
+])('a file with %s is read', async (name, ending) => {
+  const file = calendarText('PUBLISH', [
+    { UID: name, SUMMARY: 'Sayım', DTSTART: '20370112T140000Z' },
+  ]);
+  const { body } = await upload(company.admin, file.replaceAll('\r\n', ending));
+  expect(body).toEqual({ imported: 1, alreadyThere: 0, skipped: [] });
+});

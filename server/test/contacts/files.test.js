@@ -71,6 +71,11 @@ test('each problem names its row as a spreadsheet numbers it, and its cause', ()
   ]);
 });
 
+test('a comma in a note stays a comma', () => {
+  const { contacts } = read(card('VERSION:2.1', 'TEL:05320000000', 'NOTE:Fuarda, İzmir’de'));
+  expect(contacts[0].notes).toBe('Fuarda, İzmir’de');
+});
+
 test('a cut card is left out, and the whole ones are taken', () => {
   expect(read(`${FILES['vCard 4.0']}BEGIN:VCARD\nFN:Ali\nEMAIL:ali@x.exam`)).toMatchObject({
     contacts: [SULE],

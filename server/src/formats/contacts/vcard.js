@@ -8,9 +8,14 @@ const WANTED_LINE =
   /^(?:[\w-]+\.)?(FN|N|ORG|TITLE|NOTE|EMAIL|TEL|CATEGORIES)(;(?:"[^"]*"|[^:"]){0,1000})?:(.*)$/is;
 const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
 
-// Cards escape a semicolon in any text, as iCalendar does; ical.js's vCard text would keep the backslash.
 const { vcard3, icalendar } = ICAL.design;
-const DESIGN = { ...vcard3, value: { ...vcard3.value, text: icalendar.value.text } };
+const DESIGN = {
+  ...vcard3,
+  // Cards escape a semicolon in any text, as iCalendar does; ical.js's vCard text would keep the backslash.
+  value: { ...vcard3.value, text: icalendar.value.text },
+  // ical.js would cut a note at each comma, which version 2.1 does not escape.
+  property: { ...vcard3.property, note: vcard3.property.title },
+};
 
 export const isVcard = (text) => CARD_START.test(text);
 

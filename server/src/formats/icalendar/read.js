@@ -118,8 +118,12 @@ function calendarsIn(bytes, skipped) {
   // Unfolded before decoding, as some programs fold in the middle of a letter.
   const unfolded = Buffer.from(bytes)
     .toString('latin1')
-    .replace(/\r?\n[ \t]/g, '');
-  const text = new TextDecoder().decode(Buffer.from(unfolded, 'latin1'));
+    .replace(/(\r\n?|\n)[ \t]/g, '');
+  const text = new TextDecoder()
+    .decode(Buffer.from(unfolded, 'latin1'))
+    .split(/[\r\n]+/)
+    .map((line) => line.trimEnd())
+    .join('\n');
   const parsed = ICAL.parse(withoutBrokenEvents(text, skipped));
   const roots = typeof parsed[0] === 'string' ? [parsed] : parsed;
   const calendars = roots.filter(([name]) => name === 'vcalendar');

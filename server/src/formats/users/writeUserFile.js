@@ -1,7 +1,7 @@
-import { Readable } from 'node:stream';
 import { formatPhone } from '@turna/common/phone';
 import { stringify } from 'csv-stringify/sync';
 import writeWorkbook from 'write-excel-file/node';
+import { asDownload } from '../downloads.js';
 
 const HEADINGS = [
   'Ad Soyad',
@@ -55,10 +55,5 @@ const FORMATS = {
 export async function writeUserFile(users, format) {
   const { mimeType, write } = FORMATS[format];
   const bytes = await write([HEADINGS, ...users.map(cellsOf)]);
-  return {
-    fileName: `kullanicilar.${format}`,
-    mimeType,
-    sizeBytes: bytes.length,
-    content: Readable.from(bytes),
-  };
+  return asDownload(bytes, { fileName: `kullanicilar.${format}`, mimeType });
 }

@@ -1,6 +1,6 @@
-import { Readable } from 'node:stream';
 import { invalid } from '../../core/errors.js';
 import { mapInTurns } from '../../core/turns.js';
+import { asDownload } from '../../formats/downloads.js';
 import { writeCalendar, writeSeries } from '../../formats/icalendar/write.js';
 import { findAddressee } from '../../repositories/accounts/users.js';
 import {
@@ -76,13 +76,6 @@ export async function calendarFileOf(space, userId) {
 }
 
 export async function exportCalendar({ db }, actor) {
-  const bytes = Buffer.from(
-    await db.inSpace(actor.orgId, (space) => calendarFileOf(space, actor.userId)),
-  );
-  return {
-    fileName: 'takvim.ics',
-    mimeType: 'text/calendar; charset=utf-8',
-    sizeBytes: bytes.length,
-    content: Readable.from(bytes),
-  };
+  const text = await db.inSpace(actor.orgId, (space) => calendarFileOf(space, actor.userId));
+  return asDownload(text, { fileName: 'takvim.ics', mimeType: 'text/calendar; charset=utf-8' });
 }

@@ -1,6 +1,7 @@
 import { withoutTag } from '@turna/common/addresses';
 import { occurrenceOf } from '@turna/common/calendar/occurrences';
 import { formatEventTime, formatRepeat } from '@turna/common/calendar/wording';
+import escapeHtml from 'escape-html';
 import { writeCalendar, writeSeries } from '../../formats/icalendar/write.js';
 import { findAddressee } from '../../repositories/accounts/users.js';
 import { queueMail } from '../mail/outgoing/queue.js';
@@ -17,8 +18,6 @@ const ANSWERS = {
   tentative: { heading: 'Belki', verb: 'daveti “belki” diye yanıtladı' },
   declined: { heading: 'Reddedildi', verb: 'etkinliğe katılmayacak' },
 };
-
-const escaped = (text) => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
 function send(space, actor, series, { from, to, occurrence, method, heading, verb }) {
   const event = occurrenceOf(series, occurrence);
@@ -39,7 +38,7 @@ function send(space, actor, series, { from, to, occurrence, method, heading, ver
     to: to.map(({ name, email }) => ({ name, email })),
     subject: `${heading}: ${event.title}`,
     text: paragraphs.join('\n\n'),
-    html: paragraphs.map((text) => `<p>${escaped(text).replaceAll('\n', '<br>')}</p>`).join(''),
+    html: paragraphs.map((text) => `<p>${escapeHtml(text).replaceAll('\n', '<br>')}</p>`).join(''),
     icalEvent: {
       method,
       filename: 'davet.ics',

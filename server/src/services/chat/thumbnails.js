@@ -3,6 +3,7 @@ import { hasThumbnail } from '@turna/common/chat/rules';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import { notFound } from '../../core/errors.js';
+import { asDownload } from '../../formats/downloads.js';
 import { thumbnailOf } from '../../formats/thumbnails.js';
 import { findChatFile } from '../../repositories/chat/files.js';
 
@@ -24,10 +25,5 @@ export async function readThumbnail({ db, gateways }, actor, fileId) {
     hasThumbnail(file) &&
     (await recent.fetch(file.storageKey, { context: gateways.files }));
   if (!bytes) throw notFound('Önizleme bulunamadı');
-  return {
-    fileName: 'onizleme.jpg',
-    mimeType: 'image/jpeg',
-    sizeBytes: bytes.length,
-    content: [bytes],
-  };
+  return asDownload(bytes, { fileName: 'onizleme.jpg', mimeType: 'image/jpeg' });
 }

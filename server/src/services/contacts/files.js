@@ -1,8 +1,8 @@
-import { Readable } from 'node:stream';
 import { fold } from '@turna/common/turkish';
 import { invalid } from '../../core/errors.js';
 import { mapInTurns } from '../../core/turns.js';
 import { writeVcard } from '../../formats/contacts/vcard.js';
+import { asDownload } from '../../formats/downloads.js';
 import { listContactsSince, raiseBookChangeNo } from '../../repositories/contacts/contacts.js';
 import { listGroups } from '../../repositories/contacts/groups.js';
 import { mayChange, storeContacts } from './book.js';
@@ -48,11 +48,8 @@ export const exportContacts = ({ db }, actor, contactId) =>
     const cards = await mapInTurns(contacts, (contact) =>
       writeVcard({ ...contact, groups: contact.groupIds.flatMap((id) => names.get(id) ?? []) }),
     );
-    const bytes = Buffer.from(cards.join(''));
-    return {
+    return asDownload(cards.join(''), {
       fileName: 'kisiler.vcf',
       mimeType: 'text/vcard; charset=utf-8',
-      sizeBytes: bytes.length,
-      content: Readable.from(bytes),
-    };
+    });
   });
