@@ -131,7 +131,10 @@ export const eventSearch = z.object({ q: line(searchLimits.queryLength).min(1) }
 
 export const eventPage = listOf(event);
 
-export const holidaysQuery = z.object({ from: day.optional(), to: day.optional() });
+export const holidaysQuery = z.object({
+  from: day.optional(),
+  to: day.optional().describe('Included.'),
+});
 
 export const holidayDetails = z.object({
   date: day.refine((date) => date >= '1900', 'Geçerli bir tarih girin'),

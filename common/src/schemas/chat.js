@@ -102,11 +102,13 @@ export const byMember = z.object({ id, userId: id });
 export const readMark = z.object({ position: changeNo, parentId: id.nullish() });
 
 export const historyQuery = pageQuery.extend({
-  parentId: id.optional(),
-  before: changeNo.optional(),
-  after: changeNo.optional(),
-  /** A message's id, or a position. */
-  around: z.union([id, changeNo]).optional(),
+  parentId: id.optional().describe('The thread of this message, in place of the channel.'),
+  before: changeNo.optional().describe('The page below this position.'),
+  after: changeNo.optional().describe('The page above this position.'),
+  around: z
+    .union([id, changeNo])
+    .optional()
+    .describe("The page around a message's id, or a position."),
 });
 
 export const historyPage = listOf(chatMessage).extend({

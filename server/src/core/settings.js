@@ -89,6 +89,8 @@ const schema = z.object({
     .default('info'),
 });
 
+export const settingNames = Object.keys({ ...schema.shape, ...folderSettings, ...bucketSettings });
+
 /** Checks the environment, and names every setting that is missing or wrong. */
 function read(wanted, environment) {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));

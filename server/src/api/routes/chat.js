@@ -90,7 +90,7 @@ export const chatRoutes = [
   {
     method: 'post',
     path: '/channels/:id/read',
-    summary: 'Say how far I have read',
+    summary: 'Say how far I have read. The mark never moves back',
     params: byId,
     body: readMark,
     handle: (context, { actor, params, body }) => markRead(context, actor, params.id, body),

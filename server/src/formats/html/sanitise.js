@@ -46,7 +46,7 @@ function withSheet(body, rules, images) {
 
 /**
  * A mail's `html` with nothing left that could run or load, and what was taken out of it:
- * `remoteImages`, `trackers` and `embeddedImages`. docs/mail-body.md lists the marks left for the app.
+ * `remoteImages`, `trackers` and `embeddedImages`. docs/mail.md lists the marks left for the app.
  */
 export function sanitiseMailHtml(source) {
   const { root, elements, sheets, cut } = readTree(source);

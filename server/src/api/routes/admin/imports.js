@@ -24,7 +24,7 @@ export const adminImportRoutes = [
   {
     method: 'get',
     path: '/admin/mailboxes/:id/imports',
-    summary: "The imports into a user's mailbox, newest first",
+    summary: "The imports into a mailbox, which has its user's id, newest first",
     params: byId,
     gives: schemas.mailImports,
     handle: (context, { actor, params }) => listImports(context, actor, params.id),
