@@ -1,8 +1,25 @@
 const collator = new Intl.Collator('tr', { sensitivity: 'accent', numeric: true });
 
+const foldAnyScript = (text) =>
+  text.normalize('NFKD').toLowerCase().replace(/\p{M}/gu, '').replaceAll('ı', 'i');
+
+// Most texts are a word or a line of Latin letters, for which a table is several times as quick.
+const LONGEST_BY_TABLE = 1000;
+const LATIN_FOLDED = Array.from({ length: 0x180 }, (_, code) => {
+  const folded = foldAnyScript(String.fromCharCode(code));
+  return folded.length === 1 ? folded.charCodeAt(0) : 0;
+});
+
 /** The form that every search compares: "IŞIK", "ışık" and "isik" fold alike. */
 export function fold(text) {
-  return text.normalize('NFKD').toLowerCase().replace(/\p{M}/gu, '').replaceAll('ı', 'i');
+  if (text.length > LONGEST_BY_TABLE) return foldAnyScript(text);
+  const codes = new Array(text.length);
+  for (let at = 0; at < text.length; at += 1) {
+    const code = LATIN_FOLDED[text.charCodeAt(at)];
+    if (!code) return foldAnyScript(text);
+    codes[at] = code;
+  }
+  return String.fromCharCode(...codes);
 }
 
 export const compareTurkish = (left, right) => collator.compare(left, right);

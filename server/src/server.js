@@ -1,4 +1,3 @@
-import { createServer as createHttpServer } from 'node:http';
 import { createApi } from './api/createApi.js';
 import { createContext } from './context.js';
 import { listen } from './core/listen.js';
@@ -14,7 +13,7 @@ import { migrateEverything } from './services/accounts/organisations.js';
  */
 export function createServer({ settings, gateways, pages, log = createLog(settings.LOG_LEVEL) }) {
   const context = createContext({ settings, gateways, log });
-  const http = createHttpServer(createApi(context, pages));
+  const http = createApi(context, pages);
   const doors = [];
 
   async function stop() {

@@ -48,18 +48,20 @@ function lineFrom(text, start) {
 
 export const openingOf = (text) => lineFrom(text.trimStart(), 0);
 
-/** One line of the text from just before its first hit, or nothing if there is none. */
-export function lineOfHit(text, typed) {
+/** A function that gives one line of a text from just before its first hit, or nothing if there is none. */
+export function hitLineFinder(typed) {
   const forms = longestFormsFirst(typed);
-  const starts = forms.map((form) => form.text.split('.')[0]);
-  for (const piece of text.slice(0, searchLimits.textLength).matchAll(PIECE)) {
-    const folded = fold(piece[0]);
-    if (!starts.some((start) => folded.includes(start))) continue;
-    const [hit] = hitsOf(piece[0], forms);
-    if (hit) return lineFrom(text, piece.index + hit[0]);
-  }
-  return undefined;
+  const starts = [...new Set(forms.map((form) => form.text.split('.')[0]))];
+  return (text) => {
+    for (const piece of text.slice(0, searchLimits.textLength).matchAll(PIECE)) {
+      const folded = fold(piece[0]);
+      if (!starts.some((start) => folded.includes(start))) continue;
+      const [hit] = hitsOf(piece[0], forms);
+      if (hit) return lineFrom(text, piece.index + hit[0]);
+    }
+    return undefined;
+  };
 }
 
 /** The line of the first hit, or the text's beginning if there is none. */
-export const snippetOf = (text, typed) => lineOfHit(text, typed) ?? openingOf(text);
+export const snippetOf = (text, typed) => hitLineFinder(typed)(text) ?? openingOf(text);

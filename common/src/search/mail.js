@@ -1,5 +1,5 @@
 import { historyStart } from '../quotedHistory.js';
-import { lineOfHit, openingOf } from './hits.js';
+import { hitLineFinder, openingOf } from './hits.js';
 
 const OPENING_LINES = 30;
 
@@ -18,10 +18,15 @@ function ownOpening(bodyText) {
   return openingOf(lines.slice(0, Math.min(...ends.filter((end) => end > 0))).join('\n'));
 }
 
-/** A row whose `snippet` shows why it was found: a line of its body, a file's name or an address. */
-export function glimpseOf({ bodyText = '', ...row }, typed) {
-  const hitIn = (text) => lineOfHit(text, typed);
+function snippetOf(row, hitIn) {
+  const { subject, from, bodyText = '' } = row;
   const unshownHit = () =>
-    hitIn([row.subject, row.from.name].join('\n')) ? undefined : namesIn(row).find(hitIn)?.trim();
-  return { ...row, snippet: hitIn(bodyText) ?? unshownHit() ?? ownOpening(bodyText) };
+    hitIn([subject, from.name].join('\n')) ? undefined : namesIn(row).find(hitIn)?.trim();
+  return hitIn(bodyText) ?? unshownHit() ?? ownOpening(bodyText);
+}
+
+/** Rows without their text, whose `snippet` shows why each was found: a line of it, a file's name or an address. */
+export function glimpsesOf(rows, typed) {
+  const hitIn = hitLineFinder(typed);
+  return rows.map((row) => ({ ...row, bodyText: undefined, snippet: snippetOf(row, hitIn) }));
 }

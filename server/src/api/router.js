@@ -8,6 +8,8 @@ import { sendDownload } from './downloads.js';
 const WRITES_PER_MINUTE = 3000;
 const BODY_LIMITS = { public: '16kb', user: '4mb', admin: '4mb' };
 
+const firstSegmentOf = (path) => path.split('/', 2)[1];
+
 /**
  * Mounts a route table. A route is:
  *
@@ -21,7 +23,6 @@ const BODY_LIMITS = { public: '16kb', user: '4mb', admin: '4mb' };
  *   handle(context, { actor, params, query, body, file, request })
  */
 export function createRouter(context, routes) {
-  const router = express.Router();
   const writes = new RateLimiterMemory({ points: WRITES_PER_MINUTE, duration: 60 });
 
   const admit = (access) => async (request, response, next) => {
@@ -49,13 +50,15 @@ export function createRouter(context, routes) {
     else response.status(204).end();
   };
 
+  // Express tries routes one by one, so each first segment gets a router of its own.
+  const routers = new Map(routes.map(({ path }) => [firstSegmentOf(path), express.Router()]));
   for (const { access = 'user', ...route } of routes) {
-    router[route.method](
-      route.path,
-      admit(access),
-      express.json({ limit: BODY_LIMITS[access] }),
-      answer(route),
-    );
+    const readBody = route.body ? express.json({ limit: BODY_LIMITS[access] }) : [];
+    const router = routers.get(firstSegmentOf(route.path));
+    router[route.method](route.path, admit(access), readBody, answer(route));
   }
-  return router;
+  return (request, response, next) => {
+    const router = routers.get(firstSegmentOf(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }

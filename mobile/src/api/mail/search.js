@@ -4,7 +4,7 @@ import { isBin } from '@turna/common/folders';
 import { listLimits } from '@turna/common/limits';
 import { searchFilter } from '@turna/common/search/hits';
 import { lexemesOf } from '@turna/common/search/lexemes';
-import { glimpseOf, searchableText } from '@turna/common/search/mail';
+import { glimpsesOf, searchableText } from '@turna/common/search/mail';
 import { useCallback } from 'react';
 import { useMe } from '../profile/hooks';
 import { useSession } from '../session/context';
@@ -44,10 +44,10 @@ async function searchDevice(session, rows, typed) {
   for (const row of rows) {
     if (!lexemesByRow.has(row))
       lexemesByRow.set(row, lexemesOf(searchableText(await withText(row))));
-    if (matches(lexemesByRow.get(row))) items.push(glimpseOf(await withText(row), typed));
+    if (matches(lexemesByRow.get(row))) items.push(await withText(row));
     if (items.length === listLimits.largestPage) break;
   }
-  return { items, nextCursor: null, onDevice: true };
+  return { items: glimpsesOf(items, typed), nextCursor: null, onDevice: true };
 }
 
 /** A query of `{ items, onDevice }` for `{ q, folderId?, from?, to?, hasAttachment?, flagged?, people? }`. */

@@ -1,6 +1,6 @@
 import { mailboxLimits } from '@turna/common/limits';
 import { id, instant } from '@turna/common/schemas/fields';
-import { glimpseOf } from '@turna/common/search/mail';
+import { glimpsesOf } from '@turna/common/search/mail';
 import { z } from 'zod';
 import { notFound } from '../../core/errors.js';
 import { readCursor, toPage, wholeList } from '../../core/paging.js';
@@ -84,7 +84,7 @@ export const listConversation = ({ db }, actor, messageId) =>
     if (!message) throw noSuchMessage();
     const ids = await listThreadIds(space, message, mailboxLimits.conversationRows);
     const rows = await listRowsWithText(space, ids, OPENING_LENGTH);
-    return wholeList(rows.map((row) => glimpseOf(row, '')));
+    return wholeList(glimpsesOf(rows, ''));
   });
 
 export async function readAttachment({ db, gateways }, actor, attachmentId) {

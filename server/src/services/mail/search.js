@@ -1,4 +1,4 @@
-import { glimpseOf } from '@turna/common/search/mail';
+import { glimpsesOf } from '@turna/common/search/mail';
 import { tsqueryOf } from '@turna/common/search/query';
 import { readCursor, toPage, wholeList } from '../../core/paging.js';
 import { findMatches } from '../../repositories/mail/search.js';
@@ -27,6 +27,6 @@ export async function searchMessages({ db }, actor, { q, limit, cursor, ...filte
     if (filters.folderId) await requireFolder(space, actor.userId, filters.folderId);
     const matches = await findMatches(space, actor.userId, search);
     const { items, nextCursor } = toPage(matches, limit, (row) => [row.receivedAt, row.id]);
-    return { items: items.map((row) => glimpseOf(row, q)), nextCursor };
+    return { items: glimpsesOf(items, q), nextCursor };
   });
 }
