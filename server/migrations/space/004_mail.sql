@@ -107,7 +107,9 @@ CREATE TABLE message_words (
 ) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON message_words (user_id, received_at DESC, message_id DESC);
 -- Each search reads through the words that are not merged into the index yet, so few may wait (kB).
-CREATE INDEX message_words_index ON message_words USING gin (user_id, words) WITH (gin_pending_list_limit = 512);
+-- The owner is text here, so that the planner cannot take the index above in this one's place.
+CREATE INDEX message_words_index ON message_words USING gin ((user_id::text), words)
+  WITH (gin_pending_list_limit = 512);
 
 CREATE TABLE sender_rules (
   user_id uuid NOT NULL REFERENCES mailboxes ON DELETE CASCADE,

@@ -1,16 +1,20 @@
 import { Socket } from 'node:net';
 import pg from 'pg';
 import { unavailable } from './errors.js';
+import { loanOf } from './loan.js';
 import { prepared, queriesOn } from './queries.js';
-import { transactionOn } from './transaction.js';
 
 const DEADLOCK = '40P01';
+const NO_SUCH_TABLE = '42P01';
 const DEADLOCK_TRIES = 3;
-const READ_ONLY = prepared('BEGIN READ ONLY');
-const READ_WRITE = prepared('BEGIN');
+// How long a reading connection may stay in a space without asking whether that still exists.
+const STAY_MS = 1000;
+
+const BEGIN = prepared('BEGIN');
 const ENTER_SPACE = prepared(`
-  SELECT id, name, mail_domain, set_config('search_path', storage_space_id, true) AS storage_space_id
-    FROM registry.organisations WHERE id = $1`);
+  SELECT id, name, mail_domain,
+         set_config('search_path', coalesce(storage_space_id, ''), $2) AS storage_space_id
+    FROM (SELECT) always LEFT JOIN registry.organisations ON id = $1`);
 
 /** Sends all the statements of one turn of the event loop in one write. */
 class GatheringSocket extends Socket {
@@ -47,29 +51,30 @@ export function openPool(url, log, { options = '', ...more }) {
 
 /** `onCommitted` hears what each transaction announced, once it has been committed. */
 export function openDatabase({ url, log, onCommitted }) {
-  const pool = openPool(url, log, {
-    min: 2,
-    max: 16,
-    options: '-c jit=off',
-    pipeline: true,
-    stream: () => new GatheringSocket(),
+  const pipelining = { min: 1, pipeline: true, stream: () => new GatheringSocket() };
+  const pool = openPool(url, log, { ...pipelining, max: 10, options: '-c jit=off' });
+  const readers = openPool(url, log, {
+    ...pipelining,
+    max: 8,
+    options: '-c jit=off -c default_transaction_read_only=on',
   });
   // An organisation's row never changes, so work can start while its existence is being checked.
   const seenOrganisations = new Map();
+  const stays = new WeakMap();
 
-  async function connect() {
-    try {
-      return await pool.connect();
-    } catch (err) {
+  const borrow = (from) =>
+    from.connect().catch((err) => {
       log.error({ err }, 'database unreachable');
       throw unavailable();
-    }
-  }
+    });
 
-  async function enter(client, orgId, access) {
+  async function enter(client, orgId, { forTransaction }) {
     const { run, row } = queriesOn(client);
-    const [, organisation] = await Promise.all([run(access), row(ENTER_SPACE, [orgId])]);
-    if (!organisation) {
+    const [, organisation] = await Promise.all([
+      forTransaction && run(BEGIN),
+      row(ENTER_SPACE, [orgId, forTransaction]),
+    ]);
+    if (!organisation.id) {
       seenOrganisations.delete(orgId);
       throw new UnknownOrganisation();
     }
@@ -77,38 +82,62 @@ export function openDatabase({ url, log, onCommitted }) {
     return organisation;
   }
 
-  async function transact(orgId, access, work) {
-    const client = await connect();
-    const entering = enter(client, orgId, access);
-    const transaction = transactionOn(client, entering);
+  function enterToRead(client, orgId) {
+    const stay = stays.get(client);
+    if (stay?.orgId === orgId && performance.now() < stay.until) return stay.entering;
+    const entering = enter(client, orgId, { forTransaction: false });
+    stays.set(client, { orgId, entering, until: performance.now() + STAY_MS });
+    return entering;
+  }
+
+  async function perform(work, { orgId, entering, loan, announce }) {
+    const organisation = seenOrganisations.get(orgId) ?? (await entering);
+    const result = await work({ ...queriesOn(loan), organisation, announce });
+    await entering;
+    return result;
+  }
+
+  async function transact(orgId, work) {
+    const client = await borrow(pool);
+    const entering = enter(client, orgId, { forTransaction: true });
+    const loan = loanOf(client, entering);
     const events = [];
     // `atHand` never leaves this process. It spares the relay here from reading the rows back.
     const announce = (type, ids, atHand) => void events.push([{ type, orgId, ...ids }, atHand]);
-    let result;
-    try {
-      const organisation = seenOrganisations.get(orgId) ?? (await entering);
-      result = await work({ ...queriesOn(transaction), organisation, announce });
-      await entering;
-    } catch (error) {
-      await transaction.rollBack();
+    const result = await perform(work, { orgId, entering, loan, announce }).catch(async (error) => {
+      await loan.rollBack();
       await entering;
       throw error;
-    }
-    if (access === READ_ONLY) transaction.leave();
-    else await transaction.commit();
+    });
+    await loan.commit();
     for (const [event, atHand] of events) onCommitted(event, atHand);
     return result;
   }
 
-  const spaceFor = (access) => async (orgId, work) => {
+  async function inSpace(orgId, work) {
     for (let tries = 1; ; tries += 1) {
       try {
-        return await transact(orgId, access, work);
+        return await transact(orgId, work);
       } catch (error) {
         if (error.code !== DEADLOCK || tries === DEADLOCK_TRIES) throw error;
       }
     }
-  };
+  }
+
+  async function readSpace(orgId, work) {
+    const client = await borrow(readers);
+    const entering = enterToRead(client, orgId);
+    const loan = loanOf(client, entering);
+    const result = await perform(work, { orgId, entering, loan }).catch(async (error) => {
+      stays.delete(client);
+      // A table is missing when its organisation was deleted during the stay.
+      const checking = error.code === NO_SUCH_TABLE ? enterToRead(client, orgId) : entering;
+      await Promise.all([checking, loan.breakOff()]);
+      throw error;
+    });
+    loan.leave();
+    return result;
+  }
 
   return {
     /** Single statements on the tables that all organisations share. */
@@ -119,12 +148,12 @@ export function openDatabase({ url, log, onCommitted }) {
      * `work` runs again after a deadlock, so it must do nothing outside the database.
      * Statements that it starts together travel together, and run in the order they were started.
      */
-    inSpace: spaceFor(READ_WRITE),
+    inSpace,
 
-    /** The same for work that neither writes nor locks, and so need not wait for a commit. */
-    readSpace: spaceFor(READ_ONLY),
+    /** The same for work that neither writes nor locks. It needs no transaction, and costs half as much. */
+    readSpace,
 
     pool,
-    close: () => pool.end(),
+    close: () => Promise.all([pool.end(), readers.end()]),
   };
 }

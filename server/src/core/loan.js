@@ -1,18 +1,16 @@
-import { prepared } from './queries.js';
-
 const AFTER_FAILURE = '25P02';
 
 const ignore = () => {};
-const alreadyFailed = () => new Error('The transaction had already failed');
+const alreadyFailed = () => new Error('The work had already failed');
 
 /**
- * The rest of a transaction on a pipelining connection from the pool, which each ending gives back.
- * Statements are sent without waiting for `beginning`, but are answered only if it succeeds.
+ * One use of a pipelining connection from the pool, which each ending gives back.
+ * Statements are sent without waiting for `entering`, but are answered only if it succeeds.
  */
-export function transactionOn(client, beginning) {
+export function loanOf(client, entering) {
   let isOver = false;
   let failure;
-  beginning.catch(ignore);
+  entering.catch(ignore);
 
   function end(statement) {
     isOver = true;
@@ -29,11 +27,11 @@ export function transactionOn(client, beginning) {
   }
 
   return {
-    async query(...statement) {
+    async query(statement) {
       // By now the connection may be working for another organisation.
-      if (isOver) throw new Error('The transaction is over');
-      const [begun, answer] = await Promise.allSettled([beginning, client.query(...statement)]);
-      const error = begun.reason ?? answer.reason;
+      if (isOver) throw new Error('The work is over');
+      const [entered, answer] = await Promise.allSettled([entering, client.query(statement)]);
+      const error = entered.reason ?? answer.reason;
       if (!error) return answer.value;
       // Statements sent along with a failed one give its error, so a deadlock is still seen as one.
       if (error.code !== AFTER_FAILURE) failure = error;
@@ -47,12 +45,14 @@ export function transactionOn(client, beginning) {
 
     rollBack: () => end('ROLLBACK').catch(ignore),
 
-    /** Ends a transaction that only read, without waiting: the next one queues behind its commit. */
+    /** Ends work that only read, and so has no transaction. */
     leave() {
       isOver = true;
-      client.query(prepared('COMMIT')).catch(ignore);
-      client.release();
+      client.release(failure);
       if (failure) throw alreadyFailed();
     },
+
+    /** The same after an error. The connection goes back only if it still answers. */
+    breakOff: () => end('SELECT').catch(ignore),
   };
 }
