@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { UnknownOrganisation } from '../../src/core/database.js';
+import { prepared } from '../../src/core/queries.js';
 import { dropOrganisation } from '../../src/repositories/accounts/organisations.js';
 import { addJob } from '../../src/repositories/jobs.js';
 import { serverForThisFile } from '../support.js';
@@ -65,4 +66,28 @@ test('two organisations that share connections each read their own rows', async 
     ),
   );
   expect(found).toEqual(asking.map((company) => [company.admin.email]));
+});
+
+test.each(['inSpace', 'readSpace'])(
+  '%s runs a prepared statement in the space at hand',
+  async (enter) => {
+    const companies = [{ organisation, admin }, await turna.createCompany()];
+    const readEmails = (space) =>
+      space.values(prepared('SELECT email FROM users WHERE $1'), [true]);
+    // PostgreSQL settles on a plan after five runs.
+    for (const company of [...companies, ...companies].flatMap((one) => Array(7).fill(one)))
+      expect(await db[enter](company.organisation.id, readEmails)).toEqual([company.admin.email]);
+  },
+);
+
+test('a reader that was just in a space gets nothing for an unknown or deleted organisation', async () => {
+  const gone = (await turna.createCompany()).organisation;
+  const answers = [];
+  const work = async (space) => answers.push(await space.rows('SELECT FROM users'));
+  await db.readSpace(organisation.id, work);
+  await expect(db.readSpace(randomUUID(), work)).rejects.toThrow(UnknownOrganisation);
+  await db.readSpace(gone.id, work);
+  await dropOrganisation(db.registry, gone);
+  await expect(db.readSpace(gone.id, work)).rejects.toThrow(UnknownOrganisation);
+  expect(answers).toHaveLength(2);
 });
