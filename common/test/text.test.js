@@ -25,6 +25,11 @@ test('folding ignores letter case in either locale, accents and Unicode form', (
   );
 });
 
+test('Latin text folds the same beside any other script', () => {
+  const latin = fc.string({ unit: fc.nat(0x17f).map((code) => String.fromCharCode(code)) });
+  fc.assert(fc.property(latin, (text) => void expect(fold(`${text}😀`)).toBe(`${fold(text)}😀`)));
+});
+
 test('a name is found by the starts of its words, however they are typed', () => {
   const found = (typed) => nameFilter(typed)(nameKey('IŞIK Özbay isik.ozbay@ege.example'));
   expect(['ışı', 'OZB is', 'ozbay@ege', '', 'bay'].map(found)).toEqual([

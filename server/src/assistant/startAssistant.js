@@ -15,6 +15,7 @@ export function startAssistant(modelServer, log) {
   const thread = new Piscina({
     filename: new URL('./builtIn/thread.js', import.meta.url).href,
     name: 'assess',
+    recordTiming: false,
     minThreads: 0,
     maxThreads: 1,
     concurrentTasksPerWorker: BUILT_IN_MAILS_AT_ONCE,

@@ -12,6 +12,7 @@ export function createMailParser(log) {
   const pool = new Piscina({
     filename: new URL('./mime.js', import.meta.url).href,
     name: 'parseMail',
+    recordTiming: false,
     minThreads: 0,
     maxThreads: THREADS,
     idleTimeout: 10 * 60_000,

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { searchFilter } from '@turna/common/search/hits';
 import { lexemesOf } from '@turna/common/search/lexemes';
 import { tsqueryOf } from '@turna/common/search/query';
+import { fillInbox } from '@turna/dev/bench/fillInbox';
+import { turkishMail } from '@turna/dev/bench/turkishMail';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { receive, serverForThisFile } from '../support.js';
@@ -183,5 +185,27 @@ test('PostgreSQL and the offline search agree on what matches', async () => {
       );
       expect(searchFilter(typed)(lexemes)).toBe(matches);
     }),
+  );
+});
+
+test('pages hold every match once and in order, however common the word is', async () => {
+  const user = await company.addUser('Arşivci Ak');
+  const mail = turkishMail(1);
+  await fillInbox(company, user, mail, 200);
+  await fc.assert(
+    fc.asyncProperty(fc.nat(400), fc.integer({ min: 5, max: 60 }), async (rank, limit) => {
+      const q = mail.wordAt(rank);
+      const pages = [await search(user, { q, limit })];
+      while (pages.at(-1).nextCursor)
+        pages.push(await search(user, { q, limit, cursor: pages.at(-1).nextCursor }));
+      expect(pages.flatMap(({ items }) => items.map(({ id }) => ({ id })))).toEqual(
+        await company.sql(
+          `SELECT message_id AS id FROM message_words
+            WHERE user_id = $1 AND words @@ $2::tsquery ORDER BY received_at DESC`,
+          [user.id, tsqueryOf(q)],
+        ),
+      );
+    }),
+    { numRuns: 30 },
   );
 });

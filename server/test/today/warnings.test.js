@@ -109,3 +109,28 @@ test('junk and imported mail raise no to-do, alert, reminder or notification', a
   expect(await settledToday(user)).toMatchObject({ todos: [], alerts: [], toAnswer: [] });
   expect((await user.get('/notifications')).items).toEqual([]);
 });
+
+test('in a flood into one mailbox every mail is analysed, and only the scam is warned of', async () => {
+  const user = await company.addUser('Sel Yağmur');
+  const flood = Array.from({ length: 40 }, (_, n) => ({
+    ...REQUEST,
+    from: HANS,
+    subject: `Rapor ${n}`,
+  }));
+  await Promise.all(
+    flood.toSpliced(20, 0, SCAM).map((mail) => turna.deliver({ ...mail, to: user.email })),
+  );
+
+  const statuses = async () => (await user.mailIn('inbox')).map(({ aiStatus }) => aiStatus);
+  await expect.poll(statuses).toEqual(Array(41).fill('done'));
+  const warned = (await user.mailIn('inbox')).filter(({ warnings }) => warnings.length > 0);
+  expect(warned).toMatchObject([
+    { subject: SCAM.subject, aiSummary: expect.stringMatching(/^Şüpheli/) },
+  ]);
+  const todos = await company.sql('SELECT FROM todos WHERE user_id = $1 AND people = $2', [
+    user.id,
+    ['Ayşe'],
+  ]);
+  expect(todos).toHaveLength(40);
+  expect(await company.sql('SELECT FROM arrivals')).toEqual([]);
+});

@@ -1,32 +1,33 @@
 import { nameKey } from '@turna/common/turkish';
 import { domainOf } from '../../formats/addresses.js';
 import { setOf, wordLists } from '../text/phrases.js';
+import { remembering } from '../text/words.js';
 import { likenessOf, partyOf, shapeOf, siteOf } from './domains.js';
 
 const ROLES = setOf(wordLists('fraud').roles);
 const HONORIFICS = setOf(wordLists('fraud').honorifics);
 // What people put after their name: a title, a firm or an address.
 const ADDITION = /(?<=\S) ?([|([<·]| [-–—/] ).*/;
+// Each new sender is compared with the same thousands of people.
+const MOST_REMEMBERED = 30_000;
 
 /**
  * "DEMİR, Ayşe" and "Dr. Ayse Demir | Genel Müdür" are one name. One word, or a role such as
  * "Destek Ekibi", is nobody's.
  */
-function personalName(name) {
+const personalName = remembering((name) => {
   const words = nameKey((name ?? '').replace(/\p{Cf}/gu, '').replace(ADDITION, ''))
     .split(' ')
     .filter((word) => word && !HONORIFICS.has(word));
   const isPersonal = words.length > 1 && !words.some((word) => ROLES.has(word));
   return isPersonal ? shapeOf(words.join(' ')).split(' ').sort().join(' ') : null;
-}
+}, MOST_REMEMBERED);
 
-function described(addresses) {
-  const hosts = new Set(addresses.map(({ email }) => domainOf(email)));
-  const sites = new Map([...hosts].map((host) => [host, siteOf(host)]));
-  return addresses.map(({ name, email, colleague, chosen, trusted }) => {
-    const site = sites.get(domainOf(email));
-    return { name, email, colleague, chosen, trusted, site, party: partyOf(email, site) };
-  });
+const knownSite = remembering(siteOf, MOST_REMEMBERED);
+
+function described({ name, email, colleague, chosen, trusted }) {
+  const site = knownSite(domainOf(email));
+  return { name, email, colleague, chosen, trusted, site, party: partyOf(email, site) };
 }
 
 function imitatedSite(sender, known) {
@@ -57,7 +58,7 @@ function namesakeOf(sender, known) {
  */
 export function findImpersonation(from, knownAddresses) {
   if (knownAddresses.find(({ email }) => email === from.email)?.chosen) return [];
-  const [sender, ...known] = described([from, ...knownAddresses]);
+  const [sender, ...known] = [from, ...knownAddresses].map(described);
   const imitated = imitatedSite(sender, known);
   const namesake = namesakeOf(sender, known);
 

@@ -1,14 +1,12 @@
 import { fold } from '@turna/common/turkish';
 
-const MOST_REMEMBERED = 200;
-
 /** Many rules read the same clause, so a function of text remembers its last few answers. */
-export function remembering(work) {
+export function remembering(work, most = 200) {
   const answers = new Map();
   return (text) => {
     let answer = answers.get(text);
     if (answer === undefined) {
-      if (answers.size >= MOST_REMEMBERED) answers.clear();
+      if (answers.size >= most) answers.clear();
       answer = work(text);
       answers.set(text, answer);
     }

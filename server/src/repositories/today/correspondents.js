@@ -1,11 +1,13 @@
+import { prepared } from '../../core/queries.js';
+
 export const insertCorrespondents = (space, userId, addresses, { writtenTo, seenAt }) =>
   space.run(
-    `INSERT INTO correspondents AS c (user_id, email, name, written_to, first_seen_at)
+    prepared(`INSERT INTO correspondents AS c (user_id, email, name, written_to, first_seen_at)
      SELECT DISTINCT $1::uuid, email, left(coalesce(name, ''), 200), $3::boolean, $4::timestamptz
        FROM jsonb_to_recordset($2) AS given (name text, email text)
       WHERE length(email) BETWEEN 3 AND 320
      ON CONFLICT (user_id, email, name, written_to) DO UPDATE SET first_seen_at = $4
-      WHERE c.first_seen_at > $4`,
+      WHERE c.first_seen_at > $4`),
     [userId, JSON.stringify(addresses), writtenTo, seenAt],
   );
 
