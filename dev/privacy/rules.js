@@ -16,7 +16,11 @@ export const ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
 ];
 
-export const IOS_PERMISSIONS = ['NSPhotoLibraryUsageDescription'];
+export const IOS_PERMISSIONS = [
+  'NSLocalNetworkUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 
 export const ANDROID_SWITCHES = {
   'expo.modules.updates.ENABLED': 'false',
