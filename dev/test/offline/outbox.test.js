@@ -100,6 +100,34 @@ test('a call that times out while the server is there costs a try, and is not of
   expect(device.state().connection.online).toBe(true);
 });
 
+test('so does one that Android reports as a plain network error', async () => {
+  const device = await readyDevice();
+  device.session().http.defaults.timeout = 1000;
+  device.link.intercept = (config) =>
+    config.method === 'patch'
+      ? pause(1010).then(() => Promise.reject({ code: 'ERR_NETWORK', config }))
+      : null;
+  await device.write('setSignature', { signature: 'Deniz' });
+  await expect.poll(() => device.waiting()[0].failures).toBeGreaterThan(0);
+});
+
+test('an unacknowledged chat message costs a try, and goes on a new connection', async () => {
+  const device = await readyDevice();
+  const { id: channelId } = await deniz.post('/channels', { name: 'depo', memberIds: [] });
+  const { socket } = device.session();
+  device.link.mend();
+  await expect.poll(() => socket.connected).toBe(true);
+  const { id: deadId, emitWithAck } = socket;
+  socket.emitWithAck = (...event) =>
+    socket.id === deadId ? Promise.reject(new Error('timed out')) : emitWithAck(...event);
+
+  const message = { id: randomUUID(), channelId, parentId: null, text: 'Geldim', attachments: [] };
+  await device.write('sendChatMessage', message);
+  await expect.poll(() => device.waiting()[0].failures).toBe(1);
+  await expect.poll(device.waiting).toEqual([]);
+  expect((await deniz.get(`/channels/${channelId}/messages`)).items).toMatchObject([message]);
+});
+
 test('on a full disk the cache gives way to a write, and no write to another', async () => {
   const device = await readyDevice();
   await device.link.cut();

@@ -9,7 +9,17 @@ const HEALTH_TIMEOUT_MS = 10_000;
 // What a proxy answers while the server behind it is away.
 const PROXY_STATUSES = [502, 503, 504];
 
-const timedOut = ({ code, response }) => code === 'ETIMEDOUT' || response?.status === 504;
+/** For an answer that takes long to make. Given no timeout, iOS would use its own of a minute. */
+export const PATIENT = { timeout: 60 * 60_000 };
+
+const withDeadline = (config) => ({
+  ...config,
+  deadline: Date.now() + (config.timeout || Infinity),
+});
+
+// Android reports a timeout as any other network error.
+const timedOut = ({ code, response, config }) =>
+  response ? response.status === 504 : code === 'ETIMEDOUT' || Date.now() >= config?.deadline;
 
 /** Resolves to whether the server is there. As any call does, it records that in the store. */
 export const probeServer = (http) =>
@@ -50,6 +60,7 @@ export function createHttp({ services, store, serverUrl, token, onSessionEnded }
     throw error;
   }
 
+  http.interceptors.request.use(withDeadline);
   http.interceptors.response.use(onAnswer, onFailure);
   return http;
 }

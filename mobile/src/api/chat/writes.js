@@ -46,7 +46,7 @@ export const chatWrites = {
     send(session, { id, channelId, parentId, text, attachments, mailId }) {
       const attachmentIds = attachments.map((file) => file.id);
       return withUploads(session, attachments, () =>
-        askSocket(session.socket, 'message:send', {
+        askSocket(session, 'message:send', {
           id,
           channelId,
           parentId,
@@ -68,7 +68,7 @@ export const chatWrites = {
   },
   reactToChatMessage: {
     ...onMessage,
-    send: ({ socket }, { messageId, emoji, on }) =>
-      askSocket(socket, 'react:toggle', { messageId, emoji, on }),
+    send: (session, { messageId, emoji, on }) =>
+      askSocket(session, 'react:toggle', { messageId, emoji, on }),
   },
 };

@@ -4,6 +4,7 @@ import { selectOnline } from '../../store/connection';
 import { selectOutbox } from '../../store/outbox';
 import { toastShown } from '../../store/toast';
 import { composeText } from '../../strings/compose';
+import { PATIENT } from '../http';
 import { useWaiting } from '../outbox/hooks';
 import { useSession } from '../session/context';
 import { draftQuery } from './queries';
@@ -85,13 +86,8 @@ export function useReplyDrafts(messageId, { enabled = true } = {}) {
     queryKey: ['replyDrafts', messageId],
     queryFn: async () =>
       // A language model on a modest machine takes its time.
-      (
-        await http.post(
-          `/messages/${encodeURIComponent(messageId)}/reply-drafts`,
-          {},
-          { timeout: 0 },
-        )
-      ).items,
+      (await http.post(`/messages/${encodeURIComponent(messageId)}/reply-drafts`, {}, PATIENT))
+        .items,
     staleTime: 'static',
     enabled,
   });
