@@ -50,6 +50,24 @@ const zones = [
   },
 ];
 
+// Hermes, the phones' engine, lacks these, though Node and browsers run them: see docs/phones.md.
+const LACKING = { message: 'Phones lack this.' };
+const phoneRules = {
+  'no-restricted-globals': [
+    'error',
+    ...'Buffer BroadcastChannel crypto FinalizationRegistry Iterator localStorage navigator WebAssembly'
+      .split(' ')
+      .map((name) => ({ name, ...LACKING })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...['toSorted', 'groupBy', 'fromAsync'].map((property) => ({ property, ...LACKING })),
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], ...LACKING },
+    { object: 'Image', property: 'getSize', message: 'It fails for a data: address on Android.' },
+    { property: 'localeCompare', message: 'Slow on phones: use compareCodes or compareTurkish.' },
+  ],
+};
+
 export default [
   { ignores: ['**/dist', '**/.expo', '**/test-results', '.data'] },
   js.configs.recommended,
@@ -80,6 +98,7 @@ export default [
     files: ['{panel/src,mobile/src/services/browser,dev/preview,test}/**/*.{js,jsx}'],
     languageOptions: { globals: globals.browser },
   },
+  { files: ['{common,mobile}/src/**/*.js'], ignores: ['**/browser/**'], rules: phoneRules },
   { files: ['mobile/web/serviceWorker.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['mobile/test/**/*.js'], languageOptions: { globals: globals.jest } },
 ];

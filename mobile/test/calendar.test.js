@@ -1,41 +1,17 @@
 import './support/zonedDates';
-import { randomUUID } from 'node:crypto';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { isoOf, MINUTE_MS, rangeOfDays } from '@turna/common/calendar/times';
 import { eventPage } from '@turna/common/schemas/calendar';
 import fc from 'fast-check';
 import { layOutDay } from '../src/screens/calendar/dayLayout';
 import { createFakeServer } from './support/fakeServer';
-import { aSession } from './support/fixtures';
+import { anEvent, aSession, MEETING_LINK } from './support/fixtures';
 import { press, renderSignedIn } from './support/renderApp';
 
-const { id: userId, orgId, email, timeZone } = aSession.user;
-const MEETING_LINK = 'https://us02web.zoom.us/j/123';
+const { timeZone } = aSession.user;
 
 // Queries by role are slow beside the week's 168 slots.
 const pressLabelled = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
-
-const anEvent = {
-  id: randomUUID(),
-  orgId,
-  organiserId: userId,
-  organiser: { userId, email, name: 'Deniz Aksoy' },
-  title: 'Bütçe',
-  location: null,
-  notes: `Gündem: https://belge.example/1\nKatılın <${MEETING_LINK}>`,
-  conferenceUrl: null,
-  busy: null,
-  allDay: false,
-  start: '2027-01-07T11:00:00.000Z',
-  end: '2027-01-07T12:00:00.000Z',
-  attendees: [],
-  response: null,
-  reminderMinutes: 15,
-  timeZone,
-  repeat: null,
-  occurrence: null,
-  series: null,
-};
 
 test('an event opens from the week, joins its meeting, and is moved to another day', async () => {
   const server = createFakeServer();

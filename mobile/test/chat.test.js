@@ -1,56 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { channel, chatMessage, historyPage } from '@turna/common/schemas/chat';
-import { colleague } from '@turna/common/schemas/users';
+import { historyPage } from '@turna/common/schemas/chat';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createFakeServer } from './support/fakeServer';
-import { aSession } from './support/fixtures';
+import { aChannel, ayse, me, messageAt } from './support/fixtures';
 import { press, renderSignedIn } from './support/renderApp';
-
-const { user: me } = aSession;
-const ayse = colleague.parse({
-  ...me,
-  id: randomUUID(),
-  displayName: 'Ayşe Demir',
-  email: 'ayse@kuzey.example',
-});
-const createdAt = '2027-01-07T06:00:00.000Z';
-
-const aChannel = channel.parse({
-  id: randomUUID(),
-  orgId: me.orgId,
-  type: 'channel',
-  name: 'operasyon',
-  description: null,
-  memberIds: [me.id, ayse.id],
-  createdBy: me.id,
-  createdAt,
-  changeNo: 0,
-  lastMessage: null,
-  muted: false,
-  readPosition: 0,
-  unreadCount: 0,
-  unreadMentions: [],
-  unreadReplies: [],
-});
-
-const messageAt = (position, given) =>
-  chatMessage.parse({
-    id: randomUUID(),
-    channelId: aChannel.id,
-    authorId: me.id,
-    parentId: null,
-    position,
-    changeNo: position,
-    attachments: [],
-    reactions: {},
-    replyCount: 0,
-    replierIds: [],
-    lastReplyAt: null,
-    createdAt,
-    editedAt: null,
-    deleted: false,
-    ...given,
-  });
 
 test('a conversation takes live messages, keeps a refused one, and offers actions on a long press', async () => {
   const server = createFakeServer();

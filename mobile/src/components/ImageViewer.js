@@ -4,8 +4,8 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useEffect, useState } from 'react';
-import { ActivityIndicator, Image, Modal, ScrollView, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ActivityIndicator, Image, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFileImage } from '../api/images';
 import { useOpenFile } from '../hooks/useOpenFile';
@@ -15,36 +15,39 @@ import { useTheme } from '../theme/ThemeProvider';
 import { IconButton } from './Button';
 import { EmptyState } from './EmptyState';
 import { Loaded } from './Loaded';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const ZOOM = 2.5;
-const CENTRED = { flexGrow: 1, justifyContent: 'center' };
 
+// Not sized by Image.getSize, which fails for a data: address on Android.
 function Picture({ uri, label, zoom }) {
   const [room, setRoom] = useState(null);
-  const [shape, setShape] = useState(null);
   const [damaged, setDamaged] = useState(false);
-  useEffect(() => {
-    Image.getSize(
-      uri,
-      (width, height) => setShape(width / height),
-      () => setDamaged(true),
-    );
-  }, [uri]);
+  const down = useRef(null);
+  const across = useRef(null);
+
+  function showMiddle(width, height) {
+    across.current?.scrollTo({ x: (width - room.width) / 2, animated: false });
+    down.current?.scrollTo({ y: (height - room.height) / 2, animated: false });
+  }
 
   if (damaged)
     return <EmptyState icon={ImageOff} title={fileText.noPreview} hint={fileText.noPreviewHint} />;
-  const width = room && shape && zoom * Math.min(room.width, room.height * shape);
+
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-      {Boolean(width) && (
-        <ScrollView contentContainerStyle={CENTRED}>
-          <ScrollView horizontal style={{ flexGrow: 0 }} contentContainerStyle={CENTRED}>
+      {room && (
+        <ScrollView ref={down}>
+          <ScrollView ref={across} horizontal onContentSizeChange={showMiddle}>
             <Image
               alt={label}
               aria-label={label}
               source={{ uri }}
-              style={{ width, height: width / shape }}
+              resizeMode="contain"
+              resizeMethod="resize"
+              style={{ width: room.width * zoom, height: room.height * zoom }}
+              onError={() => setDamaged(true)}
             />
           </ScrollView>
         </ScrollView>
@@ -56,22 +59,18 @@ function Picture({ uri, label, zoom }) {
 /** The raster image `file` at an API `path`, over the whole screen. It is open for as long as it is rendered. */
 export function ImageViewer({ path, file, onClose }) {
   const image = useFileImage(path);
-  const { open, status } = useOpenFile(path, file);
+  const { share, status } = useOpenFile(path, file);
   const { colors } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const [zoomed, setZoomed] = useState(false);
   const spinner = <ActivityIndicator aria-hidden size="large" color={colors.accentText} />;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={file.fileName}
-      onRequestClose={onClose}
-    >
-      <View className="flex-1 bg-bg" style={{ paddingTop: top, paddingBottom: bottom }}>
+    <Overlay label={file.fileName} onClose={onClose}>
+      <View
+        className="flex-1 bg-bg"
+        style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+      >
         <View className="my-2 min-h-[52px] flex-row items-center gap-1 px-3.5">
           <IconButton icon={X} label={commonText.close} onPress={onClose} />
           <View className="flex-1 pl-1.5">
@@ -88,7 +87,7 @@ export function ImageViewer({ path, file, onClose }) {
             disabled={!image.data}
             onPress={() => setZoomed(!zoomed)}
           />
-          <IconButton icon={Download} label={fileText.save} onPress={open} />
+          <IconButton icon={Download} label={fileText.save} onPress={share} />
         </View>
         <View className="flex-1 justify-center">
           <Loaded query={image} skeleton={spinner}>
@@ -96,6 +95,6 @@ export function ImageViewer({ path, file, onClose }) {
           </Loaded>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInView } from '../hooks/useFieldInView';
 import { useLayout } from '../hooks/useLayout';
 import { Glow } from './Gradients';
 import { OfflineStrip } from './OfflineStrip';
@@ -19,7 +20,12 @@ export function Screen({ glow, header, footer, children }) {
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
       {glow && <Glow />}
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, so the room kept for that may go under it.
+        keyboardVerticalOffset={Math.min(12 - bottom, 0)}
+        className="flex-1"
+      >
         {header}
         {!besideList && <OfflineStrip />}
         <View className="flex-1">{children}</View>
@@ -38,9 +44,14 @@ export function Screen({ glow, header, footer, children }) {
 
 /** A scrolling column for a form or a page of cards: centred, and at most 560 wide. */
 export function FormScroll({ children }) {
+  const keepingFieldInView = useFieldInView();
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow"
+      {...keepingFieldInView}
+    >
       <View
         className="w-full max-w-[560px] grow gap-4 self-center px-4 pt-2"
         style={{ paddingBottom: bottom + 16 }}

@@ -1,28 +1,25 @@
 import X from 'lucide-react-native/icons/x';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDragAway } from '../hooks/useDragAway';
 import { useEased } from '../hooks/useEased';
 import { useLayout } from '../hooks/useLayout';
 import { commonText } from '../strings/common';
 import { IconButton } from './Button';
 import { IconTile } from './Icon';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 /** Rises from the foot of a phone; a centred dialog on a wide screen. It is open for as long as it is rendered. */
 export function Sheet({ title, subtitle, icon, onClose, children }) {
   const { wide } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
-  const translateY = useEased(0, { from: wide ? 16 : 240, duration: 280 });
+  const { gesture, distance } = useDragAway(onClose);
+  const rising = useEased(0, { from: wide ? 16 : 240, duration: 280 });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         className={`flex-1 items-center bg-scrim ${wide ? 'justify-center' : 'justify-end'}`}
@@ -38,27 +35,31 @@ export function Sheet({ title, subtitle, icon, onClose, children }) {
             maxWidth: wide ? 480 : 560,
             flexShrink: 1,
             marginTop: top + 32,
-            transform: [{ translateY }],
+            transform: [{ translateY: Animated.add(rising, distance) }],
           }}
         >
           <View
             className={`shrink border-border bg-surface ${wide ? 'mb-8 rounded-sheet border pt-2' : 'rounded-t-sheet border-t'}`}
           >
-            {!wide && <View className="mt-2 h-1 w-9 self-center rounded-full bg-outline" />}
-            <View className="flex-row items-center gap-3 py-2.5 pl-4 pr-3.5">
-              {icon && <IconTile primary icon={icon} size={40} />}
-              <View className="flex-1">
-                <Text role="heading" size="title">
-                  {title}
-                </Text>
-                {Boolean(subtitle) && (
-                  <Text size="caption" tone="textMuted">
-                    {subtitle}
-                  </Text>
-                )}
+            <GestureDetector gesture={gesture.enabled(!wide)}>
+              <View collapsable={false}>
+                {!wide && <View className="mt-2 h-1 w-9 self-center rounded-full bg-outline" />}
+                <View className="flex-row items-center gap-3 py-2.5 pl-4 pr-3.5">
+                  {icon && <IconTile primary icon={icon} size={40} />}
+                  <View className="flex-1">
+                    <Text role="heading" size="title">
+                      {title}
+                    </Text>
+                    {Boolean(subtitle) && (
+                      <Text size="caption" tone="textMuted">
+                        {subtitle}
+                      </Text>
+                    )}
+                  </View>
+                  <IconButton icon={X} label={commonText.close} onPress={onClose} />
+                </View>
               </View>
-              <IconButton icon={X} label={commonText.close} onPress={onClose} />
-            </View>
+            </GestureDetector>
             <ScrollView keyboardShouldPersistTaps="handled">
               <View className="gap-3 px-4 pt-1" style={{ paddingBottom: 16 + (wide ? 0 : bottom) }}>
                 {children}
@@ -67,6 +68,6 @@ export function Sheet({ title, subtitle, icon, onClose, children }) {
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

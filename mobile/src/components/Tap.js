@@ -12,6 +12,8 @@ export function Tap({ label, role = 'button', feedback = 'control', className = 
     <Pressable
       role={role}
       aria-label={label}
+      // Phones know neither of these two.
+      accessibilityState={{ selected: Boolean(props['aria-current'] || props['aria-pressed']) }}
       className={`${FEEDBACK[feedback]} ${className}`}
       {...props}
     />

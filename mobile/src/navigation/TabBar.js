@@ -92,7 +92,12 @@ export function TabBar({ state, navigation, insets }) {
       role="tablist"
       aria-label={commonText.sections}
       className="absolute inset-x-3 flex-row rounded-sheet border border-border bg-bar p-[5px]"
-      style={{ bottom: Math.max(insets.bottom, 12), boxShadow: shadows.floating }}
+      style={{
+        bottom: Math.max(insets.bottom, 12),
+        marginLeft: insets.left,
+        marginRight: insets.right,
+        boxShadow: shadows.floating,
+      }}
     >
       {buttons}
     </View>

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { usePrefetchQuery } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { useSession } from '../api/session/context';
 import { SessionQueries } from '../api/session/providers';
 import { monthGridQuery } from '../components/DatePickerSheet';
@@ -10,6 +11,8 @@ import { TabStack } from './TabStack';
 import { useNotifications } from './useNotifications';
 
 const Tab = createBottomTabNavigator();
+// A browser's Back retraces every step. Android's leads to the first tab, and then out of the app.
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 export function Tabs() {
   const { wide } = useLayout();
@@ -20,7 +23,7 @@ export function Tabs() {
   return (
     <SessionQueries>
       <Tab.Navigator
-        backBehavior="fullHistory"
+        backBehavior={BACK_BEHAVIOR}
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       >

@@ -10,9 +10,10 @@ import { createContext, use } from 'react';
  *   sessionToken             read(), write(token), remove()
  *   exclusively(name, work)  runs work while no other tab runs work of that name
  *   onConnectivity(cb)       the system's view of the network
+ *   onWake(cb)               the app is back in front; only where the system stops it meanwhile
  *   connectSocket(url, options), httpAdapter    Socket.IO's client, and optionally an axios adapter
- *   files                    open({ http, path, fileName, mimeType, onProgress(bytes) }), clearDownloads(),
- *                            readAsset(asset) for a bundled file as a data: address
+ *   files                    open({ http, path, fileName, mimeType, toShare, onProgress(bytes) }),
+ *                            clearDownloads(), readAsset(asset) for a bundled file as a data: address
  *   openLink(url), copyText(text), newId(), deviceTimeZone()
  *   keepAppFiles()           only where the app itself comes from the server
  *   HtmlFrame                draws a mail's page: { page, styles, title, onTap }. `styles` are CSS texts

@@ -1,8 +1,10 @@
 // Each is checked by the schema that the real server's answers are checked by.
 import { randomUUID } from 'node:crypto';
 import { challenge, session } from '@turna/common/schemas/auth';
+import { channel, chatMessage } from '@turna/common/schemas/chat';
 import { folder, message, messagePage } from '@turna/common/schemas/mail';
 import { today } from '@turna/common/schemas/today';
+import { colleague } from '@turna/common/schemas/users';
 
 const [orgId, userId] = [randomUUID(), randomUUID()];
 
@@ -120,3 +122,74 @@ export const aToday = today.parse({
   awaited: [],
   events: [],
 });
+
+export const me = aSession.user;
+
+export const ayse = colleague.parse({
+  ...me,
+  id: randomUUID(),
+  displayName: 'Ayşe Demir',
+  email: 'ayse@kuzey.example',
+});
+const createdAt = '2027-01-07T06:00:00.000Z';
+
+export const aChannel = channel.parse({
+  id: randomUUID(),
+  orgId: me.orgId,
+  type: 'channel',
+  name: 'operasyon',
+  description: null,
+  memberIds: [me.id, ayse.id],
+  createdBy: me.id,
+  createdAt,
+  changeNo: 0,
+  lastMessage: null,
+  muted: false,
+  readPosition: 0,
+  unreadCount: 0,
+  unreadMentions: [],
+  unreadReplies: [],
+});
+
+export const messageAt = (position, given) =>
+  chatMessage.parse({
+    id: randomUUID(),
+    channelId: aChannel.id,
+    authorId: me.id,
+    parentId: null,
+    position,
+    changeNo: position,
+    attachments: [],
+    reactions: {},
+    replyCount: 0,
+    replierIds: [],
+    lastReplyAt: null,
+    createdAt,
+    editedAt: null,
+    deleted: false,
+    ...given,
+  });
+
+export const MEETING_LINK = 'https://us02web.zoom.us/j/123';
+
+export const anEvent = {
+  id: randomUUID(),
+  orgId,
+  organiserId: userId,
+  organiser: { userId, email: me.email, name: 'Deniz Aksoy' },
+  title: 'Bütçe',
+  location: null,
+  notes: `Gündem: https://belge.example/1\nKatılın <${MEETING_LINK}>`,
+  conferenceUrl: null,
+  busy: null,
+  allDay: false,
+  start: '2027-01-07T11:00:00.000Z',
+  end: '2027-01-07T12:00:00.000Z',
+  attendees: [],
+  response: null,
+  reminderMinutes: 15,
+  timeZone: me.timeZone,
+  repeat: null,
+  occurrence: null,
+  series: null,
+};

@@ -10,8 +10,8 @@ beforeEach(() => AsyncStorage.clear());
 export const press = async (name, role = 'button') =>
   fireEventAsync.press(await screen.findByRole(role, { name }));
 
-/** The whole app on the phone's own services, signed in to a fake server. */
-export async function renderSignedIn(server = createFakeServer(), more = {}) {
+/** The whole app on the phone's own services, before a fake server. */
+export function renderApp(server, more) {
   const services = {
     ...deviceServices(),
     serverUrl: 'https://turna.example',
@@ -19,8 +19,11 @@ export async function renderSignedIn(server = createFakeServer(), more = {}) {
     connectSocket: () => server.socket,
     ...more,
   };
-  await renderAsync(<App services={services} />);
+  return renderAsync(<App services={services} />);
+}
 
+export async function renderSignedIn(server = createFakeServer(), more = {}) {
+  await renderApp(server, more);
   await fireEventAsync.changeText(
     await screen.findByLabelText('İş e-postası'),
     'deniz@kuzey.example',

@@ -1,6 +1,8 @@
 import { profileLoaded } from '../../store/account';
+import { inKnownZone } from './knownZone';
 
-export function takeInProfile({ store, refresh }, user) {
+export function takeInProfile({ services, store, refresh }, profile) {
+  const user = inKnownZone(profile, services);
   const moved = store.getState().account.user?.timeZone !== user.timeZone;
   store.dispatch(profileLoaded(user));
   // The server cuts days by the user's zone.

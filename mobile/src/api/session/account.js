@@ -3,6 +3,7 @@ import { wipeCache } from '../../store/cacheStorage';
 import { outboxShelf } from '../../store/outboxShelf';
 import { toastHidden } from '../../store/toast';
 import { createHttp, probeServer } from '../http';
+import { inKnownZone } from '../profile/knownZone';
 import { keepOnlyFilesOf } from '../uploads/uploads';
 import { watchConnection } from './connection';
 import { openSession } from './session';
@@ -89,7 +90,7 @@ export async function openAccount({ services, store, persistor }) {
       await ending;
       await shelfOf(user).wipeOtherUsers();
       await dropUnneededFiles(user);
-      store.dispatch(signedIn({ user, expiresAt }));
+      store.dispatch(signedIn({ user: inKnownZone(user, services), expiresAt }));
       await persistor.flush();
       await services.sessionToken.write(token);
       await open(token, user);

@@ -35,9 +35,12 @@ export function openSocket({ services, store, serverUrl, token, refresh, onSessi
 
   // Skips what is left of Socket.IO's wait between tries.
   const stopHurrying = onBackOnline(store, () => socket.connected || socket.disconnect().connect());
+  // A connection that died during sleep still looks open.
+  const stopWaking = services.onWake?.(() => socket.disconnect().connect());
 
   function close() {
     stopHurrying();
+    stopWaking?.();
     clearTimeout(retry);
     socket.disconnect();
   }

@@ -27,11 +27,13 @@ import { WaysToReach } from './components/WaysToReach';
 
 function CardButton({ contact: { id, name } }) {
   const fileName = `${name.match(/[\p{L}\p{N} ]{1,60}/u)?.[0].trim() || personText.title}.vcf`;
-  const { open, opening } = useOpenFile(`/contacts/${id}/vcard`, {
+  const { share, opening } = useOpenFile(`/contacts/${id}/vcard`, {
     fileName,
     mimeType: 'text/vcard',
   });
-  return <IconButton icon={Share} label={personText.shareCard} disabled={opening} onPress={open} />;
+  return (
+    <IconButton icon={Share} label={personText.shareCard} disabled={opening} onPress={share} />
+  );
 }
 
 const Notes = ({ children }) => (

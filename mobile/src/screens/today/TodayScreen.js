@@ -40,6 +40,8 @@ export function TodayScreen() {
     <Screen glow={!wide} header={<Greeting />}>
       <ScrollView
         refreshControl={refreshControl}
+        // Taps in the to-do sheet pass through here, and the first would only close the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           flexGrow: 1,
           paddingTop: 4,

@@ -1,9 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
+const MOST_RESTARTS = 3;
+
 // The page's content policy stops its own scripts; the host's injected ones are not subject to it.
+// Android may inject it twice, which would open each link twice.
 const REPORTER = `(() => {
+  if (window.reporting === true) return;
+  window.reporting = true;
   const report = (news) => window.ReactNativeWebView.postMessage(JSON.stringify(news));
   const root = document.documentElement;
   new ResizeObserver(() => report({ height: root.offsetHeight })).observe(root);
@@ -22,6 +27,12 @@ const settingStyle = (name, css) => `(() => {
   sheet.textContent = ${JSON.stringify(css)};
 })(); true;`;
 
+// Android's WebView follows the system's text size by itself.
+const textSizeStyle = (fontScale) =>
+  Platform.OS === 'ios'
+    ? `html { -webkit-text-size-adjust: ${Math.round(fontScale * 100)}%; }`
+    : '';
+
 function InjectedStyle({ webView, name, css }) {
   useEffect(() => {
     webView.current?.injectJavaScript(settingStyle(name, css));
@@ -33,6 +44,11 @@ export function HtmlFrame({ page, styles, title, onTap }) {
   const webView = useRef(null);
   const [height, setHeight] = useState(1);
   const [loads, setLoads] = useState(0);
+  const [losses, setLosses] = useState(0);
+  const textSize = textSizeStyle(useWindowDimensions().fontScale);
+
+  // The system ends a page's process when memory is short, which leaves the view blank for good.
+  const startAfresh = () => setLosses((count) => Math.min(count + 1, MOST_RESTARTS));
 
   function hear({ nativeEvent }) {
     const news = JSON.parse(nativeEvent.data);
@@ -44,6 +60,7 @@ export function HtmlFrame({ page, styles, title, onTap }) {
   return (
     <View style={{ height }}>
       <WebView
+        key={losses}
         ref={webView}
         accessibilityLabel={title}
         source={{ html: page }}
@@ -52,7 +69,10 @@ export function HtmlFrame({ page, styles, title, onTap }) {
         onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
         injectedJavaScript={REPORTER}
         onMessage={hear}
+        onContentProcessDidTerminate={startAfresh}
+        onRenderProcessGone={startAfresh}
         incognito
+        autoManageStatusBarEnabled={false}
         scrollEnabled={false}
         allowsLinkPreview={false}
         dataDetectorTypes={['none']}
@@ -60,7 +80,7 @@ export function HtmlFrame({ page, styles, title, onTap }) {
         style={{ backgroundColor: 'transparent' }}
       />
       {loads > 0 &&
-        Object.entries(styles).map(([name, css]) => (
+        Object.entries({ ...styles, textSize }).map(([name, css]) => (
           <InjectedStyle key={`${loads} ${name}`} webView={webView} name={name} css={css} />
         ))}
     </View>

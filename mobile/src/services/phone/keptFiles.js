@@ -7,7 +7,7 @@ const fileOf = (id) => new File(folder(), id);
 export const keptFiles = {
   async keep(id, { uri }) {
     folder().create({ idempotent: true });
-    await new File(uri).copy(fileOf(id));
+    await new File(uri).move(fileOf(id));
     return fileOf(id).size;
   },
   // React Native sends the file that such a body names.

@@ -44,7 +44,9 @@ export const storage = {
   getItem: (key) =>
     inTurn(async () => {
       const row = await AsyncStorage.getItem(key);
-      return fileOf(row)?.text() ?? row;
+      const file = fileOf(row);
+      if (!file) return row;
+      return file.exists ? file.text() : null;
     }),
   setItem: (key, value) => replacing(key, () => write(key, value)),
   removeItem: (key) => replacing(key, () => AsyncStorage.removeItem(key)),

@@ -38,7 +38,7 @@ export function TransferMenu({ canExport, onImport }) {
         <ChoiceSheet
           title={contactsText.transfer}
           options={canExport ? [IMPORT, EXPORT] : [IMPORT]}
-          onChoose={(chosen) => (chosen === IMPORT.value ? onImport() : book.open())}
+          onChoose={(chosen) => (chosen === IMPORT.value ? onImport() : book.share())}
           onClose={() => setOpen(false)}
         />
       )}

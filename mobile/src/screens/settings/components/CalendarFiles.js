@@ -71,7 +71,7 @@ export function CalendarExport() {
       title={calendarFileText.export}
       hint={calendarFileText.exportHint}
       end={download.opening && <Spinner />}
-      onPress={download.open}
+      onPress={download.share}
     />
   );
 }

@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { useChangeProfile, useMe } from '../../../api/profile/hooks';
+import { isKnownZone } from '../../../api/profile/knownZone';
 import { CardList } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { SearchField } from '../../../components/SearchField';
@@ -19,8 +20,11 @@ function ZoneSheet({ chosen, now, onClose }) {
   const changeProfile = useChangeProfile();
   const [ofDevice] = useState(useServices().deviceTimeZone);
   const [typed, setTyped] = useState('');
-  const zones = [...new Set([chosen, ofDevice ?? chosen, ...Object.keys(zoneNames)])].filter(
-    (zone) => fold(`${nameOfZone(zone)} ${zone}`).includes(fold(typed.trim())),
+  const [offered] = useState(() =>
+    [...new Set([chosen, ofDevice, ...Object.keys(zoneNames)])].filter(isKnownZone),
+  );
+  const zones = offered.filter((zone) =>
+    fold(`${nameOfZone(zone)} ${zone}`).includes(fold(typed.trim())),
   );
 
   function choose(timeZone) {
