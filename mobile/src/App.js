@@ -2,7 +2,6 @@ import '../global.css';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { openAccount } from './api/session/account';
@@ -39,13 +38,13 @@ export function App({ services }) {
     <ServicesContext value={services}>
       <StoreProvider store={restored.store}>
         <AccountProvider account={restored.account}>
-          <GestureHandlerRootView>
+          <services.GestureRoot style={{ flex: 1 }}>
             <SafeAreaProvider>
               <ThemeProvider>
                 <RootNavigator onReady={SplashScreen.hide} />
               </ThemeProvider>
             </SafeAreaProvider>
-          </GestureHandlerRootView>
+          </services.GestureRoot>
         </AccountProvider>
       </StoreProvider>
     </ServicesContext>

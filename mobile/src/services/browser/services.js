@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { v4 as newId } from 'uuid';
 import { onFileDrop } from './fileDrop';
 import { files } from './files';
@@ -40,6 +41,8 @@ export function platformServices() {
     files,
     keptFiles: openKeptFiles(),
     onFileDrop,
+    // The library's own is a plain View here too, but would bring all of Reanimated along.
+    GestureRoot: View,
     HtmlFrame,
   };
 }

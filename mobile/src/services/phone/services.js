@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { openURL } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { files } from './files';
 import { HtmlFrame } from './HtmlFrame';
 import { keptFiles } from './keptFiles';
@@ -26,5 +27,6 @@ export const platformServices = () => ({
   newId: randomUUID,
   files,
   keptFiles,
+  GestureRoot: GestureHandlerRootView,
   HtmlFrame,
 });
