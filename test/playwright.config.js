@@ -1,9 +1,18 @@
+import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from '@turna/dev/harness/chromium';
+import { workerCount } from '@turna/dev/harness/workerCount';
 
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
+  workers: workerCount,
+  // Node runs these as they are.
+  build: {
+    external: ['common', 'server', 'dev'].map((name) =>
+      join(import.meta.dirname, '..', name, '**'),
+    ),
+  },
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -16,7 +25,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'journeys', testMatch: ['acceptance/*.spec.js', 'journeys/*.spec.js'] },
+    {
+      name: 'journeys',
+      testMatch: ['acceptance/*.spec.js', 'journeys/*.spec.js'],
+      // Each new browser would install the app's files anew, and a click can miss a sheet that still rises.
+      use: { serviceWorkers: 'block', reducedMotion: 'reduce' },
+    },
     { name: 'screens', testDir: 'screens', timeout: 300_000 },
   ],
 });

@@ -21,7 +21,7 @@ export async function signIn(turna, user) {
     email: user.email,
     password: user.password,
   });
-  const { token } = await turna.stranger.post('/auth/verify', {
+  const { token, expiresAt } = await turna.stranger.post('/auth/verify', {
     pendingToken,
     code: lastCodeFor(turna, user),
   });
@@ -30,7 +30,7 @@ export async function signIn(turna, user) {
     (await client.get('/folders')).items.find((item) => item.kind === kind);
   const mailIn = async (kind) =>
     (await client.get(`/messages?folderId=${(await folder(kind)).id}&limit=200`)).items;
-  return { ...user, ...client, folder, mailIn };
+  return { ...user, ...client, expiresAt, folder, mailIn };
 }
 
 /** A new organisation with a signed-in administrator. `addUser('Ayşe Demir')` gives a signed-in colleague. */

@@ -4,7 +4,7 @@ import { openDelivered } from '../support/mail.js';
 import { button, field } from '../support/steps.js';
 
 test('acceptance 5: a suggested draft opens in Compose, and only Gönder sends it', async ({
-  app,
+  unopened: app,
   turna,
   company,
   deniz,

@@ -3,13 +3,13 @@ import { expect, test } from '../support/fixtures.js';
 import { shown } from '../support/steps.js';
 
 test("acceptance 8: a colleague's post shows within two seconds, without a refresh", async ({
-  app,
+  unopened: app,
   openAs,
   ayse,
   team,
 }) => {
-  const other = await openAs(ayse);
-  await Promise.all([open(app, team), open(other, team)]);
+  const other = await openAs(ayse, { at: `sohbet/konusma/${team.id}` });
+  await open(app, team);
   await expect(shown(other, 'İlk mesajı siz yazın.')).toBeVisible();
   await expect(async () => {
     await composer(app).press('a');

@@ -3,13 +3,17 @@ import { expect, test } from '../support/fixtures.js';
 import { button, choose } from '../support/steps.js';
 
 test('acceptance 9: a reply in the thread and two 👍 leave 1 reply and no 👍', async ({
-  app,
+  unopened: app,
   openAs,
   ayse,
   team,
 }) => {
-  const other = await openAs(ayse, { hasTouch: true, isMobile: true });
-  await Promise.all([open(app, team), open(other, team)]);
+  const other = await openAs(ayse, {
+    at: `sohbet/konusma/${team.id}`,
+    hasTouch: true,
+    isMobile: true,
+  });
+  await open(app, team);
   await write(app, 'Araçlar yolda');
 
   await hold(other, 'Araçlar yolda');

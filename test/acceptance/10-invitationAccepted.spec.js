@@ -3,16 +3,14 @@ import { expect, test } from '../support/fixtures.js';
 import { button, shown } from '../support/steps.js';
 
 test('acceptance 10: an invitee taps Katıl, and the organiser sees it', async ({
-  app,
+  unopened: app,
   company,
   deniz,
   openAs,
-  turna,
 }) => {
   const day = dayFromNow(1);
   const { id } = await company.admin.post('/events', meetingOn(day, 'Bütçe', deniz));
-  const organiser = await openAs(company.admin);
-  await organiser.goto(`${turna.url}/app/takvim/etkinlik/${id}`);
+  const organiser = await openAs(company.admin, { at: `takvim/etkinlik/${id}` });
   const row = organiser.getByRole('group', { name: 'Deniz Aksoy' });
   await expect(row).toContainText('Yanıt bekleniyor');
 

@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures.js';
 import { button, field, shown } from '../support/steps.js';
 
 test('acceptance 11: an end before the start is refused; mended, the event invites everyone', async ({
-  app,
+  unopened: app,
   company,
   deniz,
   turna,

@@ -2,7 +2,7 @@ import { addDays } from '@turna/common/days';
 import { calendarMail, calendarText, utcStamp } from '@turna/dev/harness/invitations';
 import { at, dayFromNow, eventsOf, meetingOn, setHour } from '../support/calendar.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, field, loseServer, openTab, shown, storedKeys } from '../support/steps.js';
+import { button, field, loseServer, openTab, shown, untilKept } from '../support/steps.js';
 
 test('outside invitations are answered in the mail and on Bugün', async ({ app, deniz, turna }) => {
   for (const SUMMARY of ['Sözleşme', 'Fuar']) {
@@ -33,7 +33,7 @@ test('outside invitations are answered in the mail and on Bugün', async ({ app,
 });
 
 test('a series is edited and deleted one at a time or whole, between swipes', async ({
-  app,
+  unopened: app,
   deniz,
 }) => {
   const day = dayFromNow(1);
@@ -78,7 +78,7 @@ test('thirty days either way read offline unopened, and writes wait through a re
   await deniz.post('/events', meetingOn(dayFromNow(-30), 'Geçmiş'));
   await company.admin.post('/events', meetingOn(dayFromNow(30), 'Gelecek', deniz));
   await expect(button(app, '1 davet yanıtınızı bekliyor')).toBeVisible();
-  await expect.poll(async () => String(await storedKeys(app))).toContain('near');
+  await untilKept(app, 'near', 'Geçmiş', 'Gelecek');
   const regainServer = await loseServer(app.context());
 
   await app.goto(`/app/takvim?day=${dayFromNow(-30)}`);
@@ -86,6 +86,7 @@ test('thirty days either way read offline unopened, and writes wait through a re
   await button(app, 'Sil').click();
   await button(app.getByRole('dialog'), 'Sil').click();
   await expect(shown(app, 'Etkinlik silindi')).toBeVisible();
+  await untilKept(app, 'outbox');
   await app.goto(`/app/takvim?day=${dayFromNow(30)}`);
   await button(app, /^Gelecek/).click();
   await button(app, 'Belki').click();
@@ -94,6 +95,7 @@ test('thirty days either way read offline unopened, and writes wait through a re
   await field(app, 'Başlık').fill('Yolda');
   await button(app, 'Kaydet').click();
   await expect(button(app, /^Yolda/)).toBeVisible();
+  await untilKept(app, 'outbox', 'Yolda');
   await app.reload();
   await expect(button(app, 'Yolda, 13:00 – 14:00, Sırada')).toBeVisible();
 
@@ -104,12 +106,15 @@ test('thirty days either way read offline unopened, and writes wait through a re
     .toMatchObject([{ title: 'Gelecek', response: 'tentative' }, { title: 'Yolda' }]);
 });
 
-test('a calendar file comes in through Ayarlar, beside the holidays', async ({ app, company }) => {
+test('a calendar file comes in through Ayarlar, beside the holidays', async ({
+  unopened: app,
+  company,
+}) => {
   const today = dayFromNow(0);
   await company.sql(`INSERT INTO holidays (date, name, half_day) VALUES ($1, 'Arife', true)`, [
     today,
   ]);
-  await app.reload();
+  await app.goto('/app/');
   const text = calendarText('PUBLISH', [
     { UID: '1', SUMMARY: 'Fuar', 'DTSTART;VALUE=DATE': today.replaceAll('-', ''), DURATION: 'P2D' },
     { UID: '2', SUMMARY: 'Zamansız' },
@@ -132,7 +137,7 @@ test('a calendar file comes in through Ayarlar, beside the holidays', async ({ a
 });
 
 test('a proposed time is accepted, and a ticket is added, each from its mail', async ({
-  app,
+  unopened: app,
   deniz,
   turna,
 }) => {
@@ -160,7 +165,7 @@ test('a proposed time is accepted, and a ticket is added, each from its mail', a
 });
 
 test('an event of several days is named on each, and leaves the hours free to tap', async ({
-  app,
+  unopened: app,
   deniz,
 }) => {
   await deniz.post('/events', {

@@ -1,12 +1,12 @@
 import { composer, hold, message, open, write } from '../support/chat.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, choose, loseServer, openTab, shown, signIn } from '../support/steps.js';
+import { button, choose, loseServer, openTab, shown, signIn, untilKept } from '../support/steps.js';
 
 const numbered = (from, to) => Array.from({ length: to - from }, (_, at) => `Sefer ${from + at}.`);
 const sayAll = (user, team, texts) => Promise.all(texts.map((text) => user.say(team, text)));
 
 test('dropped acknowledgements give one message, and the reaction stays on', async ({
-  app,
+  unopened: app,
   ayse,
   deniz,
   team,
@@ -34,7 +34,7 @@ test('dropped acknowledgements give one message, and the reaction stays on', asy
 });
 
 test('after time offline, all that was missed is there once, in order and rightly counted', async ({
-  app,
+  unopened: app,
   context,
   ayse,
   deniz,
@@ -46,6 +46,7 @@ test('after time offline, all that was missed is there once, in order and rightl
   await expect.poll(() => deniz.get(`/channels/${team.id}`)).toMatchObject({ unreadCount: 0 });
   await button(app, 'Geri').click();
   await expect(button(app, /^operasyon, Ayşe/)).toBeVisible();
+  await untilKept(app, 'chatHistory', 'Yanlış oldu');
   const regain = await loseServer(context);
   await app.reload();
   await expect(shown(app, 'Çevrimdışısınız')).toBeVisible();
@@ -120,6 +121,7 @@ test('offline, a new direct message and a half-typed one outlast a restart', asy
   await expect(button(app, new RegExp(team.name))).toBeVisible();
   await app.getByRole('searchbox').fill('ayse');
   await expect(button(app, 'Ayşe Demir')).toBeVisible();
+  for (const word of [team.name, ayse.email]) await untilKept(app, word);
   const regain = await loseServer(context);
   await app.goto('/app/sohbet/yeni-mesaj');
   await button(app, 'Ayşe Demir').click();
@@ -127,6 +129,7 @@ test('offline, a new direct message and a half-typed one outlast a restart', asy
   await composer(app).fill('Yarım kal');
   await button(app, 'Geri').click();
   await button(app, /^Ayşe Demir, Taslak/).click();
+  await untilKept(app, 'chatDraft', 'Yarım kal');
   await app.reload();
   await expect(shown(app, 'Sırada')).toHaveCount(2);
   await expect(composer(app)).toHaveValue('Yarım kal');
@@ -134,7 +137,7 @@ test('offline, a new direct message and a half-typed one outlast a restart', asy
   regain();
   await expect(shown(app, 'Sırada')).toHaveCount(0);
   const [direct] = (await ayse.get('/channels')).items;
-  expect(await ayse.historyOf(direct)).toMatchObject([{ text: 'Bir' }, { text: 'İki' }]);
+  await expect.poll(() => ayse.historyOf(direct)).toMatchObject([{ text: 'Bir' }, { text: 'İki' }]);
 });
 
 test('history pages upward without moving, and search jumps into it', async ({
@@ -160,6 +163,7 @@ test('history pages upward without moving, and search jumps into it', async ({
     await expect(app.getByRole('progressbar')).toBeInViewport({ ratio: 1, timeout: 500 });
   }).toPass();
   const { y } = await topmost.boundingBox();
+  await expect.poll(() => held.length).toBe(1);
   await held[0].continue();
   await expect(message(app, 'Sefer 110.')).toBeVisible();
   await expect.poll(async () => Math.abs((await topmost.boundingBox()).y - y)).toBeLessThan(2);
@@ -175,7 +179,7 @@ test('history pages upward without moving, and search jumps into it', async ({
 });
 
 test('words queued for a channel that one was removed from are not lost', async ({
-  app,
+  unopened: app,
   context,
   ayse,
   deniz,
@@ -183,6 +187,7 @@ test('words queued for a channel that one was removed from are not lost', async 
 }) => {
   await open(app, team);
   await expect(composer(app)).toBeVisible();
+  await untilKept(app, team.name);
   const regain = await loseServer(context);
   await app.reload();
   await write(app, 'Uzun bir rapor');

@@ -4,7 +4,7 @@ import { finishSending } from '@turna/dev/harness/sending';
 import { attach, onlyMailTo, writeMail } from '../support/compose.js';
 import { expect, test } from '../support/fixtures.js';
 import { openDelivered, openFolder } from '../support/mail.js';
-import { button, field, loseServer, openTab, shown } from '../support/steps.js';
+import { button, field, loseServer, openTab, shown, untilKept } from '../support/steps.js';
 
 test('a double tap, a lost answer and a restart make one delivery and one sent row', async ({
   app,
@@ -107,7 +107,7 @@ test('a draft is saved every ten seconds, reopens after a reload, and can be dis
 });
 
 test('after three refusals a forward is shown as failed, and Tekrar dene sends it whole', async ({
-  app,
+  unopened: app,
   turna,
   company,
   deniz,
@@ -134,7 +134,7 @@ test('after three refusals a forward is shown as failed, and Tekrar dene sends i
 });
 
 test('an answer written offline shows on its mail and in the count, and can be called back', async ({
-  app,
+  unopened: app,
   context,
   turna,
   deniz,
@@ -142,6 +142,7 @@ test('an answer written offline shows on its mail and in the count, and can be c
   await openDelivered(app, turna, deniz, { subject: 'Navlun', text: 'Fiyat nedir?' });
   await button(app, 'Yanıtla').click();
   await field(app, 'İleti').fill('900 avro.');
+  await untilKept(app, 'Taslaklar');
   await context.setOffline(true);
   await button(app, 'Gönder').click();
   await button(app, 'İletiniz gönderilmeyi bekliyor').click();
@@ -159,7 +160,7 @@ test('an answer written offline shows on its mail and in the count, and can be c
   expect((await deniz.get('/messages/search')).items).toMatchObject([{ state: 'received' }]);
 });
 
-test('an address in a mail opens Compose', async ({ app, turna, deniz }) => {
+test('an address in a mail opens Compose', async ({ unopened: app, turna, deniz }) => {
   await openDelivered(app, turna, deniz, {
     subject: 'İade',
     text: 'iade@example.com adresine yazın.',

@@ -6,7 +6,7 @@ import {
   openExternalContacts,
 } from '../support/contactSteps.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, field, loseServer, openTab, shown, storedKeys } from '../support/steps.js';
+import { button, field, loseServer, openTab, shown, untilKept } from '../support/steps.js';
 
 test("a colleague's shared contact comes live, is found and called, but not edited", async ({
   app,
@@ -26,7 +26,7 @@ test("a colleague's shared contact comes live, is found and called, but not edit
   await app.evaluate(() => void (window.open = (url) => (window.dialled = url)));
   await button(app, 'Özge Işık: Ara').click();
   await button(app.getByRole('dialog'), '+90 232 000 00 02').click();
-  expect(await app.evaluate(() => window.dialled)).toBe('tel:+902320000002');
+  await expect.poll(() => app.evaluate(() => window.dialled)).toBe('tel:+902320000002');
 
   await button(app, /^Özge Işık, /).click();
   await expect(shown(app, 'Paylaşan ve düzenleyebilen: Burak Öztürk')).toBeVisible();
@@ -47,7 +47,8 @@ test('offline, contacts are read, changed and deleted, and a restart loses none 
   for (const name of ['Cemal Usta', 'Eski Kayıt']) await deniz.post('/contacts', { name });
   await openExternalContacts(app);
   await expect(button(app, 'Eski Kayıt')).toBeVisible();
-  await expect.poll(async () => String(await storedKeys(app))).toContain('book');
+  await untilKept(app, 'book', 'Cemal Usta', 'Eski Kayıt');
+  await untilKept(app, 'cache', 'Burak Öztürk');
   const comeBack = await loseServer(context);
   await app.reload();
 
@@ -62,6 +63,7 @@ test('offline, contacts are read, changed and deleted, and a restart loses none 
   await button(app, 'Kaydet').click();
   await expect(shown(app, 'Sırada')).toBeVisible();
 
+  await untilKept(app, 'outbox', 'cemal@usta.example');
   await app.reload();
   await expect(shown(app, 'cemal@usta.example')).toBeVisible();
   comeBack();
@@ -90,7 +92,7 @@ test('files are imported with their problems listed, and exported again', async 
 });
 
 test('a sender is added in one tap, and is then written to and suggested', async ({
-  app,
+  unopened: app,
   turna,
   deniz,
 }) => {

@@ -4,7 +4,7 @@ import { formatTime } from '@turna/common/format';
 import { stripedPng } from '@turna/dev/harness/png';
 import { eventsOf } from '../support/calendar.js';
 import { test as base, expect } from '../support/fixtures.js';
-import { button, choose, loseServer, openTab, shown, storedKeys } from '../support/steps.js';
+import { button, choose, loseServer, openTab, shown, untilKept } from '../support/steps.js';
 
 const test = base.extend({
   receive: ({ turna, deniz }, use) =>
@@ -15,7 +15,6 @@ const test = base.extend({
       return newest();
     }),
 });
-test.use({ reducedMotion: 'reduce' });
 
 const SELIN = 'selin@mavikil.example';
 
@@ -38,7 +37,7 @@ async function fromMailMenu(page, mail, action) {
 }
 
 test('a colleague opens a shared mail with its files, and its sender learns nothing', async ({
-  app,
+  unopened: app,
   openAs,
   ayse,
   team,
@@ -59,8 +58,7 @@ test('a colleague opens a shared mail with its files, and its sender learns noth
   await button(app, 'Paylaş: #operasyon').click();
   await expect(app.getByRole('article')).toContainText('Ne dersiniz?');
 
-  const other = await openAs(ayse);
-  await other.goto(`/app/sohbet/konusma/${team.id}`);
+  const other = await openAs(ayse, { at: `sohbet/konusma/${team.id}` });
   await link(other, 'Paylaşılan e-posta: Navlun teklifi').click();
   const body = other.frameLocator('iframe');
   await expect(body.getByText('Teklif ekte.')).toBeVisible();
@@ -75,7 +73,7 @@ test('a colleague opens a shared mail with its files, and its sender learns noth
 });
 
 test('a mail shared offline starts the conversation with a colleague', async ({
-  app,
+  unopened: app,
   context,
   deniz,
   ayse,
@@ -87,6 +85,7 @@ test('a mail shared offline starts the conversation with a colleague', async ({
     'Sohbette paylaş',
   );
   await app.getByRole('radio', { name: 'Ayşe Demir' }).click();
+  await untilKept(app, 'channels');
   await context.setOffline(true);
   await button(app, 'Paylaş: Ayşe Demir').click();
   await expect(app.getByRole('article')).toContainText(/Fatura.*Sırada/);
@@ -97,7 +96,7 @@ test('a mail shared offline starts the conversation with a colleague', async ({
 });
 
 test('a meeting starts from a mail with its people, subject and time, and from a channel', async ({
-  app,
+  unopened: app,
   ayse,
   team,
   receive,
@@ -195,7 +194,7 @@ test('one search covers mail, chat, events and people, also without a server', a
   await openTab(app, 'Sohbet');
   await button(app, /operasyon/).click();
   await expect(app.getByRole('article')).toBeVisible();
-  await expect.poll(async () => String(await storedKeys(app))).toContain('chatHistory');
+  await untilKept(app, 'chatHistory', 'ışıklar');
   const expected = {
     Kişiler: 'Cem Işık',
     'E-postalar': 'Işıklı tabela',
@@ -219,7 +218,8 @@ test('one search covers mail, chat, events and people, also without a server', a
   await app.getByRole('searchbox').fill('ISIK');
   await expectAll();
 
-  await expect.poll(async () => String(await storedKeys(app))).toContain(mail.id);
+  for (const word of [`mailBody-${mail.id}`, ...Object.values(expected)])
+    await untilKept(app, word);
   await loseServer(context);
   await app.reload();
   await expect(shown(app, 'Yalnızca bu cihazdakiler arandı')).toBeVisible();

@@ -4,14 +4,14 @@ import { fairInvitation, packingList } from '@turna/dev/demo/designedMail';
 import { loadersOf } from '@turna/dev/harness/trackingMail';
 import { expect, test } from '../support/fixtures.js';
 import { openNewest } from '../support/mail.js';
-import { button, loseServer, shown } from '../support/steps.js';
+import { button, loseServer, shown, untilKept } from '../support/steps.js';
 
 const DRAWN = /^url\("data:image\/png/;
 
 test.use({ viewport: { width: 360, height: 740 } });
 
 test('a tracking mail loads nothing, yet its inline image shows, also offline', async ({
-  app,
+  unopened: app,
   turna,
   deniz,
   site,
@@ -30,6 +30,7 @@ test('a tracking mail loads nothing, yet its inline image shows, also offline', 
     app.getByRole('dialog').getByRole('img', { name: 'Desen.png' }).first(),
   ).toBeVisible();
 
+  for (const word of ['Mozaik deseni', 'data:image/png']) await untilKept(app, word);
   await loseServer(app.context());
   await app.reload();
   await expect(image).toHaveCSS('content', DRAWN);
@@ -37,7 +38,7 @@ test('a tracking mail loads nothing, yet its inline image shows, also offline', 
 });
 
 test('images come through the server on request, trackers never, and links are cleaned and checked', async ({
-  app,
+  unopened: app,
   turna,
   deniz,
   site,
@@ -79,7 +80,7 @@ test('images come through the server on request, trackers never, and links are c
 });
 
 test('a wide black table is legible on a dark phone to its last column, and winmail.dat is explained', async ({
-  app,
+  unopened: app,
   turna,
   deniz,
 }) => {
@@ -108,7 +109,7 @@ test('a wide black table is legible on a dark phone to its last column, and winm
 });
 
 test('quoted history is folded, and a letter is set in the app’s own type and colours', async ({
-  app,
+  unopened: app,
   turna,
   deniz,
 }) => {

@@ -1,11 +1,8 @@
 import { expect, test } from '../support/fixtures.js';
 import { ASK, deliverAll, openFolder } from '../support/mail.js';
-import { button, loseServer, openTab, shown } from '../support/steps.js';
+import { button, loseServer, openTab, shown, untilKept } from '../support/steps.js';
 
 const subjectsIn = async (user, kind) => (await user.mailIn(kind)).map(({ subject }) => subject);
-
-// A click can miss a sheet that is still rising.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 /** Drags a row by a share of its width, to the right if that is positive. */
 async function swipe(page, row, share) {
@@ -127,6 +124,7 @@ test('organising offline survives a restart, and a second tab ends with the same
   await openFolder(app, 'Çöp Kutusu');
   await expect(shown(app, 'Bu klasör boş')).toBeVisible();
 
+  await untilKept(app, 'Bir', 'İki', 'Üç');
   const comeBack = await loseServer(app.context());
   await app.goto('/app/posta');
   await swipe(app, button(app, /Koç, Bir/), -0.5);
@@ -141,6 +139,7 @@ test('organising offline survives a restart, and a second tab ends with the same
   await button(app, 'Kalıcı olarak sil').click();
   await openFolder(app, 'Yolda');
   await expect(button(app, /Koç, İki/)).toBeVisible();
+  await untilKept(app, 'outbox', 'Yolda');
   await app.reload();
   await expect(button(app, /Koç, İki/)).toBeVisible();
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/fixtures.js';
 import { ASK } from '../support/mail.js';
-import { button, loseServer, openTab, shown } from '../support/steps.js';
+import { button, loseServer, openTab, shown, untilKept } from '../support/steps.js';
 
 test('new mail appears without a refresh, and opening it marks it read', async ({
   app,
@@ -55,6 +55,7 @@ test('without a server, cached mail opens after a restart and an archive waits i
   await expect(shown(app, 'Mavi Kil')).toBeVisible();
   await expect.poll(async () => (await deniz.folder('inbox')).unreadCount).toBe(0);
 
+  await untilKept(app, 'mailBody', 'Mavi Kil');
   const comeBack = await loseServer(app.context());
   await app.reload();
   await expect(shown(app, 'Mavi Kil')).toBeVisible();

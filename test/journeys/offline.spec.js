@@ -2,15 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { lastCodeFor } from '@turna/dev/harness/company';
 import { composer, write } from '../support/chat.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, enterCode, enterPassword, openTab, shown, storedKeys } from '../support/steps.js';
+import { button, enterCode, enterPassword, openTab, shown, untilKept } from '../support/steps.js';
+
+test.use({ serviceWorkers: 'allow' });
 
 async function openChannel(page) {
   await openTab(page, 'Sohbet');
   await button(page, /genel/).click();
 }
-
-const isKept = (page, word) =>
-  expect.poll(() => storedKeys(page)).toContainEqual(expect.stringContaining(word));
 
 test('with no network at all the page opens, and shows tabs that were never opened', async ({
   turna,
@@ -28,7 +27,15 @@ test('with no network at all the page opens, and shows tabs that were never open
   const [mail] = await deniz.mailIn('inbox');
 
   const app = await openAs(deniz);
-  for (const word of [`mailBody-${mail.id}`, '"draft"']) await isKept(app, word);
+  for (const word of [
+    `mailBody-${mail.id}`,
+    '"draft"',
+    'Hans Müller',
+    'Fuar',
+    'genel',
+    'Burak Öztürk',
+  ])
+    await untilKept(app, word);
   await app.evaluate(() => navigator.serviceWorker.ready);
   await app.context().setOffline(true);
 
@@ -87,7 +94,7 @@ test('the next user finds neither the screens nor the half-typed words of the la
   await openChannel(app);
   await composer(app).fill('gizli');
   await app.goBack();
-  await isKept(app, 'chatDraft');
+  await untilKept(app, 'chatDraft');
   const second = await context.newPage();
   for (const page of [app, second]) {
     await page.goto('/app/posta/postada-ara?q=gizli');

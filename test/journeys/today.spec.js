@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures.js';
-import { button, loseServer, shown } from '../support/steps.js';
+import { button, loseServer, shown, untilKept } from '../support/steps.js';
 
 const REQUEST = { subject: 'Rapor', text: "Yarın 14:00'te raporu gönder, Ayşe" };
 
@@ -74,6 +74,7 @@ test('to-dos are added, edited and dismissed offline, across a restart', async (
   await words.fill('Poliçeyi yenile');
   await words.press('Enter');
   await expect(words).toBeHidden();
+  await untilKept(app, 'outbox', 'Poliçeyi yenile');
   await app.reload();
   await button(app, /Poliçeyi yenile/).click();
   await button(app, 'Listeden kaldır').click();

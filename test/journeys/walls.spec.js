@@ -3,7 +3,7 @@ import { startSenderSite } from '@turna/dev/standIns/senderSite';
 import { sanitiseMailHtml } from '@turna/server/formats/html/sanitise';
 import { expect, test } from '../support/fixtures.js';
 import { openNewest } from '../support/mail.js';
-import { signIn } from '../support/steps.js';
+import { rememberSession } from '../support/session.js';
 
 const END = '<p>Son satır</p>';
 
@@ -54,7 +54,7 @@ test('the frame alone lets nothing through, nor does its page without the sandbo
   ]);
 
   const page = await browser.newPage();
-  await signIn(page, turna, deniz);
+  await rememberSession(page.context(), turna, deniz);
   await expect((await openNewest(page, deniz)).getByText('Son satır')).toBeVisible();
   const [frame, inside] = await page
     .locator('iframe')

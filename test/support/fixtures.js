@@ -3,7 +3,8 @@ import { chatter } from '@turna/dev/harness/chat';
 import { startTurna } from '@turna/dev/harness/startTurna';
 import { startSenderSite } from '@turna/dev/standIns/senderSite';
 import { createImageFetcher } from '@turna/server/gateways/remoteImages';
-import { signIn } from './steps.js';
+import { rememberSession } from './session.js';
+import { openApp } from './steps.js';
 
 // Senders' sites are listeners on loopback here, which the usual gateway would refuse.
 const remoteImages = createImageFetcher({ allowIPAddressList: ['127.0.0.1'] });
@@ -63,21 +64,28 @@ export const test = base.extend({
     await use(context);
   },
 
-  // The page, signed in as Deniz.
-  async app({ page, turna, deniz }, use) {
-    await signIn(page, turna, deniz);
+  // A blank page in a browser where Deniz is signed in, for journeys that start at an address.
+  async unopened({ context, page, turna, deniz }, use) {
+    await rememberSession(context, turna, deniz);
     await use(page);
   },
 
-  // Gives a page in another browser, signed in as that user.
+  // The same page, on Bugün.
+  async app({ unopened }, use) {
+    await openApp(unopened);
+    await use(unopened);
+  },
+
+  // Gives a page in another browser, signed in as that user, on Bugün or `at` an address.
   async openAs({ browser, turna, faults }, use) {
     const contexts = [];
-    await use(async (user, options) => {
+    await use(async (user, { at, ...options } = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
       watch(context, turna.url, faults);
+      await rememberSession(context, turna, user);
       const page = await context.newPage();
-      await signIn(page, turna, user);
+      await (at ? page.goto(`/app/${at}`) : openApp(page));
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -27,6 +27,11 @@ export async function enterCode(page, readCode) {
   await page.keyboard.type(readCode());
 }
 
+export async function openApp(page) {
+  await page.goto('/app/');
+  await expect(page.getByRole('tab', { name: 'Bugün' })).toBeVisible();
+}
+
 export async function signIn(page, turna, user) {
   await page.goto('/app/');
   await enterPassword(page, user);
@@ -34,15 +39,24 @@ export async function signIn(page, turna, user) {
   await expect(page.getByRole('tab', { name: 'Bugün' })).toBeVisible();
 }
 
-/** The keys of everything that the app keeps in the browser. */
-export const storedKeys = (page) =>
+/** Everything that the app keeps in the browser, as `[key, text]`. Writes under way come first. */
+const storedItems = (page) =>
   page.evaluate(async () => {
     const done = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    return done(
-      (await done(indexedDB.open('turna'))).transaction('items').objectStore('items').getAllKeys(),
-    );
+    const table = (await done(indexedDB.open('turna'))).transaction('items').objectStore('items');
+    const [keys, texts] = await Promise.all([table.getAllKeys(), table.getAll()].map(done));
+    return keys.map((key, index) => [key, texts[index]]);
   });
+
+export const storedKeys = async (page) => (await storedItems(page)).map(([key]) => key);
+
+/** Waits for a kept item with all these words in its key or text. What shows is saved a moment later. */
+export async function untilKept(page, ...words) {
+  const hasWords = (item) => words.every((word) => item.join().includes(word));
+  const isKept = async () => (await storedItems(page)).some(hasWords);
+  await expect.poll(isKept, `${words.join(', ')} should be kept`).toBe(true);
+}
 
 /** Cuts the page off from the API while its own files still load, as for an installed app. Returns the way back. */
 export async function loseServer(context) {
