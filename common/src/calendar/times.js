@@ -17,7 +17,7 @@ export function msAt(day, time, timeZone) {
   return new TZDate(year, month - 1, ...rest, timeZone).getTime();
 }
 
-export const midnightOf = (day, timeZone) => msAt(day, '00:00', timeZone);
+const midnightOf = (day, timeZone) => msAt(day, '00:00', timeZone);
 
 export const dayIn = (moment, timeZone) => (isDay(moment) ? moment : dayOf(moment, timeZone));
 

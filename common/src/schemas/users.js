@@ -13,7 +13,7 @@ export const ownAddress = email.regex(
   'Adreste yalnızca harf, rakam, nokta ve tire olabilir',
 );
 
-export const organisation = z.object({
+const organisation = z.object({
   id,
   name: z.string(),
   mailDomain: z.string(),

@@ -83,7 +83,7 @@ const mail = {
   },
 };
 
-export const aChatMessage = (channelId, text, attachments = []) => ({
+const aChatMessage = (channelId, text, attachments = []) => ({
   id: randomUUID(),
   channelId,
   parentId: null,

@@ -15,7 +15,7 @@ const KEPT_IN_CAPITALS = /^(tl|usd|eur|kdv|sgk|iban|erp|pdf)$|\d/;
 export const isShouted = (text) =>
   !/\p{Ll}/u.test(text) && /\p{Lu}{4} .*\p{Lu}{4}/u.test(text.slice(0, 200));
 
-export const hasTurkishLetters = (text) => /[çğıöşüÇĞİÖŞÜ]/.test(text);
+const hasTurkishLetters = (text) => /[çğıöşüÇĞİÖŞÜ]/.test(text);
 
 export const lacksTurkishLetters = (text) =>
   !hasTurkishLetters(text) && needsTurkishLetters.isIn(foldInPlace(text));

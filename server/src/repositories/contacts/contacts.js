@@ -2,7 +2,7 @@ const CONTACT = `id, 'external' AS kind, owner_id, name, company, title, notes, 
   group_ids, shared, search_key`;
 
 /** SQL for the rows of `contacts` that a user may see. `userId` is an SQL expression. */
-export const visibleTo = (userId) => `(NOT deleted AND (shared OR owner_id = ${userId}))`;
+const visibleTo = (userId) => `(NOT deleted AND (shared OR owner_id = ${userId}))`;
 
 export const readBookChangeNo = async (space) =>
   (await space.row('SELECT change_no FROM address_book')).changeNo;
