@@ -9,6 +9,8 @@ const MAILTO_FIELDS = ['to', 'cc', 'subject', 'body'];
 
 export const isEmail = (text) => emailField.safeParse(text).success;
 
+export const domainOf = (email) => email.slice(email.lastIndexOf('@') + 1);
+
 /** name+anything@domain is name@domain's mail. */
 export const withoutTag = (email) => email.replace(/\+[^@]*(?=@)/, '');
 

@@ -3,7 +3,7 @@ import { startAssistant } from './assistant/startAssistant.js';
 import { openDatabase } from './core/database.js';
 import { createRateLimits } from './core/rateLimits.js';
 import { createSecrets } from './core/secrets.js';
-import { createMailParser } from './formats/mailParser.js';
+import { startParsers } from './formats/parsers.js';
 
 /** Everything that services work with. Each service function takes it as its first argument. */
 export function createContext({ settings, gateways, log }) {
@@ -11,7 +11,7 @@ export function createContext({ settings, gateways, log }) {
   const onCommitted = (event, atHand) => events.emit('committed', event, atHand);
   const db = openDatabase({ url: settings.DATABASE_URL, log, onCommitted });
   const secrets = createSecrets(settings.SECRET_KEY);
-  const mailParser = createMailParser(log);
+  const parsers = startParsers(log);
   const assistant = startAssistant(gateways.modelServer, log);
 
   return {
@@ -21,9 +21,9 @@ export function createContext({ settings, gateways, log }) {
     events,
     db,
     secrets,
-    mailParser,
+    parsers,
     rateLimits: createRateLimits({ pool: db.pool, secrets }),
     assistant,
-    close: () => Promise.all([mailParser.close(), assistant.close(), db.close()]),
+    close: () => Promise.all([parsers.close(), assistant.close(), db.close()]),
   };
 }

@@ -50,6 +50,8 @@ export function queriesOn(client) {
     /** The first column of each row. */
     values: async (sql, values) =>
       (await send(statementOf(sql), values)).rows.map(([cell]) => cell),
+    /** The first column of the first row, if there is one. */
+    value: async (sql, values) => (await send(statementOf(sql), values)).rows[0]?.[0],
     /** Resolves to the number of rows written. */
     run: async (sql, values) => (await send(statementOf(sql), values)).rowCount,
   };

@@ -5,12 +5,6 @@ const CHAT_FILES = `
    UNION ALL
    SELECT id, shared_mail_id, position, file_name, mime_type, storage_key FROM shared_attachments)`;
 
-export const readSpaceSize = (space) =>
-  space.row(
-    `SELECT (SELECT count(*) FROM users) AS users,
-            (SELECT coalesce(sum(size_bytes), 0)::bigint FROM stored_files) AS file_bytes`,
-  );
-
 /** Oldest first, starting above the row `after`. Only unsent mail, which has no raw file, has `text`. */
 export const listMailToExport = (space, folderId, { after, limit }) =>
   space.rows(

@@ -11,13 +11,11 @@ export const insertUpload = (space, userId, { id, fileName, mimeType, sizeBytes,
 export const findUpload = (space, userId, uploadId) =>
   space.row(`SELECT ${UPLOAD} FROM uploads WHERE user_id = $1 AND id = $2`, [userId, uploadId]);
 
-export const sumUploadedBytes = async (space, userId) =>
-  (
-    await space.row(
-      'SELECT coalesce(sum(size_bytes), 0)::bigint AS bytes FROM uploads WHERE user_id = $1',
-      [userId],
-    )
-  ).bytes;
+export const sumUploadedBytes = (space, userId) =>
+  space.value(
+    'SELECT coalesce(sum(size_bytes), 0)::bigint AS bytes FROM uploads WHERE user_id = $1',
+    [userId],
+  );
 
 export const takeUploads = (space, userId, uploadIds) =>
   space.rows(

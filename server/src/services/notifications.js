@@ -26,11 +26,11 @@ export async function notify(space, userIds, { module, title, body, target }) {
 
 /** The newest notifications after `since`. Pass the answer's `changeNo` as the next `since`. */
 export async function readFeed({ db }, actor, { since = 0 }) {
-  const items = await db.inSpace(actor.orgId, (space) =>
+  const items = await db.readSpace(actor.orgId, (space) =>
     listNewestNotifications(space, actor.userId, { since, limit: listLimits.largestPage }),
   );
   return { ...wholeList(items), changeNo: items[0]?.changeNo ?? since };
 }
 
 export const readNotificationCopies = ({ db }, { orgId, id }) =>
-  db.inSpace(orgId, (space) => listNotificationCopies(space, id));
+  db.readSpace(orgId, (space) => listNotificationCopies(space, id));

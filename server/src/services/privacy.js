@@ -12,7 +12,9 @@ const MOST_TRACKERS_NAMED = 5;
 const imageReader =
   (findUrl) =>
   async ({ db, gateways, rateLimits }, actor, { id, number }) => {
-    const url = await db.inSpace(actor.orgId, (space) => findUrl(space, actor.userId, id, number));
+    const url = await db.readSpace(actor.orgId, (space) =>
+      findUrl(space, actor.userId, id, number),
+    );
     if (!url) throw notFound('Görsel bulunamadı');
     await rateLimits.spend(IMAGE_FETCHES, `${actor.orgId}:${actor.userId}`);
 
@@ -27,7 +29,7 @@ export const readRemoteImage = imageReader(findRemoteImage);
 export const readSharedRemoteImage = imageReader(findSharedRemoteImage);
 
 export async function readPrivacyReport({ db, settings }, actor) {
-  const trackers = await db.inSpace(actor.orgId, (space) => countTrackers(space, actor.userId));
+  const trackers = await db.readSpace(actor.orgId, (space) => countTrackers(space, actor.userId));
   return {
     assistant: settings.AI_URL ? 'languageModel' : 'builtIn',
     trackerCount: trackers.reduce((sum, { count }) => sum + count, 0),

@@ -31,7 +31,7 @@ import {
   readMentions,
   readSharedMail,
   searchChat,
-} from '../../services/chat/history.js';
+} from '../../services/chat/reading.js';
 import { deleteChatMessage, editChatMessage } from '../../services/chat/messages.js';
 import { readThumbnail } from '../../services/chat/thumbnails.js';
 

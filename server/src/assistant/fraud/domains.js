@@ -1,8 +1,8 @@
 import { domainToUnicode } from 'node:url';
+import { domainOf } from '@turna/common/addresses';
 import { fold } from '@turna/common/turkish';
 import { distance } from 'fastest-levenshtein';
 import { parse } from 'tldts';
-import { domainOf } from '../../formats/addresses.js';
 import { setOf, wordLists } from '../text/phrases.js';
 
 const SHARED_MAIL = setOf(wordLists('fraud').sharedMail);

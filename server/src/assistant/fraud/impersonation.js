@@ -1,5 +1,5 @@
+import { domainOf } from '@turna/common/addresses';
 import { nameKey } from '@turna/common/turkish';
-import { domainOf } from '../../formats/addresses.js';
 import { setOf, wordLists } from '../text/phrases.js';
 import { remembering } from '../text/words.js';
 import { likenessOf, partyOf, shapeOf, siteOf } from './domains.js';

@@ -1,5 +1,5 @@
 import { domainToASCII } from 'node:url';
-import { domainOf } from '../../formats/addresses.js';
+import { domainOf } from '@turna/common/addresses';
 import { isBulk } from '../../formats/bulkMail.js';
 import { partsOf } from '../text/newText.js';
 import { wordLists } from '../text/phrases.js';

@@ -5,7 +5,7 @@ export const list = {
 
   async run(context) {
     const rows = (await describeOrganisations(context)).map(
-      ({ mailDomain, name, users, fileBytes, storageSpaceId }) => [
+      ({ mailDomain, name, mailboxes: users, fileBytes, storageSpaceId }) => [
         mailDomain,
         { name, users, 'files (MB)': Math.ceil(fileBytes / 2 ** 20), space: storageSpaceId },
       ],

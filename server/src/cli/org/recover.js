@@ -1,6 +1,6 @@
+import { domainOf } from '@turna/common/addresses';
 import { email as address } from '@turna/common/schemas/fields';
 import { validated } from '../../core/errors.js';
-import { domainOf } from '../../formats/addresses.js';
 import { recoverAdministrator } from '../../services/accounts/operatorRecovery.js';
 import { requireOrganisation } from './find.js';
 

@@ -12,16 +12,14 @@ export const noteOutcome = (space, service, failure) =>
 export const listOutcomes = (space) =>
   space.rows('SELECT service, failure, noted_at AS at FROM service_outcomes');
 
-export const findLastArrival = async (space, days) =>
-  (
-    await space.values(
-      `SELECT max((SELECT max(received_at) FROM messages
+export const findLastArrival = (space, days) =>
+  space.value(
+    `SELECT max((SELECT max(received_at) FROM messages
                     WHERE user_id = b.user_id AND origin = 'smtp'
                       AND received_at > now() - make_interval(days => $1)))
          FROM mailboxes b`,
-      [days],
-    )
-  )[0];
+    [days],
+  );
 
 /** The queue is the whole server's. Jobs whose key names another organisation are left out. */
 export const inspectJobs = (space) =>

@@ -1,5 +1,5 @@
-export const countUsers = async (space, userIds) =>
-  (await space.row('SELECT count(*) FROM users WHERE id = ANY($1)', [userIds])).count;
+export const countUsers = (space, userIds) =>
+  space.value('SELECT count(*) FROM users WHERE id = ANY($1)', [userIds]);
 
 /** Newcomers can read the history, but none of it counts as unread. */
 export const insertMembers = (space, channelId, userIds) =>
@@ -29,7 +29,7 @@ export const activeMemberIdsOf = (placeholder) => `
     WHERE channel_id = ${placeholder} AND user_id NOT IN (SELECT id FROM users WHERE disabled))`;
 
 export async function listActiveMemberIds(space, channelId) {
-  const [ids] = await space.values(`SELECT ${activeMemberIdsOf('$1')}`, [channelId]);
+  const ids = await space.value(`SELECT ${activeMemberIdsOf('$1')}`, [channelId]);
   return ids?.split(' ') ?? [];
 }
 

@@ -109,8 +109,8 @@ const listOutwards =
 export const listMessagesBefore = listOutwards('<', 'DESC');
 export const listMessagesAfter = listOutwards('>', 'ASC');
 
-export const readChannelChangeNo = async (space, channelId) =>
-  (await space.row('SELECT change_no FROM channels WHERE id = $1', [channelId])).changeNo;
+export const readChannelChangeNo = (space, channelId) =>
+  space.value('SELECT change_no FROM channels WHERE id = $1', [channelId]);
 
 export const listChatChanges = (space, channelId, { since, limit }) =>
   space.rows(

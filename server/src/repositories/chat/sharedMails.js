@@ -61,10 +61,9 @@ export const findSharedAttachment = (space, userId, attachmentId) =>
     [userId, attachmentId],
   );
 
-export async function findSharedRemoteImage(space, userId, messageId, number) {
-  const [url] = await space.values(
-    `SELECT s.remote_images[$3 + 1] FROM ${READABLE} WHERE s.id = $2`,
-    [userId, messageId, number],
-  );
-  return url;
-}
+export const findSharedRemoteImage = (space, userId, messageId, number) =>
+  space.value(`SELECT s.remote_images[$3 + 1] FROM ${READABLE} WHERE s.id = $2`, [
+    userId,
+    messageId,
+    number,
+  ]);

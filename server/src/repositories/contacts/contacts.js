@@ -4,13 +4,11 @@ const CONTACT = `id, 'external' AS kind, owner_id, name, company, title, notes, 
 /** SQL for the rows of `contacts` that a user may see. `userId` is an SQL expression. */
 const visibleTo = (userId) => `(NOT deleted AND (shared OR owner_id = ${userId}))`;
 
-export const readBookChangeNo = async (space) =>
-  (await space.row('SELECT change_no FROM address_book')).changeNo;
+export const readBookChangeNo = (space) => space.value('SELECT change_no FROM address_book');
 
 /** Every write starts here. The row stays locked until the commit, so writers take turns and a reader skips no change. */
-export const raiseBookChangeNo = async (space) =>
-  (await space.row('UPDATE address_book SET change_no = change_no + 1 RETURNING change_no'))
-    .changeNo;
+export const raiseBookChangeNo = (space) =>
+  space.value('UPDATE address_book SET change_no = change_no + 1 RETURNING change_no');
 
 /** Whoever's it is, and even if deleted. */
 export const findContactStanding = (space, id) =>
@@ -54,14 +52,12 @@ export const pageContacts = (space, userId, { colleagues, terms, after = [], lim
     ],
   );
 
-export const countContactsOf = async (space, ownerId) =>
-  (
-    await space.row(
-      `SELECT count(*) FROM contacts
+export const countContactsOf = (space, ownerId) =>
+  space.value(
+    `SELECT count(*) FROM contacts
         WHERE NOT deleted AND (owner_id = $1 OR (owner_id IS NULL AND $1 IS NULL))`,
-      [ownerId],
-    )
-  ).count;
+    [ownerId],
+  );
 
 /** A contact that exists keeps its owner. Groups that no longer exist are dropped. */
 export const upsertContacts = (space, contacts, { ownerId, changeNo }) =>

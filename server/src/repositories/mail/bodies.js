@@ -6,15 +6,13 @@ export const MESSAGE_BODY = `
             'sizeBytes', a.size_bytes) ORDER BY a.position), '[]')
      FROM attachments a WHERE a.message_id = b.message_id AND a.content_id IS NOT NULL) AS inline_images`;
 
-export const findRemoteImage = async (space, userId, messageId, number) =>
-  (
-    await space.row(
-      `SELECT b.remote_images[$3 + 1] AS url
+export const findRemoteImage = (space, userId, messageId, number) =>
+  space.value(
+    `SELECT b.remote_images[$3 + 1] AS url
          FROM messages m JOIN message_bodies b ON b.message_id = m.id
         WHERE m.user_id = $1 AND m.id = $2`,
-      [userId, messageId, number],
-    )
-  )?.url;
+    [userId, messageId, number],
+  );
 
 /** `{ name, count }` over a whole mailbox, the most frequent first. */
 export const countTrackers = (space, userId) =>

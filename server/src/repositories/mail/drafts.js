@@ -74,13 +74,11 @@ export const reopenMail = (space, userId, messageId, changeNo) =>
   );
 
 /** Resolves to how many bytes the message has grown by. */
-export const markMailSent = async (space, messageId, { changeNo, raw, bodyHtml }) =>
-  (
-    await space.row(
-      `WITH draft AS (DELETE FROM drafts WHERE message_id = $1),
+export const markMailSent = (space, messageId, { changeNo, raw, bodyHtml }) =>
+  space.value(
+    `WITH draft AS (DELETE FROM drafts WHERE message_id = $1),
             body AS (UPDATE message_bodies SET body_html = $5 WHERE message_id = $1)
        UPDATE messages SET state = 'sent', change_no = $2, raw_key = $3, size_bytes = $4
         WHERE id = $1 RETURNING $4 - (SELECT size_bytes FROM messages WHERE id = $1) AS growth`,
-      [messageId, changeNo, raw.storageKey, raw.sizeBytes, bodyHtml],
-    )
-  ).growth;
+    [messageId, changeNo, raw.storageKey, raw.sizeBytes, bodyHtml],
+  );

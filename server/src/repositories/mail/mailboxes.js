@@ -22,28 +22,24 @@ export const listMailboxesBehind = (space, email) =>
   );
 
 /** With a `folderId`, it resolves to nothing unless that folder is the user's. */
-export const readChangeNo = async (space, userId, folderId) =>
-  (
-    await space.values(
-      prepared(`SELECT change_no FROM mailboxes
+export const readChangeNo = (space, userId, folderId) =>
+  space.value(
+    prepared(`SELECT change_no FROM mailboxes
                  WHERE user_id = $1 AND ($2::uuid IS NULL OR $1 = (SELECT user_id FROM folders WHERE id = $2))`),
-      [userId, folderId],
-    )
-  )[0];
+    [userId, folderId],
+  );
 
 /**
  * Every write to a mailbox starts here. The row stays locked until the commit,
  * so changes become visible in the order of their numbers and a reader skips none.
  */
-export const raiseChangeNo = async (space, userId) =>
-  (
-    await space.row(
-      prepared(
-        'UPDATE mailboxes SET change_no = change_no + 1 WHERE user_id = $1 RETURNING change_no',
-      ),
-      [userId],
-    )
-  ).changeNo;
+export const raiseChangeNo = (space, userId) =>
+  space.value(
+    prepared(
+      'UPDATE mailboxes SET change_no = change_no + 1 WHERE user_id = $1 RETURNING change_no',
+    ),
+    [userId],
+  );
 
 /** Takes the same lock, for work that changes nothing that a device keeps. */
 export const lockMailbox = (space, userId) =>

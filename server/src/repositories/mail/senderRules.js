@@ -3,17 +3,15 @@ import { prepared } from '../../core/queries.js';
 export const listRules = (space, userId) =>
   space.rows('SELECT email, rule FROM sender_rules WHERE user_id = $1 ORDER BY email', [userId]);
 
-export const countRules = async (space, userId) =>
-  (await space.row('SELECT count(*) FROM sender_rules WHERE user_id = $1', [userId])).count;
+export const countRules = (space, userId) =>
+  space.value('SELECT count(*) FROM sender_rules WHERE user_id = $1', [userId]);
 
 /** 'blocked', a priority, or nothing. */
-export const findSenderRule = async (space, userId, email) =>
-  (
-    await space.row(prepared('SELECT rule FROM sender_rules WHERE user_id = $1 AND email = $2'), [
-      userId,
-      email,
-    ])
-  )?.rule;
+export const findSenderRule = (space, userId, email) =>
+  space.value(prepared('SELECT rule FROM sender_rules WHERE user_id = $1 AND email = $2'), [
+    userId,
+    email,
+  ]);
 
 export const upsertRule = (space, userId, { email, rule }) =>
   space.run(

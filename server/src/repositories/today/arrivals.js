@@ -10,8 +10,8 @@ const INSERT_ARRIVAL = prepared(`
  * Resolves to whether the mailbox needs a job for it: when no other mail waits, or one has waited
  * too long. The caller holds the mailbox's lock.
  */
-export const insertArrival = async (space, { id, bodyText }) =>
-  (await space.values(INSERT_ARRIVAL, [id, bodyText.length]))[0];
+export const insertArrival = (space, { id, bodyText }) =>
+  space.value(INSERT_ARRIVAL, [id, bodyText.length]);
 
 /** Ids, oldest first, stopping after the one with which the texts pass `textLength`. */
 export const listArrivals = (space, userId, { mails, textLength }) =>

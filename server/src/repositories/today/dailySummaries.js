@@ -54,8 +54,8 @@ export const deleteOldSummaries = (space, days) =>
 export const listTimeZones = (space) =>
   space.rows('SELECT DISTINCT time_zone FROM users WHERE NOT disabled');
 
-export const findTimeZone = async (space, userId) =>
-  (await space.row('SELECT time_zone FROM users WHERE id = $1', [userId]))?.timeZone;
+export const findTimeZone = (space, userId) =>
+  space.value('SELECT time_zone FROM users WHERE id = $1', [userId]);
 
 /** Marks as pending the summaries in a zone that nobody has asked for since `morning`, and lists their users. */
 export const claimMorningSummaries = (space, { timeZone, date, morning }) =>
@@ -96,10 +96,8 @@ export const listMailHeadings = (space, userId, ids) =>
     [userId, ids],
   );
 
-export const countMailSince = async (space, { userId, builtAt, sourceMessageIds }) =>
-  (
-    await space.row(
-      `SELECT count(*) FROM messages m WHERE ${IN_INBOX} AND m.received_at > $2 AND m.id <> ALL($3)`,
-      [userId, builtAt, sourceMessageIds],
-    )
-  ).count;
+export const countMailSince = (space, { userId, builtAt, sourceMessageIds }) =>
+  space.value(
+    `SELECT count(*) FROM messages m WHERE ${IN_INBOX} AND m.received_at > $2 AND m.id <> ALL($3)`,
+    [userId, builtAt, sourceMessageIds],
+  );

@@ -1,5 +1,5 @@
+import { domainOf } from '@turna/common/addresses';
 import { SetupError } from '../../core/errors.js';
-import { domainOf } from '../../formats/addresses.js';
 import { insertAuditEntry } from '../../repositories/accounts/audit.js';
 import { clearAdministrator, sendCodesTo } from '../../repositories/accounts/operatorRecovery.js';
 import { issueActivation } from './activation.js';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { domainOf } from '@turna/common/addresses';
 import { conflict } from '../../core/errors.js';
 import { migrateRegistry, migrateSpace } from '../../core/migrations.js';
 import {
@@ -7,9 +8,8 @@ import {
   insertOrganisation,
   listOrganisations,
 } from '../../repositories/accounts/organisations.js';
-import { readSpaceSize } from '../../repositories/exports.js';
+import { measureSpace } from '../../repositories/admin/usage.js';
 import { addServerJob, deleteJobsOf } from '../../repositories/jobs.js';
-import { domainOf } from '../../formats/addresses.js';
 import { addUser } from './users.js';
 
 const SECOND_PASS_MS = 60 * 60_000;
@@ -58,7 +58,7 @@ export async function createOrganisation(context, { name, domain }, administrato
 export async function describeOrganisations({ db }) {
   const described = [];
   for (const organisation of await listOrganisations(db.registry))
-    described.push({ ...organisation, ...(await db.inSpace(organisation.id, readSpaceSize)) });
+    described.push({ ...organisation, ...(await db.readSpace(organisation.id, measureSpace)) });
   return described;
 }
 

@@ -19,7 +19,7 @@ export async function profileOf(space, userId) {
 }
 
 export const readProfile = ({ db }, actor) =>
-  db.inSpace(actor.orgId, (space) => profileOf(space, actor.userId));
+  db.readSpace(actor.orgId, (space) => profileOf(space, actor.userId));
 
 export const changeProfile = ({ db }, actor, changes) =>
   db.inSpace(actor.orgId, async (space) => {

@@ -31,7 +31,7 @@ async function withPassword({ db, rateLimits }, actor, { currentPassword, action
 }
 
 export const readSecurity = (context, actor) =>
-  context.db.inSpace(actor.orgId, async (space) => {
+  context.db.readSpace(actor.orgId, async (space) => {
     const account = await findAccountByEmail(space, actor.email);
     const sessions = await listOpenSessions(space, actor.userId);
     return {

@@ -65,7 +65,7 @@ export function requireAdministrator(actor) {
 
 /** Of these sessions, those that no longer hold, each with its reason in `ended`. */
 export const findEndedSessions = async ({ db }, orgId, sessionIds) =>
-  (await db.inSpace(orgId, (space) => listSessionsById(space, sessionIds))).filter(
+  (await db.readSpace(orgId, (space) => listSessionsById(space, sessionIds))).filter(
     (session) => session.ended,
   );
 

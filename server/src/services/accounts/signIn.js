@@ -23,7 +23,7 @@ export async function signIn(context, { email, password }, clientAddress) {
   const organisation = await organisationOf(context, email);
   const account =
     organisation &&
-    (await db.inSpace(organisation.id, (space) => findAccountByEmail(space, email)));
+    (await db.readSpace(organisation.id, (space) => findAccountByEmail(space, email)));
   if (!(await passwordMatches(password, account?.passwordHash))) {
     throw new Refusal(401, 'wrongCredentials', 'Hatalı e-posta veya şifre');
   }

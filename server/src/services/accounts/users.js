@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { domainOf } from '@turna/common/addresses';
 import { DEFAULT_TIME_ZONE } from '@turna/common/days';
 import { conflict, idTaken, invalid } from '../../core/errors.js';
-import { domainOf } from '../../formats/addresses.js';
 import { insertAuditEntry } from '../../repositories/accounts/audit.js';
 import { insertCredentials } from '../../repositories/accounts/credentials.js';
 import {

@@ -23,7 +23,7 @@ export async function auditAndTell({ settings }, space, actor, { action, user, d
 
 export async function readAuditLog({ db }, actor, { limit, cursor, ...filter }) {
   const before = readCursor(cursor, z.int());
-  const entries = await db.inSpace(actor.orgId, (space) =>
+  const entries = await db.readSpace(actor.orgId, (space) =>
     listAuditEntries(space, { ...filter, before, limit: limit + 1 }),
   );
   return toPage(entries, limit, ({ id }) => id);

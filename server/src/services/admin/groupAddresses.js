@@ -15,7 +15,7 @@ import { claimAddress } from './mailboxes.js';
 const NO_ADDRESS = { memberIds: [] };
 
 export const readGroupAddresses = async ({ db }, actor) =>
-  wholeList(await db.inSpace(actor.orgId, listGroupAddresses));
+  wholeList(await db.readSpace(actor.orgId, listGroupAddresses));
 
 async function takeDown(space, id) {
   const address = await findGroupAddress(space, id);

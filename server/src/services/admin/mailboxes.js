@@ -1,7 +1,7 @@
+import { domainOf } from '@turna/common/addresses';
 import { formatSize } from '@turna/common/format';
 import { invalid } from '../../core/errors.js';
 import { wholeList } from '../../core/paging.js';
-import { domainOf } from '../../formats/addresses.js';
 import { replaceAliases } from '../../repositories/admin/addresses.js';
 import {
   findMailbox,
@@ -17,7 +17,7 @@ import { withUser } from './users.js';
 const LEAVER_ACTIONS = { kept: 'mailKept', redirected: 'mailRedirected', refused: 'mailRefused' };
 
 export const readMailboxes = async ({ db }, actor) =>
-  wholeList(await db.inSpace(actor.orgId, listMailboxes));
+  wholeList(await db.readSpace(actor.orgId, listMailboxes));
 
 /** Refuses an address that is taken or outside the organisation's domain. */
 export async function claimAddress(space, email, { field, ...holder }) {

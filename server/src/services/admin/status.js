@@ -105,7 +105,7 @@ async function gatherFacts(space) {
 
 /** Nothing is called working without evidence: a try made now, or its last real use. */
 export async function readStatus(context, actor) {
-  const facts = await context.db.inSpace(actor.orgId, gatherFacts);
+  const facts = await context.db.readSpace(actor.orgId, gatherFacts);
   const verdicts = Object.entries(checks).map(async ([service, check]) => ({
     service,
     ...(await check(context, facts)),

@@ -66,7 +66,7 @@ async function groupIdFor(space, name) {
 
 /** Adds a file's new, sound rows in one transaction. Users who exist are left as they are. */
 export async function importUsers(context, actor, bytes, { preview, mailLinks }) {
-  const { people, unreadable } = await context.mailParser.readUserFile(bytes);
+  const { people, unreadable } = await context.parsers.readUserFile(bytes);
   if (unreadable) throw invalid('file', unreadable);
 
   return context.db.inSpace(actor.orgId, async (space) => {
@@ -91,7 +91,7 @@ export async function importUsers(context, actor, bytes, { preview, mailLinks })
 }
 
 export async function exportUsers({ db }, actor, { format }) {
-  const users = await db.inSpace(actor.orgId, async (space) => {
+  const users = await db.readSpace(actor.orgId, async (space) => {
     const names = new Map((await listGroups(space)).map(({ id, name }) => [id, name]));
     return (await listManagedUsers(space)).map((user) => ({
       ...user,

@@ -31,7 +31,7 @@ export async function requireAnAdministrator(space) {
 }
 
 export const readUsers = async ({ db }, actor) =>
-  wholeList(await db.inSpace(actor.orgId, listManagedUsers));
+  wholeList(await db.readSpace(actor.orgId, listManagedUsers));
 
 async function followUp(context, space, actor, { before, user }) {
   const changed = (field) => String(before[field]) !== String(user[field]);

@@ -68,7 +68,7 @@ function firstFreeTimes(hours, busy, length) {
 
 /** When the asker and these colleagues are busy on `day`, and the first times from then on that suit all. */
 export const readAvailability = ({ db }, actor, { userIds, day, minutes, eventId }) =>
-  db.inSpace(actor.orgId, async (space) => {
+  db.readSpace(actor.orgId, async (space) => {
     const everyone = [...new Set([actor.userId, ...userIds])];
     const searched = rangeOfDays(day, SEARCHED_DAYS, actor.timeZone);
     const entries = await listEventsOf(space, everyone, searched);

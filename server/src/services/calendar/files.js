@@ -58,7 +58,7 @@ export async function addCalendar({ db }, actor, calendar) {
 }
 
 export async function importCalendar(context, actor, bytes) {
-  const calendar = await context.mailParser.readCalendar({ bytes, homeZone: actor.timeZone });
+  const calendar = await context.parsers.readCalendar({ bytes, homeZone: actor.timeZone });
   if (!calendar)
     throw invalid(
       'file',
@@ -76,6 +76,6 @@ export async function calendarFileOf(space, userId) {
 }
 
 export async function exportCalendar({ db }, actor) {
-  const text = await db.inSpace(actor.orgId, (space) => calendarFileOf(space, actor.userId));
+  const text = await db.readSpace(actor.orgId, (space) => calendarFileOf(space, actor.userId));
   return asDownload(text, { fileName: 'takvim.ics', mimeType: 'text/calendar; charset=utf-8' });
 }

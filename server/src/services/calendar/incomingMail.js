@@ -31,10 +31,10 @@ export async function queueCalendarMail(space, message) {
   if (hasCalendar && message.origin !== 'import') await queue(space, message);
 }
 
-async function calendarOf({ gateways, mailParser }, mail, homeZone) {
+async function calendarOf({ gateways, parsers }, mail, homeZone) {
   if (mail.sizeBytes > calendarLimits.invitationBytes) return undefined;
   const bytes = await buffer(await gateways.files.read(mail.storageKey));
-  return mailParser.readCalendar({ bytes, homeZone }, READ_TIMEOUT_MS);
+  return parsers.readCalendar({ bytes, homeZone }, READ_TIMEOUT_MS);
 }
 
 async function applyOne(context, orgId, owner, mail) {

@@ -43,7 +43,7 @@ async function pageOfEvents(space, actor, range, { limit, cursor }) {
 }
 
 export const listEvents = ({ db }, actor, { from, to, ...page }) =>
-  db.inSpace(actor.orgId, (space) =>
+  db.readSpace(actor.orgId, (space) =>
     pageOfEvents(space, actor, rangeOf(from, to, actor.timeZone), page),
   );
 
@@ -64,7 +64,7 @@ export async function findEvent(space, actor, eventId, occurrence) {
 }
 
 export async function readEvent({ db }, actor, eventId, { occurrence }) {
-  const event = await db.inSpace(actor.orgId, (space) =>
+  const event = await db.readSpace(actor.orgId, (space) =>
     findEvent(space, actor, eventId, occurrence),
   );
   if (!event) throw noSuchEvent();
@@ -72,4 +72,4 @@ export async function readEvent({ db }, actor, eventId, { occurrence }) {
 }
 
 export const readHolidays = async ({ db }, actor, bounds) =>
-  wholeList(await db.inSpace(actor.orgId, (space) => listHolidays(space, bounds)));
+  wholeList(await db.readSpace(actor.orgId, (space) => listHolidays(space, bounds)));

@@ -22,7 +22,7 @@ function matchesIn(series, matches, ahead) {
 }
 
 export async function searchEvents({ db }, actor, { q }) {
-  const candidates = await db.inSpace(actor.orgId, (space) =>
+  const candidates = await db.readSpace(actor.orgId, (space) =>
     listMatchingEvents(space, actor.userId, eventTerms(q), listLimits.largestPage),
   );
   const now = Date.now();
@@ -35,7 +35,7 @@ export async function searchEvents({ db }, actor, { q }) {
 }
 
 export async function findInvitations({ db }, actor) {
-  const unanswered = await db.inSpace(actor.orgId, (space) =>
+  const unanswered = await db.readSpace(actor.orgId, (space) =>
     listUnansweredEvents(space, actor.userId, listLimits.usualPage),
   );
   const ahead = yearFrom(Date.now(), actor.timeZone);

@@ -53,10 +53,10 @@ function idOfNew({ id = randomUUID(), type, memberIds }) {
 }
 
 export const listChannels = ({ db }, actor) =>
-  db.inSpace(actor.orgId, async (space) => wholeList(await channelsOf(space, actor)));
+  db.readSpace(actor.orgId, async (space) => wholeList(await channelsOf(space, actor)));
 
 export const readChannel = ({ db }, actor, channelId) =>
-  db.inSpace(actor.orgId, async (space) => {
+  db.readSpace(actor.orgId, async (space) => {
     await requireChannel(space, actor, channelId);
     return channelOf(space, actor, channelId);
   });

@@ -19,7 +19,9 @@ const recent = new LRUCache({
 });
 
 export async function readThumbnail({ db, gateways }, actor, fileId) {
-  const file = await db.inSpace(actor.orgId, (space) => findChatFile(space, actor.userId, fileId));
+  const file = await db.readSpace(actor.orgId, (space) =>
+    findChatFile(space, actor.userId, fileId),
+  );
   const bytes =
     file &&
     hasThumbnail(file) &&

@@ -10,8 +10,8 @@ import { planImport } from './importPlan.js';
 import { internalContacts, requireContact } from './reading.js';
 
 /** Takes in the bytes of a vCard or CSV file. */
-export async function importContacts({ db, mailParser }, actor, { bytes, shared }) {
-  const { unreadable, contacts, ...leftOut } = await mailParser.readContactFile(bytes);
+export async function importContacts({ db, parsers }, actor, { bytes, shared }) {
+  const { unreadable, contacts, ...leftOut } = await parsers.readContactFile(bytes);
   if (unreadable) throw invalid('file', unreadable);
 
   // A private import must not add its numbers and notes to a contact that colleagues see.
@@ -40,7 +40,7 @@ export async function importContacts({ db, mailParser }, actor, { bytes, shared 
 
 /** One contact as a vCard download or, without an id, every external contact that the actor sees. */
 export const exportContacts = ({ db }, actor, contactId) =>
-  db.inSpace(actor.orgId, async (space) => {
+  db.readSpace(actor.orgId, async (space) => {
     const names = new Map((await listGroups(space)).map(({ id, name }) => [id, name]));
     const contacts = contactId
       ? [await requireContact(space, actor, contactId)]

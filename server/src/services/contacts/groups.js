@@ -14,7 +14,7 @@ import { audit } from '../admin/audit.js';
 import { hint } from '../hints.js';
 
 export const readGroups = async ({ db }, actor) =>
-  wholeList(await db.inSpace(actor.orgId, listGroups));
+  wholeList(await db.readSpace(actor.orgId, listGroups));
 
 /** For administrators: adds or renames a group. `colleagueIds`, if given, replace its colleagues. */
 export const saveGroup = ({ db }, actor, { id = randomUUID(), name, colleagueIds }) =>

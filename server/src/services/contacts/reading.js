@@ -36,10 +36,10 @@ export async function requireContact(space, { orgId, userId }, contactId) {
 }
 
 export const readContact = ({ db }, actor, contactId) =>
-  db.inSpace(actor.orgId, (space) => requireContact(space, actor, contactId));
+  db.readSpace(actor.orgId, (space) => requireContact(space, actor, contactId));
 
 export const listContacts = ({ db }, { orgId, userId }, { kind, q = '', limit, cursor }) =>
-  db.inSpace(orgId, async (space) => {
+  db.readSpace(orgId, async (space) => {
     const rows = await pageContacts(space, userId, {
       colleagues: kind === 'external' ? [] : searchContacts(await internalContacts(space), q),
       terms: kind === 'internal' ? null : searchTermsOf(q),
@@ -50,7 +50,7 @@ export const listContacts = ({ db }, { orgId, userId }, { kind, q = '', limit, c
   });
 
 export const readContactChanges = ({ db }, { orgId, userId }, { since }) =>
-  db.inSpace(orgId, async (space) => {
+  db.readSpace(orgId, async (space) => {
     const changeNo = await readBookChangeNo(space);
     // A device is ahead of the server after a backup has been restored.
     const whole = since === 0 || since > changeNo;

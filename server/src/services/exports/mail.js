@@ -22,8 +22,8 @@ const bccHeader = ({ bcc, origin, rawKey }) =>
     ? ''
     : `Bcc: ${bcc.map(({ email }) => email).join(',\r\n ')}\r\n`;
 
-async function* mboxOf({ gateways }, inSpace, folderId) {
-  const messages = everyRow(inSpace, (space, page) => listMailToExport(space, folderId, page));
+async function* mboxOf({ gateways }, readSpace, folderId) {
+  const messages = everyRow(readSpace, (space, page) => listMailToExport(space, folderId, page));
   for await (const message of messages) {
     const parts = [Buffer.from(bccHeader(message)), await bytesOf(gateways.files, message)];
     yield writeMboxEntry({ ...message, raw: Buffer.concat(parts) });
@@ -31,13 +31,13 @@ async function* mboxOf({ gateways }, inSpace, folderId) {
 }
 
 /** `{ fileName, content }` for each of the user's folders. */
-export async function* mboxFilesOf(context, inSpace, userId) {
+export async function* mboxFilesOf(context, readSpace, userId) {
   const taken = new Set();
-  for (const { id, name } of await inSpace((space) => listFoldersWithCounts(space, userId))) {
+  for (const { id, name } of await readSpace((space) => listFoldersWithCounts(space, userId))) {
     const { fileName: safe } = describeFile(name);
     // "A/B" and "A_B" would otherwise share a file.
     const unique = taken.has(fold(safe)) ? `${safe} ${id}` : safe;
     taken.add(fold(safe));
-    yield { fileName: `${unique}.mbox`, content: mboxOf(context, inSpace, id) };
+    yield { fileName: `${unique}.mbox`, content: mboxOf(context, readSpace, id) };
   }
 }

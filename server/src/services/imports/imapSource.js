@@ -1,5 +1,6 @@
 import { addAbortListener } from 'node:events';
-import { listBookmarks, setImportTotal } from '../../repositories/imports.js';
+import { setImportTotal } from '../../repositories/imports/imports.js';
+import { listBookmarks } from '../../repositories/imports/seen.js';
 import { folderFor, placeOf } from './folders.js';
 
 const KIND_OF_USE = {

@@ -7,7 +7,7 @@ import {
   listImportsOf,
   listLatestImports,
   lockImport,
-} from '../../repositories/imports.js';
+} from '../../repositories/imports/imports.js';
 import { audit } from '../admin/audit.js';
 import { importCalendar } from '../calendar/files.js';
 import { inPlainWords } from './failures.js';
@@ -78,7 +78,7 @@ export const listImports = (context, actor, userId) =>
   );
 
 export const listLatest = async ({ db }, actor) =>
-  wholeList(await db.inSpace(actor.orgId, listLatestImports));
+  wholeList(await db.readSpace(actor.orgId, listLatestImports));
 
 export async function importCalendarFor(context, actor, userId, bytes) {
   const owner = await forOwner(context, actor, userId);

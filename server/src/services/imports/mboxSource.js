@@ -1,7 +1,7 @@
 import { importLimits, mailLimits } from '@turna/common/limits';
 import { readMarks } from '../../formats/mbox/marks.js';
 import { readMbox } from '../../formats/mbox/read.js';
-import { listPartKeys } from '../../repositories/imports.js';
+import { listPartKeys } from '../../repositories/imports/parts.js';
 import { placeOf, placeOfLabels } from './folders.js';
 
 async function* bytesFrom(files, partKeys, offset) {

@@ -4,10 +4,10 @@ import { conflict, invalid } from '../../core/errors.js';
 import { startsLikeMbox } from '../../formats/mbox/read.js';
 import {
   addUploadedBytes,
-  insertPart,
   listStaleUploads,
   markImportRunning,
-} from '../../repositories/imports.js';
+} from '../../repositories/imports/imports.js';
+import { insertPart } from '../../repositories/imports/parts.js';
 import { releaseFiles, withNewFiles } from '../storedFiles.js';
 import { requireImport } from './imports.js';
 import { endImport, queueTurn } from './turns.js';

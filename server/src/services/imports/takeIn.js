@@ -2,13 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { isBin } from '@turna/common/folders';
 import { importLimits } from '@turna/common/limits';
 import { Refusal } from '../../core/errors.js';
-import {
-  advanceImport,
-  inspectMailbox,
-  noteSkippedMail,
-  rememberMail,
-  upsertBookmark,
-} from '../../repositories/imports.js';
+import { advanceImport, noteSkippedMail } from '../../repositories/imports/imports.js';
+import { inspectMailbox, rememberMail, upsertBookmark } from '../../repositories/imports/seen.js';
 import { upsertDraft } from '../../repositories/mail/drafts.js';
 import { withMailFiles } from '../mail/delivery.js';
 import { storeMessage } from '../mail/store.js';
@@ -75,7 +70,7 @@ export async function takeIn(context, turn, found) {
   const { raw, tooLarge } = found;
   if (tooLarge || !raw?.length) return inTurn((space) => skip(space, job, found));
 
-  const parsed = await context.mailParser.parse(raw);
+  const parsed = await context.parsers.readMail(raw);
   async function conclude(space, outcome) {
     await rememberMail(space, owner.id, parsed.fingerprint);
     await pass(space, job, found, outcome);

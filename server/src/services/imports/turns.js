@@ -3,12 +3,12 @@ import { toRefusal } from '../../core/errors.js';
 import { findAddressee } from '../../repositories/accounts/users.js';
 import {
   beginTurn,
-  deleteParts,
   lockImport,
   lockTurn,
   markImportEnded,
   setImportFailure,
-} from '../../repositories/imports.js';
+} from '../../repositories/imports/imports.js';
+import { deleteParts } from '../../repositories/imports/parts.js';
 import { addJob } from '../../repositories/jobs.js';
 import { releaseFiles } from '../storedFiles.js';
 import { inPlainWords, mayPass } from './failures.js';

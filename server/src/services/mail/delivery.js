@@ -70,7 +70,7 @@ export async function deliverMail(
   context,
   { raw, recipients, returnPath, origin, receivedAt = new Date() },
 ) {
-  const parsed = await context.mailParser.parse(raw);
+  const parsed = await context.parsers.readMail(raw);
   const authentication =
     origin === 'smtp'
       ? gatewayVerdict(parsed.authenticationResults, context.settings.MAIL_GATEWAY_ID)

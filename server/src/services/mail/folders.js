@@ -31,7 +31,7 @@ export async function requireFolder(space, userId, folderId) {
 }
 
 export async function listFolders({ db }, actor) {
-  const folders = await db.inSpace(actor.orgId, (space) =>
+  const folders = await db.readSpace(actor.orgId, (space) =>
     listFoldersWithCounts(space, actor.userId),
   );
   return wholeList(folders.sort(inShownOrder));

@@ -23,7 +23,7 @@ export async function searchMessages({ db }, actor, { q, limit, cursor, ...filte
     textLength: SNIPPET_REACH,
   };
 
-  return db.inSpace(actor.orgId, async (space) => {
+  return db.readSpace(actor.orgId, async (space) => {
     if (filters.folderId) await requireFolder(space, actor.userId, filters.folderId);
     const matches = await findMatches(space, actor.userId, search);
     const { items, nextCursor } = toPage(matches, limit, (row) => [row.receivedAt, row.id]);

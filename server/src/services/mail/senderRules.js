@@ -25,7 +25,7 @@ export async function placementOf(space, userId, mail) {
 }
 
 export const listSenderRules = async ({ db }, actor) =>
-  wholeList(await db.inSpace(actor.orgId, (space) => listRules(space, actor.userId)));
+  wholeList(await db.readSpace(actor.orgId, (space) => listRules(space, actor.userId)));
 
 /** A null `rule` takes the sender's rule away. Mail that has already come stays as it is. */
 export const setSenderRule = ({ db }, actor, { email, rule }) =>

@@ -1,6 +1,6 @@
+import { domainOf } from '@turna/common/addresses';
 import { createAssistant } from '../../assistant/assistant.js';
 import { chooseEngine } from '../../assistant/chooseEngine.js';
-import { domainOf } from '../../formats/addresses.js';
 import { createModelServer } from '../../gateways/modelServer.js';
 
 const failed = ({ message }) => ({ priority: 'other', summary: null, todos: [], error: message });

@@ -14,11 +14,10 @@ import { handToColleagues, handToRelay } from './handOver.js';
 // Three tries in ten minutes.
 const MINUTES_AFTER_TRY = [2, 8];
 
-async function bytesOf({ gateways, mailParser }, { id, from, createdAt, content }) {
+async function bytesOf({ gateways, parsers }, { id, from, createdAt, content }) {
   const { internetId, automatic, attachments = [], ...fields } = content;
   const contentIds = attachments.flatMap((file) => file.contentId ?? []);
-  const html =
-    fields.html && (await mailParser.cleanOutgoingHtml({ html: fields.html, contentIds }));
+  const html = fields.html && (await parsers.cleanOutgoingHtml({ html: fields.html, contentIds }));
   const files = [];
   for (const file of attachments)
     files.push({ ...file, content: await buffer(await gateways.files.read(file.storageKey)) });

@@ -45,7 +45,7 @@ async function returnToDrafts(space, outgoing, id) {
 
 async function fileAsSent(context, organisation, outgoing) {
   const { id, userId, messageId, content, raw, undelivered } = outgoing;
-  const bodyHtml = content.html ? (await context.mailParser.parse(raw)).bodyHtml : '';
+  const bodyHtml = content.html ? (await context.parsers.readMail(raw)).bodyHtml : '';
   await withNewFiles(context, organisation, [raw], async (space, [file]) => {
     const changeNo = await beginMailboxChange(space, userId);
     if (!(await deleteOutgoing(space, id))) throw new Error('The mail was deleted meanwhile');

@@ -32,7 +32,7 @@ const unlessSent = ({ db }, { orgId, userId }, id, write) =>
   });
 
 export async function readDraft({ db }, { orgId, userId }, id) {
-  const draft = await db.inSpace(orgId, (space) => shownDraft(space, userId, id));
+  const draft = await db.readSpace(orgId, (space) => shownDraft(space, userId, id));
   if (!draft) throw noSuchDraft();
   return draft;
 }

@@ -54,7 +54,7 @@ export async function answerIfAway(space, userId, mail, setting) {
 }
 
 export const readOutOfOffice = async ({ db }, { orgId, userId }) =>
-  (await db.inSpace(orgId, (space) => findOutOfOffice(space, userId))) ?? NEVER_SET;
+  (await db.readSpace(orgId, (space) => findOutOfOffice(space, userId))) ?? NEVER_SET;
 
 export const setOutOfOffice = ({ db }, { orgId, userId }, setting) =>
   db.inSpace(orgId, async (space) => {

@@ -48,7 +48,7 @@ function pageOf(space, scope, { limit, cursor, before, after, around }) {
 
 // The counter is read before the rows: a change in between is then listed again later, never missed.
 export const readHistory = ({ db }, actor, channelId, { parentId, ...query }) =>
-  db.inSpace(actor.orgId, async (space) => {
+  db.readSpace(actor.orgId, async (space) => {
     const { changeNo } = await requireChannel(space, actor, channelId);
     const parent = parentId ? await requireMessageIn(space, channelId, parentId) : null;
     const page = await pageOf(space, { channelId, parentId }, query);
@@ -56,7 +56,7 @@ export const readHistory = ({ db }, actor, channelId, { parentId, ...query }) =>
   });
 
 export const readChatChanges = ({ db }, actor, channelId, { since }) =>
-  db.inSpace(actor.orgId, async (space) => {
+  db.readSpace(actor.orgId, async (space) => {
     const { changeNo } = await requireChannel(space, actor, channelId);
     const rows = await listChatChanges(space, channelId, { since, limit: MOST_CHANGES + 1 });
     const reload = rows.length > MOST_CHANGES || since > changeNo;
@@ -68,20 +68,22 @@ export async function searchChat({ db }, actor, { q, limit, cursor }) {
   const tsquery = tsqueryOf(q);
   if (!tsquery) return wholeList([]);
   const before = readCursor(cursor, searchPosition);
-  const rows = await db.inSpace(actor.orgId, (space) =>
+  const rows = await db.readSpace(actor.orgId, (space) =>
     searchChatMessages(space, actor.userId, { tsquery, before, limit: limit + 1 }),
   );
   return toPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
 export async function readChatFile({ db, gateways }, actor, fileId) {
-  const file = await db.inSpace(actor.orgId, (space) => findChatFile(space, actor.userId, fileId));
+  const file = await db.readSpace(actor.orgId, (space) =>
+    findChatFile(space, actor.userId, fileId),
+  );
   if (!file) throw notFound('Dosya bulunamadı');
   return { ...file, content: await gateways.files.read(file.storageKey) };
 }
 
 export async function readSharedMail({ db }, actor, messageId) {
-  const mail = await db.inSpace(actor.orgId, (space) =>
+  const mail = await db.readSpace(actor.orgId, (space) =>
     findSharedMail(space, actor.userId, messageId),
   );
   if (!mail) throw notFound('Paylaşılan e-posta bulunamadı');
@@ -89,6 +91,6 @@ export async function readSharedMail({ db }, actor, messageId) {
 }
 
 export const readMentions = ({ db }, actor) =>
-  db.inSpace(actor.orgId, async (space) =>
+  db.readSpace(actor.orgId, async (space) =>
     wholeList(await listUnreadMentions(space, actor.userId, listLimits.usualPage)),
   );

@@ -33,13 +33,11 @@ export const listStaleUploads = (space, hours) =>
     [hours],
   );
 
-export const addUploadedBytes = async (space, id, bytes) =>
-  (
-    await space.row('UPDATE imports SET passed = passed + $2 WHERE id = $1 RETURNING passed', [
-      id,
-      bytes,
-    ])
-  ).passed;
+export const addUploadedBytes = (space, id, bytes) =>
+  space.value('UPDATE imports SET passed = passed + $2 WHERE id = $1 RETURNING passed', [
+    id,
+    bytes,
+  ]);
 
 export const markImportRunning = (space, id) =>
   space.run(`UPDATE imports SET state = 'running', passed = 0 WHERE id = $1`, [id]);
@@ -91,48 +89,3 @@ export const markImportEnded = (space, id, { state, failure }) =>
       WHERE id = $1 AND ${UNDER_WAY}`,
     [id, state, failure],
   );
-
-/** Resolves to 0 when that part has come before. */
-export const insertPart = (space, importId, { number, storageKey }) =>
-  space.run('INSERT INTO import_parts VALUES ($1, $2, $3) ON CONFLICT DO NOTHING', [
-    importId,
-    number,
-    storageKey,
-  ]);
-
-export const listPartKeys = (space, importId) =>
-  space.values('SELECT storage_key FROM import_parts WHERE import_id = $1 ORDER BY number', [
-    importId,
-  ]);
-
-export const deleteParts = (space, importId) =>
-  space.values('DELETE FROM import_parts WHERE import_id = $1 RETURNING storage_key', [importId]);
-
-export const listBookmarks = (space, userId, account) =>
-  space.rows(
-    'SELECT path, uid_validity, last_uid FROM imported_folders WHERE user_id = $1 AND account = $2',
-    [userId, account],
-  );
-
-export const upsertBookmark = (space, userId, { account, path, uidValidity, lastUid }) =>
-  space.run(
-    `INSERT INTO imported_folders VALUES ($1, $2, $3, $4, $5)
-     ON CONFLICT (user_id, account, path) DO UPDATE SET uid_validity = $4, last_uid = $5`,
-    [userId, account, path, uidValidity, lastUid],
-  );
-
-/** Whether the mailbox is `full`, and whether it holds this mail or was given it before (`known`). */
-export const inspectMailbox = (space, userId, fingerprint) =>
-  space.row(
-    `SELECT used_bytes >= quota_bytes AS full,
-            EXISTS (SELECT FROM imported_mails WHERE user_id = $1 AND fingerprint = $2) OR
-            EXISTS (SELECT FROM messages WHERE user_id = $1 AND fingerprint = $2) AS known
-       FROM mailboxes WHERE user_id = $1`,
-    [userId, fingerprint],
-  );
-
-export const rememberMail = (space, userId, fingerprint) =>
-  space.run('INSERT INTO imported_mails VALUES ($1, $2) ON CONFLICT DO NOTHING', [
-    userId,
-    fingerprint,
-  ]);

@@ -1,1 +1,0 @@
-export const domainOf = (email) => email.slice(email.lastIndexOf('@') + 1);
