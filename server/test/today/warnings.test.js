@@ -77,6 +77,25 @@ test('a Reply-To at a look-alike domain is named, and a bulk header brings no pa
   expect(JSON.stringify((await settledToday(user)).todos)).not.toMatch(/öde/);
 });
 
+test('opening a mail that is stuck in a backlog does not take it past its screening', async () => {
+  const user = await company.addUser('Onur Güneş');
+  const { id } = await receive(turna, user, REQUEST);
+  await company.sql(
+    `WITH stuck AS (UPDATE messages SET ai_status = 'pending', received_at = now() - interval '1 hour' WHERE id = $1)
+     INSERT INTO arrivals (message_id, user_id, text_length) VALUES ($1, $2, 0)`,
+    [id, user.id],
+  );
+  const open = async () => (await user.get(`/messages/${id}`)).aiStatus;
+  await open();
+  expect(
+    await company.sql('SELECT FROM graphile_worker.jobs WHERE key LIKE $1', [`%${id}`]),
+  ).toEqual([]);
+  expect(await open()).toBe('pending');
+
+  await company.sql('DELETE FROM arrivals');
+  await expect.poll(open).toBe('done');
+});
+
 test("the gateway's verdict marks forged mail", async () => {
   const user = await company.addUser('Mert Kaya');
   const judged = async (from, verdict) =>

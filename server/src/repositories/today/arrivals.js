@@ -24,5 +24,8 @@ export const listArrivals = (space, userId, { mails, textLength }) =>
     [userId, mails, textLength],
   );
 
+export const awaitsScreening = (space, messageId) =>
+  space.value('SELECT EXISTS (SELECT FROM arrivals WHERE message_id = $1)', [messageId]);
+
 export const deleteArrivals = (space, messageIds) =>
   space.run('DELETE FROM arrivals WHERE message_id = ANY($1)', [messageIds]);

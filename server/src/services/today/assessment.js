@@ -4,6 +4,7 @@ import { shorten } from '@turna/common/text';
 import { ServerStopping } from '../../core/errors.js';
 import { noteOutcome } from '../../repositories/admin/status.js';
 import { addJob } from '../../repositories/jobs.js';
+import { awaitsScreening } from '../../repositories/today/arrivals.js';
 import {
   listMailForAssistant,
   markAssessmentPending,
@@ -27,7 +28,9 @@ export async function assessAgain(space, { id, userId }) {
 export async function hurryAssessment(space, message) {
   const { id, aiStatus, receivedAt } = message;
   if (aiStatus === 'failed') await assessAgain(space, message);
-  if (aiStatus === 'pending' && Date.now() - receivedAt > BACKLOG_MS) {
+  const isStuck = aiStatus === 'pending' && Date.now() - receivedAt > BACKLOG_MS;
+  // Assessed before its screening, a fraud would get its pay to-do.
+  if (isStuck && !(await awaitsScreening(space, id))) {
     await addJob(space, 'assessMessages', { messageIds: [id] }, { key: id, turn: 'first' });
   }
 }
