@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import { featuresOf, WEIGHTS_FILE } from '@turna/server/assistant/builtIn/priority/classifier';
 import { partsOf } from '@turna/server/assistant/text/newText';
-import { domainOf } from '@turna/server/formats/addresses';
+import { domainOf } from '@turna/common/addresses';
 import { trainingMail, trainingSnippets } from './labelledMail.js';
 
 const FEWEST_MAILS = 2;
