@@ -4,7 +4,8 @@ import { z } from 'zod';
 
 const FOLDER = new URL('../../common/src/schemas/', import.meta.url);
 
-// A schema is known by the name under which common/ exports it. Plain fields are written out.
+// A schema is known by the name under which common/ exports it, or by its own `id`.
+// Plain fields are written out.
 for (const file of readdirSync(FOLDER)) {
   for (const [name, schema] of Object.entries(await import(new URL(file, FOLDER).href))) {
     if (['object', 'union', 'enum'].includes(schema.type))

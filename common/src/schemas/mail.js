@@ -18,14 +18,16 @@ export const folder = z.object({
   unreadByPriority: z.record(priority, z.int()),
 });
 
-const attachment = z.object({
-  id,
-  messageId: id,
-  fileName: z.string(),
-  mimeType: z.string(),
-  sizeBytes: z.int(),
-  storageKey: z.string(),
-});
+const attachment = z
+  .object({
+    id,
+    messageId: id,
+    fileName: z.string(),
+    mimeType: z.string(),
+    sizeBytes: z.int(),
+    storageKey: z.string(),
+  })
+  .meta({ id: 'Attachment' });
 
 /** A message as lists carry it: everything but the body. */
 export const messageRow = z.object({

@@ -8,17 +8,19 @@ export const notificationToggles = z.object({
   calendar: z.boolean(),
 });
 
-const notification = z.object({
-  id,
-  changeNo,
-  module: notificationToggles.keyof(),
-  title: z.string(),
-  body: z.string(),
-  target: z
-    .looseObject({ type: z.string() })
-    .describe('What a tap opens: a type, such as "message", and that thing\'s ids.'),
-  createdAt: instant,
-});
+const notification = z
+  .object({
+    id,
+    changeNo,
+    module: notificationToggles.keyof(),
+    title: z.string(),
+    body: z.string(),
+    target: z
+      .looseObject({ type: z.string() })
+      .describe('What a tap opens: a type, such as "message", and that thing\'s ids.'),
+    createdAt: instant,
+  })
+  .meta({ id: 'Notification' });
 
 export const feedQuery = z.object({ since: changeNo.optional() });
 

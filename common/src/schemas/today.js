@@ -8,27 +8,31 @@ import { messageRow } from './mail.js';
 const mailHeading = messageRow.pick({ id: true, from: true, subject: true, receivedAt: true });
 const followUp = mailHeading.extend({ to: messageRow.shape.to });
 
-const dailySummary = z.object({
-  id,
-  userId: id,
-  date: day,
-  status: z.enum(['pending', 'ready', 'failed']),
-  bullets: z.array(z.string()),
-  bulletLeads: z
-    .array(z.string())
-    .describe('For each bullet, the opening words that name its topic.'),
-  bulletSources: z
-    .array(z.array(id))
-    .describe('For each bullet, the ids of the mails that it speaks of.'),
-  sources: z
-    .array(mailHeading)
-    .describe('The mails that the bullets speak of, as far as they still exist.'),
-  sourceMessageIds: z.array(id),
-  arrivedCount: z.int().describe('How many mails its 24 hours held, and how many have come since.'),
-  newCount: z.int(),
-  regenCount: z.int(),
-  builtAt: instant.nullable(),
-});
+const dailySummary = z
+  .object({
+    id,
+    userId: id,
+    date: day,
+    status: z.enum(['pending', 'ready', 'failed']),
+    bullets: z.array(z.string()),
+    bulletLeads: z
+      .array(z.string())
+      .describe('For each bullet, the opening words that name its topic.'),
+    bulletSources: z
+      .array(z.array(id))
+      .describe('For each bullet, the ids of the mails that it speaks of.'),
+    sources: z
+      .array(mailHeading)
+      .describe('The mails that the bullets speak of, as far as they still exist.'),
+    sourceMessageIds: z.array(id),
+    arrivedCount: z
+      .int()
+      .describe('How many mails its 24 hours held, and how many have come since.'),
+    newCount: z.int(),
+    regenCount: z.int(),
+    builtAt: instant.nullable(),
+  })
+  .meta({ id: 'DailySummary' });
 
 export const todo = z.object({
   id,

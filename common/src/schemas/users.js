@@ -13,12 +13,14 @@ export const ownAddress = email.regex(
   'Adreste yalnızca harf, rakam, nokta ve tire olabilir',
 );
 
-const organisation = z.object({
-  id,
-  name: z.string(),
-  mailDomain: z.string(),
-  storageSpaceId: z.string(),
-});
+const organisation = z
+  .object({
+    id,
+    name: z.string(),
+    mailDomain: z.string(),
+    storageSpaceId: z.string(),
+  })
+  .meta({ id: 'Organisation' });
 
 export const newOrganisation = z.object({
   name: line(120).min(1),

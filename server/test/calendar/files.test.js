@@ -124,3 +124,12 @@ test.each([
   const { body } = await upload(company.admin, file.replaceAll('\r\n', ending));
   expect(body).toEqual({ imported: 1, alreadyThere: 0, skipped: [] });
 });
+
+test('a title that is not in UTF-8 is named, not stored garbled', async () => {
+  const file = calendarText('PUBLISH', [{ SUMMARY: 'Gümrük', DTSTART: '20370112T140000Z' }]);
+  const { body } = await upload(company.admin, Buffer.from(file, 'latin1'));
+  expect(body).toMatchObject({
+    imported: 0,
+    skipped: [{ cause: expect.stringContaining('UTF-8') }],
+  });
+});

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { createHash } from 'node:crypto';
 import { calendarLimits } from '@turna/common/limits';
 import { email as emailAddress } from '@turna/common/schemas/fields';
@@ -9,6 +10,7 @@ import { zoneFinder } from './zones.js';
 
 const { titleLength, locationLength, notesLength, mostAttendees, mostRepeats } = calendarLimits;
 const UNREADABLE = 'Bilgileri okunamadı';
+const NOT_UTF8 = 'Harfleri okunamadı. Dosyayı UTF-8 olarak kaydedip yeniden aktarın.';
 const LONGEST_UID = 600;
 const HIGHEST_SEQUENCE = 2 ** 31 - 1;
 const BUSY_FIELDS = ['transp', 'x-microsoft-cdo-busystatus', 'x-microsoft-cdo-intendedstatus'];
@@ -141,6 +143,7 @@ function readCalendar({ bytes, homeZone }) {
   const calendars = calendarsIn(bytes, skipped);
   const method = textOf(calendars[0], 'method').toUpperCase() || null;
   const events = new Map();
+  const mayBeGarbled = !isUtf8(bytes);
 
   for (const calendar of calendars) {
     const zones = { homeZone, zoneOf: zoneFinder(calendar) };
@@ -149,6 +152,7 @@ function readCalendar({ bytes, homeZone }) {
     for (const vevent of calendar.getAllSubcomponents('vevent')) {
       try {
         const part = partOf(vevent, method, zones);
+        if (mayBeGarbled && part.title.includes('\ufffd')) throw new Unusable(NOT_UTF8);
         const uid = uidOf(vevent);
         if (!events.has(uid)) events.set(uid, { uid, parts: [] });
         events.get(uid).parts[part.recurrenceId ? 'push' : 'unshift'](part);
