@@ -1,5 +1,7 @@
 const PRIORITY_OF_TURN = { first: -1, usual: 0, last: 1 };
 
+const jobKeyOf = (space, task, key) => key && `${space.organisation.id}:${task}:${key}`;
+
 /**
  * Adds a job in the caller's transaction, so that it exists only if that commits.
  * The queue is shared by all organisations: `ids` must hold nothing but ids.
@@ -10,9 +12,17 @@ export function addJob(space, task, ids, { key, runAt, turn = 'usual' } = {}) {
   return space.run(
     `SELECT graphile_worker.add_job(
        $1, $2, job_key => $3, run_at => $4, priority => $5, flags => ARRAY[$2::json ->> 'orgId'])`,
-    [task, { orgId, ...ids }, key && `${orgId}:${task}:${key}`, runAt, PRIORITY_OF_TURN[turn]],
+    [task, { orgId, ...ids }, jobKeyOf(space, task, key), runAt, PRIORITY_OF_TURN[turn]],
   );
 }
+
+/** Moves a job to the front of the queue, if it still waits there. */
+export const hurryJob = (space, task, key) =>
+  space.run(
+    `SELECT FROM graphile_worker.reschedule_jobs(
+       ARRAY(SELECT id FROM graphile_worker.jobs WHERE key = $1 AND priority > $2), priority => $2)`,
+    [jobKeyOf(space, task, key), PRIORITY_OF_TURN.first],
+  );
 
 /** A job that belongs to no organisation. */
 export const addServerJob = (registry, task, ids, runAt) =>

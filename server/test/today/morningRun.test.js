@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addJob } from '../../src/repositories/jobs.js';
 import { startMorningSummaries } from '../../src/services/today/morningRun.js';
 import { receive, serverForThisFile } from '../support.js';
 import { REQUEST, settledToday, zoneAt } from './support.js';
@@ -74,4 +75,20 @@ test('a summary left pending by a dead server is started again', async () => {
   await company.sql(`UPDATE daily_summaries SET status = 'pending' WHERE user_id = $1`, [user.id]);
   await writtenHoursAgo(user, 1);
   expect((await settledToday(user)).summary.regenCount).toBe(0);
+});
+
+test('opening Bugün takes a waiting morning summary ahead of the others', async () => {
+  const user = await userWithMailAt(15, 'Gökçe Tunç');
+  await settledToday(user);
+  await company.sql(`UPDATE daily_summaries SET status = 'pending' WHERE user_id = $1`, [user.id]);
+  const later = { key: user.id, runAt: new Date(Date.now() + 3_600_000) };
+  await turna.context.db.inSpace(company.organisation.id, (space) =>
+    addJob(space, 'buildMorningSummary', { userId: user.id }, later),
+  );
+
+  await user.get('/today');
+  const jobs = await company.sql('SELECT priority FROM graphile_worker.jobs WHERE key LIKE $1', [
+    `%Morning%${user.id}`,
+  ]);
+  expect(jobs).toEqual([{ priority: -1 }]);
 });

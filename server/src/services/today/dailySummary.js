@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { assistantLimits } from '@turna/common/limits';
 import { Refusal } from '../../core/errors.js';
-import { addJob } from '../../repositories/jobs.js';
+import { addJob, hurryJob } from '../../repositories/jobs.js';
 import {
   countMailSince,
   findSummary,
@@ -29,6 +29,8 @@ function needsWriting(summary, day) {
 
 async function storedOrStarted(space, day) {
   const summary = await findSummary(space, day);
+  // With a language model, a whole company's morning summaries take a while.
+  if (summary?.status === 'pending') await hurryJob(space, 'buildMorningSummary', day.userId);
   if (!needsWriting(summary, day)) return summary;
   const isBlank = !summary || (summary.status === 'ready' && summary.bullets.length === 0);
   if (isBlank && (await listMailForSummary(space, day.userId, 1)).length === 0) {
