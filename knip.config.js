@@ -8,7 +8,11 @@ export default {
   // The workspaces export every file to each other, which makes them all entries.
   includeEntryExports: true,
   // Loaded by their paths.
-  ignoreIssues: { 'dev/bench/suites/*.js': ['exports'], '**/metro.config.js': ['exports'] },
+  ignoreIssues: {
+    'dev/bench/suites/*.js': ['exports'],
+    '**/metro.config.js': ['exports'],
+    'server/src/formats/{mime,html/outgoing}.js': ['exports'],
+  },
   ignoreBinaries: ['playwright', 'postconf', 'weed'],
   // NativeWind's Metro configuration loads only from inside its own project.
   metro: false,
