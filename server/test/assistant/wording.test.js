@@ -17,6 +17,11 @@ test('a summary puts the request first, writes its day out and leaves courtesies
   );
 });
 
+test('a summary passes over the rows of a table', async () => {
+  const text = 'Sarı palet yeniden tartıldı.\n\n3 P-103 Mozaik 30×30 54 594 648 681 6907.30';
+  expect((await assess(text)).summary).toBe('Sarı palet yeniden tartıldı.');
+});
+
 test('a summary says whose request it is, when not the reader’s', async () => {
   expect((await assess('Kemal merhaba,\n\nFaturaları dağıtır mısın?')).summary).toBe(
     'Kemal’e: Faturaları dağıtır mısın?',

@@ -11,15 +11,16 @@ export const listMailForAssistant = (space, messageIds) =>
             json_build_object('name', u.display_name, 'email', u.email) AS owner,
             json_build_object(
               'colleague', m.origin = 'colleague',
-              'contact', EXISTS (SELECT FROM contacts c
-                                  WHERE c.emails @> ARRAY[m.from_email] AND (c.shared OR c.owner_id = m.user_id)),
+              -- With EXISTS the planner would bet on an early hit, and read every contact.
+              'contact', (SELECT count(*) > 0 FROM contacts c
+                           WHERE c.emails @> ARRAY[m.from_email] AND (c.shared OR c.owner_id = m.user_id)),
               'writtenTo', EXISTS (SELECT FROM correspondents c
                                     WHERE c.user_id = m.user_id AND c.email = m.from_email AND c.written_to),
               'suspicious', m.warnings <> '[]') AS sender,
             ${SENDER_IS_TRUSTED} AS sender_is_trusted
        FROM messages m
        JOIN message_bodies b ON b.message_id = m.id
-       JOIN users u ON u.id = m.user_id
+       JOIN LATERAL (SELECT * FROM users WHERE id = m.user_id OFFSET 0) u ON true
       WHERE m.id = ANY((SELECT $1::uuid[])::uuid[]) ORDER BY m.received_at`),
     [messageIds],
   );

@@ -59,6 +59,13 @@ function isFiller({ clause, text, facts }, { isPromotion, tasks }) {
   return isEmpty || asksInVain || isCaption(clause.sentence) || pleasantry.isIn(foldInPlace(text));
 }
 
+/** A table's row says nothing without its header. */
+function isRowOfFigures(text) {
+  const cells = text.split(' ');
+  const figures = cells.filter((cell) => /^\d/.test(cell)).length;
+  return figures >= Math.max(4, cells.length / 2) && !/:|[.!?]$/.test(text);
+}
+
 function pieceOf(clause, context, mayReport) {
   const tasks = context.tasks.filter((each) => each.clauses.includes(clause));
   const [task] = tasks;
@@ -67,7 +74,7 @@ function pieceOf(clause, context, mayReport) {
   if (report && task.clause !== clause) return [];
   const text = shorten(withoutRunUp(report || clause.unaddressed, context, Boolean(task)), LONGEST);
   const isLinkOrCode = /https?:|www\./.test(text) || !/\p{Ll}/u.test(text);
-  if (!text || (!task && isLinkOrCode)) return [];
+  if (!text || (!task && (isLinkOrCode || isRowOfFigures(clause.text)))) return [];
 
   const facts = factsIn(text, context);
   const standsAlone =
