@@ -1,11 +1,31 @@
 import { defineConfig } from 'vitest/config';
+import { workerCount } from './dev/harness/workerCount.js';
 
-export default defineConfig({
+// It watches every connection that its process makes.
+const ALONE = ['server/test/privacy/connections.test.js'];
+
+const project = (test) => ({
   test: {
-    include: ['{common,server,panel,dev}/test/**/*.test.js'],
     setupFiles: ['dev/harness/seededProperties.js'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000 } },
+    ...test,
+  },
+});
+
+export default defineConfig({
+  test: {
+    maxWorkers: workerCount,
+    projects: [
+      project({
+        name: 'shared',
+        include: ['{common,server,panel,dev}/test/**/*.test.js'],
+        exclude: ALONE,
+        // Loading the server costs more than most files' tests, so a worker does it once.
+        isolate: false,
+      }),
+      project({ name: 'alone', include: ALONE }),
+    ],
   },
 });
