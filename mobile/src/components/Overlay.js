@@ -1,21 +1,26 @@
 import { Modal, Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useServices } from '../services/context';
+import { useTheme } from '../theme/ThemeProvider';
 
 // iOS shows no next sheet, picker or share sheet while one is still fading out.
 const ANIMATION = Platform.OS === 'ios' ? 'none' : 'fade';
 
 /** Lies over the whole screen for as long as it is rendered. Android's Back and Escape call `onClose`. */
-export const Overlay = ({ label, onClose, children }) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-    animationType={ANIMATION}
-    aria-label={label}
-    onRequestClose={onClose}
-  >
-    {/* On Android a modal is a window of its own, outside the app's root. */}
-    <GestureHandlerRootView>{children}</GestureHandlerRootView>
-  </Modal>
-);
+export function Overlay({ label, onClose, children }) {
+  const { GestureRoot } = useServices();
+  const { reducedMotion } = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      animationType={reducedMotion ? 'none' : ANIMATION}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {/* On Android a modal is a window of its own, outside the app's root. */}
+      <GestureRoot style={{ flex: 1 }}>{children}</GestureRoot>
+    </Modal>
+  );
+}

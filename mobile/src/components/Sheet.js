@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDragAway } from '../hooks/useDragAway';
 import { useEased } from '../hooks/useEased';
 import { useLayout } from '../hooks/useLayout';
+import { useServices } from '../services/context';
 import { commonText } from '../strings/common';
 import { IconButton } from './Button';
 import { IconTile } from './Icon';
@@ -15,7 +15,8 @@ import { Text } from './Text';
 export function Sheet({ title, subtitle, icon, onClose, children }) {
   const { wide } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
-  const { gesture, distance } = useDragAway(onClose);
+  const { DragDown } = useServices();
+  const { drag, distance } = useDragAway(onClose);
   const rising = useEased(0, { from: wide ? 16 : 240, duration: 280 });
 
   return (
@@ -41,25 +42,23 @@ export function Sheet({ title, subtitle, icon, onClose, children }) {
           <View
             className={`shrink border-border bg-surface ${wide ? 'mb-8 rounded-sheet border pt-2' : 'rounded-t-sheet border-t'}`}
           >
-            <GestureDetector gesture={gesture.enabled(!wide)}>
-              <View collapsable={false}>
-                {!wide && <View className="mt-2 h-1 w-9 self-center rounded-full bg-outline" />}
-                <View className="flex-row items-center gap-3 py-2.5 pl-4 pr-3.5">
-                  {icon && <IconTile primary icon={icon} size={40} />}
-                  <View className="flex-1">
-                    <Text role="heading" size="title">
-                      {title}
+            <DragDown enabled={!wide} {...drag}>
+              {!wide && <View className="mt-2 h-1 w-9 self-center rounded-full bg-outline" />}
+              <View className="flex-row items-center gap-3 py-2.5 pl-4 pr-3.5">
+                {icon && <IconTile primary icon={icon} size={40} />}
+                <View className="flex-1">
+                  <Text role="heading" size="title">
+                    {title}
+                  </Text>
+                  {Boolean(subtitle) && (
+                    <Text size="caption" tone="textMuted">
+                      {subtitle}
                     </Text>
-                    {Boolean(subtitle) && (
-                      <Text size="caption" tone="textMuted">
-                        {subtitle}
-                      </Text>
-                    )}
-                  </View>
-                  <IconButton icon={X} label={commonText.close} onPress={onClose} />
+                  )}
                 </View>
+                <IconButton icon={X} label={commonText.close} onPress={onClose} />
               </View>
-            </GestureDetector>
+            </DragDown>
             <ScrollView keyboardShouldPersistTaps="handled">
               <View className="gap-3 px-4 pt-1" style={{ paddingBottom: 16 + (wide ? 0 : bottom) }}>
                 {children}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { v4 as newId } from 'uuid';
+import { DragDown } from './DragDown';
 import { onFileDrop } from './fileDrop';
 import { files } from './files';
 import { HtmlFrame } from './HtmlFrame';
@@ -41,8 +42,8 @@ export function platformServices() {
     files,
     keptFiles: openKeptFiles(),
     onFileDrop,
-    // The library's own is a plain View here too, but would bring all of Reanimated along.
     GestureRoot: View,
+    DragDown,
     HtmlFrame,
   };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { openURL } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DragDown } from './DragDown';
 import { files } from './files';
 import { HtmlFrame } from './HtmlFrame';
 import { keptFiles } from './keptFiles';
@@ -28,5 +29,6 @@ export const platformServices = () => ({
   files,
   keptFiles,
   GestureRoot: GestureHandlerRootView,
+  DragDown,
   HtmlFrame,
 });
