@@ -9,10 +9,20 @@ const UNCOMPILED = [
   'uuid',
 ];
 
+// Large files of those libraries that need no compiling.
+const READY_TO_RUN = [
+  '/lib/commonjs/.*\\.js$',
+  '/Renderer/implementations/',
+  '/expo/virtual/streams\\.js$',
+];
+
+const SCRIPTS = '\\.[jt]sx?$';
+const babel = require.resolve('./test/support/compileOnce');
+
 function project(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   const [compiledLibraries, ...otherPatterns] = transformIgnorePatterns;
-  const [babel, options] = transform['\\.[jt]sx?$'];
+  const [, options] = transform[SCRIPTS];
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.js'],
@@ -24,11 +34,13 @@ function project(platform) {
         babel,
         { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] },
       ],
+      [SCRIPTS]: [babel, options],
       '\\.mjs$': [babel, options],
     },
     transformIgnorePatterns: [
       compiledLibraries.replace('(?!(', `(?!(${UNCOMPILED.join('|')}|`),
       ...otherPatterns,
+      ...READY_TO_RUN,
     ],
     fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-07T09:41:00+03:00') },
   };
