@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PRIVATE } from '../world.js';
+import { PRIVATE, unique } from '../world.js';
 import { bytes, CROSSED, on, own, TAKEN_ID } from './shapes.js';
 
 const LETTER = { to: [{ email: 'hans@kunde.example' }], subject: 'Teklif' };
@@ -60,7 +60,7 @@ export const mailCalls = {
     body: { id: await idOf.folder(), name: 'Gümrük' },
     ...TAKEN_ID,
   }),
-  'PATCH /folders/:id': on('folder', { body: { name: 'Faturalar' } }),
+  'PATCH /folders/:id': (world) => on('folder', { body: { name: unique() } })(world),
   'DELETE /folders/:id': on('folder'),
   'POST /folders/:id/read': onTrash,
   'POST /folders/:id/empty': onTrash,
