@@ -1,16 +1,16 @@
 // Dates and sizes as Turkish readers write them.
 import { format } from 'date-fns/format';
 import { tr } from 'date-fns/locale/tr';
-import { dayOf, daysBetween, inZone } from './days.js';
+import { clockOf, dayOf, daysBetween } from './days.js';
 
 const NEAR_DAYS = { '-1': 'Dün', 0: 'Bugün', 1: 'Yarın' };
 const SIZE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 
 /** A day in a date-fns pattern; by default "7 Ocak 2027 Perşembe". */
 export const formatDay = (day, pattern = 'd MMMM yyyy EEEE') =>
-  format(inZone(day, 'UTC'), pattern, { locale: tr });
+  format(new Date(`${day}T12:00`), pattern, { locale: tr });
 
-export const formatTime = (instant, timeZone) => format(inZone(instant, timeZone), 'HH:mm');
+export const formatTime = (instant, timeZone) => clockOf(instant, timeZone).slice(-5);
 
 /** "Bugün", "Dün", "Yarın", a weekday within the week, else "29 Ara" (with the year when far). */
 export function formatNearDay(day, today) {

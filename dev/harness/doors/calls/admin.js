@@ -42,7 +42,8 @@ export const adminCalls = {
     body: { name: unique(), colleagueIds: [partner.id] },
     rivals: 'own',
   }),
-  'PUT /admin/groups/:id': (world) => on('group', { body: { name: unique() }, rivals: 'own' })(world),
+  'PUT /admin/groups/:id': (world) =>
+    on('group', { body: { name: unique() }, rivals: 'own' })(world),
   'DELETE /admin/groups/:id': on('group'),
 
   'POST /admin/holidays': own({ body: { date: '2031-03-13', name: 'Kuruluş' } }),

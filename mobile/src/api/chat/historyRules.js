@@ -13,9 +13,12 @@ const newerOf = (held, message) => (held?.changeNo >= message.changeNo ? held : 
 
 function merged(items, messages) {
   if (messages.length === 0) return items;
-  const byId = new Map(items.map((item) => [item.id, item]));
-  for (const message of messages) byId.set(message.id, newerOf(byId.get(message.id), message));
-  return [...byId.values()].sort((left, right) => left.position - right.position);
+  const all = [];
+  for (const message of items
+    .concat(messages)
+    .sort((left, right) => left.position - right.position))
+    all.push(all.at(-1)?.id === message.id ? newerOf(all.pop(), message) : message);
+  return all;
 }
 
 const covers = ({ items, parent, hasOlder, hasNewer }, { parentId, position }) =>

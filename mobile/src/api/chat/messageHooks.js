@@ -10,6 +10,8 @@ import { chatKeys } from './keys';
 import { syncHistory } from './syncHistory';
 import { MESSAGE_WRITES, withWaitingMessages } from './waitingMessages';
 
+const keptPartOf = (history) => newestOf(history, chatLimits.keptOffline);
+
 /**
  * The newest messages of a channel or, with `parentId`, of a thread; with `around`, those about
  * that message id or position. Shaped like a query, with `loadMore('older' | 'newer')`.
@@ -35,15 +37,13 @@ export function useHistory({ id: channelId, ...channel }, parentId, around) {
     staleTime: 0,
     // Merging keeps unchanged messages as they are; a comparison by index would undo that.
     structuralSharing: false,
+    meta: { partToSave: keptPartOf },
     ...(around && { gcTime: 0, meta: { transient: true } }),
   });
 
   useEffect(
     () => () => {
-      queryClient.setQueryData(
-        queryKey,
-        (history) => history && newestOf(history, chatLimits.keptOffline),
-      );
+      queryClient.setQueryData(queryKey, (history) => history && keptPartOf(history));
     },
     [queryClient, queryKey],
   );

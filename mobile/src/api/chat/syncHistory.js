@@ -21,10 +21,11 @@ export async function syncHistory(http, { channelId, parentId, around, limit }, 
   if (changes.reload) return afresh();
 
   // What came live in the meantime must not flicker away.
-  const meanwhile = cached() ?? held;
+  const { items } = cached() ?? held;
+  const meanwhile = items === held.items ? [] : items;
   const grown = page ? withPage(held, wanted, page) : held;
   return {
-    ...withMessages(grown, [...changes.items, ...meanwhile.items]),
+    ...withMessages(grown, [...changes.items, ...meanwhile]),
     changeNo: changes.changeNo,
   };
 }

@@ -51,7 +51,9 @@ export function withWaitingMessages(history, { channelId, parentId }, allEntries
     parent: history.parent && withEdits(history.parent, entries),
     lastPosition: history.items.at(-1)?.position ?? 0,
     items: [...history.items, ...unsent]
-      .map((message) => withReplies(withEdits(message, entries), entries))
+      .map((message) =>
+        entries.length > 0 ? withReplies(withEdits(message, entries), entries) : message,
+      )
       .filter(({ deleted, replyCount }) => !deleted || replyCount > 0),
   };
 }

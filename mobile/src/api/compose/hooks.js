@@ -77,7 +77,10 @@ export function useResend() {
 export function useDiscardWaiting() {
   const { store } = useSession();
   const write = useWriteDraft();
-  return (row) => write('discardDraft', entriesOf(store, row.id).at(-1)?.payload.draft ?? row);
+  return useCallback(
+    (row) => write('discardDraft', entriesOf(store, row.id).at(-1)?.payload.draft ?? row),
+    [store, write],
+  );
 }
 
 export function useReplyDrafts(messageId, { enabled = true } = {}) {

@@ -2,7 +2,7 @@ import { priority as priorities } from '@turna/common/schemas/mail';
 import { selectOutbox } from '../../store/outbox';
 import { MAILBOX_WRITES } from './effects';
 import { mailKeys } from './keys';
-import { syncList } from './syncList';
+import { newestRowsOf, syncList } from './syncList';
 
 export const foldersQuery = ({ http, store, queryClient }) => ({
   queryKey: mailKeys.folders,
@@ -19,6 +19,7 @@ export const foldersQuery = ({ http, store, queryClient }) => ({
 export const listQuery = ({ http, queryClient }, filter) => ({
   queryKey: mailKeys.list(filter),
   queryFn: ({ queryKey }) => syncList(http, filter, queryClient.getQueryData(queryKey)),
+  meta: { partToSave: newestRowsOf },
 });
 
 /** The inbox is shown as one list for each priority. */

@@ -1,6 +1,14 @@
 import { listLimits, mailboxLimits } from '@turna/common/limits';
 import { rowsOf, withMessages, withPage } from './listRules';
 
+/** A long list's top. Its cursor no longer fits, so it is marked `cut` and starts afresh when it can. */
+export function newestRowsOf(list) {
+  const items = list.items.slice(0, 2 * mailboxLimits.offlinePerFolder);
+  return items.length < list.items.length
+    ? { ...list, items, edge: items.at(-1), cut: true }
+    : list;
+}
+
 /**
  * Brings a cached list up to date by asking only what changed since its counter, then loads pages
  * until it holds the `wanted` number of rows. A list that has grown to twice that starts afresh.
@@ -17,7 +25,7 @@ export async function syncList(http, filter, cached) {
   }
 
   async function caughtUp() {
-    if (cached && cached.items.length <= 2 * wanted) {
+    if (cached && !cached.cut && cached.items.length <= 2 * wanted) {
       const changes = await http.get('/messages/changes', { params: { since: cached.changeNo } });
       if (!changes.reload)
         return { ...withMessages(cached, filter, rowsOf(changes)), changeNo: changes.changeNo };

@@ -10,17 +10,24 @@ const SWEEP_AFTER_MS = 60_000;
 
 /**
  * React Query, with each query saved in a row of its own and read back when it is first needed.
- * A query with `meta: { transient: true }` is not saved.
+ * A query with `meta: { transient: true }` is not saved. Of one with
+ * `meta: { partToSave(data) }`, only that part is.
  */
 export function openQueryCache(store, cacheStorage) {
   const observers = [];
   let open = true;
   let sweepTimer;
 
+  function serialize({ state, ...row }) {
+    const data = queryCache.get(row.queryHash)?.meta?.partToSave?.(state.data) ?? state.data;
+    return JSON.stringify({ ...row, state: { ...state, data } });
+  }
+
   const persister = createQueryPersister({
     storage: cacheStorage,
     prefix: SHAPE,
     maxAge: Infinity,
+    serialize,
     refetchOnRestore: 'always',
     filters: { predicate: (query) => !query.meta?.transient },
   });

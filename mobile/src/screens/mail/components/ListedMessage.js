@@ -43,10 +43,9 @@ function Row({ message, clock, opened, ticked, selecting, keepIn, ...list }) {
   const swipes = [toRight, toLeft].filter(Boolean);
   const press = selecting ? toggle : () => list.onOpen(message);
 
-  // The key stops a recycled row from showing another message half swiped.
   return (
     <Swipeable
-      key={message.id}
+      id={message.id}
       toRight={toRight}
       toLeft={toLeft}
       setScrollEnabled={list.setScrollEnabled}

@@ -58,12 +58,19 @@ const Face = ({ lifted, onLayout, children }) => (
  * A row that follows the finger. `toLeft` and the optional `toRight` are `{ icon, title, fill, run }`.
  * `children(swiping)` must ignore presses while swiping: a mouse ends its drag with a click.
  */
-export function Swipeable({ toRight, toLeft, setScrollEnabled, children }) {
+export function Swipeable({ id, toRight, toLeft, setScrollEnabled, children }) {
   const row = useRef(null);
   const [width, setWidth] = useState(0);
   const [swiping, setSwiping] = useState(false);
   // SwipeRow also acts on a drag that the system took away, as for a call.
   const released = useRef(false);
+
+  // Lists reuse rows. One that was swiped starts anew, so that no gesture passes to another message.
+  const [swiped, setSwiped] = useState({ id: null, key: 0 });
+  if (swiped.id && swiped.id !== id) {
+    setSwiped({ id: null, key: swiped.key + 1 });
+    setSwiping(false);
+  }
 
   // A row that leaves in mid-swipe must not leave its list locked.
   useEffect(() => {
@@ -75,6 +82,7 @@ export function Swipeable({ toRight, toLeft, setScrollEnabled, children }) {
   function begin() {
     released.current = false;
     setSwiping(true);
+    setSwiped({ ...swiped, id });
   }
 
   function commit(action) {
@@ -84,6 +92,7 @@ export function Swipeable({ toRight, toLeft, setScrollEnabled, children }) {
 
   return (
     <SwipeRow
+      key={swiped.key}
       ref={row}
       style={{ overflow: 'hidden' }}
       closeOnRowPress={false}
