@@ -1,7 +1,8 @@
 -- Up Migration
 
--- Lets a space index a mailbox id and its words together. Trusted, so no superuser is needed.
+-- For indexing a mailbox id with its words, and parts of words. Both are trusted, so no superuser is needed.
 CREATE EXTENSION IF NOT EXISTS btree_gin;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 CREATE TABLE organisations (
   id uuid PRIMARY KEY,

@@ -27,7 +27,10 @@ CREATE TABLE todos (
 );
 CREATE INDEX ON todos (message_id);
 CREATE INDEX ON todos (user_id, thread_key);
-CREATE INDEX ON todos (user_id, done_at);
+CREATE INDEX ON todos (user_id, done_at) WHERE NOT dismissed;
+
+CREATE INDEX ON messages (folder_id, received_at) WHERE expects_reply;
+CREATE INDEX ON messages (folder_id, received_at) WHERE warnings <> '[]';
 
 CREATE TABLE daily_summaries (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

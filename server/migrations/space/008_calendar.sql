@@ -43,6 +43,12 @@ CREATE TABLE events (
   UNIQUE (uid, owner_id)
 );
 
+-- A database may have had pg_trgm before Turna came, in any schema.
+DO $$ BEGIN
+  EXECUTE format('CREATE INDEX ON events USING gin (search_key %s.gin_trgm_ops)',
+                 (SELECT extnamespace::regnamespace FROM pg_extension WHERE extname = 'pg_trgm'));
+END $$;
+
 -- Which events stand in whose calendar, and the time within which all their occurrences lie.
 CREATE TABLE calendar_entries (
   event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,

@@ -20,6 +20,10 @@ export const relays = {
 
   chatChanged: relayChatChange,
 
+  chatRead(_context, io, { orgId, userId, channelId, parentId, position }) {
+    emitToUsers(io, orgId, [userId], 'chat:read', { channelId, parentId, position });
+  },
+
   typing: relayTyping,
 
   sessionsEnded(_context, io, { orgId, userId, sessionId, reason }) {

@@ -1,5 +1,6 @@
 import { withLiveMessage } from './historyRules';
 import { chatKeys } from './keys';
+import { afterReading } from './waitingChannels';
 
 export const NEW_MESSAGE_EVENTS = ['message:new', 'thread:reply'];
 
@@ -19,11 +20,15 @@ function channelAfter(channel, message, myId) {
   };
 }
 
+/** What a mark short of the last message leaves unread, only the server can count. */
+const channelAfterMark = (channel, mark) =>
+  (mark.parentId || mark.position === channel.lastMessage?.position) && afterReading(channel, mark);
+
 // Patched in place where it can be: else one message would make every member fetch their list.
-function updateList({ queryClient, store, refresh }, message) {
+function updateList({ queryClient, refresh }, channelId, change) {
   const channels = queryClient.getQueryData(chatKeys.channels);
-  const before = channels?.find(({ id }) => id === message.channelId);
-  const after = before && channelAfter(before, message, store.getState().account.user.id);
+  const before = channels?.find(({ id }) => id === channelId);
+  const after = before && change(before);
   if (after && after !== before) {
     const patched = channels.map((channel) => (channel === before ? after : channel));
     queryClient.setQueryData(chatKeys.channels, patched);
@@ -44,10 +49,14 @@ function updateHistories({ queryClient, refresh }, message) {
 /** Puts a new or changed message into the cache, from a socket event or as a write's answer. */
 export function takeInMessage(session, message) {
   updateHistories(session, message);
-  updateList(session, message);
+  const myId = session.store.getState().account.user?.id;
+  updateList(session, message.channelId, (channel) => channelAfter(channel, message, myId));
 }
 
 export function followChat(session) {
   for (const event of [...NEW_MESSAGE_EVENTS, 'message:react', 'message:update'])
     session.socket.on(event, (message) => takeInMessage(session, message));
+  session.socket.on('chat:read', (mark) =>
+    updateList(session, mark.channelId, (channel) => channelAfterMark(channel, mark)),
+  );
 }

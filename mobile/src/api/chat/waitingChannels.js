@@ -16,7 +16,7 @@ const NOTHING_YET = {
   unreadReplies: [],
 };
 
-function afterReading(channel, { position, parentId }) {
+export function afterReading(channel, { position, parentId }) {
   const isLeft = (unread) => unread.parentId !== parentId || unread.position > position;
   const left = {
     unreadMentions: channel.unreadMentions.filter(isLeft),

@@ -15,9 +15,9 @@ export const listOutcomes = (space) =>
 export const findLastArrival = (space, days) =>
   space.value(
     `SELECT max((SELECT max(received_at) FROM messages
-                    WHERE user_id = b.user_id AND origin = 'smtp'
+                    WHERE folder_id = f.id AND origin = 'smtp'
                       AND received_at > now() - make_interval(days => $1)))
-         FROM mailboxes b`,
+         FROM folders f WHERE total_count > 0`,
     [days],
   );
 

@@ -13,7 +13,7 @@ export const countMailByDay = (space, firstDay, timeZone) =>
             count(*) FILTER (WHERE origin <> 'own') AS received,
             count(*) FILTER (WHERE state = 'sent') AS sent
        FROM messages
-      WHERE user_id = ANY (ARRAY(SELECT user_id FROM mailboxes))
+      WHERE folder_id = ANY (ARRAY(SELECT id FROM folders WHERE total_count > 0))
         AND received_at >= $1::timestamp AT TIME ZONE $2 AND origin <> 'import'
       GROUP BY 1`,
     [firstDay, timeZone],

@@ -63,11 +63,12 @@ export const listWholeCalendar = (space, userId) =>
   space.rows(`${IN_CALENDARS} WHERE c.user_id = $1 ORDER BY c.first_at, e.id`, [userId]);
 
 /** Those that hold a piece of every term, the coming and the latest first. Pieces are letters, digits and spaces. */
-export const listMatchingEvents = (space, userId, terms, limit) =>
+export const listMatchingEvents = (space, userId, terms, { since = '-infinity', limit }) =>
   space.rows(
-    `${IN_CALENDARS} WHERE c.user_id = $1 AND e.search_key ~ ALL($2)
+    `${IN_CALENDARS} WHERE c.user_id = $1 AND c.last_at >= $2
+        ${terms.map((_, index) => `AND e.search_key ~ $${index + 4}`).join(' ')}
       ORDER BY least(c.last_at, now()) DESC, c.first_at LIMIT $3`,
-    [userId, terms.map((pieces) => pieces.join('|')), limit],
+    [userId, since, limit, ...terms.map((pieces) => pieces.join('|'))],
   );
 
 export const listUidsInCalendar = async (space, userId, uids) =>

@@ -1,3 +1,5 @@
+import { prepared } from '../../core/queries.js';
+
 const MOST_MENTIONS = 100;
 
 /** Resolves to 0 when the id is taken. */
@@ -23,11 +25,14 @@ const JOINED_CHANNEL = `
    WHERE me.user_id = $1 AND c.id = $2`;
 
 export const findJoinedChannel = (space, userId, channelId) =>
-  space.row(JOINED_CHANNEL, [userId, channelId]);
+  space.row(prepared(JOINED_CHANNEL), [userId, channelId]);
 
 /** The membership is locked too, so that a removal which we waited behind is seen. */
 export const lockJoinedChannel = (space, userId, channelId) =>
-  space.row(`${JOINED_CHANNEL} FOR NO KEY UPDATE OF c FOR KEY SHARE OF me`, [userId, channelId]);
+  space.row(prepared(`${JOINED_CHANNEL} FOR NO KEY UPDATE OF c FOR KEY SHARE OF me`), [
+    userId,
+    channelId,
+  ]);
 
 const unreadPlaces = (condition) => `
   (SELECT coalesce(json_agg(place ORDER BY position), '[]')
@@ -38,7 +43,7 @@ const unreadPlaces = (condition) => `
 /** A user's channels, or just one of them, the most recently written in first. */
 export const listChannelsOf = (space, userId, channelId) =>
   space.rows(
-    `SELECT c.id, c.type, c.description, c.created_by, c.created_at, c.change_no,
+    prepared(`SELECT c.id, c.type, c.description, c.created_by, c.created_at, c.change_no,
             me.muted, me.read_position, last.id AS last_message_id,
             coalesce(c.name, (SELECT u.display_name
                                 FROM channel_members other JOIN users u ON u.id = other.user_id
@@ -59,6 +64,6 @@ export const listChannelsOf = (space, userId, channelId) =>
                            WHERE channel_id = c.id AND parent_id IS NULL
                            ORDER BY position DESC LIMIT 1) last ON true
       WHERE me.user_id = $1 AND ($2::uuid IS NULL OR c.id = $2)
-      ORDER BY coalesce(last.created_at, c.created_at) DESC, c.id`,
+      ORDER BY coalesce(last.created_at, c.created_at) DESC, c.id`),
     [userId, channelId],
   );

@@ -1,3 +1,5 @@
+import { prepared } from '../../core/queries.js';
+
 export const countUsers = (space, userIds) =>
   space.value('SELECT count(*) FROM users WHERE id = ANY($1)', [userIds]);
 
@@ -43,10 +45,10 @@ export const setMuted = (space, channelId, userId, muted) =>
 /** Moves it to the last message at or before `position`, and never backwards. */
 export const advanceReadPosition = (space, channelId, userId, position) =>
   space.run(
-    `UPDATE channel_members SET read_position = seen.position, read_count = seen.ordinal
+    prepared(`UPDATE channel_members SET read_position = seen.position, read_count = seen.ordinal
        FROM (SELECT position, ordinal FROM chat_messages
               WHERE channel_id = $1 AND parent_id IS NULL AND position <= $3
               ORDER BY position DESC LIMIT 1) seen
-      WHERE channel_id = $1 AND user_id = $2 AND read_position < seen.position`,
+      WHERE channel_id = $1 AND user_id = $2 AND read_position < seen.position`),
     [channelId, userId, position],
   );

@@ -1,3 +1,5 @@
+import { prepared } from '../../core/queries.js';
+
 const insertUnread =
   (named) =>
   (space, { id, channelId, parentId, position }, userIds) =>
@@ -22,7 +24,7 @@ export const deleteMentionsExcept = (space, messageId, userIds) =>
 
 export const deleteMentionsUpTo = (space, channelId, userId, { parentId, position }) =>
   space.run(
-    `DELETE FROM unread_mentions
-      WHERE channel_id = $1 AND user_id = $2 AND parent_id IS NOT DISTINCT FROM $3 AND position <= $4`,
+    prepared(`DELETE FROM unread_mentions
+      WHERE channel_id = $1 AND user_id = $2 AND parent_id IS NOT DISTINCT FROM $3 AND position <= $4`),
     [channelId, userId, parentId, position],
   );

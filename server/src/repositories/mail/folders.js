@@ -1,3 +1,5 @@
+import { prepared } from '../../core/queries.js';
+
 const FOLDER = `
   id, user_id, name, kind, total_count,
   unread_important + unread_other + unread_can_wait AS unread_count,
@@ -11,7 +13,7 @@ export const insertFolders = (space, userId, namesByKind) =>
   );
 
 export const listFoldersWithCounts = (space, userId) =>
-  space.rows(`SELECT ${FOLDER} FROM folders WHERE user_id = $1`, [userId]);
+  space.rows(prepared(`SELECT ${FOLDER} FROM folders WHERE user_id = $1`), [userId]);
 
 export const findFolder = (space, userId, folderId) =>
   space.row(`SELECT ${FOLDER} FROM folders WHERE user_id = $1 AND id = $2`, [userId, folderId]);

@@ -32,13 +32,13 @@ export const listMessagesInFolder = (space, { folderId, priority, before = TOP_O
 
 export const listMessagesChangedSince = (space, userId, { since, limit }) =>
   space.rows(
-    `SELECT ${MESSAGE_ROW} FROM messages m
-      WHERE m.user_id = $1 AND m.change_no > $2 ORDER BY m.change_no LIMIT $3`,
+    prepared(`SELECT ${MESSAGE_ROW} FROM messages m
+      WHERE m.user_id = $1 AND m.change_no > $2 ORDER BY m.change_no LIMIT $3`),
     [userId, since, limit],
   );
 
 export const findMessageRow = (space, userId, messageId) =>
-  space.row(`SELECT ${MESSAGE_ROW} FROM messages m WHERE m.user_id = $1 AND m.id = $2`, [
+  space.row(prepared(`SELECT ${MESSAGE_ROW} FROM messages m WHERE m.user_id = $1 AND m.id = $2`), [
     userId,
     messageId,
   ]);

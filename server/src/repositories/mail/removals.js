@@ -1,3 +1,5 @@
+import { prepared } from '../../core/queries.js';
+
 /** Leaves a tombstone for each. Resolves to their total size and the keys of their files. */
 export const deleteMessages = (space, userId, ids, changeNo) =>
   space.row(
@@ -13,6 +15,8 @@ export const deleteMessages = (space, userId, ids, changeNo) =>
 
 export const listIdsRemovedSince = (space, userId, { since, limit }) =>
   space.values(
-    'SELECT message_id FROM removed_messages WHERE user_id = $1 AND change_no > $2 LIMIT $3',
+    prepared(
+      'SELECT message_id FROM removed_messages WHERE user_id = $1 AND change_no > $2 LIMIT $3',
+    ),
     [userId, since, limit],
   );

@@ -1,10 +1,11 @@
+import { prepared } from '../../core/queries.js';
 import { ANSWERED, IN_INBOX, MAIL_HEADING } from './mailColumns.js';
 
 const COLUMNS = `id, user_id, date, status, bullets, bullet_leads, bullet_sources, source_message_ids,
   arrived_count, regen_count, requested_at, built_at`;
 
 export const findSummary = (space, { userId, date }) =>
-  space.row(`SELECT ${COLUMNS} FROM daily_summaries WHERE user_id = $1 AND date = $2`, [
+  space.row(prepared(`SELECT ${COLUMNS} FROM daily_summaries WHERE user_id = $1 AND date = $2`), [
     userId,
     date,
   ]);
@@ -91,13 +92,15 @@ export const listMailForSummary = (space, userId, limit) =>
 /** Those of the mails that still exist. */
 export const listMailHeadings = (space, userId, ids) =>
   space.rows(
-    `SELECT ${MAIL_HEADING} FROM messages m WHERE m.user_id = $1 AND m.id = ANY($2)
-      ORDER BY m.received_at DESC`,
+    prepared(`SELECT ${MAIL_HEADING} FROM messages m WHERE m.user_id = $1 AND m.id = ANY($2)
+      ORDER BY m.received_at DESC`),
     [userId, ids],
   );
 
 export const countMailSince = (space, { userId, builtAt, sourceMessageIds }) =>
   space.value(
-    `SELECT count(*) FROM messages m WHERE ${IN_INBOX} AND m.received_at > $2 AND m.id <> ALL($3)`,
+    prepared(
+      `SELECT count(*) FROM messages m WHERE ${IN_INBOX} AND m.received_at > $2 AND m.id <> ALL($3)`,
+    ),
     [userId, builtAt, sourceMessageIds],
   );

@@ -1,3 +1,4 @@
+import { prepared } from '../../core/queries.js';
 import { ANSWERED, DISMISSED, IN_INBOX, MAIL_HEADING } from './mailColumns.js';
 
 // Only a thread's last question is listed, so dismissing it does not bring up the one before.
@@ -12,9 +13,11 @@ const lastQuestions = (among, stillOpen) => `
 
 export const listMailToAnswer = (space, userId, { days, limit }) =>
   space.rows(
-    lastQuestions(
-      `${IN_INBOX} AND m.state = 'received' AND m.priority = 'important' AND m.warnings = '[]'`,
-      `NOT ${ANSWERED}`,
+    prepared(
+      lastQuestions(
+        `${IN_INBOX} AND m.state = 'received' AND m.priority = 'important' AND m.warnings = '[]'`,
+        `NOT ${ANSWERED}`,
+      ),
     ),
     [userId, days, limit],
   );
@@ -22,13 +25,15 @@ export const listMailToAnswer = (space, userId, { days, limit }) =>
 /** An out-of-office note is no answer. */
 export const listUnansweredQuestions = (space, userId, { days, limit, sentBefore }) =>
   space.rows(
-    lastQuestions(
-      `m.folder_id = (SELECT id FROM folders WHERE user_id = $1 AND kind = 'sent') AND m.state = 'sent'`,
-      `m.received_at < $4 AND NOT EXISTS (
+    prepared(
+      lastQuestions(
+        `m.folder_id = (SELECT id FROM folders WHERE user_id = $1 AND kind = 'sent') AND m.state = 'sent'`,
+        `m.received_at < $4 AND NOT EXISTS (
          SELECT FROM messages reply JOIN message_bodies b ON b.message_id = reply.id
           WHERE reply.user_id = $1 AND reply.thread_key = m.thread_key AND reply.state = 'received'
             AND reply.received_at >= m.received_at
             AND coalesce(b.headers->>'auto-submitted', b.headers->>'x-autoreply', 'no') = 'no')`,
+      ),
     ),
     [userId, days, limit, sentBefore],
   );

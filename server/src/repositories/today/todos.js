@@ -1,3 +1,5 @@
+import { prepared } from '../../core/queries.js';
+
 // Not those of a suspicious mail: the name on a to-do must not lead to whoever borrowed it.
 const SOURCE_ADDRESSES = `
   SELECT m.from_name AS name, m.from_email AS email
@@ -61,14 +63,14 @@ export const findTodo = (space, userId, todoId) =>
 /** The newest `limit`, open ones before done ones, listed by due date. Done ones stay for `doneDays` days. */
 export const listTodos = (space, userId, { doneDays, limit }) =>
   space.rows(
-    `SELECT ${COLUMNS}
+    prepared(`SELECT ${COLUMNS}
        FROM (SELECT * FROM todos
               WHERE user_id = $1 AND NOT dismissed
                 AND (done_at IS NULL OR done_at > now() - make_interval(days => $2))
               ORDER BY done_at IS NOT NULL, asked_at IS NOT NULL, created_at DESC LIMIT $3) listed
       WHERE (SELECT folder_id FROM messages m WHERE m.id = listed.message_id)
             IS DISTINCT FROM (SELECT id FROM folders WHERE user_id = $1 AND kind = 'junk')
-      ORDER BY due_date NULLS LAST, created_at`,
+      ORDER BY due_date NULLS LAST, created_at`),
     [userId, doneDays, limit],
   );
 

@@ -1,3 +1,4 @@
+import { prepared } from '../../core/queries.js';
 import { DISMISSED, IN_INBOX, MAIL_HEADING } from './mailColumns.js';
 
 const VERIFIED = 'EXISTS (SELECT FROM today_marks k WHERE k.message_id = m.id AND k.verified)';
@@ -38,9 +39,9 @@ export const listTextsWithAccounts = (space, userId, { party, before }) =>
 
 export const listAlerts = (space, userId, { days, limit }) =>
   space.rows(
-    `SELECT ${MAIL_HEADING}, m.warnings FROM messages m
+    prepared(`SELECT ${MAIL_HEADING}, m.warnings FROM messages m
       WHERE ${IN_INBOX} AND m.received_at > now() - make_interval(days => $2)
         AND m.warnings <> '[]' AND NOT ${DISMISSED}
-      ORDER BY m.received_at DESC LIMIT $3`,
+      ORDER BY m.received_at DESC LIMIT $3`),
     [userId, days, limit],
   );

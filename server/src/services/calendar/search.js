@@ -8,6 +8,8 @@ import { listMatchingEvents, listUnansweredEvents } from '../../repositories/cal
 import { firstOccurrences } from './reading.js';
 import { eventFor } from './series.js';
 
+const RECENT_DAYS = 60;
+
 const yearFrom = (now, timeZone) => rangeOf(isoOf(now), isoOf(now + 366 * DAY_MS), timeZone);
 
 /** A series stands for itself unless it has a coming occurrence. A changed one has words of its own. */
@@ -21,9 +23,17 @@ function matchesIn(series, matches, ahead) {
   return [...changed, next?.shown ?? occurrenceOf(series)];
 }
 
+/** A common word fills the page from the last weeks alone. A rarer one is left to the index. */
+async function listCandidates(space, userId, terms) {
+  const limit = listLimits.largestPage;
+  const since = isoOf(Date.now() - RECENT_DAYS * DAY_MS);
+  const recent = await listMatchingEvents(space, userId, terms, { since, limit });
+  return recent.length >= limit / 2 ? recent : listMatchingEvents(space, userId, terms, { limit });
+}
+
 export async function searchEvents({ db }, actor, { q }) {
   const candidates = await db.readSpace(actor.orgId, (space) =>
-    listMatchingEvents(space, actor.userId, eventTerms(q), listLimits.largestPage),
+    listCandidates(space, actor.userId, eventTerms(q)),
   );
   const now = Date.now();
   const ahead = yearFrom(now, actor.timeZone);

@@ -114,5 +114,6 @@ export const markRead = ({ db }, actor, channelId, mark) =>
     await requireChannel(space, actor, channelId);
     if (!mark.parentId) await advanceReadPosition(space, channelId, actor.userId, mark.position);
     await deleteMentionsUpTo(space, channelId, actor.userId, mark);
-    hint(space, 'chat', [actor.userId]);
+    const { position, parentId = null } = mark;
+    space.announce('chatRead', { userId: actor.userId, channelId, parentId, position });
   });

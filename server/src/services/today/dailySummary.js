@@ -46,11 +46,11 @@ async function storedOrStarted(space, day) {
  */
 export async function currentSummary(space, day) {
   const { requestedAt, ...summary } = await storedOrStarted(space, day);
-  return {
-    ...summary,
-    sources: await listMailHeadings(space, day.userId, summary.bulletSources.flat()),
-    newCount: await countMailSince(space, summary),
-  };
+  const [sources, newCount] = await Promise.all([
+    listMailHeadings(space, day.userId, summary.bulletSources.flat()),
+    countMailSince(space, summary),
+  ]);
+  return { ...summary, sources, newCount };
 }
 
 /** For a job: the user's present day, if its summary is still to be written. */

@@ -35,10 +35,11 @@ async function patienceEnds(space, { date, morning, timeZone }) {
 export async function listFollowUps(space, day) {
   const within = { days: followUpDays, limit: listedMails };
   const sentBefore = await patienceEnds(space, day);
-  return {
-    toAnswer: await listMailToAnswer(space, day.userId, within),
-    awaited: await listUnansweredQuestions(space, day.userId, { ...within, sentBefore }),
-  };
+  const [toAnswer, awaited] = await Promise.all([
+    listMailToAnswer(space, day.userId, within),
+    listUnansweredQuestions(space, day.userId, { ...within, sentBefore }),
+  ]);
+  return { toAnswer, awaited };
 }
 
 /** Notes whether a mail that the user sent awaits an answer. */

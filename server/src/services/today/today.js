@@ -9,13 +9,17 @@ import { presentDay } from './userDay.js';
 const { doneTodoDays, listedTodos, alertDays, listedMails } = assistantLimits;
 
 export const readToday = ({ db }, actor) =>
-  db.inSpace(actor.orgId, async (space) => ({
-    summary: await currentSummary(space, presentDay(actor)),
-    todos: await listTodos(space, actor.userId, { doneDays: doneTodoDays, limit: listedTodos }),
-    alerts: await listAlerts(space, actor.userId, { days: alertDays, limit: listedMails }),
-    ...(await listFollowUps(space, presentDay(actor))),
-    events: await eventsOfDay(space, actor, presentDay(actor).date),
-  }));
+  db.inSpace(actor.orgId, async (space) => {
+    const day = presentDay(actor);
+    const [summary, todos, alerts, followUps, events] = await Promise.all([
+      currentSummary(space, day),
+      listTodos(space, actor.userId, { doneDays: doneTodoDays, limit: listedTodos }),
+      listAlerts(space, actor.userId, { days: alertDays, limit: listedMails }),
+      listFollowUps(space, day),
+      eventsOfDay(space, actor, day.date),
+    ]);
+    return { summary, todos, alerts, ...followUps, events };
+  });
 
 export async function regenerateToday(context, actor) {
   await regenerateSummary(context, presentDay(actor));
