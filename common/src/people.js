@@ -1,9 +1,11 @@
-import { upperTurkish } from './turkish.js';
+import { compareTurkish, upperTurkish } from './turkish.js';
 
 const HUES = ['accent', 'violet', 'success', 'warning', 'blue', 'danger'];
 
 /** What to call an Address: its name, or failing that the address itself. */
 export const labelOf = ({ name, email }) => name || email;
+
+export const byDisplayName = (left, right) => compareTurkish(left.displayName, right.displayName);
 
 export function initialsOf(label) {
   const words = label.split('@')[0].match(/[\p{L}\p{N}]+/gu) ?? ['?'];

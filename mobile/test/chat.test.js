@@ -9,7 +9,7 @@ test('a conversation takes live messages, keeps a refused one, and offers action
   const path = `/channels/${aChannel.id}`;
   const nothing = { items: [], nextCursor: null, changeNo: 0 };
   Object.assign(server.answers, {
-    'GET /directory': { items: [ayse, me], nextCursor: null },
+    'GET /directory': { items: [ayse, me], nextCursor: null, changeNo: 1, whole: true },
     'GET /channels': { items: [aChannel], nextCursor: null },
     [`GET ${path}/messages`]: historyPage.parse({ ...nothing, hasNewer: false, parent: null }),
     [`GET ${path}/changes`]: { ...nothing, reload: false },

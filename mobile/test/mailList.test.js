@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { syncList } from '../src/api/mail/syncList';
+import { newestRowsOf, syncList } from '../src/api/mail/syncList';
 
 const PAGE = 3;
 const sortKey = (message) => message.receivedAt + message.id;
@@ -64,4 +64,15 @@ test("after any arrivals, moves, deletions and paging, a cached list is the star
     }),
     { seed: 1923 },
   );
+});
+
+test('of a long list only the top is saved, and paging on from that skips no mail', async () => {
+  const mailbox = createMailbox();
+  const filter = { folderId: 'inbox' };
+  for (let number = 100; number < 530; number += 1) mailbox.put({ number, ...filter });
+  const top = await syncList(mailbox, filter);
+  const long = await syncList(mailbox, filter, { ...top, wanted: 420 });
+  const saved = newestRowsOf(long);
+  expect(saved.items).toHaveLength(400);
+  expect((await syncList(mailbox, filter, saved)).items).toEqual(long.items);
 });

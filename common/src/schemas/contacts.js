@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { adminLimits, contactLimits, searchLimits } from '../limits.js';
-import { changeNo, email, flag, id, line, pageQuery, paragraphs, phone } from './fields.js';
+import { changeNo, email, flag, id, line, listOf, pageQuery, paragraphs, phone } from './fields.js';
+import { colleague } from './users.js';
 
 const kind = z.enum(['internal', 'external']);
 
@@ -57,6 +58,8 @@ export const contactChanges = z.object({
   changeNo,
   whole: z.boolean().describe('The items are all there are, and replace what the caller holds.'),
 });
+
+export const directory = listOf(colleague).extend({ changeNo, whole: contactChanges.shape.whole });
 
 export const contactImportQuery = z.object({ shared: flag });
 

@@ -15,9 +15,24 @@ CREATE TABLE colleague_groups (
   PRIMARY KEY (user_id, group_id)
 );
 
--- One row: the change counter of all external contacts.
+-- One row: the change counter of all colleagues and external contacts.
 CREATE TABLE address_book (change_no bigint NOT NULL);
 INSERT INTO address_book VALUES (0);
+
+ALTER TABLE users
+  ADD change_no bigint NOT NULL,
+  -- A contact's search key, without the phone number.
+  ADD search_key text NOT NULL DEFAULT '';
+CREATE INDEX ON users (change_no);
+
+CREATE FUNCTION number_colleague_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE address_book SET change_no = change_no + 1 RETURNING change_no INTO NEW.change_no;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER number_change BEFORE INSERT OR UPDATE OF email, display_name, title, phone, disabled
+  ON users FOR EACH ROW EXECUTE FUNCTION number_colleague_change();
 
 CREATE TABLE contacts (
   id uuid PRIMARY KEY,
@@ -39,7 +54,7 @@ CREATE TABLE contacts (
   change_no bigint NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now()
 );
-CREATE INDEX ON contacts (owner_id);
+CREATE INDEX ON contacts (owner_id, deleted);
 CREATE INDEX ON contacts (shared) WHERE shared;
 CREATE INDEX ON contacts (name, id);
 CREATE INDEX ON contacts (change_no);

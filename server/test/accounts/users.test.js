@@ -86,6 +86,21 @@ describe('adding users', () => {
     expect((await other.admin.call('GET', '/me')).status).toBe(200);
   });
 
+  test('the directory tells a device only who changed, unless its counter is unknown', async () => {
+    const { id } = await admin.post('/admin/users', company.detailsOf('Oya Er'));
+    const { changeNo } = await admin.get('/directory');
+    await admin.patch('/me', { signature: 'Burak' });
+    await admin.patch(`/admin/users/${id}`, { title: 'Mimar' });
+    expect(await admin.get(`/directory?since=${changeNo}`)).toMatchObject({
+      items: [{ id, title: 'Mimar' }],
+      whole: false,
+    });
+    expect((await admin.get('/contacts?q=mimar')).items).toMatchObject([{ id }]);
+    expect(await admin.get(`/directory?since=${changeNo + 99}`)).toEqual(
+      await admin.get('/directory'),
+    );
+  });
+
   test('the directory lists only this organisation, in Turkish order', async () => {
     const other = await turna.createCompany();
     for (const name of ['Şule Ak', 'Çetin Ak', 'Sema Ak', 'Cem Ak'])

@@ -3,6 +3,7 @@ import { directIdOf } from '@turna/common/chat/directId';
 import { channel as channelShape } from '@turna/common/schemas/chat';
 import { chatter } from '@turna/dev/harness/chat';
 import { expect, test } from 'vitest';
+import { nextEvent } from '../support.js';
 import { heardIn, statusOf, teamForThisFile, textsOf } from './support.js';
 
 const { turna, company, join, deniz, ayse, can } = await teamForThisFile();
@@ -185,4 +186,11 @@ test("a disabled user's socket gets and sends nothing, even before it is closed"
   await deniz.say(channel, 'Mert ayrıldı');
   await expect.poll(() => textsOf(heardIn(ayse, channel))).toEqual(['Mert ayrıldı']);
   expect(mert.heard).toEqual([]);
+});
+
+test("a read mark reaches the reader's other devices", async () => {
+  const { channelId, position } = await deniz.say(await deniz.openChannel('okundu', ayse), 'Bakın');
+  const heard = nextEvent(ayse.socket, 'chat:read');
+  await ayse.post(`/channels/${channelId}/read`, { position });
+  expect(await heard).toEqual({ channelId, parentId: null, position });
 });

@@ -36,6 +36,7 @@ export const accountCalls = {
     others: 'own',
   }),
   'PATCH /me': own({ body: { signature: 'Sevgiler' } }),
+  'GET /directory': own(),
   'GET /me/history': own(),
   'GET /notifications': own(),
   'POST /me/password': withPassword(({ password }) => ({ password })),

@@ -1,4 +1,15 @@
-export const directoryQuery = ({ http }) => ({
+import { byDisplayName } from '@turna/common/people';
+
+/** Once it is cached, it asks only who changed: a hint reaches every device in the organisation at once. */
+export const directoryQuery = ({ http, queryClient }) => ({
   queryKey: ['directory'],
-  queryFn: () => http.get('/directory'),
+  async queryFn({ queryKey }) {
+    const cached = queryClient.getQueryData(queryKey);
+    const { items, changeNo, whole } = await http.get('/directory', {
+      params: { since: cached?.changeNo },
+    });
+    if (whole) return { items, changeNo };
+    const byId = new Map([...cached.items, ...items].map((colleague) => [colleague.id, colleague]));
+    return { items: [...byId.values()].sort(byDisplayName), changeNo };
+  },
 });

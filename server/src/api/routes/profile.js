@@ -1,6 +1,6 @@
-import { listOf } from '@turna/common/schemas/fields';
+import { contactChangesQuery, directory } from '@turna/common/schemas/contacts';
 import { feed, feedQuery } from '@turna/common/schemas/notifications';
-import { colleague, profileChange, user } from '@turna/common/schemas/users';
+import { profileChange, user } from '@turna/common/schemas/users';
 import { readDirectory } from '../../services/accounts/directory.js';
 import { changeProfile, readProfile } from '../../services/accounts/profile.js';
 import { readFeed } from '../../services/notifications.js';
@@ -24,9 +24,10 @@ export const profileRoutes = [
   {
     method: 'get',
     path: '/directory',
-    summary: 'Everyone in my organisation, in Turkish order',
-    gives: listOf(colleague),
-    handle: (context, { actor }) => readDirectory(context, actor),
+    summary: 'Everyone in my organisation, in Turkish order, or those who changed since a counter',
+    query: contactChangesQuery,
+    gives: directory,
+    handle: (context, { actor, query }) => readDirectory(context, actor, query),
   },
   {
     method: 'get',

@@ -1,12 +1,17 @@
+import { searchKeyOf } from '@turna/common/contacts';
+
 const COLLEAGUE = 'id, email, display_name, title, phone, disabled';
 const PROFILE = `${COLLEAGUE}, role, time_zone, signature, notifications`;
+
+const keyOf = ({ displayName, title, email }) =>
+  searchKeyOf({ name: displayName, title, emails: [email], phones: [] });
 
 /** Resolves to nothing when the id or the address is taken. */
 export const insertUser = (space, user) =>
   space.row(
     `INSERT INTO users
-       (id, email, display_name, title, phone, recovery_email, role, time_zone, signature, created_by)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       (id, email, display_name, title, phone, recovery_email, role, time_zone, signature, created_by, search_key)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
      ON CONFLICT DO NOTHING RETURNING ${COLLEAGUE}`,
     [
       user.id,
@@ -19,6 +24,7 @@ export const insertUser = (space, user) =>
       user.timeZone,
       user.signature,
       user.createdBy,
+      keyOf(user),
     ],
   );
 
@@ -51,12 +57,13 @@ export const updateProfile = (space, userId, { signature, timeZone, notification
     [userId, signature, timeZone, notifications],
   );
 
-export const listColleagues = (space) => space.rows(`SELECT ${COLLEAGUE} FROM users`);
+export const listColleagues = (space, since = 0) =>
+  space.rows(`SELECT ${COLLEAGUE} FROM users WHERE change_no > $1`, [since]);
 
 export const updateUser = (space, user) =>
   space.run(
     `UPDATE users SET display_name = $2, title = nullif($3, ''), phone = $4, recovery_email = $5,
-                      role = $6, disabled = $7
+                      role = $6, disabled = $7, search_key = $8
       WHERE id = $1`,
     [
       user.id,
@@ -66,6 +73,7 @@ export const updateUser = (space, user) =>
       user.recoveryEmail,
       user.role,
       user.disabled,
+      keyOf(user),
     ],
   );
 

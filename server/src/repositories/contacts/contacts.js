@@ -30,26 +30,23 @@ export const listRemovedSince = (space, userId, since) =>
     [userId, since],
   );
 
-/** One page of the `colleagues` handed in and, unless `terms` is null, of the external contacts that hold them all. */
-export const pageContacts = (space, userId, { colleagues, terms, after = [], limit }) =>
+/** One page of those who hold all the `terms`: colleagues, external contacts or, without a `kind`, both. */
+export const pageContacts = (space, userId, { kind, terms, after = [], limit }) =>
   space.rows(
     `SELECT * FROM (
-       SELECT ${CONTACT} FROM contacts WHERE ${visibleTo('$1')} AND search_key LIKE ALL ($2)
+       SELECT ${CONTACT} FROM contacts WHERE ${visibleTo('$1')}
         UNION ALL
-       SELECT * FROM jsonb_to_recordset($3) AS colleague (
-         id uuid, kind text, "ownerId" uuid, name text, company text, title text, notes text,
-         emails text[], phones text[], "groupIds" uuid[], shared boolean, "searchKey" text)
+       SELECT id, 'internal', NULL, display_name COLLATE turkish, NULL, title, NULL, ARRAY[email],
+              array_remove(ARRAY[phone], NULL),
+              ARRAY(SELECT g.id FROM colleague_groups JOIN contact_groups g ON g.id = group_id
+                     WHERE user_id = u.id ORDER BY g.name),
+              true, concat(search_key, replace(phone, '+', ' '))
+         FROM users u WHERE NOT disabled
      ) everyone
-      WHERE $4::text IS NULL OR (name, id) > ($4, $5::uuid)
+      WHERE search_key LIKE ALL ($2) AND ($3::text IS NULL OR kind = $3)
+        AND ($4::text IS NULL OR (name, id) > ($4, $5::uuid))
       ORDER BY name, id LIMIT $6`,
-    [
-      userId,
-      terms?.map((term) => `%${term}%`),
-      JSON.stringify(colleagues),
-      after[0],
-      after[1],
-      limit,
-    ],
+    [userId, terms.map((term) => `%${term}%`), kind, after[0], after[1], limit],
   );
 
 export const countContactsOf = (space, ownerId) =>

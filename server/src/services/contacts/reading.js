@@ -1,4 +1,4 @@
-import { colleagueAsContact, searchContacts, searchTermsOf } from '@turna/common/contacts';
+import { colleagueAsContact, searchTermsOf } from '@turna/common/contacts';
 import { contactLimits } from '@turna/common/limits';
 import { id, line } from '@turna/common/schemas/fields';
 import { z } from 'zod';
@@ -41,19 +41,24 @@ export const readContact = ({ db }, actor, contactId) =>
 export const listContacts = ({ db }, { orgId, userId }, { kind, q = '', limit, cursor }) =>
   db.readSpace(orgId, async (space) => {
     const rows = await pageContacts(space, userId, {
-      colleagues: kind === 'external' ? [] : searchContacts(await internalContacts(space), q),
-      terms: kind === 'internal' ? null : searchTermsOf(q),
+      kind,
+      terms: searchTermsOf(q),
       after: readCursor(cursor, position),
       limit: limit + 1,
     });
     return toPage(rows.map(inOrganisation(orgId)), limit, (last) => [last.name, last.id]);
   });
 
+/** The counter, and whether a device at `since` needs the `whole` list. Read it before the rows. */
+export async function standingSince(space, since) {
+  const changeNo = await readBookChangeNo(space);
+  // A device is ahead of the server after a backup has been restored.
+  return { changeNo, whole: since === 0 || since > changeNo };
+}
+
 export const readContactChanges = ({ db }, { orgId, userId }, { since }) =>
   db.readSpace(orgId, async (space) => {
-    const changeNo = await readBookChangeNo(space);
-    // A device is ahead of the server after a backup has been restored.
-    const whole = since === 0 || since > changeNo;
+    const { changeNo, whole } = await standingSince(space, since);
     const items = await listContactsSince(space, userId, whole ? 0 : since);
     const removed = whole ? [] : await listRemovedSince(space, userId, since);
     return {
