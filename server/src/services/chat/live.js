@@ -7,7 +7,7 @@ export const announceChange = (space, { channelId, changeNo }, news) =>
   space.announce('chatChanged', { channelId, changeNo }, news);
 
 export const announceTyping = ({ db }, actor, { channelId, parentId = null }) =>
-  db.readSpace(actor.orgId, async (space) => {
+  db.inSpace(actor.orgId, async (space) => {
     await requireChannel(space, actor, channelId);
     space.announce('typing', { channelId, parentId, userId: actor.userId });
   });
