@@ -10,13 +10,23 @@ const SETTLE_MS = 350;
 // The browser's own lines about the refusals and lost connections that these tests bring about.
 const PROVOKED = /^(Failed to load resource|WebSocket connection to)/;
 
-// A list screen starts afresh when the width crosses 900, so its passing states are shot on one side.
+// For states that a wide screen shows no differently.
 export const PHONES = ['360', '390'];
 
-// LOOKS=390-dark,1280-light takes only those. The usual order redraws the page least.
-const LOOKS = (process.env.LOOKS ?? '360-light,390-light,1280-light,1280-dark,360-dark,390-dark')
-  .split(',')
-  .map((look) => look.split('-'));
+// In the order that redraws the page least. LOOKS=390-dark,1280-light takes only those.
+const EVERY_LOOK = '360-light,390-light,1280-light,1280-dark,360-dark-large,360-dark,390-dark';
+const LOOKS = (process.env.LOOKS ?? EVERY_LOOK).split(',').map((look) => look.split('-'));
+
+// A phone's large type: text grows by a third, and boxes, icons and the letters on faces do not.
+const LARGE_TYPE = ['font-size', 'line-height']
+  .flatMap((property) =>
+    Array.from(
+      { length: 50 },
+      (_, px) =>
+        `[style*="${property}: ${px}px"]:not([aria-hidden] *) { ${property}: ${px * 1.35}px !important }`,
+    ),
+  )
+  .join('\n');
 
 export const test = base.extend({
   async context({ context, faults }, use) {
@@ -50,12 +60,14 @@ export const test = base.extend({
         ([width, theme]) => widths.includes(width) && themes.includes(theme),
       );
       for (const look of looks) {
-        const [width, colorScheme] = look;
+        const [width, colorScheme, large] = look;
         const title = [name, ...look].join('-');
         await page.setViewportSize({ width: Number(width), height: HEIGHTS[width] });
         await page.emulateMedia({ colorScheme });
+        const style = large && (await page.addStyleTag({ content: LARGE_TYPE }));
         await page.waitForTimeout(SETTLE_MS);
         await page.screenshot({ path: join(FOLDER, `${title}.png`) });
+        await style?.evaluate((tag) => tag.remove());
         if (look === looks.findLast(([, theme]) => theme === colorScheme))
           expect.soft(await barriersOn(page), title).toEqual([]);
       }
