@@ -1,3 +1,4 @@
+import punycode from 'punycode.js';
 import { email as emailField } from './schemas/fields.js';
 import { oneLine } from './text.js';
 
@@ -14,11 +15,18 @@ export const domainOf = (email) => email.slice(email.lastIndexOf('@') + 1);
 /** name+anything@domain is name@domain's mail. */
 export const withoutTag = (email) => email.replace(/\+[^@]*(?=@)/, '');
 
+// Shown as xn-- from then on, so that a slip such as gmaıl.com cannot pass for the real name.
+const withAsciiDomain = (text) =>
+  text.replace(/(?<=@)[\p{L}\p{M}\d.-]+$/u, (domain) =>
+    punycode.toASCII(domain.normalize('NFKC').replaceAll('İ', 'i').toLowerCase()),
+  );
+
 function toAddress(name, text) {
-  const email = oneLine(text).replace(/^mailto:|^'(?=.*'$)|(?<=^'.*)'$/gi, '');
+  const typed = oneLine(text).replace(/^mailto:|^'(?=.*'$)|(?<=^'.*)'$/gi, '');
+  const email = withAsciiDomain(typed);
   return {
     name: oneLine(name).replace(/^["']+|["']+$/g, '') || null,
-    email: isEmail(email) ? email.toLowerCase() : email,
+    email: isEmail(email) ? email.toLowerCase() : typed,
   };
 }
 

@@ -1,3 +1,4 @@
+import { domainToASCII } from 'node:url';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatAddresses, parseAddresses, readMailto } from '../src/addresses.js';
@@ -12,6 +13,17 @@ const mail = ({ from, ...fields }) => ({
   to: list(ME),
   cc: [],
   ...fields,
+});
+
+test.each([
+  ['ali@şirket.example', `ali@${domainToASCII('şirket.example')}`],
+  ['Ali <ALI@ŞİRKET.example>', `ali@${domainToASCII('şirket.example')}`],
+  ['hans@mu\u0308ller.example', `hans@${domainToASCII('müller.example')}`],
+  ['ali@MAVİKİL.example', 'ali@mavikil.example'],
+  ['ali@şirket', 'ali@şirket'],
+  ['ayşe@şirket.example', 'ayşe@şirket.example'],
+])('%s is read as %s', (typed, email) => {
+  expect(parseAddresses(typed)).toMatchObject([{ email }]);
 });
 
 test('pasted lists give the same addresses, however they are written', () => {
