@@ -1,10 +1,11 @@
 import { isUnsent } from '@turna/common/folders';
 import { toastShown } from '../../store/toast';
-import { composeText, unsentText } from '../../strings/compose';
+import { composeText } from '../../strings/compose';
 import { unlessGone } from '../ApiError';
 import { mailKeys } from '../mail/keys';
 import { withMessages } from '../mail/listRules';
 import { forgetFiles, withUploads } from '../uploads/uploads';
+import { tellOnceSent } from './sendingNews';
 
 const contentOf = ({ attachments, ...content }) => ({
   ...content,
@@ -62,10 +63,9 @@ export const composeWrites = {
       withUploads(session, draft.attachments, () => sendOrKeep(session.http, draft, writeId)),
     settle(session, saved) {
       settleDraft(session, saved);
-      const toast = saved?.sentOtherwise
-        ? { tone: 'danger', text: composeText.sentOtherwise }
-        : { text: composeText.sent };
-      session.store.dispatch(toastShown(toast));
+      if (saved?.sentOtherwise)
+        session.store.dispatch(toastShown({ tone: 'danger', text: composeText.sentOtherwise }));
+      else if (saved) tellOnceSent(session, saved.id);
     },
   },
 
@@ -79,9 +79,3 @@ export const composeWrites = {
       showInLists(queryClient, { id: draft.id, folderId: null }),
   },
 };
-
-export function followUndelivered({ socket, store }) {
-  socket.on('undelivered:changed', () =>
-    store.dispatch(toastShown({ tone: 'danger', text: unsentText.failedAlert })),
-  );
-}
