@@ -31,14 +31,14 @@ export function Chip({ title, note, icon, endIcon, active, disabled, ...props })
     <Tap
       label={[title, note].filter(Boolean).join(', ')}
       disabled={disabled}
-      className="-my-1.5 rounded-full py-1.5"
+      className="-my-1.5 max-w-full rounded-full py-1.5"
       {...props}
     >
       <View
         className={`min-h-8 flex-row items-center gap-1.5 rounded-full border px-3 ${lit ? 'border-accentLine bg-accentSoft' : 'border-border bg-surface'}`}
       >
         {icon && <Icon as={icon} size={14} tone={tone} />}
-        <Text size="caption" weight="medium" tone={tone}>
+        <Text size="caption" weight="medium" tone={tone} lines={1} className="shrink">
           {title}
         </Text>
         {Boolean(note) && (

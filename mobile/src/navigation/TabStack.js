@@ -1,41 +1,32 @@
-import { NavigationProvider } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { View } from 'react-native';
 import { CrashGuard } from '../components/CrashGuard';
 import { EmptyState } from '../components/EmptyState';
 import { BesideListContext } from '../components/Screen';
-import { useLayout } from '../hooks/useLayout';
+import { CAN_BE_WIDE, useLayout } from '../hooks/useLayout';
 import { innerScreens } from './areas';
+import { ListPane } from './ListPane';
 
 const Stack = createNativeStackNavigator();
 
-function ListPane({ screen: { component: List }, descriptor: { route, navigation } }) {
-  const { roomy } = useLayout();
-  return (
-    <View className={`border-r border-border ${roomy ? 'w-96' : 'w-80'}`}>
-      <NavigationProvider route={route} navigation={navigation}>
-        <CrashGuard>
-          <List route={route} navigation={navigation} />
-        </CrashGuard>
-      </NavigationProvider>
-    </View>
-  );
-}
-
-/** One tab's stack. On a wide screen its topmost list is drawn at the left, and the stack beside it. */
+/**
+ * One tab's stack. Where the window can be wide, lists are drawn in a pane outside the stack at
+ * every width, so that turning a tablet moves nothing in React's tree and loses nothing.
+ */
 export function TabStack({ tab }) {
   const { wide } = useLayout();
   const screens = [tab, ...innerScreens];
   const screenOf = (route) => screens.find((screen) => screen.name === route.name);
+  const isInPane = (route) => CAN_BE_WIDE && Boolean(screenOf(route).emptyDetail);
 
-  function layout({ state, descriptors, children }) {
-    const list = wide && state.routes.findLast((route) => screenOf(route).emptyDetail);
+  function layout({ state: { routes }, descriptors, children }) {
+    const lists = routes
+      .filter(isInPane)
+      .map((route) => ({ ...descriptors[route.key], List: screenOf(route).component }));
     return (
       <View className="flex-1 flex-row">
-        {list && (
-          <ListPane key={list.key} screen={screenOf(list)} descriptor={descriptors[list.key]} />
-        )}
-        <BesideListContext value={Boolean(list)}>
+        {lists.length > 0 && <ListPane lists={lists} onTop={isInPane(routes.at(-1))} />}
+        <BesideListContext value={wide && lists.length > 0}>
           <View className="flex-1">{children}</View>
         </BesideListContext>
       </View>
@@ -43,12 +34,8 @@ export function TabStack({ tab }) {
   }
 
   function screenLayout({ route, children }) {
-    const { emptyDetail } = screenOf(route);
-    return wide && emptyDetail ? (
-      <EmptyState title={emptyDetail} />
-    ) : (
-      <CrashGuard>{children}</CrashGuard>
-    );
+    if (!isInPane(route)) return <CrashGuard>{children}</CrashGuard>;
+    return wide ? <EmptyState title={screenOf(route).emptyDetail} /> : <View />;
   }
 
   return (

@@ -2,7 +2,6 @@ import { useNavigation, useNavigationState, useRoute } from '@react-navigation/n
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
-import { Header } from '../../../components/Header';
 import { useLayout } from '../../../hooks/useLayout';
 import { commonText } from '../../../strings/common';
 import { MessageActions } from './MessageActions';
@@ -19,24 +18,19 @@ export function MessageToolbar({ message, children }) {
     ({ routes }) => routes[routes.findIndex((route) => route.key === key) - 1]?.name,
   );
   const leave = () => navigation.goBack();
-  const actions = message && <MessageActions messages={[message]} onDone={leave} />;
-
-  if (!wide)
-    return (
-      <Header>
-        {message?.state === 'received' && <PriorityChip message={message} />}
-        {actions}
-      </Header>
-    );
 
   return (
-    <View className="min-h-[76px] flex-row items-center gap-1 border-b border-border px-[30px]">
-      {!MAIL_LISTS.includes(openedFrom) && (
+    <View
+      className={`flex-row items-center gap-1 ${wide ? 'min-h-[76px] border-b border-border px-[30px]' : 'mt-2 min-h-[52px] px-3.5'}`}
+    >
+      {!(wide && MAIL_LISTS.includes(openedFrom)) && (
         <IconButton icon={ChevronLeft} label={commonText.back} onPress={leave} />
       )}
       {children}
-      <View className="flex-1" />
-      {actions}
+      <View className="flex-1 items-end">
+        {!wide && message?.state === 'received' && <PriorityChip message={message} />}
+      </View>
+      {message && <MessageActions messages={[message]} onDone={leave} />}
     </View>
   );
 }

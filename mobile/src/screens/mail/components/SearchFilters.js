@@ -3,13 +3,12 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Folders from 'lucide-react-native/icons/folders';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useFolders } from '../../../api/mail/hooks';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { DatePickerSheet } from '../../../components/DatePickerSheet';
 import { Chip } from '../../../components/Labels';
 import { useClock } from '../../../hooks/useClock';
-import { useLayout } from '../../../hooks/useLayout';
 import { searchText } from '../../../strings/mail';
 import { NO_PERIOD } from '../searchParams';
 import { optionOfFolder } from './FolderSheet';
@@ -21,24 +20,6 @@ const PERIODS = [
   ...Object.entries(searchText.periods),
   [RANGE, searchText.range],
 ].map(([value, title]) => ({ value, title }));
-
-// A thumb slides the row sideways; for a mouse it wraps.
-function ChipRow({ children }) {
-  const { wide } = useLayout();
-  if (wide)
-    return <View className="flex-row flex-wrap gap-x-1.5 gap-y-3 px-4 py-1.5">{children}</View>;
-  return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View className="flex-row gap-1.5 px-4 py-1.5">{children}</View>
-      </ScrollView>
-    </View>
-  );
-}
 
 function FolderFilter({ folderId = ANY, onChange }) {
   const { data: folders = [] } = useFolders();
@@ -122,7 +103,7 @@ function PeriodFilter({ days, from, to, onChange }) {
 export function SearchFilters({ filters, days, onChange }) {
   const switches = filters.flagged ? ['flagged', 'hasAttachment'] : ['hasAttachment'];
   return (
-    <ChipRow>
+    <View className="flex-row flex-wrap gap-x-1.5 gap-y-3 px-4 py-1.5">
       <FolderFilter folderId={filters.folderId} onChange={onChange} />
       <PeriodFilter days={days} from={filters.from} to={filters.to} onChange={onChange} />
       {switches.map((name) => (
@@ -136,6 +117,6 @@ export function SearchFilters({ filters, days, onChange }) {
           onPress={() => onChange({ [name]: filters[name] ? undefined : '1' })}
         />
       ))}
-    </ChipRow>
+    </View>
   );
 }
