@@ -37,6 +37,9 @@
       body :is(input, textarea):focus-visible {
         outline: none;
       }
+      [data-letters]::before {
+        content: attr(data-letters);
+      }
       input:autofill {
         background-clip: text;
         -webkit-text-fill-color: rgb(var(--text));

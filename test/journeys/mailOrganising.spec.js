@@ -220,7 +220,7 @@ test.describe('at a desk', () => {
     await press('z', button(app, /Koç, Bir/));
     await press('k', heading('Üç'));
     await press('s', button(app, 'Yıldızı kaldır'));
-    await press('u', button(app, /^Okunmadı, Selin Koç, Üç/));
+    await press('u', button(app, /^Okunmadı, Selin Koç, .*Üç/));
     await press('/', app.getByRole('searchbox'));
     await app.keyboard.type('teklif');
     await expect(shown(app, '3 sonuç')).toBeVisible();

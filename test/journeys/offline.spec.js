@@ -65,7 +65,7 @@ test('the strip leads to what waits; what then fails is retried or given up ther
   await app.context().setOffline(true);
   await write(app, 'Evrak hazır');
   await write(app, 'Yanlış kanal');
-  await button(app, '2 işlem bekliyor').click();
+  await button(app, /^Çevrimdışısınız, 2 işlem bekliyor/).click();
   const row = (text) => app.getByRole('group', { name: 'Mesaj gönder' }).filter({ hasText: text });
   await expect(row('Evrak hazır')).toBeVisible();
 

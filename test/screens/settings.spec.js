@@ -28,7 +28,7 @@ test('outbox', async ({ page, context, demo, enterAs, shoot }) => {
   await page.getByRole('checkbox').first().click();
   await button(page, 'Ayarlar').click();
   await page.getByRole('switch', { name: 'Takvim' }).click();
-  await shoot('settings-offline', button(page, '3 işlem bekliyor'));
-  await button(page, '3 işlem bekliyor').click();
+  await shoot('settings-offline', button(page, /^Çevrimdışısınız, 3 işlem bekliyor/));
+  await button(page, /^Çevrimdışısınız, 3 işlem bekliyor/).click();
   await shoot('outbox', shown(page, 'Sıradakiler'));
 });

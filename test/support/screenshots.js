@@ -4,7 +4,7 @@ import { barriersOn } from './accessibility.js';
 import { test as base, expect } from './fixtures.js';
 import { button, signIn } from './steps.js';
 
-const HEIGHTS = { 360: 740, 390: 844, 1280: 800 };
+const HEIGHTS = { 360: 740, 390: 844, 1024: 768, 1280: 800, 1920: 1080 };
 const FOLDER = join(import.meta.dirname, '../../.data/screens');
 const SETTLE_MS = 350;
 // The browser's own lines about the refusals and lost connections that these tests bring about.
@@ -17,16 +17,15 @@ export const PHONES = ['360', '390'];
 const EVERY_LOOK = '360-light,390-light,1280-light,1280-dark,360-dark-large,360-dark,390-dark';
 const LOOKS = (process.env.LOOKS ?? EVERY_LOOK).split(',').map((look) => look.split('-'));
 
-// A phone's large type: text grows by a third, and boxes, icons and the letters on faces do not.
-const LARGE_TYPE = ['font-size', 'line-height']
-  .flatMap((property) =>
-    Array.from(
-      { length: 50 },
-      (_, px) =>
-        `[style*="${property}: ${px}px"]:not([aria-hidden] *) { ${property}: ${px * 1.35}px !important }`,
-    ),
+// A phone's large type: text grows by a third, up to 30 px, and boxes, icons and faces do not.
+const LARGE_TYPE = [11, 12, 13, 14, 15, 17, 22, 28]
+  .map(
+    (px) => `[style*="font-size: ${px}px"]:not([data-letters]) {
+      font-size: ${Math.min(px * 1.35, 30)}px !important;
+      line-height: 1.35 !important;
+    }`,
   )
-  .join('\n');
+  .join('');
 
 export const test = base.extend({
   async context({ context, faults }, use) {

@@ -1,8 +1,11 @@
 import { expect } from '@playwright/test';
 import { lastCodeFor } from '@turna/dev/harness/company';
 
+// A row's name is its title, then a full stop and its hint.
+const titled = (title) => new RegExp(`^${title.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}($|\\. )`);
+
 export const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: typeof name === 'string' });
+  scope.getByRole('button', { name: typeof name === 'string' ? titled(name) : name });
 
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 

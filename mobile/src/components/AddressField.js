@@ -26,7 +26,7 @@ export function AddressField({ label, value, onChange, framed, end, error, ...in
       {framed && <GroupLabel>{label}</GroupLabel>}
       <View className={`flex-row gap-1 ${frame} ${error ? 'border-danger' : 'border-border'}`}>
         {!framed && (
-          <Text size="secondary" tone="textMuted" className="min-w-11 pt-[15px]">
+          <Text size="secondary" tone="textMuted" className="min-w-14 pt-[15px]">
             {label}
           </Text>
         )}

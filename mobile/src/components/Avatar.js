@@ -2,7 +2,7 @@ import { hueOf, initialsOf, labelOf } from '@turna/common/people';
 import { View } from 'react-native';
 import { faded, tonesOf } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
-import { Text } from './Text';
+import { Ornament } from './Ornament';
 
 export function Avatar({ name, email, size = 40, hue = hueOf(email) }) {
   const { colors } = useTheme();
@@ -20,14 +20,11 @@ export function Avatar({ name, email, size = 40, hue = hueOf(email) }) {
         borderColor: faded(colors[ink], 0.3),
       }}
     >
-      <Text
-        weight="semibold"
+      <Ornament
+        letters={size < 30 ? [...initials][0] : initials}
         tone={ink}
-        allowFontScaling={false}
         style={{ fontSize, lineHeight: fontSize + 4 }}
-      >
-        {size < 30 ? [...initials][0] : initials}
-      </Text>
+      />
     </View>
   );
 }

@@ -48,7 +48,7 @@ export function CardRow({ icon, hue, title, hint, dense, end, ...tap }) {
   );
   if (!tap.onPress) return <View className={className}>{content}</View>;
   return (
-    <Tap label={title} feedback="row" className={className} {...tap}>
+    <Tap label={hint ? `${title}. ${hint}` : title} feedback="row" className={className} {...tap}>
       {content}
     </Tap>
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Avatar } from './Avatar';
-import { Text } from './Text';
+import { Ornament } from './Ornament';
 
 const MOST_FACES = 3;
 
@@ -20,9 +20,7 @@ export function FacePile({ people, total = people.length, size = 24 }) {
           className="items-center justify-center rounded-full bg-raised px-1"
           style={{ marginLeft: -overlap, minWidth: size, height: size }}
         >
-          <Text size="micro" weight="semibold" allowFontScaling={false}>
-            +{total - shown.length}
-          </Text>
+          <Ornament size="micro" letters={`+${total - shown.length}`} />
         </View>
       )}
     </View>

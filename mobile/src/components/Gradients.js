@@ -1,4 +1,4 @@
-// The look's three gradients. Each lies behind the content of the View that it is put in.
+// The look's gradients. Each lies behind the content of the View that it is put in.
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { faded } from '../theme/colors';
@@ -26,6 +26,13 @@ export function AssistantFill() {
       style={StyleSheet.absoluteFill}
     />
   );
+}
+
+/** Lets a list fade out under the tab bar. */
+export function FootFade() {
+  const { colors } = useTheme();
+  const shades = [0, 0.9, 1].map((opacity) => faded(colors.bg, opacity));
+  return <LinearGradient colors={shades} locations={[0, 0.4, 1]} style={StyleSheet.absoluteFill} />;
 }
 
 export function Glow() {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { commonText } from '../strings/common';
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -27,8 +28,11 @@ export function TabHeader({ title, children }) {
 /** An inner screen's header: back, or with `closes` a cross; a heading; and the children as actions. */
 export function Header({ title, subtitle, closes, children }) {
   const navigation = useNavigation();
+  const { wide } = useLayout();
   return (
-    <View className="mt-2 min-h-[52px] flex-row items-center gap-1 px-3.5">
+    <View
+      className={`mt-2 min-h-[52px] flex-row items-center gap-1 ${wide ? 'px-[30px]' : 'px-3.5'}`}
+    >
       <IconButton
         icon={closes ? X : ChevronLeft}
         label={closes ? commonText.close : commonText.back}

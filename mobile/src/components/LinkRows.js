@@ -33,7 +33,7 @@ export function LinkRow({ icon, hue, face, title, hint, note, typed = '', onPres
   return (
     <Tap
       role="link"
-      label={dotted(title, hint, note)}
+      label={dotted(title, note, hint)}
       feedback="row"
       className="flex-row items-center gap-3 px-3.5 py-2.5"
       onPress={onPress}

@@ -1,6 +1,7 @@
 import { tokenize } from 'linkifyjs';
 import { useMemo } from 'react';
 import { useOpenLink } from '../hooks/useOpenLink';
+import { KEY_PRESS } from './Tap';
 import { Span, Text } from './Text';
 
 /** A stretch of someone's plain text inside a Text, with its web and mail addresses tappable. */
@@ -15,6 +16,7 @@ export function Links({ children }) {
         tone="accentText"
         className="underline"
         onPress={() => openLink(token.toHref('https'))}
+        {...KEY_PRESS}
       >
         {token.toString()}
       </Span>

@@ -29,7 +29,7 @@ function Strip() {
   // The padding makes it 44 high to the thumb, without moving the screen.
   return (
     <Tap
-      label={outboxText.waiting(count)}
+      label={`${commonText.offline}, ${outboxText.waiting(count)}`}
       className="-my-[5px] py-[5px]"
       onPress={() => navigation.navigate('Outbox')}
     >
@@ -46,7 +46,7 @@ function Strip() {
 export function OfflineStrip() {
   if (useSelector(selectOnline)) return null;
   return (
-    <View className="mb-1">
+    <View className="my-1">
       <Strip />
     </View>
   );

@@ -10,6 +10,19 @@ import { todayText } from '../strings/today';
 
 const STEP = 20;
 
+export const MoreRow = ({ title, onPress }) => (
+  <Tap
+    feedback="row"
+    className="min-h-11 flex-row items-center justify-center gap-1"
+    onPress={onPress}
+  >
+    <Text size="caption" weight="semibold" tone="accentText">
+      {title}
+    </Text>
+    <Icon as={ChevronDown} size={14} tone="accentText" />
+  </Tap>
+);
+
 /** A card with the `first` few items, each drawn by `children(item)`, and a row that shows more. */
 export function ShortList({ label, items, first, children }) {
   const [wanted, setWanted] = useState(first);
@@ -23,16 +36,7 @@ export function ShortList({ label, items, first, children }) {
       <CardList>
         {shown.map(children)}
         {hidden > 0 && (
-          <Tap
-            feedback="row"
-            className="min-h-11 flex-row items-center justify-center gap-1"
-            onPress={() => setWanted(wanted + STEP)}
-          >
-            <Text size="caption" weight="semibold" tone="accentText">
-              {todayText.showMore(hidden)}
-            </Text>
-            <Icon as={ChevronDown} size={14} tone="accentText" />
-          </Tap>
+          <MoreRow title={todayText.showMore(hidden)} onPress={() => setWanted(wanted + STEP)} />
         )}
       </CardList>
     </View>

@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +20,7 @@ const ABOVE_TAB_BAR = 76;
 const ICONS = {
   success: { as: CircleCheck, tone: 'success' },
   danger: { as: CircleAlert, tone: 'danger' },
+  waiting: { as: Clock, tone: 'accentText' },
   notice: { as: Bell, tone: 'accentText' },
 };
 
@@ -51,7 +53,7 @@ function Toast({ text, detail, action, tone = 'success', onDone }) {
         style={{ boxShadow: shadows.floating }}
       >
         <Icon {...ICONS[tone]} />
-        <Text size="secondary" weight="semibold" lines={3} className="shrink grow">
+        <Text size="secondary" weight="semibold" lines={3} className="flex-1">
           {text}
         </Text>
         {Boolean(detail) && (
@@ -59,7 +61,7 @@ function Toast({ text, detail, action, tone = 'success', onDone }) {
             {detail}
           </Text>
         )}
-        {action && <TextButton title={action.label} className="-mr-2" onPress={act} />}
+        {action && <TextButton title={action.label} className="-mr-2 max-w-[55%]" onPress={act} />}
       </View>
     </Animated.View>
   );

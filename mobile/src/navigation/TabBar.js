@@ -1,5 +1,6 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { View } from 'react-native';
+import { FootFade } from '../components/Gradients';
 import { Icon } from '../components/Icon';
 import { Badge } from '../components/Labels';
 import { Logo } from '../components/Logo';
@@ -10,6 +11,8 @@ import { useLayout } from '../hooks/useLayout';
 import { commonText } from '../strings/common';
 import { useTheme } from '../theme/ThemeProvider';
 import { tabs } from './areas';
+
+const FADE_HEIGHT = 92;
 
 const useNoBadge = () => 0;
 
@@ -22,26 +25,26 @@ function TabButton({ tab: { title, icon, useBadge = useNoBadge }, current, class
       role="tab"
       aria-selected={current}
       label={count ? commonText.unread(title, count) : title}
-      className={`items-center justify-center gap-1 rounded-card border ${fill} ${className}`}
+      className={`justify-center rounded-card border ${fill} ${className}`}
       onPress={onPress}
     >
-      <View>
+      <View className="items-center gap-1 self-stretch">
         <Icon as={icon} size={22} tone={tone} />
+        <Text
+          size="micro"
+          weight={current ? 'semibold' : 'medium'}
+          tone={tone}
+          lines={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {title}
+        </Text>
         {!current && (
-          <View className="absolute -top-2 left-3.5 w-10 items-start">
+          <View className="absolute -top-2 left-1/2 ml-[3px] w-10 items-start">
             <Badge count={count} className="border-2 border-bar" />
           </View>
         )}
       </View>
-      <Text
-        size="micro"
-        weight={current ? 'semibold' : 'medium'}
-        tone={tone}
-        lines={1}
-        maxFontSizeMultiplier={1.3}
-      >
-        {title}
-      </Text>
     </Tap>
   );
 }
@@ -87,19 +90,28 @@ export function TabBar({ state, navigation, insets }) {
 
   const { name: firstScreen } = tabs[state.index];
   if ((getFocusedRouteNameFromRoute(currentRoute) ?? firstScreen) !== firstScreen) return null;
+  const bottom = Math.max(insets.bottom, 12);
   return (
-    <View
-      role="tablist"
-      aria-label={commonText.sections}
-      className="absolute inset-x-3 flex-row rounded-sheet border border-border bg-bar p-[5px]"
-      style={{
-        bottom: Math.max(insets.bottom, 12),
-        marginLeft: insets.left,
-        marginRight: insets.right,
-        boxShadow: shadows.floating,
-      }}
-    >
-      {buttons}
-    </View>
+    <>
+      <View
+        className="pointer-events-none absolute inset-x-0 bottom-0"
+        style={{ height: bottom + FADE_HEIGHT }}
+      >
+        <FootFade />
+      </View>
+      <View
+        role="tablist"
+        aria-label={commonText.sections}
+        className="absolute inset-x-3 flex-row rounded-sheet border border-border bg-bar p-[5px]"
+        style={{
+          bottom,
+          marginLeft: insets.left,
+          marginRight: insets.right,
+          boxShadow: shadows.floating,
+        }}
+      >
+        {buttons}
+      </View>
+    </>
   );
 }

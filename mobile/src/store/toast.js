@@ -4,7 +4,7 @@ export const toastSlice = createSlice({
   name: 'toast',
   initialState: null,
   reducers: {
-    /** `{ text, tone?: 'success' | 'danger' | 'notice', detail?, action?: { label, onPress } }` */
+    /** `{ text, tone?: 'success' | 'danger' | 'waiting' | 'notice', detail?, action?: { label, onPress } }` */
     toastShown: (_state, { payload }) => payload,
     toastHidden: () => null,
   },

@@ -11,6 +11,7 @@ export const mailText = {
   unread: 'Okunmadı',
   hasAttachment: 'Eki var',
   empty: 'Bu klasör boş',
+  emptyPriority: 'Bu öncelikte ileti yok',
   emptyHints: {
     important: 'Sizden bir şey bekleyen iletiler burada görünür.',
     other: 'Bilgi amaçlı iletiler burada görünür.',
@@ -165,5 +166,6 @@ export const shortcutText = {
     z: 'Geri al',
     Esc: 'İletiyi kapat',
     '?': 'Bu liste',
+    'Ctrl+Enter': 'Gönder',
   },
 };

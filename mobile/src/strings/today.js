@@ -20,6 +20,7 @@ export const summaryText = {
   leftOut: (arrived, covered) =>
     `Gelen ${arrived} e-postanın en öncelikli ${covered} tanesi özetlendi.`,
   since: (count) => `Özetten sonra ${count} yeni e-posta geldi.`,
+  moreLines: (count) => `${count} madde daha`,
   sources: 'İlgili e-postalar',
   pending: 'Hazırlanıyor…',
   regenerate: 'Yenile',

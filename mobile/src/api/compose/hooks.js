@@ -51,7 +51,7 @@ export function useWriteDraft() {
       const kept = await outbox.add(kind, { draft, writtenAt: new Date().toISOString() });
       if (kept && kind === 'sendMail') {
         const text = selectOnline(store.getState()) ? composeText.sending : composeText.queued;
-        store.dispatch(toastShown({ tone: 'notice', text }));
+        store.dispatch(toastShown({ tone: 'waiting', text }));
       }
       if (kept) await Promise.all(outdated.map(outbox.discard));
       return kept;

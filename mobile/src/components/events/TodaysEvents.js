@@ -18,7 +18,6 @@ import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { EventFaces } from './EventFaces';
 import { hueOfEvent, keyOfEvent, paramsOfEvent } from './looks';
-import { UnansweredInvitations } from './UnansweredInvitations';
 
 const MOST_IN_GRID = 4;
 
@@ -118,21 +117,18 @@ export function TodaysEvents({ events }) {
 
   return (
     <Section title={todaysEventsText.title} end={todays.length > 0 && link}>
-      <View className="gap-2">
-        {todays.length > 0 ? (
-          <EventStrip events={todays} />
-        ) : (
-          <Card>
-            <CardRow
-              icon={CalendarDays}
-              title={todaysEventsText.empty}
-              hint={todaysEventsText.emptyHint}
-              end={add}
-            />
-          </Card>
-        )}
-        <UnansweredInvitations events={near} />
-      </View>
+      {todays.length > 0 ? (
+        <EventStrip events={todays} />
+      ) : (
+        <Card>
+          <CardRow
+            icon={CalendarDays}
+            title={todaysEventsText.empty}
+            hint={todaysEventsText.emptyHint}
+            end={add}
+          />
+        </Card>
+      )}
     </Section>
   );
 }

@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
-import { useInvitations } from '../../api/calendar/hooks';
+import { useInvitations, useNearEvents } from '../../api/calendar/hooks';
 import { useClock, useNow } from '../../hooks/useClock';
 import { useToast } from '../../hooks/useToast';
 import { answerText, todaysEventsText } from '../../strings/calendar';
@@ -14,12 +14,13 @@ import { keyOfEvent } from './looks';
 
 const MOST_AT_ONCE = 3;
 
-/** The coming ones of `events`, and later ones, that await the user's answer, folded into one row. */
-export function UnansweredInvitations({ events }) {
+/** The coming events that await the user's answer, folded into one row. */
+export function UnansweredInvitations() {
   const { timeZone } = useClock();
   const now = useNow();
   const toast = useToast();
   const [open, setOpen] = useState(false);
+  const events = useNearEvents().data?.items ?? [];
   const later = useInvitations().data?.items ?? [];
   const unanswered = [...events, ...later]
     .filter(({ response, end }) => response === 'needsAction' && msOf(end, timeZone) > now)

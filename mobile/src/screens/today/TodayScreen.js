@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useToday } from '../../api/today/hooks';
 import { TodaysEvents } from '../../components/events/TodaysEvents';
+import { UnansweredInvitations } from '../../components/events/UnansweredInvitations';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Bone } from '../../components/Skeleton';
@@ -23,12 +24,20 @@ const skeleton = (
   </View>
 );
 
+const Awaiting = (followUps) => (
+  <View className="mt-1 gap-2">
+    <UnansweredInvitations />
+    <Mentions />
+    <FollowUps {...followUps} />
+  </View>
+);
+
 export function TodayScreen() {
   const query = useToday();
   const { today } = useClock();
   const { wide, gutter, listEnd } = useLayout();
   const refreshControl = usePullToRefresh('today');
-  const column = wide ? 'flex-1 gap-2' : 'gap-2';
+  const column = wide ? 'flex-1 gap-2' : 'gap-1';
 
   const { data, refetch } = query;
   const pastMidnight = data && data.summary.date < today;
@@ -51,18 +60,20 @@ export function TodayScreen() {
       >
         <Loaded query={query} skeleton={skeleton}>
           {({ summary, alerts, toAnswer, awaited, todos, events }) => (
-            <View className={wide ? 'max-w-[1280px] flex-row items-start gap-8' : 'gap-2'}>
+            <View
+              className={
+                wide ? 'w-full max-w-[1280px] flex-row items-start gap-8 self-center' : 'gap-1'
+              }
+            >
               <View className={column}>
                 <SummaryCard summary={summary} today={today} />
                 <Alerts alerts={alerts} />
-                {wide && <Mentions />}
-                {wide && <FollowUps toAnswer={toAnswer} awaited={awaited} />}
+                {wide && <Awaiting toAnswer={toAnswer} awaited={awaited} />}
               </View>
               <View className={column}>
                 <TodaysEvents events={events} />
                 <TodoList todos={todos} today={today} />
-                {!wide && <Mentions />}
-                {!wide && <FollowUps toAnswer={toAnswer} awaited={awaited} />}
+                {!wide && <Awaiting toAnswer={toAnswer} awaited={awaited} />}
               </View>
             </View>
           )}

@@ -23,7 +23,7 @@ function SizeMeter({ bytes }) {
       aria-label={composeText.totalSize}
       aria-valuemax={LIMIT}
       aria-valuenow={used}
-      className="ml-auto max-w-28 flex-1 gap-1"
+      className="ml-auto min-w-20 gap-1"
     >
       <Text size="meta" tone="textMuted" className="text-right">
         <Span weight="semibold" tone={over ? 'danger' : 'text'}>
@@ -57,7 +57,7 @@ export function AttachmentBar({ files, onAttach, onDetach }) {
   const { pick } = useFilePicker();
   const fitting = filesThatFit(files);
   return (
-    <View className="max-w-[760px] gap-2">
+    <View className="w-full max-w-[760px] gap-2 self-center">
       {files.length > 0 && (
         <View>
           <ScrollView
@@ -77,7 +77,7 @@ export function AttachmentBar({ files, onAttach, onDetach }) {
           <FieldError>{filesError(files)}</FieldError>
         </View>
       )}
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         <Button
           small
           kind="secondary"

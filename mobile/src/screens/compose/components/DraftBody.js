@@ -36,7 +36,7 @@ function Quote({ original: { from, receivedAt, excerpt } }) {
   const day = formatDay(dayOf(receivedAt, timeZone), 'd MMMM yyyy');
   return (
     <Tap
-      label={composeText.quoted}
+      accessibilityHint={composeText.quoted}
       aria-expanded={open}
       feedback="row"
       className="min-h-11 justify-center border-l-2 border-border pl-3"

@@ -9,6 +9,7 @@ import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { Span } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
+import { useShortcuts } from '../../../hooks/useShortcuts';
 import { composeText, replyText } from '../../../strings/compose';
 import { useComposeForm } from '../hooks/useComposeForm';
 import { AttachmentBar } from './AttachmentBar';
@@ -35,6 +36,7 @@ export function DraftEditor({ initial, saved, tone }) {
   const body = useRef(null);
   const addressed = initial.to.length > 0;
   const discardable = !saved.gone && (Boolean(saved.draft) || progress !== 'untouched');
+  useShortcuts({ 'Control+Enter': !saved.gone && send });
 
   const header = (
     <Header
@@ -56,14 +58,14 @@ export function DraftEditor({ initial, saved, tone }) {
 
   return (
     <Screen
-      header={header}
+      header={<View className="w-full max-w-[824px] self-center">{header}</View>}
       footer={<AttachmentBar files={draft.attachments} onAttach={attach} onDetach={detach} />}
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter }}
       >
-        <View className="max-w-[760px] grow">
+        <View className="w-full max-w-[760px] grow self-center">
           <DraftNotice {...saved} />
           <DraftHead
             draft={draft}

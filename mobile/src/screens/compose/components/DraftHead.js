@@ -52,7 +52,7 @@ export function DraftHead({ draft, errors, autoFocus, onChange, onDone }) {
         />
       ))}
       <View className="flex-row items-center gap-1 border-b border-border">
-        <Text size="secondary" tone="textMuted" className="min-w-11">
+        <Text size="secondary" tone="textMuted" className="min-w-14">
           {composeText.subject}
         </Text>
         <Input

@@ -29,16 +29,16 @@ export function SenderField({ value, onChange }) {
     <>
       <Tap
         label={`${composeText.from}: ${chosen}`}
-        className="min-h-12 flex-row items-center gap-2 border-b border-border"
+        className="min-h-12 flex-row items-center gap-1 border-b border-border"
         onPress={() => setChoosing(true)}
       >
-        <Text size="secondary" tone="textMuted">
+        <Text size="secondary" tone="textMuted" className="min-w-14 shrink-0 pr-1">
           {composeText.from}
         </Text>
-        <Text numberOfLines={1} className="shrink">
+        <Text lines={1} className="shrink">
           {chosen}
         </Text>
-        <Icon as={ChevronDown} tone="textMuted" />
+        <Icon as={ChevronDown} size={16} tone="textMuted" />
       </Tap>
       {choosing && (
         <ChoiceSheet

@@ -11,15 +11,20 @@ import { SearchButton } from '../../../components/SearchField';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { useDetail } from '../../../hooks/useDetail';
+import { useLayout } from '../../../hooks/useLayout';
 import { useShortcuts } from '../../../hooks/useShortcuts';
 import { folderText, mailText, searchText } from '../../../strings/mail';
 import { FolderSheet } from './FolderSheet';
+
+const SHORT_NAME = 13;
 
 /** The folder switch, the way to a new mail and the way to search. The children are further actions. */
 export function FolderHeader({ folder, children }) {
   const navigation = useNavigation();
   const { openDetail } = useDetail();
   const [switching, setSwitching] = useState(false);
+  const { wide, roomy } = useLayout();
+  const fitsLarge = folder.name.length <= SHORT_NAME && (roomy || !wide);
   const compose = () => navigation.push('Compose');
   const search = (params) => openDetail('MailSearch', params);
   useShortcuts({ c: compose, '/': search, g: () => setSwitching(true) }, { under: 'Message' });
@@ -30,7 +35,7 @@ export function FolderHeader({ folder, children }) {
       className="min-h-11 max-w-full flex-row items-center gap-1.5 rounded-thumb"
       onPress={() => setSwitching(true)}
     >
-      <Text size="display" lines={1} className="shrink">
+      <Text size={fitsLarge ? 'display' : 'title'} lines={1} className="shrink">
         {folder.name}
       </Text>
       <Icon as={ChevronDown} tone="textMuted" />

@@ -65,7 +65,7 @@ export function MessageList({ folder, priority, items, selection, loadingMore, o
         ListEmptyComponent={
           <EmptyState
             icon={FOLDER_ICONS[folder.kind]}
-            title={mailText.empty}
+            title={priority && folder.totalCount > 0 ? mailText.emptyPriority : mailText.empty}
             hint={mailText.emptyHints[priority ?? folder.kind]}
           />
         }

@@ -34,12 +34,12 @@ export function MessageRow({ message, clock, lit, found, ...tap }) {
   const spoken = [
     unread && mailText.unread,
     name,
+    time,
     subject,
     summary,
+    SENDING_STATES[message.state]?.title,
     attached && mailText.hasAttachment,
     message.flagged && mailText.starred,
-    time,
-    SENDING_STATES[message.state]?.title,
   ];
   const line = (text, look) => (
     <MarkedText

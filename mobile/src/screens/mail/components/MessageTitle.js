@@ -8,12 +8,20 @@ import { MessageMenu } from './MessageMenu';
 import { PriorityChip } from './PriorityChip';
 import { StarMark } from './StarMark';
 
+const SHORT_SUBJECT = 60;
+
 export function MessageTitle({ message }) {
   const { wide } = useLayout();
   const { toggleStar } = useMarkActions([message]);
+  const [usual, smaller] = wide ? ['display', 'title'] : ['title', 'heading'];
   return (
     <View className={`flex-row items-start gap-2 ${wide ? 'pt-3' : ''}`}>
-      <Text role="heading" size={wide ? 'display' : 'title'} selectable className="flex-1">
+      <Text
+        role="heading"
+        size={message.subject.length > SHORT_SUBJECT ? smaller : usual}
+        selectable
+        className="flex-1"
+      >
         {message.subject || mailText.noSubject}
       </Text>
       <View className="-my-1.5 -mr-0.5 flex-row items-center">

@@ -20,17 +20,17 @@ export function MessageToolbar({ message, children }) {
   const leave = () => navigation.goBack();
 
   return (
-    <View
-      className={`flex-row items-center gap-1 ${wide ? 'min-h-[76px] border-b border-border px-[30px]' : 'mt-2 min-h-[52px] px-3.5'}`}
-    >
-      {!(wide && MAIL_LISTS.includes(openedFrom)) && (
-        <IconButton icon={ChevronLeft} label={commonText.back} onPress={leave} />
-      )}
-      {children}
-      <View className="flex-1 items-end">
-        {!wide && message?.state === 'received' && <PriorityChip message={message} />}
+    <View className={wide ? 'border-b border-border px-[30px] py-3' : 'px-3.5 pt-2'}>
+      <View className="min-h-[52px] w-full max-w-[764px] flex-row items-center gap-1 self-center">
+        {!(wide && MAIL_LISTS.includes(openedFrom)) && (
+          <IconButton icon={ChevronLeft} label={commonText.back} onPress={leave} />
+        )}
+        {children}
+        <View className="flex-1 items-end">
+          {!wide && message?.state === 'received' && <PriorityChip message={message} />}
+        </View>
+        {message && <MessageActions messages={[message]} onDone={leave} />}
       </View>
-      {message && <MessageActions messages={[message]} onDone={leave} />}
     </View>
   );
 }

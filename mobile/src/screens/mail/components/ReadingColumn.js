@@ -7,7 +7,7 @@ export function ReadingColumn({ children }) {
     <ScrollView
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter, paddingBottom: listEnd }}
     >
-      <View className="max-w-[760px] grow gap-3 pt-2">{children}</View>
+      <View className="w-full max-w-[760px] grow gap-3 self-center pt-2">{children}</View>
     </ScrollView>
   );
 }

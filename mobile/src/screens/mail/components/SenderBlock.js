@@ -16,10 +16,13 @@ import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { useClock } from '../../../hooks/useClock';
 import { useLayout } from '../../../hooks/useLayout';
+import { joinText } from '../../../strings/joins';
 import { mailText, messageText } from '../../../strings/mail';
 
 const fullMoment = (instant, timeZone) =>
   `${formatDay(dayOf(instant, timeZone))} ${formatTime(instant, timeZone)}`;
+
+const fullAddress = ({ name, email }) => [name, email].filter(Boolean).join(' · ');
 
 const Fact = ({ label, children }) => (
   <View className="flex-row gap-2">
@@ -42,10 +45,11 @@ function Details({ message: { from, to, cc, bcc = [], receivedAt }, timeZone }) 
             <PersonLink
               key={person.email}
               person={person}
-              className="min-h-11 justify-center rounded-thumb"
+              label={joinText.openPerson(fullAddress(person))}
+              className="min-h-11 rounded-thumb py-[13px]"
             >
               <Text size="caption" tone="accentText" selectable>
-                {[person.name, person.email].filter(Boolean).join(' · ')}
+                {fullAddress(person)}
               </Text>
             </PersonLink>
           ))}
@@ -70,6 +74,11 @@ export function SenderBlock({ message }) {
   const recipients = [...message.to, ...message.cc].map((address) =>
     address.email === me.email ? messageText.me : labelOf(address),
   );
+  const addressees = `${messageText.to}: ${recipients.join(', ') || messageText.hiddenRecipients}`;
+  const address = wide && message.from.name && message.from.email;
+  const time = roomy
+    ? fullMoment(message.receivedAt, clock.timeZone)
+    : formatMoment(message.receivedAt, clock);
 
   const openSender = () => navigation.push('Person', { email: message.from.email, name: sender });
 
@@ -85,7 +94,9 @@ export function SenderBlock({ message }) {
           <Avatar {...message.from} />
         </Tap>
         <Tap
-          label={`${sender}, ${messageText.details}`}
+          label={[sender, address, time, addressees, messageText.details]
+            .filter(Boolean)
+            .join(', ')}
           aria-expanded={open}
           className="min-h-11 flex-1 justify-center rounded-thumb"
           onPress={() => setOpen(!open)}
@@ -95,17 +106,15 @@ export function SenderBlock({ message }) {
               {sender}
             </Text>
             <Text size="caption" tone="textMuted" lines={1} className="flex-1">
-              {wide && message.from.name && message.from.email}
+              {address}
             </Text>
-            <Text size="meta" tone="textMuted">
-              {roomy
-                ? fullMoment(message.receivedAt, clock.timeZone)
-                : formatMoment(message.receivedAt, clock)}
+            <Text size="meta" tone="textMuted" className="shrink-0">
+              {time}
             </Text>
           </View>
           <View className="flex-row items-center gap-1">
             <Text size="caption" tone="textMuted" lines={1} className="shrink">
-              {messageText.to}: {recipients.join(', ') || messageText.hiddenRecipients}
+              {addressees}
             </Text>
             <Icon as={open ? ChevronUp : ChevronDown} size={14} tone="textMuted" />
           </View>

@@ -1,5 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
+import { palettes } from '../../../theme/colors';
 import { useTheme } from '../../../theme/ThemeProvider';
 
 export function StarMark({ on, size }) {
@@ -9,7 +10,7 @@ export function StarMark({ on, size }) {
       <Star
         size={size}
         color={on ? colors.warning : colors.textMuted}
-        fill={on ? colors.warning : 'none'}
+        fill={on ? palettes.dark.warning : 'none'}
       />
     </View>
   );

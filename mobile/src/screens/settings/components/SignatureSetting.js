@@ -34,7 +34,7 @@ export function SignatureSetting() {
       <GroupLabel>{settingsText.signature}</GroupLabel>
       <Card>
         <Tap
-          label={settingsText.editSignature}
+          label={`${settingsText.editSignature}. ${signature || settingsText.noSignature}`}
           feedback="row"
           className="flex-row items-center gap-3 p-3.5"
           onPress={() => setEditing(true)}

@@ -10,7 +10,7 @@ import { DismissibleMail } from './DismissibleMail';
 export function Alerts({ alerts }) {
   if (alerts.length === 0) return null;
   return (
-    <View role="region" aria-label={alertText.title} className="mt-1">
+    <View role="region" aria-label={alertText.title} className="mt-1.5">
       <ShortList items={alerts} first={2}>
         {(mail) => (
           <DismissibleMail key={mail.id} list="alerts" mail={mail}>

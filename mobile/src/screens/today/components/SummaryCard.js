@@ -2,6 +2,7 @@ import { formatDay } from '@turna/common/format';
 import { assistantLimits } from '@turna/common/limits';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useRegenerateSummary } from '../../../api/today/hooks';
 import { TextButton } from '../../../components/Button';
@@ -10,17 +11,24 @@ import { EmptyState } from '../../../components/EmptyState';
 import { FieldError } from '../../../components/Field';
 import { IconTile } from '../../../components/Icon';
 import { Chip } from '../../../components/Labels';
+import { MoreRow } from '../../../components/ShortList';
 import { TextSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
 import { useToast } from '../../../hooks/useToast';
 import { commonText } from '../../../strings/common';
 import { summaryText } from '../../../strings/today';
 import { SummaryLine } from './SummaryLine';
 
 const ROOM_FOR_ICON = 380;
+// More would push the day's events and to-dos off a phone's first screen.
+const FIRST_LINES = 3;
 
 function Lines({ summary }) {
   const { bullets, bulletLeads, bulletSources, sources, arrivedCount, newCount } = summary;
+  const { wide } = useLayout();
+  const [unfolded, setUnfolded] = useState(false);
+  const folded = !wide && !unfolded && bullets.length > FIRST_LINES + 1;
   const covered = summary.sourceMessageIds.length;
   const notes = [
     arrivedCount > covered && summaryText.leftOut(arrivedCount, covered),
@@ -29,7 +37,7 @@ function Lines({ summary }) {
 
   return (
     <>
-      {bullets.map((text, index) => (
+      {(folded ? bullets.slice(0, FIRST_LINES) : bullets).map((text, index) => (
         <SummaryLine
           key={index}
           text={text}
@@ -37,6 +45,14 @@ function Lines({ summary }) {
           sources={sources.filter(({ id }) => bulletSources[index].includes(id))}
         />
       ))}
+      {folded && (
+        <View className={`-mx-3.5 -mt-1 ${notes.length > 0 ? '-mb-2' : '-mb-3.5'}`}>
+          <MoreRow
+            title={summaryText.moreLines(bullets.length - FIRST_LINES)}
+            onPress={() => setUnfolded(true)}
+          />
+        </View>
+      )}
       {notes.length > 0 && (
         <View className="mt-2 border-t border-border pt-2.5">
           <Text size="caption" tone="textMuted">

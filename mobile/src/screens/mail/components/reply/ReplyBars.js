@@ -15,7 +15,7 @@ const MODES = Object.entries({ reply: Reply, replyAll: ReplyAll, forward: Forwar
 /** The ways to answer, at the foot of a phone's screen. */
 export function ReplyBar({ onAnswer, onSuggest }) {
   return (
-    <View className="flex-row flex-wrap items-center justify-around gap-x-1">
+    <View className="flex-row flex-wrap items-center gap-1">
       {MODES.map(([mode, icon]) => (
         <Tap
           key={mode}
@@ -29,7 +29,9 @@ export function ReplyBar({ onAnswer, onSuggest }) {
           </Text>
         </Tap>
       ))}
-      {onSuggest && <Button icon={Sparkles} title={replyText.suggest} onPress={onSuggest} />}
+      {onSuggest && (
+        <Button icon={Sparkles} title={replyText.suggest} className="grow" onPress={onSuggest} />
+      )}
     </View>
   );
 }

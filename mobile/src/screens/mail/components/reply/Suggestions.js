@@ -23,6 +23,9 @@ const TONES = {
   decline: { icon: Ban, hue: 'warning' },
 };
 
+// The same in all three, and a third of a small card.
+const GREETING = /^.*,\n/;
+
 function DraftCard({ draft: { tone, body }, inRow, onPress }) {
   return (
     <Tap
@@ -38,7 +41,7 @@ function DraftCard({ draft: { tone, body }, inRow, onPress }) {
         <Icon as={ChevronRight} size={16} tone="textMuted" />
       </View>
       <Text size={inRow ? 'caption' : 'secondary'} tone="textSoft" lines={inRow ? 3 : 6}>
-        {body.replace(/\n+/g, '\n')}
+        {inRow ? oneLine(body.replace(GREETING, '')) : body.replace(/\n+/g, '\n')}
       </Text>
     </Tap>
   );
@@ -94,7 +97,7 @@ export function SuggestionSheet({ onClose, ...cards }) {
 
 export function SuggestionRow(cards) {
   return (
-    <View>
+    <View className="w-full max-w-[760px] self-center">
       <GroupLabel note={replyText.nothingIsSent}>{replyText.suggested}</GroupLabel>
       <DraftCards inRow {...cards} />
     </View>

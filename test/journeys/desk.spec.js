@@ -1,0 +1,82 @@
+import { expect, test } from '../support/fixtures.js';
+import { deliverAll } from '../support/mail.js';
+import { DESKTOP } from '../support/panel.js';
+import { button, choose, field, openTab, shown } from '../support/steps.js';
+
+const UPRIGHT = { width: 820, height: 1180 };
+
+test('turning a tablet keeps sheets open, and all that was typed', async ({
+  app,
+  turna,
+  deniz,
+}) => {
+  async function typeAndTurn(input, text) {
+    await input.fill(text);
+    await app.setViewportSize(DESKTOP);
+    await expect(button(app, 'Ayarlar')).toBeVisible();
+    await app.setViewportSize(UPRIGHT);
+    await expect(button(app, 'Ayarlar')).toBeHidden();
+    await expect(input).toHaveValue(text);
+    await expect(input).toBeFocused();
+  }
+
+  await deliverAll(turna, deniz, ['Teklif']);
+  await openTab(app, 'Kişiler');
+  await typeAndTurn(app.getByRole('searchbox'), 'burak');
+
+  await openTab(app, 'Posta');
+  await button(app, /klasör değiştir/).click();
+  await choose(app, 'Yeni klasör');
+  await typeAndTurn(field(app, 'Klasör adı'), 'Teklifler');
+  await choose(app, 'Kapat');
+
+  await button(app, /Selin Koç.*Teklif/).click();
+  await button(app, 'Klasöre taşı').click();
+  await choose(app, 'Yeni klasör');
+  await typeAndTurn(field(app, 'Klasör adı'), 'Müşteriler');
+});
+
+test('a mail is opened, answered and ticked off by keyboard alone', async ({
+  app,
+  turna,
+  deniz,
+}) => {
+  await app.setViewportSize(DESKTOP);
+  await deliverAll(turna, deniz, ['Teklif']);
+  await app.getByRole('link', { name: /Selin Koç.*Teklif/ }).press('Enter');
+  await expect(shown(app, 'gönderir misiniz?')).toBeVisible();
+  await app.keyboard.press('r');
+  await field(app, 'İleti').fill('Ekte.');
+  await app.keyboard.press('Control+Enter');
+  await expect(shown(app, 'İleti gönderildi')).toBeVisible();
+  expect(await deniz.mailIn('sent')).toMatchObject([{ subject: 'Ynt: Teklif', state: 'sent' }]);
+
+  await app.keyboard.press('Escape');
+  await app.getByRole('checkbox').press('Space');
+  await expect(app.getByRole('checkbox')).toBeChecked();
+});
+
+test('screens have addresses that back, forward, a reload and a second tab follow', async ({
+  app,
+  context,
+  turna,
+  deniz,
+}) => {
+  const heading = (page, name) => page.getByRole('heading', { name });
+  await app.setViewportSize(DESKTOP);
+  await deliverAll(turna, deniz, ['Teklif']);
+  await openTab(app, 'Posta');
+  await button(app, /Selin Koç.*Teklif/).click();
+  await expect(app).toHaveURL(/\/app\/posta\/ileti\//);
+
+  const second = await context.newPage();
+  await second.goto(app.url());
+  await expect(heading(second, 'Teklif')).toBeVisible();
+
+  await app.goBack();
+  await expect(shown(app, 'Okumak için bir ileti seçin')).toBeVisible();
+  await app.goForward();
+  await app.reload();
+  await button(app, 'Yıldız ekle').click();
+  await expect(button(second, 'Yıldızı kaldır')).toBeVisible();
+});
