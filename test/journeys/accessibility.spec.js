@@ -1,9 +1,8 @@
 import { barriersOn } from '../support/accessibility.js';
-import { field } from '../support/compose.js';
 import { expect, test } from '../support/fixtures.js';
 import { deliverAll } from '../support/mail.js';
 import { DESKTOP, enterPanel, openSection, rowOf } from '../support/panel.js';
-import { button, openTab, shown, signIn } from '../support/steps.js';
+import { button, field, openTab, shown, signIn } from '../support/steps.js';
 
 async function expectNoBarriers(sign) {
   await expect(sign.first()).toBeVisible();

@@ -1,7 +1,6 @@
-import { field } from '../support/compose.js';
 import { openFolder } from '../support/mail.js';
 import { test } from '../support/screenshots.js';
-import { button, openTab, shown } from '../support/steps.js';
+import { button, field, openTab, shown } from '../support/steps.js';
 
 const SENDER =
   '"Prof. Dr. Şerafettin Abdülkadir Küçükçekmecelioğlu" <serafettin.kucukcekmecelioglu@afyonkarahisarmermercilik.example>';

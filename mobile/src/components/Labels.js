@@ -35,7 +35,7 @@ export function Chip({ title, note, icon, endIcon, active, disabled, ...props })
       {...props}
     >
       <View
-        className={`min-h-8 flex-row items-center gap-1.5 rounded-full border px-3 ${lit ? 'border-accentLine bg-accentSoft' : 'border-border bg-surface'}`}
+        className={`min-h-8 flex-row items-center gap-1.5 rounded-full border px-2.5 ${lit ? 'border-accentLine bg-accentSoft' : 'border-border bg-surface'}`}
       >
         {icon && <Icon as={icon} size={14} tone={tone} />}
         <Text size="caption" weight="medium" tone={tone} lines={1} className="shrink">

@@ -43,7 +43,7 @@ export function Screen({ glow, header, footer, children }) {
 }
 
 /** A scrolling column for a form or a page of cards: centred, and at most 560 wide. */
-export function FormScroll({ children }) {
+export function FormScroll({ children, ...scroll }) {
   const keepingFieldInView = useFieldInView();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -51,6 +51,7 @@ export function FormScroll({ children }) {
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"
       {...keepingFieldInView}
+      {...scroll}
     >
       <View
         className="w-full max-w-[560px] grow gap-4 self-center px-4 pt-2"

@@ -6,7 +6,7 @@ import { Text } from './Text';
 /** One choice of a few. `options` are `{ value, title, icon?, count? }`. */
 export function Segment({ label, options, value, onChange }) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row px-1">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap px-1">
       <View className="absolute inset-x-0 inset-y-0.5 rounded-field border border-border bg-surface" />
       {options.map(({ title, icon, count, ...option }) => {
         const chosen = option.value === value;
@@ -21,7 +21,7 @@ export function Segment({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
           >
             <View
-              className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-thumb px-3 ${chosen ? 'bg-accent' : ''}`}
+              className={`min-h-8 flex-row items-center justify-center min-w-16 gap-1 rounded-thumb px-1 ${chosen ? 'bg-accent' : ''}`}
             >
               {icon && <Icon as={icon} size={14} tone={tone} />}
               <Text size="secondary" weight="semibold" tone={tone} lines={1} className="shrink">

@@ -4,9 +4,12 @@ import { View } from 'react-native';
 import { CrashGuard } from '../components/CrashGuard';
 import { useLayout } from '../hooks/useLayout';
 
-// In a browser, what is merely covered would still take the keyboard's focus.
+// In a browser, what is merely covered still takes focus, and under display: none rows measure 0.
 const Layer = memo(({ List, route, navigation, covered }) => (
-  <View aria-hidden={covered} className={`absolute inset-0 ${covered ? 'web:hidden' : ''}`}>
+  <View
+    aria-hidden={covered}
+    className={`absolute inset-0 ${covered ? 'web:[content-visibility:hidden]' : ''}`}
+  >
     <NavigationProvider route={route} navigation={navigation}>
       <CrashGuard>
         <List route={route} navigation={navigation} />

@@ -54,7 +54,7 @@ export function PrivacyScreen() {
   const query = usePrivacyReport();
   return (
     <Screen header={<Header title={text.title} />}>
-      <FormScroll>
+      <FormScroll tabIndex={0}>
         <Loaded query={query} skeleton={<RowsSkeleton rows={3} />}>
           {(report) => <Report report={report} />}
         </Loaded>

@@ -19,7 +19,7 @@ function ImagesRow({ images: { loading, failedCount, show } }) {
   return (
     <View className="min-h-11 flex-row items-center pl-3 pr-1">
       <Icon as={ImageOff} size={16} tone="textMuted" />
-      <Text size="caption" tone="textMuted" aria-live="polite" className="ml-2 flex-1">
+      <Text size="caption" tone="textMuted" aria-live="polite" className="ml-2 flex-1 py-1.5">
         {loading ? bodyText.imagesLoading : idle}
       </Text>
       {!loading && (

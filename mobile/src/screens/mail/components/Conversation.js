@@ -41,7 +41,8 @@ function Entry({ message, isCurrent }) {
   const unread = !message.read && !isCurrent;
   const sender = message.state === 'received' ? labelOf(message.from) : conversationText.you;
   const time = formatMoment(message.receivedAt, clock);
-  const line = isCurrent ? conversationText.current : message.snippet || message.subject;
+  const gist = isCurrent ? conversationText.current : message.snippet || message.subject;
+  const line = open ? message.from.email : gist;
 
   return (
     <>
@@ -68,7 +69,7 @@ function Entry({ message, isCurrent }) {
             {unread && <View className="h-2 w-2 rounded-full bg-accentText" />}
           </View>
           <Text size="caption" tone={isCurrent ? 'accentText' : 'textMuted'} lines={1}>
-            {open ? message.from.email : line}
+            {line}
           </Text>
           {!isCurrent && <SendingState state={message.state} />}
         </View>

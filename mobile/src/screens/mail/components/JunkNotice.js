@@ -33,6 +33,7 @@ export function JunkNotice({ message }) {
       <TextButton
         tone="warning"
         title={blocked ? junkText.unblock : junkText.notJunk}
+        className="max-w-[35%]"
         onPress={rescue}
       />
     </View>

@@ -19,7 +19,7 @@ const Tick = ({ message, ticked, onPress }) => (
     role="checkbox"
     aria-checked={ticked}
     label={mailText.select(message.subject || mailText.noSubject)}
-    className="absolute left-3.5 top-2.5 h-11 w-11 items-center justify-center rounded-full"
+    className="absolute left-3.5 top-2.5 h-11 w-11 items-center justify-center rounded-full border-accentText web:hover:border-2"
     onPress={onPress}
   >
     {ticked && (

@@ -103,7 +103,7 @@ function PeriodFilter({ days, from, to, onChange }) {
 export function SearchFilters({ filters, days, onChange }) {
   const switches = filters.flagged ? ['flagged', 'hasAttachment'] : ['hasAttachment'];
   return (
-    <View className="flex-row flex-wrap gap-x-1.5 gap-y-3 px-4 py-1.5">
+    <View className="flex-row flex-wrap gap-x-1 gap-y-3 px-4 py-1.5">
       <FolderFilter folderId={filters.folderId} onChange={onChange} />
       <PeriodFilter days={days} from={filters.from} to={filters.to} onChange={onChange} />
       {switches.map((name) => (

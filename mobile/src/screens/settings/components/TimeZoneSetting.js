@@ -46,6 +46,7 @@ function ZoneSheet({ chosen, now, onClose }) {
               key={zone}
               title={nameOfZone(zone)}
               hint={zone === ofDevice && settingsText.deviceZone}
+              label={null}
               aria-current={zone === chosen}
               end={
                 <>
