@@ -119,7 +119,9 @@ test('after three refusals a forward is shown as failed, and Tekrar dene sends i
   await button(app, 'İlet').click();
   await field(app, 'Kime').fill(hans);
   await button(app, 'Gönder').click();
-  await expect(shown(app, 'İleti gönderildi')).toBeVisible();
+  await expect.poll(() => deniz.mailIn('sent')).toMatchObject([{ state: 'queued' }]);
+  await expect(button(app, /^Siz,.*Sırada/)).toBeVisible();
+  expect(await shown(app, 'İleti gönderildi').count()).toBe(0);
   await finishSending(company);
   await expect(shown(app, /Bir ileti gönderilemedi/)).toBeVisible();
 
@@ -130,6 +132,7 @@ test('after three refusals a forward is shown as failed, and Tekrar dene sends i
   await button(app, 'Kapat').click();
   turna.catcher.refusals.delete(hans);
   await button(app, 'Tekrar dene').click();
+  await expect(shown(app, 'İleti gönderildi')).toBeVisible();
   expect((await onlyMailTo(turna, hans)).attachments[0].filename).toBe('Fatura.pdf');
 });
 
