@@ -42,6 +42,8 @@ export const theme = {
       defaultShadow: 'none',
       fontWeight: 600,
     },
+    Radio: { colorBorder: light.outline },
+    Checkbox: { colorBorder: light.outline },
     Table: {
       headerBg: light.accentSoft,
       headerColor: light.textSoft,

@@ -45,9 +45,9 @@ test('the search and a shared mail: empty, loading, failed and offline', async (
   shoot,
 }) => {
   const search = page.getByRole('searchbox');
-  const sharedMail = `/app/sohbet/paylasilan-ileti/${randomUUID()}`;
+  const sharedMail = () => `/app/sohbet/paylasilan-ileti/${randomUUID()}`;
   await enterAs(demo.elif);
-  await page.goto(sharedMail);
+  await page.goto(sharedMail());
   await shoot('joins-shared-gone', shown(page, 'Bulunamadı'));
   await page.goto('/app/bugun/ara');
   await shoot('joins-search-start', shown(page, 'Ne arıyorsunuz?'));
@@ -59,7 +59,7 @@ test('the search and a shared mail: empty, loading, failed and offline', async (
   await shoot('joins-search-loading', page.getByRole('progressbar'));
   fail();
   await shoot('joins-search-failed', button(page, 'Tekrar dene'));
-  await page.goto(sharedMail);
+  await page.goto(sharedMail());
   await shoot('joins-shared-failed', shown(page, 'Yüklenemedi'));
 
   await page.unrouteAll();

@@ -1,6 +1,6 @@
 // An event's times in Turkish, for screens, mails and notifications alike.
 import ICAL from 'ical.js';
-import { addDays, dayOf, daysBetween } from '../days.js';
+import { addDays, dayOf, daysBetween, weekdayOf } from '../days.js';
 import { formatDay, formatTime } from '../format.js';
 import { lastsADayOrMore, lengthOf } from './occurrences.js';
 import { dayIn, MINUTE_MS } from './times.js';
@@ -33,7 +33,7 @@ export function formatEventDays(event, timeZone) {
 export function formatEventHours(event, timeZone) {
   if (event.allDay) return 'Tüm gün';
   const weekday = (instant) =>
-    lastsADayOrMore(event) ? formatDay(dayOf(instant, timeZone), 'EEE ') : '';
+    lastsADayOrMore(event) ? `${weekdayNames[weekdayOf(dayOf(instant, timeZone))]} ` : '';
   return [event.start, event.end]
     .map((instant) => weekday(instant) + formatTime(instant, timeZone))
     .join(' – ');

@@ -53,14 +53,14 @@ export function Chip({ title, note, icon, endIcon, active, disabled, ...props })
 }
 
 /** A count of new things. Nothing at zero. */
-export function Badge({ count, className = '' }) {
+export function Badge({ count, most = 99, className = '' }) {
   if (!count) return null;
   return (
     <View
       className={`min-h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1 ${className}`}
     >
       <Text size="micro" weight="bold" tone="onAccent">
-        {count > 99 ? '99+' : count}
+        {count > most ? `${most}+` : count}
       </Text>
     </View>
   );

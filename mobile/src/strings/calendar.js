@@ -8,6 +8,7 @@ export const calendarText = {
   goToDay: 'Tarihe git',
   allDay: 'Tüm gün',
   hasEvents: 'etkinlik var',
+  startAt: (date, time) => `${date} ${time}, bu saate al`,
   newAt: (day, time) => `${day} ${time}, etkinlik ekle`,
 };
 
@@ -108,6 +109,7 @@ export const todaysEventsText = {
   empty: 'Bugün etkinlik yok',
   emptyHint: 'Ekibinizle bir toplantı planlayın.',
   add: 'Ekle',
+  addEvent: 'Etkinlik ekle',
   unanswered: (count) => `${count} davet yanıtınızı bekliyor`,
 };
 

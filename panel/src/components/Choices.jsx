@@ -1,4 +1,15 @@
 import { Segmented } from 'antd';
+import { useSearchParams } from 'react-router';
+
+/** Like useState for one of `labels`, by default the first. It is kept in the address, so a reload keeps it. */
+export function useChoice(labels) {
+  const [search, setSearch] = useSearchParams();
+  const values = Object.keys(labels);
+  return [
+    values.find((value) => value === search.get('view')) ?? values[0],
+    (view) => setSearch({ view }, { replace: true, preventScrollReset: true }),
+  ];
+}
 
 /** A segmented filter. `labels` names each value. */
 export function Choices({ labels, ...props }) {

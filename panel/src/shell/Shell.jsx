@@ -18,12 +18,13 @@ function Header({ me, onOpenMenu }) {
       <span className="hidden sm:flex">
         <Tag>{me.organisation.mailDomain}</Tag>
       </span>
-      <Link to="/hesap" aria-label="Hesabım" className="ml-auto flex items-center gap-2.5 py-1">
+      <Link to="/hesap" className="ml-auto flex items-center gap-2.5 py-1">
         <span className="hidden text-right sm:block">
           <span className="block text-[13px] font-semibold text-text">{me.displayName}</span>
           <span className="block text-xs text-textMuted">Kurum yöneticisi</span>
         </span>
         <Avatar name={me.displayName} email={me.email} />
+        <span className="sr-only">Hesabım</span>
       </Link>
     </header>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isBusy } from '@turna/common/calendar/occurrences';
 import { rangeOf, touches } from '@turna/common/calendar/times';
-import { formatEventTime, formatRepeat } from '@turna/common/calendar/wording';
+import { formatEventDays, formatEventHours, formatRepeat } from '@turna/common/calendar/wording';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -33,7 +33,8 @@ export function Invitation({ event, onAnswered }) {
   const { timeZone } = useClock();
   const clashing = clashesOf(event, useNearEvents().data?.items ?? [], timeZone);
   const facts = [
-    formatEventTime(event, timeZone),
+    formatEventDays(event, timeZone),
+    formatEventHours(event, timeZone),
     event.repeat && formatRepeat(event.repeat),
     event.location,
   ];

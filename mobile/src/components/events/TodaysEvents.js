@@ -8,7 +8,7 @@ import { ScrollView, View } from 'react-native';
 import { useNearEvents } from '../../api/calendar/hooks';
 import { useClock, useNow } from '../../hooks/useClock';
 import { useLayout } from '../../hooks/useLayout';
-import { eventEditorText, todaysEventsText } from '../../strings/calendar';
+import { todaysEventsText } from '../../strings/calendar';
 import { tonesOf } from '../../theme/colors';
 import { Card, CardRow } from '../Card';
 import { Icon } from '../Icon';
@@ -31,7 +31,6 @@ function EventCard({ event, now, className }) {
   const running = !over && !event.allDay && Date.parse(event.start) <= now;
   return (
     <Tap
-      label={`${event.title}, ${hours}`}
       className={`min-h-[84px] rounded-card border border-border bg-surface px-3.5 py-2.5 ${className}`}
       onPress={() => navigation.navigate('Event', paramsOfEvent(event))}
     >
@@ -110,7 +109,7 @@ export function TodaysEvents({ events }) {
       active
       icon={Plus}
       title={todaysEventsText.add}
-      label={eventEditorText.newTitle}
+      label={todaysEventsText.addEvent}
       onPress={() => navigation.navigate('EventEditor')}
     />
   );

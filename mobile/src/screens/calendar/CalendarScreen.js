@@ -1,10 +1,8 @@
-import { mondayOf, rangeOfDays, touches } from '@turna/common/calendar/times';
+import { mondayOf } from '@turna/common/calendar/times';
 import { addDays } from '@turna/common/days';
 import { day as dayText } from '@turna/common/schemas/fields';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
 import { View } from 'react-native';
-import { useHolidays, useWeekEvents } from '../../api/calendar/hooks';
 import { IconButton } from '../../components/Button';
 import { TabHeader } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
@@ -20,9 +18,9 @@ import { DayStrip, WeekHeading } from './components/DayHeadings';
 import { HolidayBanners } from './components/HolidayBanners';
 import { HourGrid } from './components/HourGrid';
 import { useSwipe } from './hooks/useSwipe';
+import { useWeek } from './hooks/useWeek';
 
 const VIEWS = Object.entries(calendarText.views).map(([value, title]) => ({ value, title }));
-const EMPTY_WEEKEND_SHARE = 0.55;
 
 const skeleton = (
   <View className="gap-6 py-6 pl-14 pr-4">
@@ -31,27 +29,6 @@ const skeleton = (
     ))}
   </View>
 );
-
-/** The week's query, and for each day `{ day, range, events, holiday, share }`; `share` is of the width. */
-function useWeek(monday) {
-  const query = useWeekEvents(monday);
-  const holidays = useHolidays();
-  const { timeZone } = useClock();
-  const { wide } = useLayout();
-  const columns = useMemo(
-    () =>
-      Array.from({ length: 7 }, (_, weekday) => {
-        const day = addDays(monday, weekday);
-        const range = rangeOfDays(day, 1, timeZone);
-        const events = query.data?.filter((event) => touches(event, range)) ?? [];
-        const holiday = holidays.find(({ date }) => date === day);
-        const shrinks = !wide && weekday > 4 && events.length === 0 && !holiday;
-        return { day, range, events, holiday, share: shrinks ? EMPTY_WEEKEND_SHARE : 1 };
-      }),
-    [monday, query.data, holidays, timeZone, wide],
-  );
-  return { query, columns };
-}
 
 export function CalendarScreen({ navigation, route: { params = {} } }) {
   const { today } = useClock();

@@ -25,6 +25,7 @@ import { eventEditorText as words, eventText } from '../../strings/calendar';
 import { commonText } from '../../strings/common';
 import { joinText } from '../../strings/joins';
 import { Availability } from './components/Availability';
+import { DayBeside } from './components/DayBeside';
 import { TimeFields } from './components/TimeFields';
 import { firstTimes, onClock, timesOf } from './eventForm';
 import { useEventForm } from './hooks/useEventForm';
@@ -47,59 +48,61 @@ function EventEditor({ event, isNew }) {
   const [attendeeError] = [errors.attendees].flat().filter(Boolean);
 
   return (
-    <Screen
-      header={<Header closes title={isNew ? words.newTitle : words.editTitle} subtitle={scope} />}
-      footer={
-        <Button
-          title={commonText.save}
-          {...sending}
-          busy={isSubmitting}
-          className="w-full max-w-[528px] self-center"
-          onPress={submit}
-        />
-      }
-    >
-      <FormScroll>
-        <FormField
-          control={form.control}
-          name="title"
-          label={words.name}
-          autoFocus={!event.title}
-        />
-        <TimeFields
-          when={when}
-          canRepeat={!event.occurrence}
-          error={errors.when?.message}
-          onChange={changeTime}
-        />
-        <FormField
-          control={form.control}
-          name="location"
-          label={words.location}
-          icon={MapPin}
-          placeholder={words.locationHint}
-        />
-        {!event.occurrence && (
-          <AddressField
-            framed
-            label={eventText.attendees}
-            placeholder={invited.length > 0 ? words.addAttendee : words.attendeesHint}
-            error={(attendeeError?.email ?? attendeeError?.name ?? attendeeError)?.message}
-            {...addresses}
+    <DayBeside times={wanted} onPickSlot={(start) => changeTime({ start })}>
+      <Screen
+        header={<Header closes title={isNew ? words.newTitle : words.editTitle} subtitle={scope} />}
+        footer={
+          <Button
+            title={commonText.save}
+            {...sending}
+            busy={isSubmitting}
+            className="w-full max-w-[528px] self-center"
+            onPress={submit}
           />
-        )}
-        {colleagues.length > 0 && fitsInDay && (
-          <Availability
-            eventId={event.id}
-            colleagues={colleagues}
-            wanted={wanted}
-            onChoose={(start) => changeTime({ start: onClock(start, timeZone) })}
+        }
+      >
+        <FormScroll>
+          <FormField
+            control={form.control}
+            name="title"
+            label={words.name}
+            autoFocus={!event.title}
           />
-        )}
-        <FormField control={form.control} name="notes" label={words.notes} multiline />
-      </FormScroll>
-      <LeaveGuard unsaved={unsaved} />
-    </Screen>
+          <TimeFields
+            when={when}
+            canRepeat={!event.occurrence}
+            error={errors.when?.message}
+            onChange={changeTime}
+          />
+          <FormField
+            control={form.control}
+            name="location"
+            label={words.location}
+            icon={MapPin}
+            placeholder={words.locationHint}
+          />
+          {!event.occurrence && (
+            <AddressField
+              framed
+              label={eventText.attendees}
+              placeholder={invited.length > 0 ? words.addAttendee : words.attendeesHint}
+              error={(attendeeError?.email ?? attendeeError?.name ?? attendeeError)?.message}
+              {...addresses}
+            />
+          )}
+          {colleagues.length > 0 && fitsInDay && (
+            <Availability
+              eventId={event.id}
+              colleagues={colleagues}
+              wanted={wanted}
+              onChoose={(start) => changeTime({ start: onClock(start, timeZone) })}
+            />
+          )}
+          <FormField control={form.control} name="notes" label={words.notes} multiline />
+        </FormScroll>
+        <LeaveGuard unsaved={unsaved} />
+      </Screen>
+    </DayBeside>
   );
 }
 

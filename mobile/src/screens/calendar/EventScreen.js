@@ -18,9 +18,12 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { answerText, eventText } from '../../strings/calendar';
 import { commonText } from '../../strings/common';
 import { AttendeeList } from './components/AttendeeList';
+import { DayBeside } from './components/DayBeside';
 import { EventFacts } from './components/EventFacts';
 import { OrganiserActions } from './components/OrganiserActions';
 import { meetingLinkOf } from './meetingLink';
+
+const LONG_TITLE = 40;
 
 function EventBody({ event, failed }) {
   const openLink = useOpenLink();
@@ -28,7 +31,7 @@ function EventBody({ event, failed }) {
   return (
     <FormScroll>
       {failed && <FailedSave entry={failed} />}
-      <Text role="heading" size="display" selectable>
+      <Text role="heading" size={event.title.length > LONG_TITLE ? 'title' : 'display'} selectable>
         {event.title}
       </Text>
       <EventFacts event={event} />
@@ -75,13 +78,15 @@ export function EventScreen({ route: { params } }) {
   );
 
   return (
-    <Screen
-      header={header}
-      footer={response && <AnswerBar event={event} queued={writes.length > 0} />}
-    >
-      <Loaded query={query} skeleton={<RowsSkeleton rows={5} lines={2} />}>
-        {() => <EventBody event={event} failed={failed} />}
-      </Loaded>
-    </Screen>
+    <DayBeside times={event}>
+      <Screen
+        header={header}
+        footer={response && <AnswerBar event={event} queued={writes.length > 0} />}
+      >
+        <Loaded query={query} skeleton={<RowsSkeleton rows={5} lines={2} />}>
+          {() => <EventBody event={event} failed={failed} />}
+        </Loaded>
+      </Screen>
+    </DayBeside>
   );
 }

@@ -6,7 +6,7 @@ import { useContacts, useDeleteContact } from '../../api/directory.js';
 import { useDownload } from '../../api/files.js';
 import { useUsers } from '../../api/users.js';
 import { AddButton } from '../../components/AddButton.jsx';
-import { Choices } from '../../components/Choices.jsx';
+import { Choices, useChoice } from '../../components/Choices.jsx';
 import { ListCard } from '../../components/ListCard.jsx';
 import { GroupTags } from '../../components/NameTags.jsx';
 import { Opener } from '../../components/Opener.jsx';
@@ -79,7 +79,7 @@ export function DirectoryPage() {
   const contacts = useContacts();
   const users = useUsers();
   const download = useDownload();
-  const [kind, setKind] = useState('external');
+  const [kind, setKind] = useChoice(KINDS);
   const [typed, setTyped] = useState('');
   const [query, entries] =
     kind === 'external'

@@ -1,9 +1,8 @@
 import { formatSize } from '@turna/common/format';
 import { AtSign, Database, Inbox, TriangleAlert } from 'lucide-react';
-import { useSearchParams } from 'react-router';
 import { useMailboxes } from '../../api/mailboxes.js';
 import { AddButton } from '../../components/AddButton.jsx';
-import { Choices } from '../../components/Choices.jsx';
+import { Choices, useChoice } from '../../components/Choices.jsx';
 import { CountCards } from '../../components/CountCards.jsx';
 import { Page } from '../../components/Page.jsx';
 import { GroupAddressDrawer, GroupAddressList } from './GroupAddresses.jsx';
@@ -40,9 +39,7 @@ function countsOf(mailboxes) {
 
 export function MailboxesPage() {
   const { data: mailboxes } = useMailboxes();
-  const [search, setSearch] = useSearchParams();
-  const view = search.get('view') === 'groups' ? 'groups' : 'people';
-  const setView = (wanted) => setSearch({ view: wanted }, { replace: true });
+  const [view, setView] = useChoice(VIEWS);
   const List = view === 'people' ? MailboxList : GroupAddressList;
 
   const newAddress = (close) => (

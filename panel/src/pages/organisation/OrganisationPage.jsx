@@ -1,10 +1,9 @@
 import { formatSize } from '@turna/common/format';
 import { Database, Files, HardDrive, Inbox } from 'lucide-react';
-import { useState } from 'react';
 import { useStorageUse } from '../../api/organisation.js';
 import { useMe } from '../../api/session.js';
 import { AuditList } from '../../components/AuditList.jsx';
-import { Choices } from '../../components/Choices.jsx';
+import { Choices, useChoice } from '../../components/Choices.jsx';
 import { CountCards } from '../../components/CountCards.jsx';
 import { Page, TitledCard } from '../../components/Page.jsx';
 import { MailVolume } from './MailVolume.jsx';
@@ -15,7 +14,7 @@ const LOG_KINDS = { changes: 'İşlemler', signIns: 'Girişler' };
 export function OrganisationPage() {
   const { name, storageSpaceId } = useMe().data?.organisation ?? {};
   const { data: use } = useStorageUse();
-  const [kind, setKind] = useState('changes');
+  const [kind, setKind] = useChoice(LOG_KINDS);
 
   return (
     <Page

@@ -3,7 +3,7 @@ import { Select } from 'antd';
 import { useState } from 'react';
 import { useGroups } from '../../api/directory.js';
 import { useUsers } from '../../api/users.js';
-import { Choices } from '../../components/Choices.jsx';
+import { Choices, useChoice } from '../../components/Choices.jsx';
 import { ListCard } from '../../components/ListCard.jsx';
 import { Moment } from '../../components/Moment.jsx';
 import { GroupTags } from '../../components/NameTags.jsx';
@@ -71,7 +71,7 @@ export function UserList() {
   const { data: groups = [] } = useGroups();
   const [typed, setTyped] = useState('');
   const [groupId, setGroupId] = useState('all');
-  const [standing, setStanding] = useState('all');
+  const [standing, setStanding] = useChoice(FILTERS);
 
   const rows = matching(users.data, typed, (user) => [user.displayName, user.email, user.title])
     .filter((user) => groupId === 'all' || user.groupIds.includes(groupId))

@@ -17,7 +17,7 @@ const SHOWN_AT_FIRST = 12;
 
 function PersonRow({ person, hint }) {
   const label = labelOf(person);
-  const isMe = useMe().id === person.userId;
+  const name = useMe().id === person.userId ? eventText.me(label) : label;
   return (
     <View
       role="group"
@@ -26,14 +26,15 @@ function PersonRow({ person, hint }) {
     >
       <PersonLink
         person={person}
+        label={`${name}. ${hint}`}
         className="-my-1 min-h-11 flex-1 flex-row items-center gap-3 rounded-thumb"
       >
         <Avatar name={person.name} email={person.email} size={32} />
         <View className="flex-1">
-          <Text weight="medium" lines={1}>
-            {isMe ? eventText.me(label) : label}
+          <Text weight="medium" lines={2}>
+            {name}
           </Text>
-          <Text size="caption" tone="textMuted" lines={2} selectable>
+          <Text size="caption" tone="textMuted" lines={person.response ? 1 : 3} selectable>
             {hint}
           </Text>
         </View>

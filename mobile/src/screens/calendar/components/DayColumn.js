@@ -30,18 +30,20 @@ function Hatching({ holiday: { date, halfDay }, hourHeight }) {
   );
 }
 
-const EmptySlots = memo(function Slots({ day, hourHeight }) {
+const EmptySlots = memo(function Slots({ day, hourHeight, onPick }) {
   const navigation = useNavigation();
+  const pick = onPick ?? ((slot) => navigation.navigate('EventEditor', slot));
+  const labelOf = onPick ? calendarText.startAt : calendarText.newAt;
   const date = formatDay(day, 'd MMMM');
   return HOURS.map((hour) => (
     <Tap
       key={hour}
       feedback="row"
       tabIndex={-1}
-      label={calendarText.newAt(date, `${hour}:00`)}
+      label={labelOf(date, `${hour}:00`)}
       className="border-t border-divider"
       style={{ height: hourHeight }}
-      onPress={() => navigation.navigate('EventEditor', { day, time: `${hour}:00` })}
+      onPress={() => pick({ day, time: `${hour}:00` })}
     />
   ));
 });
@@ -51,16 +53,19 @@ export function DayColumn({
   measures,
   timeZone,
   nowAt,
+  outlined,
+  onPickSlot,
 }) {
   const { hourHeight, isWeek, narrow } = measures;
   const pixelsOf = (minutes) => (minutes * hourHeight) / 60;
   const blocks = layOutDay(events, range, { timeZone, sharedWithin: isWeek ? 60 : Infinity });
+  const [outline] = outlined ? layOutDay([outlined], range, { timeZone }) : [];
 
   return (
     <View style={{ flex: share }}>
       {isWeek && <View className="absolute inset-y-0 w-px bg-divider" />}
       {holiday && <Hatching holiday={holiday} hourHeight={hourHeight} />}
-      <EmptySlots day={day} hourHeight={hourHeight} />
+      <EmptySlots day={day} hourHeight={hourHeight} onPick={onPickSlot} />
       {blocks.map(({ event, top, bottom, depth, lane, lanes }) => (
         <View
           key={keyOfEvent(event)}
@@ -81,6 +86,16 @@ export function DayColumn({
           </View>
         </View>
       ))}
+      {outline && (
+        <View
+          pointerEvents="none"
+          className="absolute -inset-x-0.5 rounded-field border-2 border-accentText"
+          style={{
+            top: pixelsOf(outline.top) - 3,
+            height: pixelsOf(outline.bottom - outline.top) + 6,
+          }}
+        />
+      )}
       {nowAt !== undefined && (
         <View
           pointerEvents="none"

@@ -15,7 +15,11 @@ function DayHeading({ column: { day, holiday, events }, chosen, onChoose, childr
   const tone = (chosen && 'onAccent') || (holiday && 'danger') || (day === today && 'accentText');
   return (
     <Tap
-      label={[formatDay(day), holiday?.name, events.length > 0 && calendarText.hasEvents]
+      label={[
+        `${weekdayNames[weekday]} ${formatDay(day)}`,
+        holiday?.name,
+        events.length > 0 && calendarText.hasEvents,
+      ]
         .filter(Boolean)
         .join(', ')}
       aria-current={chosen ? 'date' : undefined}

@@ -64,7 +64,7 @@ function WeekContent({ event, hours, room, ink, narrow, shared }) {
 
 function DayContent({ event, hours, status, room, shared }) {
   const short = room < TWO_LINES;
-  const facts = [!(short && shared) && hours, status || (!short && event.location)].filter(Boolean);
+  const facts = (short ? [!shared && hours] : [hours, status || event.location]).filter(Boolean);
   const end =
     event.response === 'needsAction' ? (
       <Icon as={ChevronRight} size={16} tone="accentText" />
@@ -115,7 +115,7 @@ export function EventBlock({ event, height, shared, measures: { isWeek, narrow, 
 
   return (
     <Tap
-      label={[event.title, hours, status].filter(Boolean).join(', ')}
+      label={[event.title, hours, status, event.location].filter(Boolean).join(', ')}
       className={`overflow-hidden ${isWeek ? 'rounded-tail' : 'rounded-thumb'}`}
       style={{ ...face, height, borderColor: colors[ink], boxShadow: `0 0 0 1px ${colors.bg}` }}
       onPress={() => navigation.navigate('Event', paramsOfEvent(event))}

@@ -54,7 +54,7 @@ function Reminder({ event: { id, allDay, reminderMinutes: minutes } }) {
   return (
     <>
       <Tap
-        label={`${eventText.reminder}: ${title}`}
+        label={`${title}. ${eventText.changeReminder}`}
         className="rounded-thumb"
         onPress={() => setChoosing(true)}
       >

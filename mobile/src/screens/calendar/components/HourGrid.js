@@ -27,7 +27,8 @@ function firstMinuteInView(columns, timeZone, nowMinute = 0) {
   );
 }
 
-export function HourGrid({ columns }) {
+/** It opens at the `outlined` times, if any. A tap on a free hour starts an event, unless there is `onPickSlot`. */
+export function HourGrid({ columns, outlined, onPickSlot }) {
   const measures = useGridMeasures(columns);
   const { hourHeight, labelWidth, endPadding, narrow, fontScale } = measures;
   const nowLabelHeight = NOW_LABEL_HEIGHT * fontScale;
@@ -47,7 +48,13 @@ export function HourGrid({ columns }) {
   function open(_width, height) {
     if (hasOpened.current || height === 0) return;
     hasOpened.current = true;
-    const y = (firstMinuteInView(columns, timeZone, nowMinute) * hourHeight) / 60;
+    const wanted =
+      outlined && !lastsADayOrMore(outlined) ? minuteOfDay(outlined.start, timeZone) : undefined;
+    const first = Math.min(
+      firstMinuteInView(columns, timeZone, wanted ?? nowMinute),
+      wanted ?? Infinity,
+    );
+    const y = (first * hourHeight) / 60;
     scroller.current.scrollTo({ y, animated: false });
   }
 
@@ -88,6 +95,8 @@ export function HourGrid({ columns }) {
             column={column}
             measures={measures}
             timeZone={timeZone}
+            outlined={outlined}
+            onPickSlot={onPickSlot}
             nowAt={column.day === today ? nowAt : undefined}
           />
         ))}

@@ -1,5 +1,6 @@
 import { isBusy } from '@turna/common/calendar/occurrences';
-import { formatRule } from '@turna/common/calendar/wording';
+import { formatRule, weekdayNames } from '@turna/common/calendar/wording';
+import { weekdayOf } from '@turna/common/days';
 import { formatDay } from '@turna/common/format';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
@@ -79,7 +80,11 @@ function MomentRow({ icon, title, value: { day, time }, allDay, onChange }) {
     <Row icon={icon} title={title}>
       <Picked
         label={words.dayOf(title)}
-        text={formatDay(day, thisYear ? 'd MMMM EEE' : 'd MMM yyyy')}
+        text={
+          thisYear
+            ? `${formatDay(day, 'd MMMM')} ${weekdayNames[weekdayOf(day)]}`
+            : formatDay(day, 'd MMM yyyy')
+        }
       >
         {(sheet) => (
           <DatePickerSheet

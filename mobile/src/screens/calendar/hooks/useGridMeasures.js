@@ -1,14 +1,15 @@
 import { useWindowDimensions } from 'react-native';
-import { useLayout } from '../../../hooks/useLayout';
+
+const TABLET_FROM = 700;
 
 /**
  * The grid's sizes, shared by the rows above it. `narrow` is a week on a phone.
  * Heights grow with the system's `fontScale`, so that a block keeps room for its lines.
  */
 export function useGridMeasures(columns) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isWeek = columns.length > 1;
-  const narrow = !useLayout().wide && isWeek;
+  const narrow = isWeek && width < TABLET_FROM;
   return {
     isWeek,
     narrow,

@@ -33,7 +33,7 @@ export function ChannelRow({ channel, people, clock, typed, selected, onPress })
   const unreadCount = unreadTotalOf(channel);
   const [kept] = useKeptDraft(channel.id);
   const unread = unreadCount > 0;
-  const draft = !selected && !unread && oneLine(kept);
+  const draft = !selected && !unread && shorten(oneLine(kept), PREVIEW_LENGTH);
   const mentioned = channel.unreadMentions.length > 0;
   const lit = mentioned || (unread && !muted);
   const onlyReplies = unread && channel.unreadCount === 0;
@@ -43,12 +43,12 @@ export function ChannelRow({ channel, people, clock, typed, selected, onPress })
   const time = formatListTime(lastMessage?.createdAt ?? createdAt, clock);
   const spoken = [
     name,
+    time,
+    draft ? `${chatText.draft}: ${draft}` : preview,
     unread && chatText.unread(unreadCount),
     mentioned && chatText.mentioned,
     muted && chatText.muted,
     hasFailure && commonText.notSent,
-    draft ? chatText.draft : preview,
-    time,
   ];
 
   return (
@@ -86,7 +86,7 @@ export function ChannelRow({ channel, people, clock, typed, selected, onPress })
         </Text>
         {hasFailure && <Icon as={CircleAlert} size={16} tone="danger" />}
         {mentioned && <Icon as={AtSign} size={16} tone="accentText" />}
-        <Badge count={unreadCount} className={lit ? '' : 'opacity-75'} />
+        <Badge count={unreadCount} most={Infinity} className={lit ? '' : 'opacity-75'} />
       </View>
     </ListRow>
   );

@@ -18,6 +18,7 @@ import { MessageEditor } from './MessageEditor';
 import { MessageFeed } from './MessageFeed';
 import { MessageSheets } from './MessageSheets';
 import { TypingLine } from './TypingLine';
+import { UnreadRepliesBar } from './UnreadRepliesBar';
 
 /** A conversation or, with `parentId`, one of its threads. With `soughtId` it opens at that message. */
 export function ChatPane({ channel, parentId, soughtId }) {
@@ -57,6 +58,7 @@ export function ChatPane({ channel, parentId, soughtId }) {
   return (
     <PaneContext value={pane}>
       <View className="mt-1.5 flex-1 overflow-hidden border-t border-divider">
+        {!parentId && <UnreadRepliesBar channel={channel} />}
         <Loaded query={history} skeleton={<RowsSkeleton lines={2} />}>
           {() => (
             <MessageFeed

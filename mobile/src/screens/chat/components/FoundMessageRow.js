@@ -16,7 +16,7 @@ export function FoundMessageRow({ message, people, clock, typed, onPress }) {
   const time = formatListTime(createdAt, clock);
   return (
     <ListRow
-      label={[channel.name, author, snippet, time].join(', ')}
+      label={[channel.name, author, time, snippet].join(', ')}
       face={<ChannelFace channel={channel} people={people} />}
       person={channel.type === 'direct' && people.partnerIn(channel)}
       onPress={onPress}

@@ -20,6 +20,10 @@ export function MailCard({ message }) {
     mail: { subject, from, fileCount, suspicious },
   } = message;
   const title = subject || mailText.noSubject;
+  const hint = [labelOf(from), fileCount > 0 && shareText.files(fileCount)]
+    .filter(Boolean)
+    .join(' · ');
+  const spoken = [title, hint, suspicious && shareText.suspicious].filter(Boolean).join(', ');
   // Until the server has made its copy, the sharer's own mail stands in.
   const open = () =>
     position === null
@@ -29,7 +33,7 @@ export function MailCard({ message }) {
   return (
     <Tap
       role="link"
-      label={`${shareText.shared}: ${title}`}
+      label={`${shareText.shared}: ${spoken}`}
       className="my-1 w-[280px] max-w-full flex-row items-center gap-2.5 rounded-field border border-border bg-bg p-2.5"
       onPress={open}
       onLongPress={() => openSheet('actions', message)}
@@ -40,7 +44,7 @@ export function MailCard({ message }) {
           {title}
         </Text>
         <Text size="caption" tone="textMuted" lines={1}>
-          {[labelOf(from), fileCount > 0 && shareText.files(fileCount)].filter(Boolean).join(' · ')}
+          {hint}
         </Text>
         {suspicious && (
           <Text size="caption" tone="danger">

@@ -7,9 +7,9 @@ import { conversationText } from '../../../strings/chat';
 import { feedRowsOf } from '../feedRows';
 import { usePane } from '../hooks/pane';
 import { useReading } from '../hooks/useReading';
-import { FeedButtons } from './FeedButtons';
 import { FeedStart } from './FeedStart';
 import { FollowingList } from './FollowingList';
+import { LatestButton } from './LatestButton';
 import { MessageRow } from './MessageRow';
 
 /** `history` is useShownHistory's. The `ref` offers `showLatest()`. */
@@ -73,7 +73,9 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<FeedStart history={history} />}
       />
-      <FeedButtons channel={channel} atEnd={atEnd} onShowLatest={showLatest} />
+      {!atEnd && (
+        <LatestButton unreadCount={!parentId && channel.unreadCount} onPress={showLatest} />
+      )}
     </View>
   );
 }

@@ -53,11 +53,16 @@ function Row({ message, newDay, firstUnread, opens, closes, sought, newReplies }
   const { wide, gutter } = useLayout();
   const author = people.personOf(message.authorId);
   const mine = author.id === people.myId;
+  const divider = [
+    newDay && formatNearDay(newDay, clock.today),
+    firstUnread && conversationText.newMessages,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <View style={{ paddingHorizontal: gutter }}>
-      {newDay && <Rule>{formatNearDay(newDay, clock.today)}</Rule>}
-      {firstUnread && <Rule lit>{conversationText.newMessages}</Rule>}
+      {Boolean(divider) && <Rule lit={firstUnread}>{divider}</Rule>}
       <View
         role="article"
         aria-label={mine ? chatText.you : author.name}

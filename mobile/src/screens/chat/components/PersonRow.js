@@ -6,13 +6,14 @@ import { channelText } from '../../../strings/chat';
 import { ListRow } from './ListRow';
 
 export function PersonRow({ person: { name, email, title, disabled }, typed = '', ...row }) {
+  const hint = disabled ? channelText.closed : (title ?? email);
   return (
-    <ListRow label={name} face={<Avatar name={name} email={email} />} {...row}>
+    <ListRow label={`${name}. ${hint}`} face={<Avatar name={name} email={email} />} {...row}>
       <MarkedText hits={nameHits(name, typed)} weight="semibold" lines={1}>
         {name}
       </MarkedText>
       <Text size="caption" tone="textMuted" lines={1}>
-        {disabled ? channelText.closed : (title ?? email)}
+        {hint}
       </Text>
     </ListRow>
   );

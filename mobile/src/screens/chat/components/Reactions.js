@@ -55,8 +55,9 @@ export function Reactions({ message, inviting }) {
 export function ThreadLink({ message, lit }) {
   const { people, clock, openThread } = usePane();
   const replies = conversationText.replies(message.replyCount);
+  const time = formatListTime(message.lastReplyAt, clock);
   return (
-    <Pill lit={lit} label={replies} onPress={() => openThread(message)}>
+    <Pill lit={lit} label={`${replies}. ${time}`} onPress={() => openThread(message)}>
       <View className="-ml-1">
         <FacePile people={message.replierIds.map(people.personOf)} size={20} />
       </View>
@@ -64,7 +65,7 @@ export function ThreadLink({ message, lit }) {
         {replies}
       </Text>
       <Text size="meta" tone="textMuted">
-        {formatListTime(message.lastReplyAt, clock)}
+        {time}
       </Text>
       {lit ? (
         <View className="mx-[3px] h-2 w-2 rounded-full bg-accentText" />

@@ -51,7 +51,7 @@ export const ContactRow = memo(({ contact, first, last, selected, narrow, onOpen
       >
         {!narrow && <ContactAvatar contact={contact} />}
         <View className="flex-1">
-          <Text weight="semibold" lines={1}>
+          <Text weight="semibold" lines={2}>
             {name}
           </Text>
           {Boolean(hint.text) && (
