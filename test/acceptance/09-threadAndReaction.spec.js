@@ -25,7 +25,7 @@ test('acceptance 9: a reply in the thread and two 👍 leave 1 reply and no 👍
   await expect(button(app, '👍 1 tepki')).toBeVisible();
   await button(other, '👍 1 tepki').click();
   for (const page of [app, other]) {
-    await expect(button(message(page, 'Araçlar yolda'), '1 yanıt')).toBeVisible();
+    await expect(button(message(page, 'Araçlar yolda'), /^1 yanıt/)).toBeVisible();
     await expect(button(page, /👍/)).toHaveCount(0);
   }
 });

@@ -124,7 +124,7 @@ test('a reply to my message shows in the list and leads to its thread, and a rea
   await button(app, '1 yeni yanıt').click();
   await expect(message(app, 'Bende')).toBeVisible();
   await button(app, 'Geri').click();
-  await expect(button(app, '1 yanıt')).toBeVisible();
+  await expect(button(app, /^1 yanıt/)).toBeVisible();
   await expect(button(app, '1 yeni yanıt')).toHaveCount(0);
 
   await hold(app, 'Belge kimde?');

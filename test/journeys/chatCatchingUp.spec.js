@@ -120,11 +120,11 @@ test('offline, a new direct message and a half-typed one outlast a restart', asy
   await openTab(app, 'Sohbet');
   await expect(button(app, new RegExp(team.name))).toBeVisible();
   await app.getByRole('searchbox').fill('ayse');
-  await expect(button(app, 'Ayşe Demir')).toBeVisible();
+  await expect(button(app, /^Ayşe Demir\./)).toBeVisible();
   for (const word of [team.name, ayse.email]) await untilKept(app, word);
   const regain = await loseServer(context);
   await app.goto('/app/sohbet/yeni-mesaj');
-  await button(app, 'Ayşe Demir').click();
+  await button(app, /^Ayşe Demir\./).click();
   for (const text of ['Bir', 'İki']) await write(app, text);
   await composer(app).fill('Yarım kal');
   await button(app, 'Geri').click();

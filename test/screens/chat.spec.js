@@ -9,7 +9,7 @@ test('a channel, its thread and its sheets', async ({ page, context, demo, enter
   await openTab(page, 'Sohbet');
   await shoot('chat-list', button(page, /^operasyon/));
   await button(page, /^operasyon/).click();
-  await shoot('chat-conversation', button(page, '4 yanıt'));
+  await shoot('chat-conversation', button(page, /^4 yanıt/));
   await hold(shown(page, 'Belge kuryede'));
   await shoot('chat-actions', button(page, 'Düzenle'));
   await button(page, 'Tüm emojiler').click();
@@ -18,7 +18,7 @@ test('a channel, its thread and its sheets', async ({ page, context, demo, enter
   await hold(button(page, '🙏 3 tepki'));
   await shoot('chat-reactors', shown(page, 'Tepki verenler'));
   await button(page, 'Kapat').click();
-  await button(page, '4 yanıt').click();
+  await button(page, /^4 yanıt/).click();
   await page.getByRole('textbox', { name: 'Yanıt yazın' }).fill('Harika, eline sağlık');
   await shoot('chat-thread', shown(page, 'Kurye çıktı'));
   await button(page, 'Geri').click();
@@ -39,7 +39,7 @@ test('searching, and starting a channel', async ({ page, demo, enterAs, shoot })
   await page.getByRole('searchbox').fill('belge');
   await shoot('chat-search', shown(page, 'Menşe'), PHONES);
   await button(page, /Menşe/).click();
-  await shoot('chat-found', button(page, '4 yanıt'), PHONES);
+  await shoot('chat-found', button(page, /^4 yanıt/), PHONES);
   await button(page, 'Geri').click();
   await button(page, 'Yeni sohbet').click();
   await button(page, 'Yeni kanal').click();
@@ -58,8 +58,8 @@ test('no conversations, and one with no messages', async ({ page, demo, enterAs,
   await shoot('chat-list-empty', shown(page, 'Henüz sohbet yok'));
   await button(page, 'Sohbet başlat').click();
   await button(page, 'Yeni doğrudan mesaj').click();
-  await shoot('chat-new-direct', button(page, 'Kerem Uysal'));
-  await button(page, 'Kerem Uysal').click();
+  await shoot('chat-new-direct', button(page, /^Kerem Uysal/));
+  await button(page, /^Kerem Uysal/).click();
   await shoot('chat-empty', shown(page, 'İlk mesajı siz yazın.'));
 });
 

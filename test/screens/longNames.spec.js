@@ -50,8 +50,8 @@ test('long names in chat, the calendar and contacts', async ({
   await openTab(page, 'Sohbet');
   await shoot('long-chat-list', button(page, /^kahramanmaraş/));
   await button(page, /^kahramanmaraş/).click();
-  await shoot('long-conversation', button(page, '1 yanıt'));
-  await button(page, '1 yanıt').click();
+  await shoot('long-conversation', button(page, /^1 yanıt/));
+  await button(page, /^1 yanıt/).click();
   await shoot('long-thread', shown(page, '1 yanıt'));
   await button(page, 'Geri').click();
   await button(page, 'Sohbet ayrıntıları').click();

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useServices } from '../services/context';
 import { commonText } from '../strings/common';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -8,6 +9,8 @@ export function LeaveGuard({ unsaved }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+  const { askBeforeUnload } = useServices();
+  useEffect(() => (unsaved ? askBeforeUnload?.() : undefined), [unsaved, askBeforeUnload]);
 
   return (
     leaving && (

@@ -10,6 +10,12 @@ import { openStorage } from './storage';
 
 const TOKEN_KEY = 'sessionToken';
 
+function askBeforeUnload() {
+  const ask = (event) => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}
+
 export function platformServices() {
   const storage = openStorage();
   // A sign-in or sign-out in one tab holds for all of them. An address can hold a user's words.
@@ -39,6 +45,7 @@ export function platformServices() {
     hasMouse: matchMedia('(hover: hover) and (pointer: fine)').matches,
     newId,
     onShortcut,
+    askBeforeUnload,
     files,
     keptFiles: openKeptFiles(),
     onFileDrop,
