@@ -81,13 +81,18 @@ test('a channel is made, written in with mentions and files, tidied and left', a
     .toMatchObject({ name: 'tuzla-depo', memberIds: [ayse.id] });
 });
 
-test('a dropped file waits in its conversation through leaving and a reload', async ({
-  app,
+test('a dropped file, and the mention of one of two namesakes, outlast leaving and a reload', async ({
+  unopened: app,
+  company,
   ayse,
   team,
 }) => {
+  const path = `/channels/${team.id}`;
+  const namesake = await company.addUser('Ayşe Demir', { email: `ayse.d@${company.domain}` });
+  await ayse.post(`${path}/members`, { memberIds: [namesake.id] });
   await open(app, team);
-  await expect(composer(app)).toBeVisible();
+  await composer(app).pressSequentially('@ays');
+  await button(app, `Ayşe Demir, ${namesake.email}`).click();
   const dataTransfer = await app.evaluateHandle(() => {
     const carried = new DataTransfer();
     carried.items.add(new File(['a;b'], 'döküm.csv'));
@@ -106,10 +111,13 @@ test('a dropped file waits in its conversation through leaving and a reload', as
     .poll(() => ayse.historyOf(team))
     .toMatchObject([{ attachments: [{ fileName: 'döküm.csv', sizeBytes: 3 }] }]);
   await expect(button(app, 'döküm.csv, kaldır')).toHaveCount(0);
+  await expect(app.getByRole('link', { name: '@Ayşe Demir (ayse.d)' })).toBeVisible();
+  expect(await namesake.get(path)).toMatchObject({ unreadMentions: [{}] });
+  expect(await ayse.get(path)).toMatchObject({ unreadMentions: [] });
 });
 
 test('a reply to my message shows in the list and leads to its thread, and a reactor to their page', async ({
-  app,
+  unopened: app,
   ayse,
   team,
 }) => {
@@ -131,22 +139,4 @@ test('a reply to my message shows in the list and leads to its thread, and a rea
   await choose(app, 'Tepki verenler');
   await app.getByRole('dialog').getByRole('link', { name: 'Ayşe Demir' }).click();
   await expect(shown(app, ayse.email)).toBeVisible();
-});
-
-test('of two colleagues with one name, only the picked one is mentioned', async ({
-  app,
-  company,
-  ayse,
-  team,
-}) => {
-  const namesake = await company.addUser('Ayşe Demir', { email: `ayse.d@${company.domain}` });
-  await ayse.post(`/channels/${team.id}/members`, { memberIds: [namesake.id] });
-  await open(app, team);
-  await composer(app).pressSequentially('@ays');
-  await button(app, `Ayşe Demir, ${namesake.email}`).click();
-  await button(app, 'Gönder').click();
-  await expect(app.getByRole('link', { name: '@Ayşe Demir (ayse.d)' })).toBeVisible();
-  const path = `/channels/${team.id}`;
-  await expect.poll(() => namesake.get(path)).toMatchObject({ unreadMentions: [{}] });
-  expect(await ayse.get(path)).toMatchObject({ unreadMentions: [] });
 });

@@ -1,3 +1,4 @@
+import { holdCalls } from '../support/heldCalls.js';
 import { chooseUserFile, DESKTOP, enterPanel, openSection, rowOf } from '../support/panel.js';
 import { test as base } from '../support/screenshots.js';
 import { button, enterPassword, shown } from '../support/steps.js';
@@ -5,7 +6,7 @@ import { button, enterPassword, shown } from '../support/steps.js';
 // The panel is light only.
 const test = base.extend({
   shoot: ({ shoot }, use) =>
-    use((name, sign) => shoot(`panel-${name}`, sign, ['390', '1280'], ['light'])),
+    use((name, sign) => shoot(`panel-${name}`, sign, ['360', '390', '1280'], ['light'])),
 });
 
 test.use({ viewport: DESKTOP });
@@ -16,7 +17,8 @@ test('the panel', async ({ page, turna, demo, shoot }) => {
   await shoot('users', rowOf(page, 'Finans'));
   await button(page, 'Düzenle: Ayşe Demir').click();
   await shoot('user', page.getByLabel('Kurtarma adresi'));
-  await close();
+  await button(page, 'Kaydet').click();
+  await shoot('saved', shown(page, 'Kaydedildi'));
   await chooseUserFile(page, [
     'Ad Soyad;E-posta;Kurtarma adresi;Unvan;Cep;Grup',
     'Işıl Çağlar;isil.caglar@poyraz.example;isil@eposta.example;İhracat Uzmanı;0532 000 03 01;Satış',
@@ -39,18 +41,25 @@ test('the panel', async ({ page, turna, demo, shoot }) => {
   await shoot('directory', rowOf(page, 'Selin Koç'));
   await openSection(page, 'Gruplar');
   await shoot('groups', rowOf(page, 'Operasyon'));
+  await button(page, 'Sil: Finans').click();
+  await shoot('question', shown(page, 'Finans silinsin mi?'));
+  await button(page, 'Vazgeç').click();
   await openSection(page, 'Resmî tatiller');
   await shoot('holidays', rowOf(page, 'Yılbaşı'));
   await openSection(page, 'Kurum');
   await shoot('organisation', shown(page, 'Giden posta'));
-  await page.route('**/admin/**', (route) => route.abort());
+  const fail = await holdCalls(page, '**/admin/**');
   await page.goto('/panel/');
+  await shoot('loading', page.getByRole('searchbox'));
+  fail();
   await shoot('offline', shown(page, 'Yüklenemedi'));
 });
 
 test('the account page', async ({ page, turna, demo, shoot }) => {
   await page.goto('/panel/');
   await shoot('sign-in', button(page, 'Giriş yap'));
+  await enterPassword(page, { ...demo.deniz, password: 'yanlış' });
+  await shoot('sign-in-refused', shown(page, 'Hatalı e-posta veya şifre'));
   await enterPassword(page, demo.deniz);
   await shoot('two-step', button(page, 'Yeni kod gönder'));
   await enterPanel(page, turna, demo.deniz, { at: 'hesap' });

@@ -23,6 +23,7 @@ export const eventText = {
   delete: 'Sil',
   join: 'Toplantıya bağlan',
   attendees: 'Katılımcılar',
+  writeToAll: 'Herkese e-posta yaz',
   headcount: (count) => `${count} kişi`,
   showAll: (count) => `Tümünü göster (${count})`,
   organiser: 'Düzenleyen',

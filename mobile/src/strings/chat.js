@@ -34,6 +34,7 @@ export const conversationText = {
   mentionInReply: 'Bir yanıtta sizden söz edildi',
   newReplies: (count) => `${count} yeni yanıt`,
   thread: 'Yanıtlar',
+  toConversation: 'Sohbette göster',
   replies: (count) => (count ? `${count} yanıt` : 'Henüz yanıt yok'),
   deleted: 'Bu mesaj silindi',
   edited: 'düzenlendi',

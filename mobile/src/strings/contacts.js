@@ -40,6 +40,7 @@ export const personText = {
   email: 'E-posta',
   message: 'Mesaj',
   details: 'İletişim bilgileri',
+  unreachable: 'Telefon ya da e-posta adresi eklenmemiş',
   notes: 'Notlar',
   edit: 'Düzenle',
   shareCard: 'Kartviziti dışa aktar',

@@ -1,4 +1,4 @@
-import { App } from 'antd';
+import { useToast } from '../useToast.js';
 import { http } from './http.js';
 
 export const postFile = (path, file, params) =>
@@ -6,14 +6,14 @@ export const postFile = (path, file, params) =>
 
 /** A plain link would not carry the token. */
 export function useDownload() {
-  const { message } = App.useApp();
+  const toast = useToast();
   return async (path, fileName) => {
     try {
       const href = URL.createObjectURL(await http.get(path, { responseType: 'blob' }));
       Object.assign(document.createElement('a'), { href, download: fileName }).click();
       URL.revokeObjectURL(href);
     } catch (error) {
-      message.error(error.message);
+      toast.showError(error);
     }
   };
 }

@@ -1,6 +1,7 @@
 import { Alert, App, Button, Drawer, Form } from 'antd';
 import { useId, useState } from 'react';
 import { showFieldErrors } from '../forms.js';
+import { useToast } from '../useToast.js';
 
 /**
  * A right-hand drawer around a form; draw it only while it is wanted. `onSave(values)` gives a
@@ -16,7 +17,8 @@ export function FormDrawer({
   onClose,
   children,
 }) {
-  const { message, modal } = App.useApp();
+  const { modal } = App.useApp();
+  const toast = useToast();
   const [form] = Form.useForm(ownForm);
   const formId = useId();
   const [open, setOpen] = useState(true);
@@ -28,7 +30,7 @@ export function FormDrawer({
     setProblem(null);
     try {
       await onSave(values);
-      if (saved) message.success(saved);
+      if (saved) toast.show(saved);
       setOpen(false);
     } catch (refusal) {
       if (!showFieldErrors(form, refusal)) setProblem(refusal.message);
@@ -39,6 +41,7 @@ export function FormDrawer({
   function leave() {
     if (!form.isFieldsTouched()) return setOpen(false);
     return modal.confirm({
+      icon: null,
       title: 'Kaydetmeden çıkılsın mı?',
       content: 'Yaptığınız değişiklikler kaybolur.',
       okText: 'Çık',

@@ -1,8 +1,20 @@
 import { Alert, Table } from 'antd';
+import { ChevronLeft, ChevronRight } from 'lucide-react';
 import { Loaded } from './Loaded.jsx';
 import { Card } from './Page.jsx';
 
 const PAGE_SIZE = 25;
+
+const pageTurner = (Icon, label) => (
+  <button
+    type="button"
+    aria-label={label}
+    tabIndex={-1}
+    className="flex h-8 w-8 items-center justify-center rounded-[10px] enabled:hover:bg-raised disabled:opacity-30"
+  >
+    <Icon size={16} />
+  </button>
+);
 
 /**
  * One card of `toolbar`, table and paging for a query. `rows` are its data after the page's filters,
@@ -12,6 +24,8 @@ export function ListCard({ query, rows = query.data, columns, toolbar, ofWhat, e
   const pagination = {
     defaultPageSize: PAGE_SIZE,
     showSizeChanger: false,
+    prevIcon: pageTurner(ChevronLeft, 'Önceki sayfa'),
+    nextIcon: pageTurner(ChevronRight, 'Sonraki sayfa'),
     className: '!m-0 items-center px-4 py-3 [&>:first-child]:!mr-auto',
     showTotal: (total, [first, last]) => (
       <span className="text-[13px] text-textMuted">

@@ -1,19 +1,22 @@
 import { App } from 'antd';
+import { useToast } from '../useToast.js';
 
 /** `confirm({ title, content, okText, danger, run, done })` asks first, then runs and says how it went. */
 export function useConfirm() {
-  const { message, modal } = App.useApp();
+  const { modal } = App.useApp();
+  const toast = useToast();
   return ({ run, done, danger, ...question }) =>
     modal.confirm({
+      icon: null,
       ...question,
       cancelText: 'Vazgeç',
       okButtonProps: { danger },
       async onOk() {
         try {
           await run();
-          message.success(done);
+          toast.show(done);
         } catch (error) {
-          message.error(error.message, 6);
+          toast.showError(error);
         }
       },
     });

@@ -11,6 +11,7 @@ import { Segment } from '../../components/Segment';
 import { Bone } from '../../components/Skeleton';
 import { useClock } from '../../hooks/useClock';
 import { useLayout } from '../../hooks/useLayout';
+import { useShortcuts } from '../../hooks/useShortcuts';
 import { calendarText, eventEditorText } from '../../strings/calendar';
 import { AllDayRow } from './components/AllDayRow';
 import { DateBar } from './components/DateBar';
@@ -41,6 +42,8 @@ export function CalendarScreen({ navigation, route: { params = {} } }) {
 
   const goTo = (wanted) => navigation.setParams({ day: wanted === today ? undefined : wanted });
   const turn = (steps) => goTo(addDays(day, steps * shown.length));
+  const create = () => navigation.navigate('EventEditor', { day });
+  useShortcuts({ j: () => turn(1), k: () => turn(-1), t: () => goTo(today), c: create });
   const swipe = useSwipe(turn);
 
   const header = (
@@ -51,12 +54,7 @@ export function CalendarScreen({ navigation, route: { params = {} } }) {
         value={view}
         onChange={(wanted) => navigation.setParams({ view: wanted })}
       />
-      <IconButton
-        kind="primary"
-        icon={Plus}
-        label={eventEditorText.newTitle}
-        onPress={() => navigation.navigate('EventEditor', { day })}
-      />
+      <IconButton kind="primary" icon={Plus} label={eventEditorText.newTitle} onPress={create} />
     </TabHeader>
   );
 

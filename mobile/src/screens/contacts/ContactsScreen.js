@@ -52,7 +52,7 @@ const NoResults = ({ otherKind, otherCount, onSwitch }) => (
 
 export function ContactsScreen({ route, navigation }) {
   const { wide } = useLayout();
-  const { openDetail } = useDetail();
+  const { opened, openDetail } = useDetail();
   const [typed, setTyped] = useState('');
   const sought = useDeferredValue(typed);
   const queries = { internal: useInternalContacts(), external: useExternalContacts() };
@@ -60,8 +60,11 @@ export function ContactsScreen({ route, navigation }) {
     internal: useFound(queries.internal, sought),
     external: useFound(queries.external, sought),
   };
-  const [kind, otherKind] =
-    route.params?.kind === 'external' ? ['external', 'internal'] : ['internal', 'external'];
+  // A person's address does not say which list they are in.
+  const external = route.params?.kind
+    ? route.params.kind === 'external'
+    : opened && queries.external.data?.some(({ id }) => id === opened.params?.id);
+  const [kind, otherKind] = external ? ['external', 'internal'] : ['internal', 'external'];
 
   const show = (chosen) => navigation.setParams({ kind: chosen });
   const openImport = () => openDetail('ContactImport');

@@ -1,5 +1,5 @@
 import { formatDay } from '@turna/common/format';
-import { Alert, App, Button } from 'antd';
+import { Alert, Button } from 'antd';
 import { CalendarPlus, ChevronLeft, ChevronRight, Clock, Sun } from 'lucide-react';
 import { useState } from 'react';
 import { useDeleteHoliday, useFillHolidays, useHolidays } from '../../api/holidays.js';
@@ -8,18 +8,18 @@ import { ListCard } from '../../components/ListCard.jsx';
 import { Page } from '../../components/Page.jsx';
 import { actionsColumn, RowActions } from '../../components/RowActions.jsx';
 import { Tag } from '../../components/Tag.jsx';
+import { useToast } from '../../useToast.js';
 import { HolidayDrawer } from './HolidayDrawer.jsx';
 
 // The feasts are calculated, and have been compared with published dates this far.
 const LAST_CHECKED_YEAR = 2032;
 
 function FillButton({ year }) {
-  const { message } = App.useApp();
+  const toast = useToast();
   const fill = useFillHolidays();
   const report = {
-    onSuccess: ({ added }) =>
-      message.success(added > 0 ? `${added} gün eklendi` : 'Eksik tatil yok'),
-    onError: (error) => message.error(error.message),
+    onSuccess: ({ added }) => toast.show(added > 0 ? `${added} gün eklendi` : 'Eksik tatil yok'),
+    onError: toast.showError,
   };
   return (
     <Button

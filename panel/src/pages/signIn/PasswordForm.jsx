@@ -1,36 +1,63 @@
-import { Alert, Button, Form, Input } from 'antd';
+import { Alert, Button, Input } from 'antd';
 import { readEnding } from '../../api/token.js';
-import { showFieldErrors } from '../../forms.js';
 import { wordsOf } from './refusals.js';
 
-/** The server alone checks these two fields, so that the first page need not load the schemas. */
-export function PasswordForm({ signIn }) {
-  const [form] = Form.useForm();
-  const submit = (values) =>
-    signIn.mutate(values, { onError: (error) => showFieldErrors(form, error) });
-  const problem = signIn.error ? wordsOf(signIn.error) : readEnding();
+function Field({ as: Control = Input, name, label, errors, ...input }) {
+  const error = errors?.[name];
   return (
-    <Form
-      form={form}
-      initialValues={{ email: '', password: '' }}
-      layout="vertical"
-      requiredMark={false}
-      onFinish={submit}
-    >
+    <div>
+      <label htmlFor={name} className="mb-2 block">
+        {label}
+      </label>
+      <Control
+        id={name}
+        name={name}
+        status={error && 'error'}
+        aria-invalid={Boolean(error)}
+        aria-describedby={`${name}-error`}
+        {...input}
+      />
+      <p id={`${name}-error`} aria-live="polite" className="min-h-6 text-danger">
+        {error}
+      </p>
+    </div>
+  );
+}
+
+/** A plain form that the server checks, so that the first page loads neither antd's Form nor the schemas. */
+export function PasswordForm({ signIn }) {
+  const errors = signIn.error?.fields;
+  const problem = signIn.error ? wordsOf(signIn.error) : readEnding();
+
+  function submit(event) {
+    event.preventDefault();
+    signIn.mutate(Object.fromEntries(new FormData(event.currentTarget)));
+  }
+
+  return (
+    <form onSubmit={submit}>
       <h1 className="text-[22px] font-bold leading-7 tracking-tight">Giriş yapın</h1>
       <p className="mb-5 mt-1 text-textMuted">Kurumunuzun verdiği Turna hesabını kullanın.</p>
-      <Form.Item name="email" label="İş e-postası">
-        <Input autoFocus inputMode="email" autoComplete="username" autoCapitalize="none" />
-      </Form.Item>
-      <Form.Item name="password" label="Şifre">
-        <Input.Password autoComplete="current-password" />
-      </Form.Item>
-      {problem && !signIn.error?.fields && (
-        <Alert className="!mb-5" type="error" showIcon title={problem} />
-      )}
+      <Field
+        name="email"
+        label="İş e-postası"
+        errors={errors}
+        autoFocus
+        inputMode="email"
+        autoComplete="username"
+        autoCapitalize="none"
+      />
+      <Field
+        as={Input.Password}
+        name="password"
+        label="Şifre"
+        errors={errors}
+        autoComplete="current-password"
+      />
+      {problem && !errors && <Alert className="!mb-5" type="error" showIcon title={problem} />}
       <Button type="primary" htmlType="submit" size="large" block loading={signIn.isPending}>
         Giriş yap
       </Button>
-    </Form>
+    </form>
   );
 }

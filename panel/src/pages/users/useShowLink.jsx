@@ -6,6 +6,7 @@ export function useShowLink() {
   const { modal } = App.useApp();
   return ({ displayName, recoveryEmail, mailLink, mailed, activationUrl }) =>
     modal.success({
+      icon: null,
       title: `${displayName} için bağlantı hazır`,
       width: 480,
       content: (

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatAddresses } from '@turna/common/addresses';
 import { labelOf } from '@turna/common/people';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -46,13 +48,15 @@ function PersonRow({ person, hint }) {
   );
 }
 
-export function AttendeeList({ event: { organiser, attendees } }) {
+export function AttendeeList({ event: { title, organiser, attendees } }) {
   const colleagues = useDirectory().data?.byId;
-  const { mailDomain } = useMe().organisation;
+  const navigation = useNavigation();
+  const me = useMe();
+  const others = [organiser, ...attendees].filter(({ userId }) => userId !== me.id);
   const [count, setCount] = useState(SHOWN_AT_FIRST);
   const hintOf = ({ userId, email }) =>
     colleagues?.get(userId)?.title ??
-    (email.endsWith(`@${mailDomain}`) ? email : eventText.outsider);
+    (email.endsWith(`@${me.organisation.mailDomain}`) ? email : eventText.outsider);
   // An outsider chooses their own name, so their address stands beside it.
   const organiserHint = [eventText.organiser, !organiser.userId && organiser.email]
     .filter(Boolean)
@@ -76,6 +80,15 @@ export function AttendeeList({ event: { organiser, attendees } }) {
           />
         )}
       </CardList>
+      {others.length > 0 && (
+        <TextButton
+          title={eventText.writeToAll}
+          className="self-center"
+          onPress={() =>
+            navigation.push('Compose', { to: formatAddresses(others), subject: title })
+          }
+        />
+      )}
     </View>
   );
 }

@@ -62,7 +62,7 @@ export function ChatList({ channels, typed, onStart }) {
     channel: (channel) => (
       <ChannelRow
         channel={channel}
-        selected={wide && channel.id === opened?.params?.id}
+        selected={wide && channel.id === (opened?.params?.channelId ?? opened?.params?.id)}
         onPress={() => openDetail('Conversation', { id: channel.id })}
         {...shared}
       />

@@ -11,7 +11,9 @@ export function ListRow({ face, person, end, selected, children, ...tap }) {
       {...(tap.onPress && { feedback: 'row', 'aria-current': selected, ...tap })}
     >
       {selected && (
-        <View className="absolute inset-x-2 inset-y-0 rounded-field border border-accentLine bg-accentSoft" />
+        <View className="absolute inset-0 bg-bg px-2">
+          <View className="flex-1 rounded-field border border-accentLine bg-accentSoft" />
+        </View>
       )}
       {face}
       <View

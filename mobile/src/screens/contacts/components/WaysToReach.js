@@ -2,11 +2,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import Phone from 'lucide-react-native/icons/phone';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { View } from 'react-native';
 import { useMe } from '../../../api/profile/hooks';
 import { IconButton } from '../../../components/Button';
 import { CardList, CardRow } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { Footnote } from '../../../components/Labels';
 import { GroupLabel } from '../../../components/Section';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
@@ -33,7 +35,8 @@ export function WaysToReach({ person }) {
   const openDirectChat = useOpenDirectChat();
   const { id, kind, disabled, phones, emails } = person;
   const canChat = id !== useMe().id && kind === 'internal' && !disabled;
-  if (phones.length + emails.length === 0) return null;
+  if (phones.length + emails.length === 0)
+    return <Footnote icon={PhoneOff}>{personText.unreachable}</Footnote>;
 
   const rowsFor = (action) =>
     choicesFor(action, person).map((choice) => (

@@ -1,11 +1,12 @@
 import { readAccountList } from '@turna/common/accountList';
-import { Alert, App, Button, Form, Input, Progress } from 'antd';
+import { Alert, Button, Form, Input, Progress } from 'antd';
 import { Import } from 'lucide-react';
 import { useRef, useState } from 'react';
 import { queryClient } from '../../../api/hooks.js';
 import { useLastHost } from '../../../api/imports.js';
 import { FormDrawer } from '../../../components/FormDrawer.jsx';
 import { Opener } from '../../../components/Opener.jsx';
+import { useToast } from '../../../useToast.js';
 import { HostFields } from './HostFields.jsx';
 import { startListed } from './startListed.js';
 
@@ -28,7 +29,7 @@ function Outcomes({ outcomes }) {
 }
 
 function ManyDrawer({ mailboxes, onClose }) {
-  const { message } = App.useApp();
+  const toast = useToast();
   const [form] = Form.useForm();
   const lastHost = useLastHost();
   const [outcomes, setOutcomes] = useState([]);
@@ -55,7 +56,7 @@ function ManyDrawer({ mailboxes, onClose }) {
       throw new Error(
         `${left.size} satır başlatılamadı ve listede kaldı. Düzeltip yeniden deneyin.`,
       );
-    message.success(started(rows.length));
+    toast.show(started(rows.length));
   }
 
   function close() {
