@@ -130,7 +130,7 @@ test('a calendar file comes in through Ayarlar, beside the holidays', async ({
   );
   await button(app, 'Kapat').click();
   await button(app, 'Geri').click();
-  await expect(button(app, 'Fuar, Tüm gün')).toBeVisible();
+  await expect(button(app, 'Tüm gün Fuar')).toBeVisible();
   await openTab(app, 'Takvim');
   await expect(app.getByRole('note')).toHaveText('ArifeYarım gün');
   await expect(button(app, 'Fuar, Tüm gün')).toBeVisible();

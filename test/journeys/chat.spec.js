@@ -1,6 +1,6 @@
-import { composer, hold, message, write } from '../support/chat.js';
+import { composer, hold, message, open, write } from '../support/chat.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, choose, shown } from '../support/steps.js';
+import { button, choose, shown, untilKept } from '../support/steps.js';
 
 const ONE_PIXEL_GIF = Buffer.from(
   '47494638396101000100800000000000ffffff2c00000000010001000002024401003b',
@@ -104,6 +104,7 @@ test('a dropped file, and the mention of one of two namesakes, outlast leaving a
   await expect(button(app, 'döküm.csv, kaldır')).toBeVisible();
   await button(app, 'Geri').click();
   await button(app, /^operasyon/).click();
+  await untilKept(app, 'döküm.csv');
   await app.reload();
   await expect(button(app, 'döküm.csv, kaldır')).toBeVisible();
   await button(app, 'Gönder').click();

@@ -1,6 +1,6 @@
 import { composer, hold, message, open, write } from '../support/chat.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, choose, loseServer, openTab, shown, signIn, untilKept } from '../support/steps.js';
+import { button, choose, loseServer, openTab, shown, untilKept } from '../support/steps.js';
 
 const numbered = (from, to) => Array.from({ length: to - from }, (_, at) => `Sefer ${from + at}.`);
 const sayAll = (user, team, texts) => Promise.all(texts.map((text) => user.say(team, text)));
@@ -86,6 +86,7 @@ test('after a restart or a lost socket, the view starts at what is really unread
 
   await sayAll(ayse, team, numbered(0, 30));
   await expect(app.getByRole('tab', { name: 'Sohbet, 30 okunmamış' })).toBeVisible();
+  await untilKept(app, 'channels', 'Sefer 29.');
   await app.goto('about:blank');
   await deniz.post(`/channels/${team.id}/read`, { position: 30 });
   await sayAll(ayse, team, numbered(30, 60));
@@ -200,25 +201,23 @@ test('words queued for a channel that one was removed from are not lost', async 
 });
 
 test('hundreds of unread messages open at the first, page downward, and can be skipped', async ({
-  page,
-  turna,
+  unopened: app,
   ayse,
   deniz,
   team,
 }) => {
   await sayAll(ayse, team, numbered(0, 420));
   await deniz.post(`/channels/${team.id}/read`, { position: 20 });
-  await signIn(page, turna, deniz);
-  await openTab(page, 'Sohbet');
-  await button(page, /^operasyon, .*, 400 okunmamış/).click();
-  await expect(message(page, 'Sefer 20.')).toBeInViewport();
-  await expect(message(page, 'Sefer 20.').locator('..')).toContainText('Yeni mesajlar');
+  await app.goto('/app/sohbet');
+  await button(app, /^operasyon, .*, 400 okunmamış/).click();
+  await expect(message(app, 'Sefer 20.')).toBeInViewport();
+  await expect(message(app, 'Sefer 20.').locator('..')).toContainText('Yeni mesajlar');
 
-  await page.getByRole('log').hover();
-  const nextPage = page.waitForResponse(/after=121/);
-  await page.mouse.wheel(0, 20_000);
+  await app.getByRole('log').hover();
+  const nextPage = app.waitForResponse(/after=121/);
+  await app.mouse.wheel(0, 20_000);
   await nextPage;
-  await button(page, 'En yeni mesaja git').click();
-  await expect(message(page, 'Sefer 419.')).toBeInViewport();
+  await button(app, 'En yeni mesaja git').click();
+  await expect(message(app, 'Sefer 419.')).toBeInViewport();
   await expect.poll(() => deniz.get(`/channels/${team.id}`)).toMatchObject({ unreadCount: 0 });
 });
