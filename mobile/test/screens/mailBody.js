@@ -1,7 +1,7 @@
 import { privacyReport } from '@turna/common/schemas/privacy';
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { createFakeServer } from './support/fakeServer';
-import { press, renderSignedIn } from './support/renderApp';
+import { createFakeServer } from '../support/fakeServer';
+import { press, renderSignedIn } from '../support/renderApp';
 
 test('HTML mail opens in a WebView that may load nothing, and its links open outside', async () => {
   const openLink = jest.fn(async () => {});

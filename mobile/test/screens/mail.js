@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { aMessage, anInbox, folders } from './support/fixtures';
-import { press, renderSignedIn } from './support/renderApp';
+import { aMessage, anInbox, folders } from '../support/fixtures';
+import { press, renderSignedIn } from '../support/renderApp';
 
 const row = () => screen.findByRole('button', { name: /Selin Koç, .*Taşıma sözleşmesi/ });
 

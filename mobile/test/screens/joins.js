@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { createFakeServer } from './support/fakeServer';
-import { aMessage, anInbox } from './support/fixtures';
-import { press, renderSignedIn } from './support/renderApp';
+import { createFakeServer } from '../support/fakeServer';
+import { aMessage, anInbox } from '../support/fixtures';
+import { press, renderSignedIn } from '../support/renderApp';
 
 test('the search shows what it found although one area failed, and leads on to sharing', async () => {
   const server = createFakeServer();

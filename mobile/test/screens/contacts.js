@@ -3,9 +3,9 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { contactChanges } from '@turna/common/schemas/contacts';
 import { compareTurkish } from '@turna/common/turkish';
 import fc from 'fast-check';
-import { withChanges } from '../src/api/contacts/effects';
-import { createFakeServer } from './support/fakeServer';
-import { press, renderSignedIn } from './support/renderApp';
+import { withChanges } from '../../src/api/contacts/effects';
+import { createFakeServer } from '../support/fakeServer';
+import { press, renderSignedIn } from '../support/renderApp';
 
 test('a contact that the server refuses stays, marked, and its number opens the dialler', async () => {
   const server = createFakeServer();

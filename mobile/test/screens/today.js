@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { createFakeServer, refusal } from './support/fakeServer';
-import { aMessage, aToday } from './support/fixtures';
-import { press, renderSignedIn } from './support/renderApp';
+import { createFakeServer, refusal } from '../support/fakeServer';
+import { aMessage, aToday } from '../support/fixtures';
+import { press, renderSignedIn } from '../support/renderApp';
 
 test('Bugün shows warnings and reminders, and keeps a to-do that the server refused', async () => {
   const server = createFakeServer();

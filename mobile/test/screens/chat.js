@@ -1,8 +1,8 @@
 import { historyPage } from '@turna/common/schemas/chat';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { createFakeServer } from './support/fakeServer';
-import { aChannel, ayse, me, messageAt } from './support/fixtures';
-import { press, renderSignedIn } from './support/renderApp';
+import { createFakeServer } from '../support/fakeServer';
+import { aChannel, ayse, me, messageAt } from '../support/fixtures';
+import { press, renderSignedIn } from '../support/renderApp';
 
 test('a conversation takes live messages, keeps a refused one, and offers actions on a long press', async () => {
   const server = createFakeServer();

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { createFakeServer } from './support/fakeServer';
-import { aMessage } from './support/fixtures';
-import { press, renderSignedIn } from './support/renderApp';
+import { createFakeServer } from '../support/fakeServer';
+import { aMessage } from '../support/fixtures';
+import { press, renderSignedIn } from '../support/renderApp';
 
 test('a reply is written and sent on a phone', async () => {
   const server = createFakeServer();
