@@ -2,7 +2,17 @@ import { addDays } from '@turna/common/days';
 import { calendarMail, calendarText, utcStamp } from '@turna/dev/harness/invitations';
 import { at, dayFromNow, eventsOf, meetingOn, setHour } from '../support/calendar.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, field, loseServer, openTab, shown, untilKept } from '../support/steps.js';
+import {
+  button,
+  choose,
+  field,
+  file,
+  loseServer,
+  openTab,
+  pickFiles,
+  shown,
+  untilKept,
+} from '../support/steps.js';
 
 test('outside invitations are answered in the mail and on Bugün', async ({ app, deniz, turna }) => {
   for (const SUMMARY of ['Sözleşme', 'Fuar']) {
@@ -84,7 +94,7 @@ test('thirty days either way read offline unopened, and writes wait through a re
   await app.goto(`/app/takvim?day=${dayFromNow(-30)}`);
   await button(app, /^Geçmiş/).click();
   await button(app, 'Sil').click();
-  await button(app.getByRole('dialog'), 'Sil').click();
+  await choose(app, 'Sil');
   await expect(shown(app, 'Etkinlik silindi')).toBeVisible();
   await untilKept(app, 'outbox');
   await app.goto(`/app/takvim?day=${dayFromNow(30)}`);
@@ -120,11 +130,7 @@ test('a calendar file comes in through Ayarlar, beside the holidays', async ({
     { UID: '2', SUMMARY: 'Zamansız' },
   ]);
   await button(app, 'Ayarlar').click();
-  const choosing = app.waitForEvent('filechooser');
-  await button(app, 'Takvim dosyasından aktar').click();
-  await (
-    await choosing
-  ).setFiles({ name: 'takvim.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
+  await pickFiles(app, 'Takvim dosyasından aktar', file('takvim.ics', 'text/calendar', text));
   await expect(app.getByRole('dialog', { name: '1 etkinlik eklendi' })).toContainText(
     'Başlangıç zamanı yok',
   );

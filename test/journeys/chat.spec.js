@@ -1,6 +1,6 @@
 import { composer, hold, message, open, write } from '../support/chat.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, choose, shown, untilKept } from '../support/steps.js';
+import { button, choose, dragOf, file, pickFiles, shown, untilKept } from '../support/steps.js';
 
 const ONE_PIXEL_GIF = Buffer.from(
   '47494638396101000100800000000000ffffff2c00000000010001000002024401003b',
@@ -25,14 +25,12 @@ test('a channel is made, written in with mentions and files, tidied and left', a
   await composer(app).clear();
   await composer(app).pressSequentially('Sayım @ays\nile');
   await button(app, 'Fotoğraf veya dosya ekle').click();
-  const [chooser] = await Promise.all([
-    app.waitForEvent('filechooser'),
-    button(app, 'Dosya').click(),
-  ]);
-  await chooser.setFiles([
-    { name: 'raf.gif', mimeType: 'image/gif', buffer: ONE_PIXEL_GIF },
-    { name: 'döküm.csv', mimeType: 'text/csv', buffer: Buffer.from('a;b') },
-  ]);
+  await pickFiles(
+    app,
+    'Dosya',
+    file('raf.gif', 'image/gif', ONE_PIXEL_GIF),
+    file('döküm.csv', 'text/csv', 'a;b'),
+  );
   await expect(button(app, 'raf.gif, kaldır')).toBeVisible();
   await button(app, 'Gönder').click();
   await expect(button(app, 'raf.gif').locator('img')).toBeAttached();
@@ -93,11 +91,7 @@ test('a dropped file, and the mention of one of two namesakes, outlast leaving a
   await open(app, team);
   await composer(app).pressSequentially('@ays');
   await button(app, `Ayşe Demir, ${namesake.email}`).click();
-  const dataTransfer = await app.evaluateHandle(() => {
-    const carried = new DataTransfer();
-    carried.items.add(new File(['a;b'], 'döküm.csv'));
-    return carried;
-  });
+  const dataTransfer = await dragOf(app, 'döküm.csv', 'a;b');
   await app.dispatchEvent('body', 'dragover', { dataTransfer });
   await expect(shown(app, 'Eklemek için bırakın')).toBeVisible();
   await app.dispatchEvent('body', 'drop', { dataTransfer });

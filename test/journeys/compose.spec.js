@@ -1,10 +1,22 @@
 import { randomBytes } from 'node:crypto';
 import { rm } from 'node:fs/promises';
+import { stripedPng } from '@turna/dev/harness/png';
 import { finishSending } from '@turna/dev/harness/sending';
 import { attach, onlyMailTo, writeMail } from '../support/compose.js';
 import { expect, test } from '../support/fixtures.js';
 import { openDelivered, openFolder } from '../support/mail.js';
-import { button, field, loseServer, openTab, shown, untilKept } from '../support/steps.js';
+import {
+  button,
+  choose,
+  dragOf,
+  field,
+  file,
+  loseServer,
+  openTab,
+  pickFiles,
+  shown,
+  untilKept,
+} from '../support/steps.js';
 
 test('a double tap, a lost answer and a restart make one delivery and one sent row', async ({
   app,
@@ -66,8 +78,8 @@ test('a draft left offline survives a restart, and is sent whole from another de
   await button(laptop, /Yarım kalan/).click();
   await expect(field(laptop, 'İleti')).toHaveValue('Ödeme dekontu ekte.');
   await button(laptop, 'Gönder').click();
-  const [file] = (await onlyMailTo(turna, hans)).attachments;
-  expect(bytes.equals(Buffer.from(file.content))).toBe(true);
+  const [sent] = (await onlyMailTo(turna, hans)).attachments;
+  expect(bytes.equals(Buffer.from(sent.content))).toBe(true);
   await expect(button(app, /Yarım kalan/)).toHaveCount(0);
 });
 
@@ -84,25 +96,17 @@ test('a draft is saved every ten seconds, reopens after a reload, and can be dis
 
   await app.reload();
   await expect(field(app, 'Konu')).toHaveValue('Fiyat');
-  const dataTransfer = await app.evaluateHandle(() => {
-    const dragged = new DataTransfer();
-    dragged.items.add(new File(['not'], 'Not.txt'));
-    return dragged;
-  });
+  const dataTransfer = await dragOf(app, 'Not.txt', 'not');
   await field(app, 'İleti').dispatchEvent('drop', { dataTransfer });
   await expect
     .poll(() => deniz.mailIn('drafts'))
     .toMatchObject([{ attachments: [{ fileName: 'Not.txt' }] }]);
 
-  const choosing = app.waitForEvent('filechooser');
-  await button(app, 'Fotoğraf').click();
-  await (
-    await choosing
-  ).setFiles({ name: 'Rampa.png', mimeType: 'image/png', buffer: await app.screenshot() });
+  await pickFiles(app, 'Fotoğraf', file('Rampa.png', 'image/png', stripedPng(390, 844)));
   await expect(button(app, 'Rampa.png, kaldır')).toBeVisible();
 
   await button(app, 'Taslağı sil').click();
-  await button(app.getByRole('dialog'), 'Taslağı sil').click();
+  await choose(app, 'Taslağı sil');
   await expect.poll(() => deniz.mailIn('drafts')).toEqual([]);
 });
 

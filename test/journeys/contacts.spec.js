@@ -6,7 +6,8 @@ import {
   openExternalContacts,
 } from '../support/contactSteps.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, field, loseServer, openTab, shown, untilKept } from '../support/steps.js';
+import { openDelivered } from '../support/mail.js';
+import { button, choose, field, loseServer, openTab, shown, untilKept } from '../support/steps.js';
 
 test("a colleague's shared contact comes live, is found and called, but not edited", async ({
   app,
@@ -25,7 +26,7 @@ test("a colleague's shared contact comes live, is found and called, but not edit
 
   await app.evaluate(() => void (window.open = (url) => (window.dialled = url)));
   await button(app, 'Özge Işık: Ara').click();
-  await button(app.getByRole('dialog'), '+90 232 000 00 02').click();
+  await choose(app, '+90 232 000 00 02');
   await expect.poll(() => app.evaluate(() => window.dialled)).toBe('tel:+902320000002');
 
   await button(app, /^Özge Işık, /).click();
@@ -54,7 +55,7 @@ test('offline, contacts are read, changed and deleted, and a restart loses none 
 
   await button(app, 'Eski Kayıt').click();
   await button(app, 'Kişiyi sil').click();
-  await button(app.getByRole('dialog'), 'Sil').click();
+  await choose(app, 'Sil');
   await button(app, 'Cemal Usta').click();
   await button(app, 'Düzenle').click();
   await field(app, 'E-posta').fill(deniz.email);
@@ -96,9 +97,7 @@ test('a sender is added in one tap, and is then written to and suggested', async
   turna,
   deniz,
 }) => {
-  await turna.deliver({ to: deniz.email, subject: 'Tanışma', text: 'Merhaba.' });
-  const [{ id }] = await deniz.mailIn('inbox');
-  await app.goto(`/app/posta/ileti/${id}`);
+  await openDelivered(app, turna, deniz, { subject: 'Tanışma', text: 'Merhaba.' });
   await button(app, 'Gönderenin kişi sayfası').click();
   await button(app, 'Kişilere ekle').dblclick();
   await expect(button(app, 'Kartviziti dışa aktar')).toBeVisible();

@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { lastCodeFor } from '@turna/dev/harness/company';
 import { composer, write } from '../support/chat.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, enterCode, enterPassword, openTab, shown, untilKept } from '../support/steps.js';
+import {
+  button,
+  choose,
+  enterCode,
+  enterPassword,
+  openTab,
+  shown,
+  untilKept,
+} from '../support/steps.js';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -72,7 +80,7 @@ test('the strip leads to what waits; what then fails is retried or given up ther
   await admin.delete(`/channels/${id}/members/${deniz.id}`);
   await app.context().setOffline(false);
   await button(row('Yanlış kanal'), 'Sil').click();
-  await button(app.getByRole('dialog'), 'Sil').click();
+  await choose(app, 'Sil');
   await admin.post(`/channels/${id}/members`, { memberIds: [deniz.id] });
   await button(row('Evrak hazır'), 'Tekrar dene').click();
 
@@ -107,7 +115,7 @@ test('the next user finds neither the screens nor the half-typed words of the la
   await openTab(app, 'Bugün');
   await button(app, 'Ayarlar').first().click();
   await button(app, 'Çıkış yap').click();
-  await button(app.getByRole('dialog'), 'Çıkış yap').click();
+  await choose(app, 'Çıkış yap');
   await expect(button(second, 'Giriş yap')).toBeVisible();
   await enterPassword(app, burak);
   await enterCode(app, () => lastCodeFor(turna, burak));

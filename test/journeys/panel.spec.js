@@ -1,7 +1,5 @@
-import { execFile } from 'node:child_process';
-import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { tokenIn } from '@turna/dev/harness/company';
+import { runProgramOf } from '@turna/dev/harness/serverProcess';
 import { expect, test } from '../support/fixtures.js';
 import { chooseUserFile, DESKTOP, enterPanel, openSection, rowOf } from '../support/panel.js';
 import { button, openTab, shown } from '../support/steps.js';
@@ -44,15 +42,8 @@ test('from org create to an imported user reading mail', async ({ page, turna, o
     'admin-name': 'Burak Öztürk',
     'recovery-email': admin.recoveryEmail,
   };
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    [
-      join(import.meta.dirname, '../../server/src/cli/org.js'),
-      'create',
-      ...Object.entries(flags).map(([flag, value]) => `--${flag}=${value}`),
-    ],
-    { env: turna.environment },
-  );
+  const args = ['create', ...Object.entries(flags).map(([flag, value]) => `--${flag}=${value}`)];
+  const { stdout } = await runProgramOf(turna, 'cli/org', { args });
   await activate(page, stdout.trim().split('\n').at(-1));
 
   await enterPanel(page, turna, admin);

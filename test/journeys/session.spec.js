@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures.js';
-import { button, loseServer, shown, signIn, storedKeys } from '../support/steps.js';
+import { button, choose, loseServer, shown, signIn, storedKeys } from '../support/steps.js';
 
 const DEVICE_KEYS = ['persist:account', 'persist:preferences'];
 const usersKeys = async (page) =>
@@ -29,7 +29,7 @@ test('signing out warns of unsent work, and then wipes it', async ({ app }) => {
   await switchOff(app, 'Takvim');
   await button(app, 'Çıkış yap').click();
   await expect(shown(app, 'gönderilmemiş 1 işleminiz var')).toBeVisible();
-  await button(app.getByRole('dialog'), 'Çıkış yap').click();
+  await choose(app, 'Çıkış yap');
   await expect(button(app, 'Giriş yap')).toBeVisible();
   await expect.poll(() => usersKeys(app)).toEqual([]);
 });

@@ -3,6 +3,15 @@ import { button, loseServer, shown, untilKept } from '../support/steps.js';
 
 const REQUEST = { subject: 'Rapor', text: "Yarın 14:00'te raporu gönder, Ayşe" };
 
+async function dragSheetAway(page) {
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('heading').first().hover();
+  await page.mouse.down();
+  await page.mouse.move(150, page.viewportSize().height - 1, { steps: 40 });
+  await page.mouse.up();
+  await expect(sheet).toBeHidden();
+}
+
 test('Yenile takes in new mail, three times a day', async ({ app, turna, deniz }) => {
   await turna.deliver({ to: deniz.email, ...REQUEST });
   await expect(shown(app, '· 1 e-posta')).toBeVisible();
@@ -64,6 +73,8 @@ test('to-dos are added, edited and dismissed offline, across a restart', async (
   await expect(shown(app, 'Yapılacak işi yazın')).toBeVisible();
   await words.fill('Kaskoyu yenile');
   await button(app, 'Kapat').click();
+  await button(app, 'İş ekle').click();
+  await dragSheetAway(app);
   await button(app, 'İş ekle').click();
   await expect(words).toHaveValue('Kaskoyu yenile');
   await app.getByRole('radio', { name: 'Yarın' }).click();

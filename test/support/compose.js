@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
-import { button, field, openTab } from './steps.js';
+import { button, field, openTab, pickFiles } from './steps.js';
 
 /** Opens Compose from the mail list, and types into the fields named by their labels. */
 export async function writeMail(page, fields = {}) {
@@ -14,9 +14,7 @@ export async function attach(page, files) {
   const pathOf = (name) => test.info().outputPath(name);
   for (const [name, bytes] of Object.entries(files)) await writeFile(pathOf(name), bytes);
   const paths = Object.keys(files).map(pathOf);
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Dosya').click();
-  await (await choosing).setFiles(paths);
+  await pickFiles(page, 'Dosya', ...paths);
   return paths;
 }
 

@@ -1,4 +1,4 @@
-import { button, openTab } from './steps.js';
+import { button, choose, file, openTab, pickFiles } from './steps.js';
 
 export async function openExternalContacts(page) {
   await openTab(page, 'Kişiler');
@@ -7,19 +7,13 @@ export async function openExternalContacts(page) {
 
 export async function chooseTransfer(page, title) {
   await button(page, 'İçe veya dışa aktar').click();
-  await button(page.getByRole('dialog'), title).click();
+  await choose(page, title);
 }
 
 /** On the import screen, picks files given as `{ name: text }`. */
 export async function importFiles(page, texts) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Dosya seç').click();
-  const files = Object.entries(texts).map(([name, text]) => ({
-    name,
-    mimeType: 'text/plain',
-    buffer: Buffer.from(text),
-  }));
-  await (await chooser).setFiles(files);
+  const files = Object.entries(texts).map(([name, text]) => file(name, 'text/plain', text));
+  await pickFiles(page, 'Dosya seç', ...files);
 }
 
 export const externalOf = async (user) => (await user.get('/contacts?kind=external')).items;

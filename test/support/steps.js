@@ -17,6 +17,26 @@ export const shown = (scope, text) => scope.getByText(text).filter({ visible: tr
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
+export const file = (name, mimeType, content) => ({ name, mimeType, buffer: Buffer.from(content) });
+
+/** Presses the button that opens the system's picker, and picks: each a path or a `file`. */
+export async function pickFiles(page, name, ...files) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, name).click();
+  await (await choosing).setFiles(files);
+}
+
+/** What the events of a drag carry, for one text file. */
+export const dragOf = (page, name, text) =>
+  page.evaluateHandle(
+    (dragged) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([dragged.text], dragged.name));
+      return dataTransfer;
+    },
+    { name, text },
+  );
+
 export const codeBoxes = (page) => page.getByRole('textbox', { name: 'Doğrulama kodu' });
 
 export async function enterPassword(page, { email, password }) {

@@ -4,13 +4,12 @@ import { signIn, tokenIn } from '@turna/dev/harness/company';
 import { TOTP } from 'otpauth';
 import { describe, expect, test } from 'vitest';
 import { routes } from '../../src/api/routes/index.js';
-import { serverForThisFile } from '../support.js';
+import { serverForThisFile, statusOf } from '../support.js';
 
 const turna = await serverForThisFile();
 const company = await turna.createCompany();
 const { admin } = company;
 
-const statusOf = async (user, ...call) => (await user.call(...call)).status;
 const login = ({ email, password }) =>
   turna.stranger.call('POST', '/auth/login', { email, password });
 const historyOf = async (user) => (await user.get('/me/history')).items.map(({ action }) => action);

@@ -3,8 +3,8 @@ import { directIdOf } from '@turna/common/chat/directId';
 import { channel as channelShape } from '@turna/common/schemas/chat';
 import { chatter } from '@turna/dev/harness/chat';
 import { expect, test } from 'vitest';
-import { nextEvent } from '../support.js';
-import { heardIn, statusOf, teamForThisFile, textsOf } from './support.js';
+import { nextEvent, statusOf } from '../support.js';
+import { heardIn, teamForThisFile, textsOf } from './support.js';
 
 const { turna, company, join, deniz, ayse, can } = await teamForThisFile();
 

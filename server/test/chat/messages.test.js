@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { chatChanges, chatMessage, historyPage } from '@turna/common/schemas/chat';
 import { expect, test } from 'vitest';
-import { heardIn, statusOf, teamForThisFile, textsOf } from './support.js';
+import { statusOf } from '../support.js';
+import { heardIn, teamForThisFile, textsOf } from './support.js';
 
 const { company, join, deniz, ayse, can } = await teamForThisFile();
 

@@ -21,5 +21,3 @@ export const heardIn = (user, channel, event) =>
   user.heard.filter((item) => item.channelId === channel.id && (!event || item.event === event));
 
 export const textsOf = (messages) => messages.map(({ text }) => text);
-
-export const statusOf = async (user, ...call) => (await user.call(...call)).status;

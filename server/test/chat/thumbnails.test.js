@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { statusOf, teamForThisFile } from './support.js';
+import { statusOf } from '../support.js';
+import { teamForThisFile } from './support.js';
 
 const { deniz, ayse, can } = await teamForThisFile();
 const channel = await deniz.openChannel('saha', ayse);

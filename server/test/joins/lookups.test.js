@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, isoOf } from '@turna/common/calendar/times';
 import { expect, test } from 'vitest';
-import { statusOf, teamForThisFile, textsOf } from '../chat/support.js';
+import { teamForThisFile, textsOf } from '../chat/support.js';
+import { statusOf } from '../support.js';
 
 const { turna, deniz, ayse, can } = await teamForThisFile();
 

@@ -5,7 +5,8 @@ import { sharedMail } from '@turna/common/schemas/chat';
 import { stripedPng } from '@turna/dev/harness/png';
 import { expect, test } from 'vitest';
 import { exportOrganisation } from '../../src/services/exports/organisation.js';
-import { statusOf, teamForThisFile } from '../chat/support.js';
+import { teamForThisFile } from '../chat/support.js';
+import { statusOf } from '../support.js';
 
 const { turna, company, deniz, ayse, can } = await teamForThisFile();
 

@@ -1,23 +1,14 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { tmpdir } from 'node:os';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { createClient } from '@turna/dev/harness/client';
 import { lastCodeFor, tokenIn } from '@turna/dev/harness/company';
+import { runProgramOf } from '@turna/dev/harness/serverProcess';
 import { sendToTurna } from '@turna/dev/standIns/mailSender';
 import { expect, onTestFinished, test } from 'vitest';
 import { serverForThisFile } from '../support.js';
 
 const turna = await serverForThisFile();
-const source = (path) => fileURLToPath(new URL(`../../src/${path}`, import.meta.url));
-// Away from the repository, so that a developer's .env is not read.
-const options = (env) => ({ env, cwd: tmpdir() });
-const run = (path, args, env = turna.environment) =>
-  promisify(execFile)(process.execPath, [source(path), ...args], options(env)).catch(
-    (failure) => failure,
-  );
+const serve = (settings) => runProgramOf(turna, 'main', { settings });
+const org = (args) => runProgramOf(turna, 'cli/org', { args });
 
 const createArgs = (domain, admin = `ada@${domain}`) => [
   'create',
@@ -37,31 +28,27 @@ const spaceCount = async () =>
     .length;
 
 test('the server names every missing or wrong setting', async () => {
-  const { code, stderr } = await run('main.js', [], {
-    ...turna.environment,
+  const { exitCode, stderr } = await serve({
     SMTP_URL: '',
     SECRET_KEY: 'kısa',
     TRUSTED_PROXIES: 'true',
   });
-  expect(code).toBe(1);
+  expect(exitCode).toBe(1);
   expect(stderr).toContain('SMTP_URL is missing');
   expect(stderr).toContain('TRUSTED_PROXIES must be loopback, or addresses');
   expect(stderr).toContain('SECRET_KEY must be 32 characters or more');
 });
 
 test('a taken port ends the server with a plain message', async () => {
-  const { code, stderr } = await run('main.js', [], {
-    ...turna.environment,
-    PORT: new URL(turna.url).port,
-  });
-  expect([code, stderr]).toEqual([
+  const { exitCode, stderr } = await serve({ PORT: new URL(turna.url).port });
+  expect([exitCode, stderr]).toEqual([
     1,
-    expect.stringMatching(/^Cannot listen on .* set PORT to another port\.\n$/),
+    expect.stringMatching(/^Cannot listen on .* set PORT to another port\.$/),
   ]);
 });
 
 test('org create ends with an activation link that works', async () => {
-  const { stdout } = await run('cli/org.js', createArgs('lodos.example'));
+  const { stdout } = await org(createArgs('lodos.example'));
   const token = tokenIn(stdout.trim().split('\n').at(-1));
   expect(
     await turna.stranger.post('/auth/activate', { token, password: 'uzun bir şifre' }),
@@ -70,17 +57,14 @@ test('org create ends with an activation link that works', async () => {
 
 test('a refused org create names the option and leaves nothing behind', async () => {
   const before = await spaceCount();
-  const { code, stderr } = await run(
-    'cli/org.js',
-    createArgs('meltem.example', 'ada@baska.example'),
-  );
-  expect([code, stderr]).toEqual([1, '--admin: Adres @meltem.example ile bitmeli\n']);
+  const { exitCode, stderr } = await org(createArgs('meltem.example', 'ada@baska.example'));
+  expect([exitCode, stderr]).toEqual([1, '--admin: Adres @meltem.example ile bitmeli']);
   expect(await spaceCount()).toBe(before);
 });
 
 test('the log holds no content or secret, and SIGTERM ends the server cleanly', async () => {
   const { admin } = await turna.createCompany();
-  const server = spawn(process.execPath, [source('main.js')], options(turna.environment));
+  const server = serve({ LOG_LEVEL: undefined });
   onTestFinished(() => void server.kill('SIGKILL'));
   const log = [];
   createInterface(server.stdout).on('line', (line) => log.push(line));
@@ -106,7 +90,7 @@ test('the log holds no content or secret, and SIGTERM ends the server cleanly', 
   await createClient(url, token).connect();
 
   server.kill('SIGTERM');
-  expect(await once(server, 'close')).toEqual([0, null]);
+  expect((await server).exitCode).toBe(0);
   expect(log.join('\n')).toContain('/auth/verify');
   for (const secret of [
     admin.email,
