@@ -92,7 +92,7 @@ test("with no server, a folder's newest 200 open and are searched; with one, it 
   comeBack();
   await app.goto('/app/posta');
   await openFolder(app, 'Arşiv');
-  await button(app, /Sevkiyat 2,/).hover();
+  await button(app, /Sevkiyat 2\b/).hover();
   await expect(async () => {
     await app.mouse.wheel(0, 20_000);
     await expect(button(app, /Sevkiyat 205/)).toBeVisible({ timeout: 500 });
