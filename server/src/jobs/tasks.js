@@ -7,7 +7,7 @@ import { continueImport } from '../services/imports/turns.js';
 import { sendOutgoing } from '../services/mail/outgoing/attempts.js';
 import { removeUnusedFiles } from '../services/storedFiles.js';
 import { sweepStrayFiles } from '../services/strayFiles.js';
-import { assessMessages } from '../services/today/assessment.js';
+import { assessMessages, retryAssessment } from '../services/today/assessment.js';
 import { buildSummary } from '../services/today/dailySummary.js';
 import { noteQuestion } from '../services/today/followUps.js';
 import { buildMorningSummary, startMorningSummaries } from '../services/today/morningRun.js';
@@ -29,7 +29,12 @@ export const tasks = {
 };
 
 /** Jobs that may wait long for a language model. They have workers of their own, and so hold up no others. */
-export const assistantTasks = { assessMessages, buildMorningSummary, buildSummary };
+export const assistantTasks = {
+  assessMessages,
+  buildMorningSummary,
+  buildSummary,
+  retryAssessment,
+};
 
 /** Imports have workers of their own too, and break off once the `stopping` signal is aborted. */
 export const importTasks = (stopping) => ({

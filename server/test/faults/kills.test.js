@@ -4,6 +4,7 @@ import { startServerProcess } from '@turna/dev/harness/serverProcess';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { serverForThisFile } from '../support.js';
+import { keysOnDisk, sweepNextDay } from './files.js';
 import { sized } from './size.js';
 
 const KILLS = sized(3, 50);
@@ -111,6 +112,12 @@ test(`after ${KILLS} kills, all that was acknowledged is there once, whole, anal
     company.sql(`SELECT state, ai_status, count(*) FROM messages
                   WHERE state = 'queued' OR (state = 'received' AND ai_status <> 'done') GROUP BY 1, 2`);
   await expect.poll(unfinished, { timeout: sized(40_000, 600_000), interval: 250 }).toEqual([]);
+
+  const written = await keysOnDisk(turna, company);
+  await sweepNextDay(turna, company);
+  const recorded = (await company.sql('SELECT key FROM stored_files')).map(({ key }) => key);
+  expect(await keysOnDisk(turna, company)).toEqual(recorded.sort());
+  await annotate(`${written.length - recorded.length} stray files were swept`);
 
   const inbox = await allMail(reader, 'inbox');
   expect(subjectsOf(inbox)).toEqual([...titlesOf('Gelen'), ...titlesOf('Giden')]);

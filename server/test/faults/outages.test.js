@@ -2,7 +2,7 @@ import { readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { layCable } from '@turna/dev/harness/cable';
 import { chatter } from '@turna/dev/harness/chat';
-import { finishSending } from '@turna/dev/harness/sending';
+import { finishSending, skipWaitFor } from '@turna/dev/harness/sending';
 import { startServerProcess } from '@turna/dev/harness/serverProcess';
 import { startScriptedModel } from '@turna/dev/standIns/scriptedModel';
 import { afterAll, expect, test } from 'vitest';
@@ -147,13 +147,25 @@ test('without the file store nothing is half taken, and stored mail can still be
   expect(String((await download()).body)).toBe('rapor');
 });
 
-test('without the model mail still arrives, and is analysed when it is opened later', async () => {
+test('without the model mail still arrives, and is analysed by itself once the model is back', async () => {
   const user = await company.addUser('Mert Kaya');
+  const FAILED = { aiStatus: 'failed', priority: 'other', read: false };
   await cables.model.cut();
   await turna.deliver({ to: user.email, ...REQUEST });
-  await expect.poll(newestOf(user)).toMatchObject({ aiStatus: 'failed', priority: 'other' });
+  await expect.poll(newestOf(user)).toMatchObject(FAILED);
 
+  // It is back, but has not loaded its model yet.
+  model.script = () => ({ status: 404 });
+  model.requests = [];
   await cables.model.mend();
-  await user.get(`/messages/${(await newestOf(user)()).id}`);
-  await expect.poll(newestOf(user)).toMatchObject({ aiStatus: 'done' });
+  const retried = async () => {
+    await skipWaitFor(company, 'retryAssessment');
+    return { ...(await newestOf(user)()), askedTwice: model.requests.length > 1 };
+  };
+  await expect.poll(retried).toMatchObject({ ...FAILED, askedTwice: true });
+
+  model.script = () => {};
+  await expect
+    .poll(retried)
+    .toMatchObject({ aiStatus: 'done', priority: 'important', read: false });
 });

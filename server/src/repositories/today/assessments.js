@@ -37,7 +37,7 @@ export const saveAssessments = (space, assessments, changeNo) =>
             priority = CASE WHEN priority_manual THEN m.priority ELSE a.priority END
        FROM json_to_recordset($2) AS a (
               id uuid, status text, summary text, "expectsReply" boolean, meeting jsonb, reason text, priority text)
-      WHERE m.id = ANY($1) AND m.id = a.id AND ai_status = 'pending'
+      WHERE m.id = ANY($1) AND m.id = a.id AND ai_status <> 'done'
   RETURNING m.id, m.priority, m.read, (SELECT kind FROM folders f WHERE f.id = m.folder_id) AS folder_kind`,
     [assessments.map(({ id }) => id), JSON.stringify(assessments), changeNo],
   );

@@ -17,6 +17,10 @@ import { addFoundTodos } from './todos.js';
 
 const FAILED = { status: 'failed', priority: 'other', expectsReply: false, todos: [] };
 const BACKLOG_MS = 60_000;
+// The model server's trouble, not the mail's: any status but "bad request".
+const MODEL_IS_OUT = /^MODEL_(UNREACHABLE|TIMEOUT|(?!400)\d+)$/;
+// After 1, 2, 4, 8 and 16 minutes, and then half-hourly through a long weekend.
+const RETRIES = { most: 200, longestMinutes: 30 };
 
 /** For a mail that the user has open, so it goes ahead of the rest. */
 export async function assessAgain(space, { id, userId }) {
@@ -90,6 +94,14 @@ async function keepAssessments(space, mails, assessments) {
   if (changesToday) hint(space, 'today', [userId]);
 }
 
+const metOutage = ({ failure }) => MODEL_IS_OUT.test(failure);
+
+function bookRetry(space, messageId, retries) {
+  const runAt = new Date(Date.now() + Math.min(2 ** retries, RETRIES.longestMinutes) * 60_000);
+  const ids = { messageId, retries: retries + 1 };
+  return addJob(space, 'retryAssessment', ids, { key: messageId, runAt, turn: 'last' });
+}
+
 /**
  * Gives waiting mails of one mailbox their priority, summary and to-dos, and resolves to whether
  * none failed. Running it twice changes nothing.
@@ -100,6 +112,21 @@ export async function assessMessages(context, { orgId, messageIds }, options) {
   const mails = listed.filter((mail) => mail.aiStatus === 'pending');
   if (mails.length === 0) return true;
   const assessments = await Promise.all(mails.map((mail) => askAssistant(context, mail, options)));
-  await db.inSpace(orgId, (space) => keepAssessments(space, mails, assessments));
+  await db.inSpace(orgId, async (space) => {
+    for (const { id } of assessments.filter(metOutage)) await bookRetry(space, id, 0);
+    await keepAssessments(space, mails, assessments);
+  });
   return assessments.every(({ status }) => status === 'done');
+}
+
+/** For a mail that came while the model was out. It shows as failed until the model answers. */
+export async function retryAssessment(context, { orgId, messageId, retries }) {
+  const { db } = context;
+  const [mail] = await db.readSpace(orgId, (space) => listMailForAssistant(space, [messageId]));
+  if (mail?.aiStatus !== 'failed') return;
+  const assessment = await askAssistant(context, mail);
+  await db.inSpace(orgId, async (space) => {
+    if (!metOutage(assessment)) await keepAssessments(space, [mail], [assessment]);
+    else if (retries < RETRIES.most) await bookRetry(space, messageId, retries);
+  });
 }
