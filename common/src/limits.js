@@ -25,6 +25,7 @@ export const mailboxLimits = {
   customFolders: 500,
   folderNameLength: 60,
   changedAtOnce: 1000,
+  alsoSwept: 50_000,
   senderRules: 5000,
   conversationRows: 200,
   offlinePerFolder: 200,
@@ -116,6 +117,7 @@ export const adminLimits = {
   aliases: 50,
   groupAddressMembers: 1000,
   groupNameLength: 60,
+  groupColleagues: 50_000,
   smallestQuotaBytes: 100 * MEGABYTE,
   largestQuotaBytes: 10_000 * 1024 * MEGABYTE,
 };

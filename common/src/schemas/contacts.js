@@ -90,5 +90,5 @@ export const contactGroup = z.object({
 
 export const groupDetails = z.object({
   name: line(adminLimits.groupNameLength).min(1),
-  colleagueIds: z.array(id).optional(),
+  colleagueIds: z.array(id).max(adminLimits.groupColleagues).optional(),
 });

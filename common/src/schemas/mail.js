@@ -107,7 +107,10 @@ export const folderSweep = z
     upTo: changeNo.describe(
       'The counter of the list that the user saw. What changed later is spared.',
     ),
-    alsoIds: z.array(id).describe('Messages to take although they changed later.'),
+    alsoIds: z
+      .array(id)
+      .max(mailboxLimits.alsoSwept)
+      .describe('Messages to take although they changed later.'),
   })
   .partial();
 

@@ -7,6 +7,8 @@ const HEADER_WITHIN_LINES = 50;
 const LONGEST_HEADER = 20_000;
 // Excel saves formatted but empty rows too, down to the end of the sheet.
 const SHEET_ROWS = 1_048_576;
+// A sheet's width, and far more text than a row holds. One endless row would take all the memory.
+const ROW_BOUNDS = { ignore_last_delimiters: 16_384, max_record_size: 1_000_000 };
 
 const LENIENT = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -83,10 +85,11 @@ export function readTable(text, { columns, mostRows }) {
   }
 
   try {
-    parse(text.slice(offset), { ...LENIENT, delimiter, on_record: take });
+    parse(text.slice(offset), { ...LENIENT, ...ROW_BOUNDS, delimiter, on_record: take });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new UnreadableFile(`${number + 1}. satırda kapanmamış bir tırnak işareti var`);
+    const or = error.code === 'CSV_MAX_RECORD_SIZE' ? ' ya da satır çok uzun' : '';
+    throw new UnreadableFile(`${number + 1}. satırda kapanmamış bir tırnak işareti var${or}`);
   }
   return { fields: fields.filter(Boolean), rows };
 }

@@ -2,8 +2,13 @@ import { createHash } from 'node:crypto';
 import { oneLine, shorten, storable } from '@turna/common/text';
 import { parseWithWholeLetters } from './encodedWords.js';
 import { contentOf, unreadableContent } from './mailContent.js';
+import { hasMoreThan } from './separators.js';
 
 const STRUCTURE_LIMITS = { maxNestingDepth: 50, maxPartCount: 1000, maxRfc822NestingDepth: 5 };
+// Each of these costs the parser an object or more. 50 MB in base64 has 700,000 lines, and no markup.
+const MOST_LINES = 1_000_000;
+const MOST_MARKUP = 4_000_000;
+const MOST_ADDRESSES = 1000;
 const LONGEST_HEADER = 1000;
 const LONGEST_ID = 500;
 const MOST_REFERENCES = 50;
@@ -21,6 +26,7 @@ const headerText = (text = '') => shorten(oneLine(text).normalize(), LONGEST_HEA
 const toAddresses = (entries = []) =>
   entries
     .flatMap((entry) => entry.group ?? entry)
+    .slice(0, MOST_ADDRESSES)
     .map(({ name, address }) => ({
       name: headerText(name) || null,
       email: headerText(address).toLowerCase(),
@@ -69,6 +75,8 @@ function envelopeOf(raw, email) {
 
 /** Raw bytes to everything that Turna stores of a mail. Throws on absurd structure. */
 export async function parseMail(raw) {
+  if (hasMoreThan(MOST_LINES, '\n', raw) || hasMoreThan(MOST_MARKUP, `<>"'&?`, raw))
+    throw new Error('Too many pieces');
   const email = await parseWithWholeLetters(raw, STRUCTURE_LIMITS);
   return { ...envelopeOf(raw, email), ...(await contentOf(raw, email)) };
 }

@@ -6,6 +6,9 @@ import { UnreadableFile } from '../textFile.js';
 const CARD_START = /^[ \t\uFEFF]*BEGIN:VCARD[ \t]*$/im;
 const WANTED_LINE =
   /^(?:[\w-]+\.)?(FN|N|ORG|TITLE|NOTE|EMAIL|TEL|CATEGORIES)(;(?:"[^"]*"|[^:"]){0,1000})?:(.*)$/is;
+// Room for a photograph of 10 MB, and for far more text than a contact keeps.
+const MOST_LINES = 200_000;
+const MOST_TEXT = 200_000;
 const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
 
 const { vcard3, icalendar } = ICAL.design;
@@ -17,13 +20,17 @@ const DESIGN = {
   property: { ...vcard3.property, note: vcard3.property.title },
 };
 
+const tooLarge = () => new UnreadableFile('Dosyadaki kartlardan biri okunamayacak kadar uzun');
+
 export const isVcard = (text) => CARD_START.test(text);
 
 /** A card's lines, unfolded. Version 2.1 also continues a quoted-printable line after an "=". */
 function linesOf(card) {
   const lines = [];
   let quoted = false;
-  for (const piece of card.split(/\r*\n|\r/)) {
+  const written = card.split(/\r{0,3}\n|\r/, MOST_LINES);
+  if (written.length === MOST_LINES) throw tooLarge();
+  for (const piece of written) {
     const pieces = lines.at(-1);
     if (quoted && pieces.at(-1).endsWith('=')) pieces.push(pieces.pop().slice(0, -1), piece);
     else if (pieces && /^[ \t]/.test(piece)) pieces.push(piece.slice(1));
@@ -53,9 +60,12 @@ function propertiesOf(card) {
     tel: [],
     categories: [],
   };
+  let room = MOST_TEXT;
   for (const line of linesOf(card)) {
     const [, name, parameters = '', value] = line.match(WANTED_LINE) ?? [];
     if (!value) continue;
+    room -= value.length;
+    if (room < 0) throw tooLarge();
     const property = ICAL.parse.property(`${name}:${decoded(value, parameters)}`, DESIGN);
     property.slice(3).forEach((parsed) => properties[property[0]].push(parsed));
   }

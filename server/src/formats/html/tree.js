@@ -4,6 +4,7 @@ import { Parser } from 'htmlparser2';
 
 const DEEPEST_KEPT = 150;
 const DEEPEST_READ = 5000;
+const MOST_ATTRIBUTES = 10_000;
 // What a tag costs beside its attributes: it bounds the number of elements too.
 const TAG_COST = 20;
 
@@ -21,6 +22,16 @@ class OutOfRoom extends Error {}
 class BoundedHandler extends DomHandler {
   depth = 0;
   room = mailLimits.bodyLength;
+
+  onopentagname() {
+    this.attributeCount = 0;
+  }
+
+  // The parser gathers all of a tag's attributes before it hands them over.
+  onattribute() {
+    this.attributeCount += 1;
+    if (this.attributeCount > MOST_ATTRIBUTES) throw new OutOfRoom();
+  }
 
   onopentag(name, given) {
     // No `data-` attribute gets through: those are Turna's own marks.

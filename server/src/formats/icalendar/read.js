@@ -4,6 +4,7 @@ import { calendarLimits } from '@turna/common/limits';
 import { email as emailAddress } from '@turna/common/schemas/fields';
 import { oneLine, shorten, storable } from '@turna/common/text';
 import ICAL from 'ical.js';
+import { hasMoreThan } from '../separators.js';
 import { momentsOf, repeatOf, timesOf, tooManyRepeats, Unusable } from './readTimes.js';
 import { responseOf } from './responses.js';
 import { zoneFinder } from './zones.js';
@@ -12,6 +13,8 @@ const { titleLength, locationLength, notesLength, mostAttendees, mostRepeats } =
 const UNREADABLE = 'Bilgileri okunamadı';
 const NOT_UTF8 = 'Harfleri okunamadı. Dosyayı UTF-8 olarak kaydedip yeniden aktarın.';
 const LONGEST_UID = 600;
+// Lines, parameters and listed values: one for every ten bytes of the largest file.
+const MOST_PIECES = calendarLimits.importBytes / 10;
 const HIGHEST_SEQUENCE = 2 ** 31 - 1;
 const BUSY_FIELDS = ['transp', 'x-microsoft-cdo-busystatus', 'x-microsoft-cdo-intendedstatus'];
 const CONFERENCE_FIELDS = ['conference', 'x-google-conference', 'x-microsoft-skypeteamsmeetingurl'];
@@ -139,6 +142,7 @@ function calendarsIn(bytes, skipped) {
  * Throws if the file is not iCalendar at all.
  */
 function readCalendar({ bytes, homeZone }) {
+  if (hasMoreThan(MOST_PIECES, '\n;,', bytes)) throw new Error('Too many pieces');
   const skipped = [];
   const calendars = calendarsIn(bytes, skipped);
   const method = textOf(calendars[0], 'method').toUpperCase() || null;
