@@ -8,6 +8,11 @@ const THREAD_MEMORY_MB = 1024;
 const PARSE_TIMEOUT_MS = 120_000;
 const MAIL_READER = new URL('./mime.js', import.meta.url).href;
 
+function asTooLarge(error) {
+  if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+  return { unreadable: 'Dosya tek seferde okunamayacak kadar büyük. Bölerek yükleyin.' };
+}
+
 /** Reads mail and imported files on worker threads: a large one would otherwise stall every other request. */
 export function startParsers(log) {
   const pool = new Piscina({
@@ -27,6 +32,7 @@ export function startParsers(log) {
       pool.run(input, { filename, name, signal: AbortSignal.timeout(timeoutMs) });
   }
 
+  const fileReader = (file, name) => (bytes) => onThread(file, name)(bytes).catch(asTooLarge);
   const parseMail = onThread(MAIL_READER, 'parseMail');
   const wrapUnreadableMail = onThread(MAIL_READER, 'wrapUnreadableMail');
   const readPackedCalendar = onThread('./icalendar/read.js', 'readPackedCalendar');
@@ -48,8 +54,8 @@ export function startParsers(log) {
         // The error's own text can quote the file.
         .catch(({ name }) => void log.warn({ name }, 'a calendar could not be read')),
 
-    readContactFile: onThread('./contacts/contactFile.js', 'readContactFile'),
-    readUserFile: onThread('./users/readUserFile.js', 'readUserFile'),
+    readContactFile: fileReader('./contacts/contactFile.js', 'readContactFile'),
+    readUserFile: fileReader('./users/readUserFile.js', 'readUserFile'),
     cleanOutgoingHtml: onThread('./html/outgoing.js', 'cleanOutgoingHtml'),
     close: () => pool.destroy(),
   };

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { CALENDAR_TYPES } from '@turna/common/calendar/fileTypes';
 import { calendarLimits } from '@turna/common/limits';
-import { notFound } from '../../core/errors.js';
+import { isOutage, notFound } from '../../core/errors.js';
 import { findAddressee } from '../../repositories/accounts/users.js';
 import { lockCalendar } from '../../repositories/calendar/events.js';
 import {
@@ -51,6 +51,7 @@ async function applyOne(context, orgId, owner, mail) {
 
   // Left waiting, a mail that cannot be applied would hold up all that came after it.
   await settle(await calendarOf(context, mail, owner.timeZone)).catch((err) => {
+    if (isOutage(err) || err.status === 503) throw err;
     context.log.warn({ err }, 'a calendar mail could not be applied');
     return settle(undefined);
   });
