@@ -36,6 +36,15 @@ export const deleteJobsOf = (registry, orgId) =>
     [orgId],
   );
 
+/** Jobs that have used up their tries, or were replaced while they ran. The queue keeps them for ever. */
+export const deleteSpentJobs = (registry, days) =>
+  registry.run(
+    `SELECT FROM graphile_worker.complete_jobs(ARRAY(
+       SELECT id FROM graphile_worker.jobs
+        WHERE attempts >= max_attempts AND updated_at < now() - make_interval(days => $1)))`,
+    [days],
+  );
+
 /** Marks runners as alive for as long as this connection lasts. */
 export const holdRunnerLocks = (connection, runnerIds) =>
   connection.run('SELECT pg_advisory_lock(hashtextextended(id, 0)) FROM unnest($1::text[]) id', [

@@ -1,5 +1,5 @@
 import { deleteExpiredChallenges } from '../repositories/accounts/challenges.js';
-import { addJob } from '../repositories/jobs.js';
+import { addJob, deleteSpentJobs } from '../repositories/jobs.js';
 import { deleteOldNotifications } from '../repositories/notifications.js';
 import { deleteOldSummaries } from '../repositories/today/dailySummaries.js';
 import { inEverySpace } from './accounts/organisations.js';
@@ -8,9 +8,11 @@ import { sweepUploads } from './uploads.js';
 
 const NOTIFICATION_DAYS = 30;
 const SUMMARY_DAYS = 7;
+const SPENT_JOB_DAYS = 14;
 
-export const clearOutExpired = (context) =>
-  inEverySpace(context, async (space) => {
+export async function clearOutExpired(context) {
+  await deleteSpentJobs(context.db.registry, SPENT_JOB_DAYS);
+  await inEverySpace(context, async (space) => {
     await deleteExpiredChallenges(space);
     await deleteOldNotifications(space, NOTIFICATION_DAYS);
     await deleteOldSummaries(space, SUMMARY_DAYS);
@@ -18,3 +20,4 @@ export const clearOutExpired = (context) =>
     await sweepImportUploads(space);
     await addJob(space, 'sweepStrayFiles', {}, { key: 'hourly', turn: 'last' });
   });
+}

@@ -30,14 +30,18 @@ describe('limits.js', () => {
   const stated = new Map(
     Object.entries(limits)
       .filter(([group]) => group.endsWith('Limits'))
-      .flatMap(([group, entries]) => Object.entries(entries).map(([key, limit]) => [`${group}.${key}`, limit])),
+      .flatMap(([group, entries]) =>
+        Object.entries(entries).map(([key, limit]) => [`${group}.${key}`, limit]),
+      ),
   );
 
   test('each entry is tried here, or exempt for a reason', () => {
     expect([...Object.keys(probes), ...exemptLimits].sort()).toEqual([...stated.keys()].sort());
   });
 
-  test.each(Object.keys(probes))('%s', (name) => probes[name](stated.get(name), { ...company, admin, turna }));
+  test.each(Object.keys(probes))('%s', (name) =>
+    probes[name](stated.get(name), { ...company, admin, turna }),
+  );
 });
 
 describe('the doors', () => {
@@ -53,7 +57,12 @@ describe('the doors', () => {
   test.each([
     ['over 16 KB before sign-in', '/auth/login', () => `"${'a'.repeat(16 * 1024)}"`, 413],
     ['over 4 MB', '/messages/send', () => `"${runOf('a', 4 * 1024 * 1024)}"`, 413],
-    ['nested 100,000 deep', '/messages/send', () => `{"to":${'['.repeat(1e5)}${']'.repeat(1e5)}}`, 400],
+    [
+      'nested 100,000 deep',
+      '/messages/send',
+      () => `{"to":${'['.repeat(1e5)}${']'.repeat(1e5)}}`,
+      400,
+    ],
   ])('refuse JSON %s', async (_, path, json, status) => {
     const body = new Blob([json()], { type: 'application/json' });
     expect((await admin.call('POST', path, body)).status).toBe(status);
@@ -67,7 +76,9 @@ describe('the doors', () => {
 
   test('take 100 SMTP connections at once', async () => {
     const sockets = several(101, () => connect(turna.inboundPort, '127.0.0.1'));
-    onTestFinished(() => Promise.all(sockets.map((socket) => socket.closed || once(socket.end(), 'close'))));
+    onTestFinished(() =>
+      Promise.all(sockets.map((socket) => socket.closed || once(socket.end(), 'close'))),
+    );
     const greetings = await Promise.all(sockets.map((socket) => once(socket, 'data')));
     expect(greetings.map(String)).toContainEqual(expect.stringMatching(/^421 /));
   });
@@ -75,13 +86,20 @@ describe('the doors', () => {
 
 describe('rates', () => {
   test.each(socketEvents)('$name: $perMinute a minute', async ({ name, perMinute }) => {
-    const answers = await Promise.all(several(2 * perMinute + 1, () => admin.socket.emitWithAck(name)));
-    expect(answers).toContainEqual({ error: expect.objectContaining({ status: 429, retryAfter: expect.any(Number) }) });
+    const answers = await Promise.all(
+      several(2 * perMinute + 1, () => admin.socket.emitWithAck(name)),
+    );
+    expect(answers).toContainEqual({
+      error: expect.objectContaining({ status: 429, retryAfter: expect.any(Number) }),
+    });
   });
 
-  const login = (password) => () => admin.call('POST', '/auth/login', { email: admin.email, password });
+  const login = (password) => () =>
+    admin.call('POST', '/auth/login', { email: admin.email, password });
   async function showImage() {
-    const { id } = await receive(turna, admin, { html: `<img src="${turna.url}/logo.png" alt="Logo">` });
+    const { id } = await receive(turna, admin, {
+      html: `<img src="${turna.url}/logo.png" alt="Logo">`,
+    });
     return admin.call('GET', `/messages/${id}/images/0`);
   }
 
@@ -89,13 +107,20 @@ describe('rates', () => {
     ['guess-pair', 10, login('tahmin')],
     ['guess-client', 300, login('tahmin')],
     ['guess-account', 100, login('tahmin')],
-    ['guess-signed-in', 10, () => admin.call('POST', '/me/authenticator/remove', { currentPassword: 'tahmin' })],
+    [
+      'guess-signed-in',
+      10,
+      () => admin.call('POST', '/me/authenticator/remove', { currentPassword: 'tahmin' }),
+    ],
     ['codes', 20, login(admin.password)],
     ['remoteImages', 2000, showImage],
   ])('the shared counter %s stops at %i', async (name, limit, call) => {
     onTestFinished(() => company.sql('DELETE FROM registry.rate_counters'));
     await call();
-    await company.sql('UPDATE registry.rate_counters SET points = $2 WHERE starts_with(key, $1)', [name, limit - 1]);
+    await company.sql('UPDATE registry.rate_counters SET points = $2 WHERE starts_with(key, $1)', [
+      name,
+      limit - 1,
+    ]);
     expect((await call()).status).not.toBe(429);
     await expectRefusal(call(), 429, /Çok fazla/);
   });
@@ -109,7 +134,10 @@ describe('rates', () => {
 
   test.runIf(sized(false, true))('1,000 recipients of one mail', async () => {
     const to = several(1001, (n) => admin.email.replace('@', `+${n}@`));
-    const { rejectedErrors } = await turna.deliver({ envelope: { from: 'gate@way.example', to }, text: 'Duyuru' });
+    const { rejectedErrors } = await turna.deliver({
+      envelope: { from: 'gate@way.example', to },
+      text: 'Duyuru',
+    });
     expect(rejectedErrors).toMatchObject([{ responseCode: 452 }]);
   });
 });
@@ -139,10 +167,30 @@ describe('within its size, but made to fill the memory', () => {
   });
 
   test.each([
-    ['a row of too many cells', '/contacts', () => `Ad,E-posta\n${runOf('a,', 1_000_000)}`, /çok uzun/],
-    ['a card of too many lines', '/contacts', () => `BEGIN:VCARD\n${runOf('TEL:1\n', 200_000)}`, /uzun/],
-    ['a card of too many values', '/contacts', () => `BEGIN:VCARD\nCATEGORIES:${runOf('a,', 200_000)}`, /uzun/],
-    ['a calendar of too many values', '/events', () => `BEGIN:VCALENDAR\nCATEGORIES:${runOf(',', 5_300_000)}\nEND:VCALENDAR`, /okunamadı/],
+    [
+      'a row of too many cells',
+      '/contacts',
+      () => `Ad,E-posta\n${runOf('a,', 1_000_000)}`,
+      /çok uzun/,
+    ],
+    [
+      'a card of too many lines',
+      '/contacts',
+      () => `BEGIN:VCARD\n${runOf('TEL:1\n', 200_000)}`,
+      /uzun/,
+    ],
+    [
+      'a card of too many values',
+      '/contacts',
+      () => `BEGIN:VCARD\nCATEGORIES:${runOf('a,', 200_000)}`,
+      /uzun/,
+    ],
+    [
+      'a calendar of too many values',
+      '/events',
+      () => `BEGIN:VCALENDAR\nCATEGORIES:${runOf(',', 5_300_000)}\nEND:VCALENDAR`,
+      /okunamadı/,
+    ],
   ])('%s is refused', (_, path, file, words) =>
     expectRefusal(admin.call('POST', `${path}/import`, formWith(file())), 400, words),
   );

@@ -17,12 +17,17 @@ const EVENT = { UID: 'sayim', DTSTART: '20310312T090000Z', SUMMARY: 'Sayım' };
 const past = (limit) => sized(limit + 1, 300 * 1024 * 1024);
 
 export const expectRefusal = async (answer, status, words) =>
-  expect(await answer).toMatchObject({ status, body: { error: { message: expect.stringMatching(words) } } });
+  expect(await answer).toMatchObject({
+    status,
+    body: { error: { message: expect.stringMatching(words) } },
+  });
 
 const importFile = (user, path, content) => user.call('POST', path, formWith(content));
 
-const fileSizeAt = (path) => (limit, { admin }) =>
-  expectRefusal(importFile(admin, path, Buffer.alloc(past(limit))), 413, /en fazla \d+ MB/);
+const fileSizeAt =
+  (path) =>
+  (limit, { admin }) =>
+    expectRefusal(importFile(admin, path, Buffer.alloc(past(limit))), 413, /en fazla \d+ MB/);
 
 /** A small upload that the database takes for one of that size. */
 async function uploadPassingFor(sizeBytes, user, { sql }, file = { content: 'x' }) {
@@ -64,7 +69,10 @@ export const amountLimits = {
 
   async 'sendingLimits.attachmentBytes'(limit, company) {
     const { admin } = company;
-    const attachmentIds = [await uploadPassingFor(limit, admin, company), await uploadPassingFor(1, admin, company)];
+    const attachmentIds = [
+      await uploadPassingFor(limit, admin, company),
+      await uploadPassingFor(1, admin, company),
+    ];
     const mail = { to: [{ email: admin.email }], attachmentIds };
     await expectRefusal(admin.call('POST', '/messages/send', mail), 413, /25 MB/);
   },
@@ -85,15 +93,22 @@ export const amountLimits = {
   },
 
   async 'mailboxLimits.senderRules'(limit, { admin, sql }) {
-    await sql(`INSERT INTO sender_rules SELECT $1, n, 'blocked' FROM generate_series(1, $2) n`, [admin.id, limit]);
+    await sql(`INSERT INTO sender_rules SELECT $1, n, 'blocked' FROM generate_series(1, $2) n`, [
+      admin.id,
+      limit,
+    ]);
     const rule = { email: 'son@b.example', rule: 'blocked' };
     await expectRefusal(admin.call('PUT', '/sender-rules', rule), 409, /En fazla/);
   },
 
   async 'chatLimits.emojiPerMessage'(limit, { admin }) {
     const message = await admin.say(await admin.openChannel('tepkiler'), 'Günaydın');
-    const answers = await Promise.all(several(limit + 1, (n) => admin.react(message, String.fromCodePoint(0x1f600 + n))));
-    expect(answers.filter(({ error }) => error)).toMatchObject([{ error: { message: expect.stringMatching(/en fazla/) } }]);
+    const answers = await Promise.all(
+      several(limit + 1, (n) => admin.react(message, String.fromCodePoint(0x1f600 + n))),
+    );
+    expect(answers.filter(({ error }) => error)).toMatchObject([
+      { error: { message: expect.stringMatching(/en fazla/) } },
+    ]);
   },
 
   async 'chatLimits.previewBytes'(limit, company) {
@@ -104,14 +119,21 @@ export const amountLimits = {
       await uploadPassingFor(limit, admin, company, photo),
       await uploadPassingFor(limit + 1, admin, company, photo),
     ];
-    const { attachments } = await admin.say(await admin.openChannel('hasar'), '', { attachmentIds });
-    const thumbnails = attachments.map(({ id }) => admin.call('GET', `/chat/files/${id}/thumbnail`));
+    const { attachments } = await admin.say(await admin.openChannel('hasar'), '', {
+      attachmentIds,
+    });
+    const thumbnails = attachments.map(({ id }) =>
+      admin.call('GET', `/chat/files/${id}/thumbnail`),
+    );
     expect(await Promise.all(thumbnails)).toMatchObject([{ status: 200 }, { status: 404 }]);
   },
 
   async 'contactLimits.perOwner'(limit, { admin }) {
     const count = sized(limit + 1, 40 * limit);
-    for (const file of [`Ad,E-posta\n${'a,b\n'.repeat(count)}`, 'BEGIN:VCARD\nEND:VCARD\n'.repeat(count)])
+    for (const file of [
+      `Ad,E-posta\n${'a,b\n'.repeat(count)}`,
+      'BEGIN:VCARD\nEND:VCARD\n'.repeat(count),
+    ])
       await expectRefusal(importFile(admin, '/contacts/import', file), 400, /en fazla 50.000/);
   },
 
@@ -127,7 +149,11 @@ export const amountLimits = {
 
   async 'calendarLimits.longestDays'(limit, { admin }) {
     const times = { start: new Date(0), end: new Date(limit * 86_400_000 + 60_000) };
-    await expectRefusal(admin.call('POST', '/events', { title: 'Sayım', ...times }), 400, /en fazla/);
+    await expectRefusal(
+      admin.call('POST', '/events', { title: 'Sayım', ...times }),
+      400,
+      /en fazla/,
+    );
   },
 
   async 'calendarLimits.mostRepeats'(limit, { admin }) {
@@ -139,6 +165,8 @@ export const amountLimits = {
   async 'calendarLimits.invitationBytes'(limit, { turna, admin }) {
     const event = { ...EVENT, DESCRIPTION: 'a'.repeat(limit) };
     const { id } = await receive(turna, admin, calendarMail(admin.email, 'PUBLISH', [event]));
-    await expect.poll(() => admin.get(`/messages/${id}/invitation`)).toMatchObject({ outcome: 'unreadable' });
+    await expect
+      .poll(() => admin.get(`/messages/${id}/invitation`))
+      .toMatchObject({ outcome: 'unreadable' });
   },
 };

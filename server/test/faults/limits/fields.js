@@ -67,5 +67,9 @@ export const fieldLimits = {
   'calendarLimits.locationLength': field('POST /events', 'location', text),
   'calendarLimits.notesLength': field('POST /events', 'notes', text),
   'calendarLimits.mostAttendees': field('POST /events', 'attendees', people),
-  'calendarLimits.earliestReminderMinutes': field('PUT /events/:id/reminder', 'reminderMinutes', number),
+  'calendarLimits.earliestReminderMinutes': field(
+    'PUT /events/:id/reminder',
+    'reminderMinutes',
+    number,
+  ),
 };
