@@ -9,9 +9,11 @@ const HOST = '127.0.0.1';
 export async function layCable(targetUrl, usualPort) {
   const { hostname, port: targetPort } = new URL(targetUrl);
   const sockets = new Set();
+  let isStalled = false;
   const server = createServer({ noDelay: true }, (near) => {
+    sockets.add(near.on('error', () => {}));
+    if (isStalled) return;
     const far = connect({ host: hostname, port: targetPort || usualPort, noDelay: true });
-    sockets.add(near);
     pipeline(near, far, near, () => sockets.delete(near));
   });
   const port = await listen(server, { host: HOST, port: 0 });
@@ -19,7 +21,10 @@ export async function layCable(targetUrl, usualPort) {
   return {
     url: Object.assign(new URL(targetUrl), { hostname: HOST, port }).href,
     mend: () => listen(server, { host: HOST, port }),
+    /** Until it is cut, new connections are taken and never answered. */
+    stall: () => void (isStalled = true),
     async cut() {
+      isStalled = false;
       server.close();
       sockets.forEach((socket) => socket.destroy());
       await once(server, 'close');

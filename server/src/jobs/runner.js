@@ -3,7 +3,7 @@ import { Logger, parseCronItems, run } from 'graphile-worker';
 import { openPool, UnknownOrganisation } from '../core/database.js';
 import { isOutage, ServerStopping } from '../core/errors.js';
 import { startRescue } from '../services/jobRescue.js';
-import { assistantTasks, atStart, importTasks, schedule, tasks } from './tasks.js';
+import { assistantTasks, atStart, importTasks, relayTasks, schedule, tasks } from './tasks.js';
 
 const CONCURRENCY = 6;
 const FEWEST_ASSISTANT_WORKERS = 4;
@@ -69,6 +69,7 @@ export async function startJobs(context) {
 
   const usual = await startRunner(tasks, CONCURRENCY, schedule);
   await startRunner(assistantTasks, Math.max(FEWEST_ASSISTANT_WORKERS, settings.AI_CONCURRENCY));
+  await startRunner(relayTasks, CONCURRENCY);
   const stopping = new AbortController();
   await startRunner(importTasks(stopping.signal), IMPORT_WORKERS);
   for (const task of atStart) await usual.addJob(task, {}, { jobKey: task });

@@ -17,12 +17,10 @@ import { screenArrivals } from '../services/today/screening.js';
 export const tasks = {
   applyCalendarMails,
   clearOutExpired,
-  mailActivation,
   noteQuestion,
   removeRemains,
   removeUnusedFiles,
   screenArrivals,
-  sendOutgoing,
   startMorningSummaries,
   sendReminders,
   sweepStrayFiles,
@@ -35,6 +33,9 @@ export const assistantTasks = {
   buildSummary,
   retryAssessment,
 };
+
+/** The same for jobs that may wait long for the relay. */
+export const relayTasks = { mailActivation, sendOutgoing };
 
 /** Imports have workers of their own too, and break off once the `stopping` signal is aborted. */
 export const importTasks = (stopping) => ({

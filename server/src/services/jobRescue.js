@@ -16,10 +16,11 @@ export function startRescue({ settings, log }, { runners, running }) {
   });
   const connection = queriesOn(pool);
   const stopping = new AbortController();
+  const vouch = () => holdRunnerLocks(connection, [...runners.keys()]);
 
   // A job must look idle twice: after a database restart, a live runner needs a round to lock again.
   async function round(idleBefore) {
-    await holdRunnerLocks(connection, [...runners.keys()]);
+    await vouch();
     const idle = (await listUnvouchedJobs(connection)).filter(({ id }) => !running.has(id));
     const lost = idle.filter((job) =>
       idleBefore.some(({ id, runnerId }) => id === job.id && runnerId === job.runnerId),
@@ -27,7 +28,7 @@ export function startRescue({ settings, log }, { runners, running }) {
     if (lost.length > 0) log.warn({ jobs: lost.length }, 'interrupted jobs will run again');
     for (const runnerId of new Set(lost.map((job) => job.runnerId))) {
       // The queue frees all of a runner's jobs or none, so one of ours has to finish and go first.
-      if (runners.has(runnerId)) await runners.get(runnerId).replace();
+      if (runners.has(runnerId)) await runners.get(runnerId).replace().then(vouch);
       else await freeJobsOf(connection, [runnerId]);
     }
     return idle;

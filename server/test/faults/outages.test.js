@@ -123,6 +123,23 @@ test('without the relay a mail waits, and then goes out once', async () => {
   expect(await user.mailIn('sent')).toMatchObject([{ state: 'sent' }]);
 });
 
+test('a relay that hangs does not hold up the analysis of incoming mail', async () => {
+  const user = await company.addUser('Esra Uçar');
+  cables.relay.stall();
+  for (let count = 0; count < 8; count += 1)
+    await user.post('/messages/send', {
+      to: [{ email: 'eva@kunde.example' }],
+      subject: `Teklif ${count}`,
+    });
+  expect(await receive(turna, user, REQUEST)).toMatchObject({ aiStatus: 'done' });
+  expect(await company.sql('SELECT FROM outgoing_mails WHERE tries > 0')).toEqual([]);
+
+  await cables.relay.cut();
+  await cables.relay.mend();
+  await finishSending(company);
+  expect(turna.catcher.mailsTo('eva@kunde.example')).toHaveLength(8);
+});
+
 test('without the file store nothing is half taken, and stored mail can still be read', async () => {
   const user = await company.addUser('Elif Şahin');
   const mail = { ...REQUEST, attachments: [{ filename: 'rapor.pdf', content: 'rapor' }] };

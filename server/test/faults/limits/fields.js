@@ -5,7 +5,7 @@ import { expect } from 'vitest';
 export const several = (count, item) => Array.from({ length: count }, (_, n) => item(n));
 
 const number = (value) => value;
-const text = (length) => 'ş'.repeat(length);
+const text = (length) => ''.padEnd(length, 'şğüçöıabkz');
 const ids = (count) => several(count, () => randomUUID());
 const emails = (count) => several(count, (n) => `k${n}@b.example`);
 const people = (count) => emails(count).map((email) => ({ email }));
