@@ -4,7 +4,7 @@ import { workerCount } from './dev/harness/workerCount.js';
 // It watches every connection that its process makes.
 const ALONE = ['server/test/privacy/connections.test.js'];
 
-const project = (test) => ({
+export const project = (test) => ({
   test: {
     setupFiles: ['dev/harness/seededProperties.js'],
     testTimeout: 60_000,

@@ -1,5 +1,7 @@
-import usual from '../../vitest.config.js';
+import { project } from '../../vitest.config.js';
 
-export default {
-  test: { ...usual.test, include: ['server/interop/*.test.js'], testTimeout: 180_000 },
-};
+export default project({
+  include: ['server/interop/*.test.js'],
+  testTimeout: 180_000,
+  maxWorkers: 2,
+});
