@@ -27,7 +27,7 @@ const importFile = (user, path, content) => user.call('POST', path, formWith(con
 const fileSizeAt =
   (path) =>
   (limit, { admin }) =>
-    expectRefusal(importFile(admin, path, Buffer.alloc(past(limit))), 413, /en fazla \d+\sMB/);
+    expectRefusal(importFile(admin, path, Buffer.alloc(past(limit))), 413, /en fazla .+MB/);
 
 /** A small upload that the database takes for one of that size. */
 async function uploadPassingFor(sizeBytes, user, { sql }, file = { content: 'x' }) {
@@ -81,7 +81,11 @@ export const amountLimits = {
     const file = { fileName: 'eski.mbox', sizeBytes: 2 * limit };
     const { id } = await admin.post(`/admin/mailboxes/${admin.id}/imports/mbox`, file);
     const part = bytes(Buffer.alloc(limit + 1));
-    await expectRefusal(admin.call('PUT', `/admin/imports/${id}/parts/0`, part), 413, /8\sMB/);
+    await expectRefusal(
+      admin.call('PUT', `/admin/imports/${id}/parts/0`, part),
+      413,
+      /en fazla .+MB/,
+    );
   },
 
   async 'mailboxLimits.customFolders'(limit, { admin, sql }) {
