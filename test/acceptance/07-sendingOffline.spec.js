@@ -1,6 +1,6 @@
 import { onlyMailTo, writeMail } from '../support/compose.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, shown } from '../support/steps.js';
+import { button, shown, untilKept } from '../support/steps.js';
 
 test('acceptance 7: mail sent offline waits, through a flickering connection, and then goes once', async ({
   app,
@@ -10,6 +10,7 @@ test('acceptance 7: mail sent offline waits, through a flickering connection, an
 }) => {
   const hans = `hans@kunde.${company.domain}`;
   await writeMail(app, { Kime: hans, Konu: 'Tünelden', İleti: 'Yoldayım.' });
+  await untilKept(app, 'Gönderilenler');
   await context.setOffline(true);
   await button(app, 'Gönder').click();
   await button(app, '1 ileti gönderilmeyi bekliyor').click();

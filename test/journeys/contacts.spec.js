@@ -106,5 +106,5 @@ test('a sender is added in one tap, and is then written to and suggested', async
   await button(app, 'Selin Koç, kaldır').click();
   await field(app, 'Kime').fill('koc');
   await expect(button(app, 'Selin Koç, selin@mavikil.example')).toBeVisible();
-  expect(await externalOf(deniz)).toMatchObject([{ name: 'Selin Koç', shared: false }]);
+  await expect.poll(() => externalOf(deniz)).toMatchObject([{ name: 'Selin Koç', shared: false }]);
 });

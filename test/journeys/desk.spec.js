@@ -45,11 +45,14 @@ test('a mail is opened, answered and ticked off by keyboard alone', async ({
   await deliverAll(turna, deniz, ['Teklif']);
   await app.getByRole('link', { name: /Selin Koç.*Teklif/ }).press('Enter');
   await expect(shown(app, 'gönderir misiniz?')).toBeVisible();
+  await expect(button(app, 'Yanıtla')).toBeVisible();
   await app.keyboard.press('r');
   await field(app, 'İleti').fill('Ekte.');
   await app.keyboard.press('Control+Enter');
   await expect(shown(app, 'İleti gönderildi')).toBeVisible();
-  expect(await deniz.mailIn('sent')).toMatchObject([{ subject: 'Ynt: Teklif', state: 'sent' }]);
+  await expect
+    .poll(() => deniz.mailIn('sent'))
+    .toMatchObject([{ subject: 'Ynt: Teklif', state: 'sent' }]);
 
   await app.keyboard.press('Escape');
   await app.getByRole('checkbox').press('Space');
