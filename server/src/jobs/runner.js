@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import { openPool, UnknownOrganisation } from '../core/database.js';
 import { isOutage, ServerStopping } from '../core/errors.js';
@@ -79,6 +80,8 @@ export async function startJobs(context) {
     async stop() {
       stopping.abort();
       await rescue.stop(() => Promise.all([...runners.values()].map((runner) => runner.stop())));
+      // The last jobs' closing queries may still wait for a connection, and an ended pool gives none.
+      while (pgPool.waitingCount > 0) await sleep(10);
       await pgPool.end();
       process.off('unhandledRejection', surviveOutage);
     },
