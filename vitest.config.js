@@ -7,8 +7,9 @@ const ALONE = ['server/test/privacy/connections.test.js'];
 export const project = (test) => ({
   test: {
     setupFiles: ['dev/harness/seededProperties.js'],
-    testTimeout: 60_000,
-    hookTimeout: 120_000,
+    // Only against hangs: on two cores a worker has less than half of one.
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
     expect: { poll: { timeout: 20_000 } },
     ...test,
   },

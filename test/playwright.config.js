@@ -13,7 +13,7 @@ export default defineConfig({
       join(import.meta.dirname, '..', name, '**'),
     ),
   },
-  timeout: 90_000,
+  timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
