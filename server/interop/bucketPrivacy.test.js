@@ -10,7 +10,9 @@ const others = await Promise.all([startSeaweed(), startSenderSite(), startOldMai
 const [seaweed, site, oldHost] = others;
 const connections = recordConnections();
 afterAll(() => Promise.all([connections, ...others].map((part) => part.stop())));
-const turna = await serverForThisFile({ settings: seaweed.settings });
+const turna = await serverForThisFile({
+  settings: { ...seaweed.settings, IMPORT_NETWORKS: '127.0.0.1/32' },
+});
 
 test("through a day's work, a bucket adds its own address to the server's connections and no other", async () => {
   await workForADay(turna, { secret: 'zencefilli', siteUrl: site.url, oldHost });
