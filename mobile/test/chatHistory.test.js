@@ -1,5 +1,8 @@
+import { QueryClient } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { withLiveMessage } from '../src/api/chat/historyRules';
+import { chatKeys } from '../src/api/chat/keys';
+import { followChat } from '../src/api/chat/live';
 import { syncHistory } from '../src/api/chat/syncHistory';
 
 const PAGE = 3;
@@ -61,4 +64,23 @@ test('whichever events are lost, repeated or late, a history ends up as the serv
   await fc.assert(fc.asyncProperty(fc.nat(9), fc.array(step, { size: 'medium' }), play), {
     seed: 1923,
   });
+});
+
+test('a read mark from the socket clears the count, and keeps the rest of its channel', () => {
+  const queryClient = new QueryClient();
+  const listeners = {};
+  const channel = {
+    id: 'c',
+    lastMessage: { position: 2 },
+    readPosition: 0,
+    unreadCount: 2,
+    unreadMentions: [],
+    unreadReplies: [],
+  };
+  queryClient.setQueryData(chatKeys.channels, [channel]);
+  followChat({ queryClient, socket: { on: (event, listener) => (listeners[event] = listener) } });
+  listeners['chat:read']({ channelId: 'c', parentId: null, position: 2 });
+  expect(queryClient.getQueryData(chatKeys.channels)).toEqual([
+    { ...channel, readPosition: 2, unreadCount: 0 },
+  ]);
 });

@@ -22,7 +22,10 @@ function channelAfter(channel, message, myId) {
 
 /** What a mark short of the last message leaves unread, only the server can count. */
 const channelAfterMark = (channel, mark) =>
-  (mark.parentId || mark.position === channel.lastMessage?.position) && afterReading(channel, mark);
+  (mark.parentId || mark.position === channel.lastMessage?.position) && {
+    ...channel,
+    ...afterReading(channel, mark),
+  };
 
 // Patched in place where it can be: else one message would make every member fetch their list.
 function updateList({ queryClient, refresh }, channelId, change) {

@@ -66,7 +66,8 @@ export function ContactImportScreen({ navigation }) {
 
   return (
     <Screen header={<Header title={importText.title} />} footer={footer}>
-      <FormScroll>
+      {/* The result holds no control by which a keyboard could scroll it. */}
+      <FormScroll tabIndex={outcomes && 0}>
         {outcomes ? (
           <ImportResult outcomes={outcomes} />
         ) : (

@@ -18,6 +18,7 @@ import { SendFailure } from './SendFailure';
 function ParentCard({ message }) {
   const { people, clock } = usePane();
   const author = people.personOf(message.authorId);
+  const moment = formatMoment(message.createdAt, clock);
   return (
     <View role="article" aria-label={author.name} className="mb-2 mt-3">
       <Holdable
@@ -27,13 +28,14 @@ function ParentCard({ message }) {
         <View className="flex-row items-center gap-2.5">
           <PersonLink
             person={author}
+            label={`${author.name}. ${moment}`}
             className="-my-1 min-h-11 flex-1 flex-row items-center gap-2.5 rounded-thumb"
           >
             <Avatar {...author} size={36} />
             <View className="flex-1">
               <Text weight="semibold">{author.name}</Text>
               <Text size="meta" tone="textMuted">
-                {formatMoment(message.createdAt, clock)}
+                {moment}
               </Text>
             </View>
           </PersonLink>

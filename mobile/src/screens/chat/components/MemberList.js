@@ -43,6 +43,8 @@ export function MemberList({ channel, children }) {
         <PersonRow
           person={person}
           role="link"
+          // Its own text names it, tags included.
+          label={undefined}
           end={tags}
           onPress={() => navigation.push('Person', { id: person.id })}
         />
