@@ -125,11 +125,24 @@ test.each([
   expect(body).toEqual({ imported: 1, alreadyThere: 0, skipped: [] });
 });
 
-test('a title that is not in UTF-8 is named, not stored garbled', async () => {
-  const file = calendarText('PUBLISH', [{ SUMMARY: 'Gümrük', DTSTART: '20370112T140000Z' }]);
+test.each([
+  ['title', { SUMMARY: 'Gümrük' }],
+  ['place', { LOCATION: 'Gümrük' }],
+  ['note', { DESCRIPTION: 'Gümrük' }],
+  ['name', { 'ATTENDEE;CN=Gül': 'mailto:gul@mavikil.example' }],
+])('a %s that is not in UTF-8 is named, not stored garbled', async (UID, fields) => {
+  const event = { UID, SUMMARY: 'Depo', DTSTART: '20370112T140000Z', ...fields };
+  const file = calendarText('PUBLISH', [event]);
   const { body } = await upload(company.admin, Buffer.from(file, 'latin1'));
   expect(body).toMatchObject({
     imported: 0,
     skipped: [{ cause: expect.stringContaining('UTF-8') }],
   });
+  expect((await upload(company.admin, file)).body.imported).toBe(1);
+});
+
+test('a file in UTF-16 is refused with its cause', async () => {
+  const file = calendarText('PUBLISH', [{ SUMMARY: 'Depo', DTSTART: '20370112T140000Z' }]);
+  const { body } = await upload(company.admin, Buffer.from(`\ufeff${file}`, 'utf16le'));
+  expect(JSON.stringify(body)).toContain('UTF-8');
 });

@@ -156,7 +156,7 @@ function readCalendar({ bytes, homeZone }) {
     for (const vevent of calendar.getAllSubcomponents('vevent')) {
       try {
         const part = partOf(vevent, method, zones);
-        if (mayBeGarbled && part.title.includes('\ufffd')) throw new Unusable(NOT_UTF8);
+        if (mayBeGarbled && JSON.stringify(part).includes('\ufffd')) throw new Unusable(NOT_UTF8);
         const uid = uidOf(vevent);
         if (!events.has(uid)) events.set(uid, { uid, parts: [] });
         events.get(uid).parts[part.recurrenceId ? 'push' : 'unshift'](part);

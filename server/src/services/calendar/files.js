@@ -62,7 +62,7 @@ export async function importCalendar(context, actor, bytes) {
   if (!calendar)
     throw invalid(
       'file',
-      'Dosya okunamadı: bozuk, yarım kalmış ya da bir takvim (.ics) dosyası değil',
+      'Dosya okunamadı: bozuk, yarım kalmış ya da UTF-8 olarak kaydedilmiş bir takvim (.ics) dosyası değil',
     );
   return addCalendar(context, actor, calendar);
 }
