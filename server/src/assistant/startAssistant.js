@@ -1,8 +1,10 @@
+import PQueue from 'p-queue';
 import { Piscina } from 'piscina';
 import { createAssistant } from './assistant.js';
 import { chooseEngine } from './chooseEngine.js';
 
 const BUILT_IN_MAILS_AT_ONCE = 25;
+const HUNG_AFTER_MS = 60_000;
 
 /**
  * A server's assistant. One job takes `mailsAtOnce` mails: one for a language model, which is slow.
@@ -22,10 +24,25 @@ export function startAssistant(modelServer, log) {
     idleTimeout: Infinity,
   });
   thread.on('error', (err) => log.error({ err }, 'the assistant’s thread failed'));
+  // Mails wait here, since those in Piscina's own queue would get no new thread when it dies.
+  const waiting = new PQueue({ concurrency: BUILT_IN_MAILS_AT_ONCE });
+  let watchdog;
+
+  function expectAnswer() {
+    clearTimeout(watchdog);
+    if (waiting.pending > 0)
+      watchdog = setTimeout(() => thread.threads[0]?.terminate(), HUNG_AFTER_MS);
+  }
+  waiting.on('next', expectAnswer);
+
+  function assessOnThread(mail) {
+    if (waiting.pending === 1) expectAnswer();
+    return thread.run(mail);
+  }
 
   return {
     ...assistant,
-    assess: (mail) => thread.run(mail),
+    assess: (mail) => waiting.add(() => assessOnThread(mail)),
     mailsAtOnce: BUILT_IN_MAILS_AT_ONCE,
     close: () => thread.destroy(),
   };
