@@ -33,11 +33,21 @@ const OUR_KEEPALIVES = { keepAlive: true, keepAliveInitialDelayMillis: 30_000 };
 const POSTGRES_KEEPALIVES =
   '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3 -c tcp_user_timeout=60s';
 
-export function openPool(url, log, { options = '', ...more }) {
+const OPTIONS_PARAMETER = /(?<=[?&])options=[^&]*/;
+
+/** pg would let an address's own `options` replace ours. */
+function withOptions(url, ours) {
+  const theirs = new URLSearchParams(url.match(OPTIONS_PARAMETER)?.[0]).get('options');
+  return {
+    connectionString: url.replace(OPTIONS_PARAMETER, ''),
+    options: [POSTGRES_KEEPALIVES, theirs, ours].join(' '),
+  };
+}
+
+export function openPool(url, log, { options, ...more }) {
   const pool = new pg.Pool({
-    connectionString: url,
+    ...withOptions(url, options),
     connectionTimeoutMillis: 10_000,
-    options: `${POSTGRES_KEEPALIVES} ${options}`,
     ...OUR_KEEPALIVES,
     ...more,
   });

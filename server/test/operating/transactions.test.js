@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
-import { UnknownOrganisation } from '../../src/core/database.js';
+import { expect, onTestFinished, test } from 'vitest';
+import { openDatabase, UnknownOrganisation } from '../../src/core/database.js';
 import { prepared } from '../../src/core/queries.js';
 import { dropOrganisation } from '../../src/repositories/accounts/organisations.js';
 import { addJob } from '../../src/repositories/jobs.js';
@@ -90,4 +90,17 @@ test('a reader that was just in a space gets nothing for an unknown or deleted o
   await dropOrganisation(db.registry, gone);
   await expect(db.readSpace(gone.id, work)).rejects.toThrow(UnknownOrganisation);
   expect(answers).toHaveLength(2);
+});
+
+test("options in the database's address are added to Turna's own", async () => {
+  const url = new URL(turna.environment.DATABASE_URL);
+  url.searchParams.set('options', '-c work_mem=7MB');
+  url.searchParams.set('application_name', 'posta');
+  const other = openDatabase({ url: url.href, log: turna.context.log });
+  onTestFinished(other.close);
+  const names = ['work_mem', 'application_name', 'jit', 'transaction_read_only'];
+  const settings = await other.readSpace(organisation.id, (space) =>
+    space.values('SELECT current_setting(unnest($1::text[]))', [names]),
+  );
+  expect(settings).toEqual(['7MB', 'posta', 'off', 'on']);
 });
