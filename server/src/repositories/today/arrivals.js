@@ -27,5 +27,8 @@ export const listArrivals = (space, userId, { mails, textLength }) =>
 export const awaitsScreening = (space, messageId) =>
   space.value('SELECT EXISTS (SELECT FROM arrivals WHERE message_id = $1)', [messageId]);
 
+/** Resolves to the ids that still waited. */
 export const deleteArrivals = (space, messageIds) =>
-  space.run('DELETE FROM arrivals WHERE message_id = ANY($1)', [messageIds]);
+  space.values('DELETE FROM arrivals WHERE message_id = ANY($1) RETURNING message_id', [
+    messageIds,
+  ]);

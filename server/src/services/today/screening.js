@@ -25,16 +25,20 @@ export async function screenArrivals(context, { orgId, userId }) {
   const messageIds = await db.readSpace(orgId, listWaiting);
   const mails = await warnOfFraud(context, { orgId, messageIds });
 
-  const [, , left] = await db.inSpace(orgId, async (space) => {
-    await queueAssessments(context, space, mails);
+  const moreWait = await db.inSpace(orgId, async (space) => {
+    const taken = new Set(await deleteArrivals(space, messageIds));
+    // After a hold-up a mailbox can have several jobs. The one that was first carries on alone.
+    if (taken.size === 0) return false;
+    await queueAssessments(
+      context,
+      space,
+      mails.filter(({ id }) => taken.has(id)),
+    );
     // Under the lock, a new mail is either seen here, or finds none waiting and books its own job.
-    return Promise.all([
-      lockMailbox(space, userId),
-      deleteArrivals(space, messageIds),
-      listWaiting(space),
-    ]);
+    const [, left] = await Promise.all([lockMailbox(space, userId), listWaiting(space)]);
+    return left.length > 0;
   });
-  if (left.length === 0) return;
+  if (!moreWait) return;
 
   // Mail is pouring in, and costs less in large batches.
   await Promise.all([sleep(GATHERING_MS), db.inSpace(orgId, mergeNewWords)]);
