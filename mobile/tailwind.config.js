@@ -14,6 +14,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   future: { hoverOnlyWhenSupported: true },
+  // Else a browser sets fifty variables on every element, which makes all restyling slow.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',

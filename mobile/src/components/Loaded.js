@@ -1,10 +1,23 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { messageOf } from '../api/ApiError';
 import { commonText } from '../strings/common';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+
+const SKELETON_AFTER_MS = 150;
+
+/** What is on the device comes sooner, and a skeleton would only flash and hold it up. */
+function Late({ children }) {
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setDue, SKELETON_AFTER_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+  return due ? children : <View className="h-11" />;
+}
 
 /** Draws `children(data)` whenever a query has data, even old data; else its error, or the skeleton. */
 export function Loaded({ query, skeleton, children }) {
@@ -13,7 +26,7 @@ export function Loaded({ query, skeleton, children }) {
   if (!error)
     return (
       <View role="progressbar" aria-label={commonText.loading}>
-        {skeleton}
+        <Late>{skeleton}</Late>
       </View>
     );
   if ([400, 404].includes(error.status))

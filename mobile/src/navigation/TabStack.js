@@ -1,13 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { CrashGuard } from '../components/CrashGuard';
 import { EmptyState } from '../components/EmptyState';
 import { BesideListContext } from '../components/Screen';
 import { CAN_BE_WIDE, useLayout } from '../hooks/useLayout';
 import { innerScreens } from './areas';
+import { HiddenWhenCovered } from './HiddenWhenCovered';
 import { ListPane } from './ListPane';
 
 const Stack = createNativeStackNavigator();
+// Under a card, a browser would take the screen before it out of the layout.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 /**
  * One tab's stack. Where the window can be wide, lists are drawn in a pane outside the stack at
@@ -34,15 +37,26 @@ export function TabStack({ tab }) {
   }
 
   function screenLayout({ route, children }) {
-    if (!isInPane(route)) return <CrashGuard>{children}</CrashGuard>;
-    return wide ? <EmptyState title={screenOf(route).emptyDetail} /> : <View />;
+    if (!isInPane(route))
+      return (
+        <HiddenWhenCovered>
+          <CrashGuard>{children}</CrashGuard>
+        </HiddenWhenCovered>
+      );
+    return wide ? (
+      <HiddenWhenCovered>
+        <EmptyState title={screenOf(route).emptyDetail} />
+      </HiddenWhenCovered>
+    ) : (
+      <View />
+    );
   }
 
   return (
     <Stack.Navigator
       layout={layout}
       screenLayout={screenLayout}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, presentation: PRESENTATION }}
     >
       {screens.map(({ name, title, component }) => (
         <Stack.Screen key={name} name={name} component={component} options={{ title }} />

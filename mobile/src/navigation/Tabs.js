@@ -6,6 +6,7 @@ import { SessionQueries } from '../api/session/providers';
 import { monthGridQuery } from '../components/DatePickerSheet';
 import { useLayout } from '../hooks/useLayout';
 import { stackNameOf, tabs } from './areas';
+import { HiddenWhenCovered } from './HiddenWhenCovered';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 import { useNotifications } from './useNotifications';
@@ -29,7 +30,11 @@ export function Tabs() {
       >
         {tabs.map((tab) => (
           <Tab.Screen key={tab.name} name={stackNameOf(tab)}>
-            {() => <TabStack tab={tab} />}
+            {() => (
+              <HiddenWhenCovered>
+                <TabStack tab={tab} />
+              </HiddenWhenCovered>
+            )}
           </Tab.Screen>
         ))}
       </Tab.Navigator>

@@ -87,7 +87,7 @@ export function useMessage(id) {
     .getQueriesData({ queryKey: mailKeys.lists })
     .map(([, list]) => findIn(list?.items));
   // A kept body's own row may be weeks old, so it serves only when no other comes.
-  const [latest] = [row.data, ...listed, !row.isPending && body.data]
+  const [latest] = [...listed, row.data, !row.isPending && body.data]
     .filter(Boolean)
     .sort(latestFirst);
   return { message: latest && messageAfter(waiting, latest), body };

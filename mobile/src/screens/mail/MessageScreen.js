@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import { useMessageBody } from '../../api/mail/hooks';
 import { MailInvitation } from '../../components/events/MailInvitation';
 import { Screen } from '../../components/Screen';
 import { useShortcuts } from '../../hooks/useShortcuts';
@@ -16,8 +18,18 @@ import { SendingState } from './components/SendingState';
 import { useOpenedMessage } from './hooks/useOpenedMessage';
 import { useReplyControls } from './hooks/useReplyControls';
 
-export function MessageScreen({ route, navigation }) {
-  const { message, body } = useOpenedMessage(route.params.id);
+function Body({ id }) {
+  const body = useMessageBody(id);
+  return (
+    <>
+      {body.data && <MailInvitation message={body.data} />}
+      <MessageContent body={body} />
+    </>
+  );
+}
+
+// Apart from its queries, so that the body's arrival does not draw all around it again.
+const OpenedMessage = memo(({ id, message, error, navigation }) => {
   const reply = useReplyControls(message);
   useShortcuts({ Escape: navigation.goBack });
 
@@ -39,10 +51,15 @@ export function MessageScreen({ route, navigation }) {
             <ProposedMeeting message={message} />
           </>
         )}
-        {body.data && <MailInvitation message={body.data} />}
-        <MessageContent body={body} />
+        {error ? <MessageContent body={{ error }} /> : <Body id={id} />}
         {message && <Conversation message={message} />}
       </ReadingColumn>
     </Screen>
   );
+});
+
+export function MessageScreen({ route: { params }, navigation }) {
+  const { message, body } = useOpenedMessage(params.id);
+  const error = body.error?.status === 404 && body.error;
+  return <OpenedMessage id={params.id} message={message} error={error} navigation={navigation} />;
 }

@@ -1,14 +1,30 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 
+// One face serves every frame, so that its bytes are decoded once.
+const faces = new WeakMap();
+
+function faceOf(font) {
+  const { family, weight, uri } = font;
+  if (!faces.has(font)) faces.set(font, new FontFace(family, `url("${uri}")`, { weight }));
+  return faces.get(font);
+}
+
 /** The sandbox lets no script run inside. The shared origin only lets us measure and style the page, and hear its clicks. */
-export function HtmlFrame({ page, styles, title, onTap }) {
+export function HtmlFrame({ page, fonts, styles, title, onTap }) {
   const [content, setContent] = useState(null);
   const [height, setHeight] = useState(0);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    fonts.forEach((font) => content?.fonts.add(faceOf(font)));
+    return () => fonts.forEach((font) => content?.fonts.delete(faceOf(font)));
+  }, [content, fonts]);
+
+  useLayoutEffect(() => {
     if (!content) return undefined;
-    const size = new ResizeObserver(() => setHeight(content.documentElement.offsetHeight));
+    const fit = () => setHeight(content.documentElement.offsetHeight);
+    fit();
+    const size = new ResizeObserver(fit);
     size.observe(content.documentElement);
     return () => size.disconnect();
   }, [content]);

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -33,6 +33,9 @@ const textSizeStyle = (fontScale) =>
     ? `html { -webkit-text-size-adjust: ${Math.round(fontScale * 100)}%; }`
     : '';
 
+const fontRule = ({ family, weight, uri }) =>
+  `@font-face { font-family: ${family}; font-weight: ${weight}; src: url("${uri}"); }`;
+
 function InjectedStyle({ webView, name, css }) {
   useEffect(() => {
     webView.current?.injectJavaScript(settingStyle(name, css));
@@ -40,12 +43,13 @@ function InjectedStyle({ webView, name, css }) {
   return null;
 }
 
-export function HtmlFrame({ page, styles, title, onTap }) {
+export function HtmlFrame({ page, fonts, styles, title, onTap }) {
   const webView = useRef(null);
   const [height, setHeight] = useState(1);
   const [loads, setLoads] = useState(0);
   const [losses, setLosses] = useState(0);
   const textSize = textSizeStyle(useWindowDimensions().fontScale);
+  const typeface = useMemo(() => fonts.map(fontRule).join(''), [fonts]);
 
   // The system ends a page's process when memory is short, which leaves the view blank for good.
   const startAfresh = () => setLosses((count) => Math.min(count + 1, MOST_RESTARTS));
@@ -80,7 +84,7 @@ export function HtmlFrame({ page, styles, title, onTap }) {
         style={{ backgroundColor: 'transparent' }}
       />
       {loads > 0 &&
-        Object.entries({ ...styles, textSize }).map(([name, css]) => (
+        Object.entries({ ...styles, textSize, typeface }).map(([name, css]) => (
           <InjectedStyle key={`${loads} ${name}`} webView={webView} name={name} css={css} />
         ))}
     </View>

@@ -23,8 +23,8 @@ export function HtmlBody({ content, history }) {
   const page = useMemo(() => mailPage(bodyHtml, theme), [bodyHtml, theme]);
   const hasHistory = useMemo(() => hasMark(bodyHtml, 'quoted'), [bodyHtml]);
   const remoteImages = useRemoteImages(content);
+  const fonts = useFrameFonts();
   const styles = {
-    fonts: useFrameFonts(),
     history: history.shown ? '' : HISTORY_FOLDED,
     ...useInlineImages(content),
     ...remoteImages.styles,
@@ -39,7 +39,7 @@ export function HtmlBody({ content, history }) {
   return (
     <>
       <BlockedBar images={remoteImages} trackers={trackers} />
-      <HtmlFrame page={page} styles={styles} title={bodyText.title} onTap={onTap} />
+      <HtmlFrame page={page} fonts={fonts} styles={styles} title={bodyText.title} onTap={onTap} />
       {hasHistory && <HistoryToggle history={history} />}
       {doubtedLink && (
         <LinkQuestion

@@ -3,19 +3,19 @@ import { useServices } from '../../../services/context';
 import { fontFamilies, fontFiles } from '../../../theme/typography';
 
 const WEIGHTS = { 400: fontFamilies.regular, 600: fontFamilies.semibold };
+const NONE = [];
 
-/** The app's typeface as a style sheet with the fonts inside it, since the frame may load nothing. */
+/** The app's typeface as `{ family, weight, uri }`, each with a data address, since the frame may load nothing. */
 export function useFrameFonts() {
   const { files } = useServices();
 
   async function fontFace([weight, family]) {
-    const uri = await files.readAsset(fontFiles[family]);
-    return `@font-face { font-family: Inter; font-weight: ${weight}; src: url("${uri}"); }`;
+    return { family: 'Inter', weight, uri: await files.readAsset(fontFiles[family]) };
   }
 
-  const { data = '' } = useQuery({
+  const { data = NONE } = useQuery({
     queryKey: ['frameFonts'],
-    queryFn: async () => (await Promise.all(Object.entries(WEIGHTS).map(fontFace))).join(''),
+    queryFn: () => Promise.all(Object.entries(WEIGHTS).map(fontFace)),
     staleTime: 'static',
     meta: { transient: true },
   });

@@ -12,7 +12,8 @@ export function useOpenedMessage(id) {
     if (message.aiStatus === 'failed') retrySummary(message);
   });
 
-  const openedId = message?.id;
+  // The mark redraws lists and counts, which the body should not wait behind.
+  const openedId = !body.isPending && message?.id;
   useEffect(() => {
     if (openedId) onOpened();
   }, [openedId]);
