@@ -18,8 +18,8 @@ import { createContext, use } from 'react';
  *   keepAppFiles()           only where the app itself comes from the server
  *   GestureRoot              the view around the app, and around each modal's content
  *   DragDown                 a view to pull: { enabled, startDistance, onMove(distance), onEnd(distance, speed) }
- *   HtmlFrame                draws a mail's page: { page, fonts, styles, title, onTap }. `styles` are CSS texts
- *                            by name, added without a reload. `onTap` gets the attributes of a link or image
+ *   HtmlFrame                draws a mail's page: { page, fonts, styles, title, onTap }. `styles` are CSS
+ *                            texts by name, added without a reload. `onTap` gets the attributes of a link or image
  *   pickFiles(kind)          the system's picker of 'files' or 'photos'
  *   keptFiles                picked files until they are sent: keep(id, picked), bodyOf(id), remove(id), ids()
  *   onFileDrop({ onHover, onDrop })    only where files can be dragged in
