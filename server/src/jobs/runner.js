@@ -9,12 +9,14 @@ import { assistantTasks, atStart, importTasks, relayTasks, schedule, tasks } fro
 const CONCURRENCY = 6;
 const FEWEST_ASSISTANT_WORKERS = 4;
 const IMPORT_WORKERS = 3;
+// Each of the four runners keeps one to listen on.
+const CONNECTIONS = 8;
 
 export async function startJobs(context) {
   const { settings, log } = context;
   // Taking and closing a job need not wait for the disk: at worst it runs again.
   const options = '-c synchronous_commit=off';
-  const pgPool = openPool(settings.DATABASE_URL, log, { max: CONCURRENCY, options });
+  const pgPool = openPool(settings.DATABASE_URL, log, { max: CONNECTIONS, options });
   const runners = new Map();
   const running = new Set();
 
