@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 import { workerCount } from './dev/harness/workerCount.js';
 
@@ -6,7 +7,7 @@ const ALONE = ['server/test/privacy/connections.test.js'];
 
 export const project = (test) => ({
   test: {
-    setupFiles: ['dev/harness/seededProperties.js'],
+    setupFiles: [join(import.meta.dirname, 'dev/harness/seededProperties.js')],
     // Only against hangs: on two cores a worker has less than half of one.
     testTimeout: 180_000,
     hookTimeout: 180_000,
