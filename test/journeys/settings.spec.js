@@ -16,8 +16,8 @@ test("the device's time zone is offered, and mail, chat and events then show it"
   await button(app, 'Ayarlar').click();
   await button(app, 'Saat dilimi').click();
   await app.getByRole('searchbox', { name: 'Şehir ara' }).fill('TOKYO');
-  await expect(button(app, 'Tokyo, Seul')).toContainText('Bu cihazın saat dilimi');
-  await button(app, 'Tokyo, Seul').click();
+  await expect(button(app, /^Tokyo, Seul/)).toContainText('Bu cihazın saat dilimi');
+  await button(app, /^Tokyo, Seul/).click();
   await expect.poll(async () => (await deniz.get('/me')).timeZone).toBe('Asia/Tokyo');
 
   await turna.deliver({ to: deniz.email, subject: 'Selam', text: 'Selam' });
