@@ -6,6 +6,7 @@ import { fillInbox } from '@turna/dev/bench/fillInbox';
 import { turkishMail } from '@turna/dev/bench/turkishMail';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { findMatches } from '../../src/repositories/mail/search.js';
 import { receive, serverForThisFile } from '../support.js';
 
 const turna = await serverForThisFile();
@@ -208,4 +209,15 @@ test('pages hold every match once and in order, however common the word is', asy
     }),
     { numRuns: 30 },
   );
+});
+
+test('a search is never planned for its words, and leaves its connection as it was', async () => {
+  const after = await turna.context.db.readSpace(company.organisation.id, async (space) => {
+    await findMatches(space, deniz.id, { tsquery: tsqueryOf('fatura'), limit: 5, textLength: 9 });
+    return space.row(
+      `SELECT custom_plans, current_setting('enable_seqscan') AS scans
+         FROM pg_prepared_statements WHERE statement LIKE '%among_newest%'`,
+    );
+  });
+  expect(after).toEqual({ customPlans: 0, scans: 'on' });
 });
