@@ -1,11 +1,13 @@
 import express from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { validated } from '../core/errors.js';
+import { createLanes } from '../core/lanes.js';
 import { spendOrRefuse } from '../core/rateLimits.js';
 import { authenticate, requireAdministrator } from '../services/accounts/sessions.js';
 import { sendDownload } from './downloads.js';
 
 const WRITES_PER_MINUTE = 3000;
+const COSTLY_CALLS_AT_ONCE = 3;
 const BODY_LIMITS = { public: '16kb', user: '4mb', admin: '4mb' };
 
 const firstSegmentOf = (path) => path.split('/', 2)[1];
@@ -17,6 +19,7 @@ const firstSegmentOf = (path) => path.split('/', 2)[1];
  *   access                 'public', 'admin', or by default 'user'
  *   params, query, body    zod schemas for what it takes
  *   upload                 `formFile(…)` or `rawFile(…)`, if it takes a file
+ *   costly                 true if it may hold a database connection for long: a user's then take turns
  *   gives                  the schema of its answer, or 'download'
  *   status                 by default 200, or 204 if it gives nothing
  *   refuses                for the API's description: its own refusals, by status
@@ -24,6 +27,7 @@ const firstSegmentOf = (path) => path.split('/', 2)[1];
  */
 export function createRouter(context, routes) {
   const writes = new RateLimiterMemory({ points: WRITES_PER_MINUTE, duration: 60 });
+  const inUserLane = createLanes(COSTLY_CALLS_AT_ONCE);
 
   const admit = (access) => async (request, response, next) => {
     response.set('Cache-Control', 'no-store');
@@ -44,7 +48,8 @@ export function createRouter(context, routes) {
       if (route[part]) input[part] = validated(route[part], request[part] ?? {});
     }
     if (route.upload) input.file = await route.upload.read(request);
-    const result = await route.handle(context, input);
+    const handle = () => route.handle(context, input);
+    const result = await (route.costly ? inUserLane(request.actor.userId, handle) : handle());
     if (route.gives === 'download') await sendDownload(response, result);
     else if (route.gives) response.status(route.status ?? 200).json(result);
     else response.status(204).end();

@@ -119,6 +119,7 @@ export const chatRoutes = [
     path: '/chat/search',
     summary: 'Search the messages of all my conversations, newest first',
     query: chatSearchQuery,
+    costly: true,
     gives: listOf(chatMessage),
     handle: (context, { actor, query }) => searchChat(context, actor, query),
   },

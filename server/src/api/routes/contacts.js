@@ -62,6 +62,7 @@ export const contactRoutes = [
     method: 'get',
     path: '/contacts/export',
     summary: 'All external contacts that I see, as one vCard file',
+    costly: true,
     gives: 'download',
     handle: (context, { actor }) => exportContacts(context, actor),
   },

@@ -50,6 +50,7 @@ export const mailRoutes = [
     path: '/messages/search',
     summary: 'Search my mail, newest first',
     query: searchQuery,
+    costly: true,
     gives: listOf(messageGlimpse),
     refuses: { 404: 'No such folder' },
     handle: (context, { actor, query }) => searchMessages(context, actor, query),

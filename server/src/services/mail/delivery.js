@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { withoutTag } from '@turna/common/addresses';
+import { createLanes } from '../../core/lanes.js';
 import { gatewayVerdict } from '../../formats/authenticationResults.js';
 import { listMailboxesBehind } from '../../repositories/mail/mailboxes.js';
 import { findOutOfOffice } from '../../repositories/mail/outOfOffice.js';
@@ -11,6 +12,9 @@ import { placementOf } from './senderRules.js';
 import { storeMessage } from './store.js';
 
 class AlreadyDelivered extends Error {}
+
+// A delivery holds a connection while it waits for its mailbox, and emptying a large folder takes seconds.
+const inMailboxLane = createLanes(4);
 
 /** `{ organisation, userIds, full }` for an address that takes mail on this server. */
 export async function findRecipient(context, address) {
@@ -86,7 +90,8 @@ export async function deliverMail(
     );
     // Mailboxes are always locked in the same order.
     const userIds = [...new Set(inOrganisation.flatMap((recipient) => recipient.userIds))].sort();
-    await storeForOrganisation(context, organisation, userIds, mail).catch((error) => {
+    const store = () => storeForOrganisation(context, organisation, userIds, mail);
+    await inMailboxLane(userIds[0], store).catch((error) => {
       if (!(error instanceof AlreadyDelivered)) throw error;
     });
   }
