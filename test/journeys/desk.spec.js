@@ -78,7 +78,13 @@ test('screens have addresses that back, forward, a reload and a second tab follo
 
   await app.goBack();
   await expect(shown(app, 'Okumak için bir ileti seçin')).toBeVisible();
+  await expect(app).toHaveTitle('Posta · Turna');
+  await app.goBack();
+  await expect(heading(app, 'Yapılacaklar')).toBeVisible();
   await app.goForward();
+  await expect(app).toHaveTitle('Posta · Turna');
+  await app.goForward();
+  await expect(heading(app, 'Teklif')).toBeVisible();
   await app.reload();
   await button(app, 'Yıldız ekle').click();
   await expect(button(second, 'Yıldızı kaldır')).toBeVisible();

@@ -18,6 +18,7 @@ test('a full day', async ({ page, demo, enterAs, shoot }) => {
   await enterAs(demo.deniz);
   await shoot('today', shown(page, 'Son 24 saat'));
 
+  await button(page, /madde daha/).click();
   await region(page, 'Günün özeti').getByRole('link').last().click();
   await shoot('today-sources', shown(page, 'İlgili e-postalar'));
   await button(page, 'Kapat').click();

@@ -72,6 +72,8 @@ export function IconButton({ icon, kind = 'secondary', disabled, className = '',
   const look = LOOKS[disabled ? 'disabled' : kind];
   return (
     <Tap
+      // A browser's tooltip, for which react-native-web has no property.
+      ref={(node) => node?.setAttribute?.('title', props.label)}
       disabled={disabled}
       className={`h-11 w-11 items-center justify-center rounded-field ${className}`}
       {...props}

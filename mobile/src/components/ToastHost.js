@@ -61,7 +61,7 @@ function Toast({ text, detail, action, tone = 'success', onDone }) {
             {detail}
           </Text>
         )}
-        {action && <TextButton title={action.label} className="-mr-2 max-w-[55%]" onPress={act} />}
+        {action && <TextButton title={action.label} className="-mr-2 max-w-[58%]" onPress={act} />}
       </View>
     </Animated.View>
   );

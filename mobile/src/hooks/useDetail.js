@@ -19,9 +19,14 @@ export function useDetail() {
 
   const openDetail = useCallback(
     (name, params) =>
-      navigation.dispatch(({ routes }) => {
+      navigation.dispatch(({ routes, ...stack }) => {
         const kept = routes.slice(0, routes.findIndex((route) => route.key === key) + 1);
-        return CommonActions.reset({ index: kept.length, routes: [...kept, { name, params }] });
+        // Under a new key, the stack would replace a browser's history entry instead of adding one.
+        return CommonActions.reset({
+          ...stack,
+          index: kept.length,
+          routes: [...kept, { name, params }],
+        });
       }),
     [navigation, key],
   );

@@ -29,7 +29,7 @@ export function Tabs() {
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       >
         {tabs.map((tab) => (
-          <Tab.Screen key={tab.name} name={stackNameOf(tab)}>
+          <Tab.Screen key={tab.name} name={stackNameOf(tab)} options={{ title: tab.title }}>
             {() => (
               <HiddenWhenCovered>
                 <TabStack tab={tab} />

@@ -1,4 +1,4 @@
-import { CommonActions } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -18,14 +18,7 @@ export function SearchScreen({ route: { key, params = {} }, navigation }) {
   // On a wide screen a result may be open beside the search, and closes with it.
   function leave() {
     const { routes } = navigation.getState();
-    navigation.dispatch(
-      CommonActions.reset({
-        routes: routes.slice(
-          0,
-          routes.findIndex((route) => route.key === key),
-        ),
-      }),
-    );
+    navigation.pop(routes.length - routes.findIndex((route) => route.key === key));
   }
 
   const header = (
