@@ -13,18 +13,28 @@ test('signing in without a connection', async ({ page, context, deniz, shoot }) 
 });
 
 test('screens that are loading, and then fail', async ({ page, deniz, enterAs, shoot }) => {
-  const held = [];
-  await page.route(/\/(today|privacy|messages\/[\w-]{36})$/, (route) => held.push(route));
-  async function shootBoth(name, status, sign) {
+  let held = [];
+  const fail = (route) => route.fulfill({ status: 500 });
+  await page.route(
+    /\/(today|privacy|messages\/[\w-]{36})\b/,
+    (route) => held?.push(route) ?? fail(route),
+  );
+
+  async function shootBoth(name) {
     await shoot(`${name}-loading`, page.getByRole('progressbar'));
-    await Promise.allSettled(held.splice(0).map((route) => route.fulfill({ status })));
-    await shoot(`${name}-unloaded`, shown(page, sign));
+    held.forEach(fail);
+    held = null;
+    await shoot(`${name}-unloaded`, shown(page, 'Yüklenemedi'));
+    held = [];
   }
 
   await enterAs(deniz);
-  await shootBoth('today', 500, 'Yüklenemedi');
-  await page.goto(`/app/posta/ileti/${randomUUID()}`);
-  await shootBoth('message', 404, 'Bulunamadı');
+  await shootBoth('today');
   await page.goto('/app/posta/gizlilik');
-  await shootBoth('privacy', 500, 'Yüklenemedi');
+  await shootBoth('privacy');
+  await page.goto(`/app/posta/ileti/${randomUUID()}`);
+  await shootBoth('message');
+  await page.unrouteAll();
+  await page.reload();
+  await shoot('message-gone', shown(page, 'Bulunamadı'));
 });

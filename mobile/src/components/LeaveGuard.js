@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useServices } from '../services/context';
+import { useState } from 'react';
+import { useAskBeforeUnload } from '../hooks/useAskBeforeUnload';
 import { commonText } from '../strings/common';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -9,8 +9,7 @@ export function LeaveGuard({ unsaved }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
-  const { askBeforeUnload } = useServices();
-  useEffect(() => (unsaved ? askBeforeUnload?.() : undefined), [unsaved, askBeforeUnload]);
+  useAskBeforeUnload(unsaved);
 
   return (
     leaving && (

@@ -5,6 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useWriteDraft } from '../../../api/compose/hooks';
 import { useFilePicker } from '../../../api/uploads/hooks';
+import { useAskBeforeUnload } from '../../../hooks/useAskBeforeUnload';
 import { useToast } from '../../../hooks/useToast';
 import { composeText } from '../../../strings/compose';
 import { filesError, filesThatFit } from '../fileLimits';
@@ -45,6 +46,7 @@ export function useComposeForm(initial, { gone }) {
     else setProgress('unsaved');
   }
 
+  useAskBeforeUnload(progress === 'unsaved' && !gone);
   useAutosave({
     onDue: () => progress === 'unsaved' && save(),
     async onLeave() {
