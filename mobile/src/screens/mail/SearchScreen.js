@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
