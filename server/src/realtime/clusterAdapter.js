@@ -2,6 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { openPool } from '../core/database.js';
 
+// Catching up costs the database work, so it gets a moment to recover first.
+const RECOVERY_MS = 5000;
+
 /** Carries events between server processes through PostgreSQL. */
 export function openClusterAdapter({ settings, log }) {
   const pool = openPool(settings.DATABASE_URL, log, { max: 3 });
@@ -13,10 +16,21 @@ export function openClusterAdapter({ settings, log }) {
   pool.on('release', (_error, client) => held.delete(client));
   pool.on('connect', (client) => client.once('end', () => giveBack(client)));
 
+  let lostAt = Infinity;
   const adapter = createAdapter(pool, {
     tableName: 'registry.socket_io_attachments',
-    errorHandler: (err) => log.warn({ err }, 'an event did not reach the other server processes'),
+    errorHandler(err) {
+      log.warn({ err }, 'an event did not reach the other server processes');
+      lostAt = Math.min(lostAt, performance.now());
+    },
   });
+
+  /** True once, a while after an event could not be sent or read. */
+  function takeLoss() {
+    const isDue = performance.now() > lostAt + RECOVERY_MS;
+    if (isDue) lostAt = Infinity;
+    return isDue;
+  }
 
   /** The connection on which this process hears the others, if it has one. */
   const listener = () => [...held].find((client) => client.listenerCount('notification') > 0);
@@ -29,5 +43,5 @@ export function openClusterAdapter({ settings, log }) {
     clearInterval(sweep);
   }
 
-  return { adapter, listener, close };
+  return { adapter, listener, takeLoss, close };
 }

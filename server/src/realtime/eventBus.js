@@ -32,7 +32,7 @@ export function startEventBus(context, io, cluster) {
   async function lookForGap() {
     const now = { listener: cluster.listener(), processes: await io.sockets.adapter.serverCount() };
     if (!now.listener) return;
-    if (now.listener !== seen.listener) publish(GAP);
+    if (cluster.takeLoss() || now.listener !== seen.listener) publish(GAP);
     else if (now.processes < seen.processes) relay(GAP);
     seen = now;
   }

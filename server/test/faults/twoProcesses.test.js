@@ -4,7 +4,8 @@ import { createClient } from '@turna/dev/harness/client';
 import { lastCodeFor, signIn } from '@turna/dev/harness/company';
 import { addServerProcess } from '@turna/dev/harness/serverProcess';
 import { sendToTurna } from '@turna/dev/standIns/mailSender';
-import { afterAll, expect, test } from 'vitest';
+import pg from 'pg';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { nextEvent, receive, serverForThisFile } from '../support.js';
 import { REQUEST, zoneAt } from '../today/support.js';
 import { untilJobsAreDone } from './jobs.js';
@@ -133,6 +134,20 @@ test('a process that was cut off has its devices catch up, and drops those signe
 
   await Promise.all([told, ended]);
   expect((await ayse.historyOf(channel)).at(-1).text).toBe('Duyan var mı?');
+});
+
+test('a sign-out that could not be passed on still ends the socket there', async () => {
+  const leaver = await company.addUser('Kerem Yıldız');
+  const socket = await leaver.connect(other.url);
+  const { query } = pg.Pool.prototype;
+  const failing = vi.spyOn(pg.Pool.prototype, 'query').mockImplementation(function (...given) {
+    if (!String(given[1]).includes('sessionsEnded')) return query.apply(this, given);
+    return Promise.reject(new Error('too many clients'));
+  });
+  onTestFinished(() => failing.mockRestore());
+
+  await leaver.post('/auth/logout');
+  await expect.poll(() => socket.connected, { timeout: 15_000 }).toBe(false);
 });
 
 test('when a process dies, the devices on the other catch up on what it may not have passed on', async () => {
