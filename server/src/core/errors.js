@@ -47,8 +47,9 @@ export const unavailable = () =>
   new Refusal(503, 'unavailable', 'Sunucu şu anda yanıt veremiyor. Biraz sonra tekrar deneyin.');
 
 // Ours, the system's, the bucket's, and PostgreSQL's for a lost connection, a lack of resources,
-// a database that takes no connections and a shutdown.
-const OUTAGE_CODE = /^(unavailable|E[A-Z]+|EAI_AGAIN|S3_.+|0800\d|53\d00|55000|57P0\d)$/;
+// a database that takes no connections, its operator's time limits and a shutdown.
+const OUTAGE_CODE =
+  /^(unavailable|E[A-Z]+|EAI_AGAIN|S3_.+|0800\d|53\d00|55000|55P03|57014|57P0\d)$/;
 // pg gives these no code.
 const OUTAGE_MESSAGE = /^Connection terminated|is not queryable$|^timeout exceeded when trying/;
 
