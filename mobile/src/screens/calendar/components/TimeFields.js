@@ -40,7 +40,7 @@ function Row({ icon, title, children }) {
     <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-1.5 px-3.5">
       <Icon as={icon} size={18} tone="textMuted" />
       <Text className="grow pl-1.5">{title}</Text>
-      {children}
+      <View className="ml-auto max-w-full flex-row flex-wrap gap-x-1.5">{children}</View>
     </View>
   );
 }
