@@ -18,7 +18,7 @@ export function Choices({ labels, ...props }) {
     <div className="max-w-full overflow-x-auto sm:ml-auto">
       <Segmented
         className="border border-border font-medium"
-        classNames={{ label: 'max-sm:!px-2 max-sm:text-[13px]' }}
+        classNames={{ label: 'max-sm:!px-1.5 max-sm:text-[13px]' }}
         options={options}
         {...props}
       />
