@@ -210,15 +210,19 @@ test.describe('at a desk', () => {
       await app.keyboard.press(key);
       await expect(sign).toBeVisible();
     };
-    const heading = (name) => app.getByRole('heading', { name, exact: true });
+    // A mail counts as read once its body is there.
+    async function read(key, name) {
+      await press(key, app.getByRole('heading', { name, exact: true }));
+      await expect(button(app, new RegExp(`^Selin Koç, [\\d:]+, ${name},`))).toBeVisible();
+    }
 
-    await press('j', heading('Üç'));
-    await press('j', heading('İki'));
+    await read('j', 'Üç');
+    await read('j', 'İki');
     await press('e', shown(app, 'Arşivlendi'));
-    await press('j', heading('Bir'));
+    await read('j', 'Bir');
     await press('#', shown(app, 'Silindi'));
     await press('z', button(app, /Koç, .*, Bir/));
-    await press('k', heading('Üç'));
+    await read('k', 'Üç');
     await press('s', button(app, 'Yıldızı kaldır'));
     await press('u', button(app, /^Okunmadı, Selin Koç, .*Üç/));
     await press('/', app.getByRole('searchbox'));
