@@ -42,13 +42,17 @@ const BY_FILTERS = rowsOf(`
 // A word too rare to fill the page from this many mails has about as few matches in the whole mailbox.
 const NEWEST_SCANNED = `(SELECT $9::integer + sqrt($9 * sum(total_count))::integer FROM folders WHERE user_id = $1)`;
 
+const amongNewest = (count) => `
+  SELECT * FROM (SELECT * FROM message_words w WHERE user_id = $1 AND ${IN_RANGE}
+                  ${NEWEST_FIRST} LIMIT ${count}) newest
+   WHERE words @@ $12::tsquery`;
+
+const SEEMS_COMMON = `EXISTS (${amongNewest(`${NEWEST_SCANNED} / 8`)} OFFSET $9 / 12)`;
+
 // A common word fills the page from the newest mail at once, where the index would list every match
-// first. The index is asked only if that fails.
+// first. The index is asked if that fails, or if a sample says that it would.
 const BY_WORDS = prepared(`
-  WITH among_newest AS (${pageOf(`
-         SELECT * FROM (SELECT * FROM message_words w WHERE user_id = $1 AND ${IN_RANGE}
-                         ${NEWEST_FIRST} LIMIT ${NEWEST_SCANNED}) newest
-          WHERE words @@ $12::tsquery`)}),
+  WITH among_newest AS (${pageOf(`${amongNewest(NEWEST_SCANNED)} AND ${SEEMS_COMMON}`)}),
        indexed AS MATERIALIZED (
          SELECT message_id, received_at FROM message_words WHERE user_id::text = $1::text AND words @@ $12)
   ${rowsOf(`
