@@ -22,6 +22,7 @@ export function startAssistant(modelServer, log) {
     maxThreads: 1,
     concurrentTasksPerWorker: BUILT_IN_MAILS_AT_ONCE,
     idleTimeout: Infinity,
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
   });
   thread.on('error', (err) => log.error({ err }, 'the assistant’s thread failed'));
   // Mails wait here, since those in Piscina's own queue would get no new thread when it dies.

@@ -3,8 +3,9 @@ import { Piscina } from 'piscina';
 import { mapInTurns } from '../core/turns.js';
 
 // At least two, so that small mail passes a large one.
-const THREADS = Math.min(4, Math.max(2, availableParallelism() - 1));
-const THREAD_MEMORY_MB = 1024;
+const THREADS = Math.min(4, Math.max(2, Math.floor(availableParallelism() / 2)));
+// Left to itself, each thread would keep some 50 MB for short-lived objects.
+const THREAD_MEMORY = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1024 };
 const PARSE_TIMEOUT_MS = 120_000;
 const MAIL_READER = new URL('./mime.js', import.meta.url).href;
 
@@ -22,7 +23,7 @@ export function startParsers(log) {
     minThreads: 0,
     maxThreads: THREADS,
     idleTimeout: 10 * 60_000,
-    resourceLimits: { maxOldGenerationSizeMb: THREAD_MEMORY_MB },
+    resourceLimits: THREAD_MEMORY,
   });
   pool.on('error', (err) => log.error({ err }, 'a parser thread failed'));
 
