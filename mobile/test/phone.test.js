@@ -29,7 +29,7 @@ test('every screen opens from its turna:// link', async () => {
   const said = messageAt(1, { text: 'Araç çıktı' });
   const server = createFakeServer();
   Object.assign(server.answers, {
-    'GET /directory': listOf(ayse, me),
+    'GET /directory': { ...listOf(ayse, me), whole: true },
     'GET /channels': listOf(aChannel),
     [`GET /channels/${aChannel.id}/messages`]: { ...listOf(said), parent: null },
     [`GET /chat/messages/${said.id}/mail`]: { ...aMessage, sharedBy: ayse.id },

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../services/context';
 
@@ -13,16 +13,21 @@ export function useShortcuts(actions, { under, first = false } = {}) {
   const { key: routeKey } = useRoute();
   const wanted = useSelector((state) => !state.preferences.shortcutsOff);
 
-  const onKey = useEffectEvent((key) => {
-    const { routes } = navigation.getState();
-    const inView = routes.findLast(({ name }) => name !== under);
-    const action = navigation.getParent().isFocused() && inView.key === routeKey && actions[key];
-    if (action) action();
-    return Boolean(action);
+  // React 19.2 leaves a useEffectEvent stale inside memo(), so the newest actions are kept by hand.
+  const newest = useRef(actions);
+  useLayoutEffect(() => {
+    newest.current = actions;
   });
 
-  useEffect(
-    () => (wanted ? onShortcut?.((key) => onKey(key), { first }) : undefined),
-    [wanted, onShortcut, first],
-  );
+  useLayoutEffect(() => {
+    function onKey(key) {
+      const { routes } = navigation.getState();
+      const inView = routes.findLast(({ name }) => name !== under);
+      const action =
+        navigation.getParent().isFocused() && inView.key === routeKey && newest.current[key];
+      if (action) action();
+      return Boolean(action);
+    }
+    return wanted ? onShortcut?.(onKey, { first }) : undefined;
+  }, [wanted, onShortcut, first, navigation, routeKey, under]);
 }
