@@ -1,6 +1,6 @@
 import { nameFilter, nameKey } from '@turna/common/turkish';
 import { Input } from 'antd';
-import { Search } from 'lucide-react';
+import { CircleX, Search } from 'lucide-react';
 
 /** The rows in which each typed word starts a word of one of `textsOf(row)`. */
 export function matching(rows = [], typed, textsOf) {
@@ -12,7 +12,7 @@ export function SearchBox({ label, value, onChange }) {
   return (
     <div className="w-full sm:w-[280px]">
       <Input
-        allowClear
+        allowClear={{ clearIcon: <CircleX size={14} /> }}
         role="searchbox"
         aria-label={label}
         placeholder={label}
