@@ -1,5 +1,6 @@
 import { composer, hold, message, open, write } from '../support/chat.js';
 import { expect, test } from '../support/fixtures.js';
+import { DESKTOP } from '../support/panel.js';
 import { button, choose, loseServer, openTab, shown, untilKept } from '../support/steps.js';
 
 const numbered = (from, to) => Array.from({ length: to - from }, (_, at) => `Sefer ${from + at}.`);
@@ -110,6 +111,23 @@ test('after a restart or a lost socket, the view starts at what is really unread
   await sayAll(ayse, team, numbered(60, 90));
   line.cut = false;
   await expectNewFrom('Sefer 60.');
+});
+
+test('what came while another screen was in view is shown from its start', async ({
+  unopened: app,
+  ayse,
+  deniz,
+  team,
+}) => {
+  await app.setViewportSize(DESKTOP);
+  await ayse.say(team, 'Başlıyoruz');
+  await open(app, team);
+  await expect.poll(() => deniz.get(`/channels/${team.id}`)).toMatchObject({ unreadCount: 0 });
+  await openTab(app, 'Takvim');
+  await sayAll(ayse, team, numbered(0, 30));
+  await openTab(app, 'Sohbet, 30 okunmamış');
+  await expect(button(app, 'En yeni mesaja git')).toBeVisible();
+  await expect(message(app, 'Sefer 0.')).toBeInViewport();
 });
 
 test('offline, a new direct message and a half-typed one outlast a restart', async ({

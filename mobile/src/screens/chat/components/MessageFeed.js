@@ -21,7 +21,7 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
   } = usePane();
   const list = useRef(null);
   const [atEnd, setAtEnd] = useState(true);
-  const { readUpTo, viewKey } = useReading(channel, parentId, data, atEnd);
+  const { readUpTo, missed, viewKey } = useReading(channel, parentId, data, atEnd);
   const rows = useMemo(
     () => feedRowsOf(data, { myId, timeZone, readUpTo }),
     [data, myId, timeZone, readUpTo],
@@ -42,11 +42,10 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
       />
     );
 
-  const wanted = rows.findIndex((row) =>
-    soughtId ? row.message.id === soughtId : row.firstUnread,
-  );
+  const seeking = soughtId && !missed;
+  const wanted = rows.findIndex((row) => (seeking ? row.message.id === soughtId : row.firstUnread));
   // A row or two above it show what it follows.
-  const start = wanted < 0 ? undefined : Math.max(0, wanted - (soughtId ? 2 : 1));
+  const start = wanted < 0 ? undefined : Math.max(0, wanted - (seeking ? 2 : 1));
   const unreadThreadIds = new Set(unreadInThreads(channel).map((reply) => reply.parentId));
 
   return (

@@ -14,7 +14,7 @@ const isInFront = () => AppState.currentState !== 'background';
 /**
  * Marks as read what was there on opening, and what comes while its end is in view.
  * Gives the position that the "new messages" line follows, and a `viewKey` that changes
- * whenever the view should start anew from that line.
+ * whenever the view should start anew from that line, as for `missed` messages.
  */
 export function useReading(channel, parentId, { lastPosition, changeNo }, atEnd) {
   const { id: channelId, readPosition, unreadMentions, unreadReplies, outdated } = channel;
@@ -42,5 +42,5 @@ export function useReading(channel, parentId, { lastPosition, changeNo }, atEnd)
   }, [ready, due, markRead, channelId, parentId, position]);
 
   const caughtUp = opening.readUpTo === Infinity || changeNo >= opening.changeNo;
-  return { readUpTo, viewKey: `${opening.readUpTo} ${caughtUp}` };
+  return { readUpTo, missed: opening.missed, viewKey: `${opening.readUpTo} ${caughtUp}` };
 }
