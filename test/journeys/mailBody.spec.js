@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { fairInvitation, packingList } from '@turna/dev/demo/designedMail';
 import { loadersOf } from '@turna/dev/harness/trackingMail';
 import { expect, test } from '../support/fixtures.js';
-import { openNewest } from '../support/mail.js';
-import { button, loseServer, shown, untilKept } from '../support/steps.js';
+import { openDelivered, openNewest } from '../support/mail.js';
+import { button, field, loseServer, shown, untilKept } from '../support/steps.js';
 
 const DRAWN = /^url\("data:image\/png/;
 
@@ -35,6 +35,26 @@ test('a tracking mail loads nothing, yet its inline image shows, also offline', 
   await app.reload();
   await expect(image).toHaveCSS('content', DRAWN);
   expect(site.connections).toBe(0);
+});
+
+test("the first mail is already in the app's typeface, and a click in it leaves the keys working", async ({
+  unopened: app,
+  turna,
+  deniz,
+}) => {
+  const words = 'Sayın Deniz Aksoy, teklifimiz';
+  const body = await openDelivered(app, turna, deniz, { html: `<p><span>${words}</span></p>` });
+  const widthBeyondInter = (node) => {
+    const canvas = parent.document.createElement('canvas').getContext('2d');
+    const { fontSize, letterSpacing } = getComputedStyle(node);
+    Object.assign(canvas, { font: `${fontSize} Inter_400Regular`, letterSpacing });
+    return Math.abs(node.offsetWidth - canvas.measureText(node.textContent).width);
+  };
+  await expect.poll(() => body.getByText(words).evaluate(widthBeyondInter)).toBeLessThan(5);
+
+  await body.getByText(words).click();
+  await app.keyboard.press('r');
+  await expect(field(app, 'İleti')).toHaveValue('');
 });
 
 test('images come through the server on request, trackers never, and links are cleaned and checked', async ({

@@ -10,13 +10,25 @@ function faceOf(font) {
   return faces.get(font);
 }
 
-/** The sandbox lets no script run inside. The shared origin only lets us measure and style the page, and hear its clicks. */
+// After a click in the page its keys stay there, and no shortcut would work.
+function passKeyOut(event) {
+  const { key, ctrlKey, metaKey, altKey, repeat } = event;
+  const init = { key, ctrlKey, metaKey, altKey, repeat, cancelable: true };
+  if (!document.dispatchEvent(new KeyboardEvent('keydown', init))) event.preventDefault();
+}
+
+/** The sandbox lets no script run inside. The shared origin only lets us measure and style the page, and hear its clicks and keys. */
 export function HtmlFrame({ page, fonts, styles, title, onTap }) {
   const [content, setContent] = useState(null);
   const [height, setHeight] = useState(0);
 
   useLayoutEffect(() => {
-    fonts.forEach((font) => content?.fonts.add(faceOf(font)));
+    const add = (face) => content?.fonts.add(face);
+    // Chromium would not redraw the frame when a face made outside it has loaded.
+    for (const face of fonts.map(faceOf)) {
+      if (face.status === 'loaded') add(face);
+      else face.load().then(add);
+    }
     return () => fonts.forEach((font) => content?.fonts.delete(faceOf(font)));
   }, [content, fonts]);
 
@@ -39,6 +51,7 @@ export function HtmlFrame({ page, fonts, styles, title, onTap }) {
     const listening = new AbortController();
     for (const type of ['click', 'auxclick'])
       content?.addEventListener(type, hear, { signal: listening.signal });
+    content?.addEventListener('keydown', passKeyOut, { signal: listening.signal });
     return () => listening.abort();
   }, [content, onTap]);
 
