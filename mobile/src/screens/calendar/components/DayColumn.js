@@ -48,6 +48,11 @@ const EmptySlots = memo(function Slots({ day, hourHeight, onPick }) {
   ));
 });
 
+const laneOf = ({ lane, lanes }) => ({
+  width: `${100 / lanes}%`,
+  left: `${(100 * lane) / lanes}%`,
+});
+
 export function DayColumn({
   column: { day, range, events, holiday, share },
   measures,
@@ -59,7 +64,10 @@ export function DayColumn({
   const { hourHeight, isWeek, narrow } = measures;
   const pixelsOf = (minutes) => (minutes * hourHeight) / 60;
   const blocks = layOutDay(events, range, { timeZone, sharedWithin: isWeek ? 60 : Infinity });
-  const [outline] = outlined ? layOutDay([outlined], range, { timeZone }) : [];
+  const outline =
+    outlined &&
+    (blocks.find(({ event }) => event.id === outlined.id) ??
+      layOutDay([outlined], range, { timeZone })[0]);
 
   return (
     <View style={{ flex: share }}>
@@ -73,10 +81,7 @@ export function DayColumn({
           className="absolute right-0"
           style={{ top: pixelsOf(top) + 1, left: 1 + Math.min(depth, narrow ? 2 : 6) * STEP_IN }}
         >
-          <View
-            className={narrow ? '' : 'px-px'}
-            style={{ width: `${100 / lanes}%`, left: `${(100 * lane) / lanes}%` }}
-          >
+          <View className={narrow ? '' : 'px-px'} style={laneOf({ lane, lanes })}>
             <EventBlock
               event={event}
               height={pixelsOf(bottom - top) - 2}
@@ -89,10 +94,11 @@ export function DayColumn({
       {outline && (
         <View
           pointerEvents="none"
-          className="absolute -inset-x-0.5 rounded-field border-2 border-accentText"
+          className="absolute rounded-thumb border-2 border-accentText"
           style={{
-            top: pixelsOf(outline.top) - 3,
-            height: pixelsOf(outline.bottom - outline.top) + 6,
+            top: pixelsOf(outline.top),
+            height: pixelsOf(outline.bottom - outline.top),
+            ...laneOf(outline),
           }}
         />
       )}

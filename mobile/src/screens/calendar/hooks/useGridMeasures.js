@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const TABLET_FROM = 700;
+const NARROW_BELOW = 700;
 
 /**
  * The grid's sizes, shared by the rows above it. `narrow` is a week on a phone.
@@ -9,7 +9,7 @@ const TABLET_FROM = 700;
 export function useGridMeasures(columns) {
   const { width, fontScale } = useWindowDimensions();
   const isWeek = columns.length > 1;
-  const narrow = isWeek && width < TABLET_FROM;
+  const narrow = isWeek && width < NARROW_BELOW;
   return {
     isWeek,
     narrow,

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { RowHighlight } from '../../../components/RowHighlight';
 import { PersonLink } from '../../../components/PersonLink';
 import { Tap } from '../../../components/Tap';
 
@@ -10,11 +11,7 @@ export function ListRow({ face, person, end, selected, children, ...tap }) {
       className="flex-row items-center gap-3 pl-4"
       {...(tap.onPress && { feedback: 'row', 'aria-current': selected, ...tap })}
     >
-      {selected && (
-        <View className="absolute inset-0 bg-bg px-2">
-          <View className="flex-1 rounded-field border border-accentLine bg-accentSoft" />
-        </View>
-      )}
+      {selected && <RowHighlight />}
       {face}
       <View
         className={`min-h-[62px] flex-1 flex-row items-center gap-2 border-b py-2 pr-4 ${selected ? 'border-transparent' : 'border-divider'}`}

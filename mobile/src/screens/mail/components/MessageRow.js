@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { MarkedText } from '../../../components/MarkedText';
+import { RowHighlight } from '../../../components/RowHighlight';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { mailText } from '../../../strings/mail';
@@ -60,9 +61,7 @@ export function MessageRow({ message, clock, lit, found, ...tap }) {
       className="select-none flex-row gap-3 pl-4"
       {...tap}
     >
-      {lit && (
-        <View className="absolute inset-x-2 inset-y-px rounded-field border border-accentLine bg-accentSoft" />
-      )}
+      {lit && <RowHighlight />}
       <View className="pt-3">
         <Avatar {...face} />
       </View>
