@@ -38,7 +38,6 @@ export const conversationText = {
   replies: (count) => (count ? `${count} yanıt` : 'Henüz yanıt yok'),
   deleted: 'Bu mesaj silindi',
   edited: 'düzenlendi',
-  uploading: (share) => `Yükleniyor %${Math.round(share * 100)}`,
   typing: (names) => `${names.length > 2 ? `${names.length} kişi` : names.join(' ve ')} yazıyor…`,
 };
 

@@ -33,7 +33,6 @@ export const composeText = {
   file: 'Dosya',
   photo: 'Fotoğraf',
   totalSize: 'Eklerin toplam boyutu',
-  uploading: (share) => `Yükleniyor %${Math.floor(share * 100)}`,
   overLimit: 'Sınırı aşıyor',
   tooManyFiles: (most) => `En fazla ${most} dosya eklenebilir`,
   saved: 'Taslak kaydedildi',
@@ -60,7 +59,6 @@ export const unsentText = {
 };
 
 export const outOfOfficeText = {
-  title: 'Otomatik yanıt',
   running: 'Otomatik yanıtınız açık',
   away: 'Ofis dışındayım',
   hint: 'Her kişiye haftada en çok bir kez gider.',

@@ -1,5 +1,6 @@
 export const fileText = {
   downloading: (percent) => `İndiriliyor… %${percent}`,
+  uploading: (share) => `Yükleniyor %${Math.floor(share * 100)}`,
   save: 'Kaydet veya paylaş',
   zoomIn: 'Yakınlaştır',
   zoomOut: 'Uzaklaştır',

@@ -143,29 +143,3 @@ export const searchText = {
   tryOtherWords: 'Yazımı kontrol edin ya da daha az sözcükle arayın.',
   tryFewerFilters: 'Filtreleri temizleyip yeniden deneyin.',
 };
-
-export const shortcutText = {
-  title: 'Klavye kısayolları',
-  use: 'Kısayolları kullan',
-  keys: {
-    j: 'Sonraki ileti',
-    k: 'Önceki ileti',
-    c: 'Yeni ileti',
-    r: 'Yanıtla',
-    a: 'Tümünü yanıtla',
-    f: 'İlet',
-    '/': 'Ara',
-    e: 'Arşivle',
-    '#': 'Sil',
-    v: 'Klasöre taşı',
-    g: 'Klasöre git',
-    u: 'Okunmadı işaretle',
-    s: 'Yıldız ekle, kaldır',
-    x: 'Seç',
-    '!': 'Gereksiz',
-    z: 'Geri al',
-    Esc: 'İletiyi kapat',
-    '?': 'Bu liste',
-    'Ctrl+Enter': 'Gönder',
-  },
-};

@@ -16,5 +16,5 @@ export const bodyText = {
   openAnyway: 'Yine de aç',
   attachments: (count) => `${count} ek`,
   winmail:
-    'winmail.dat, Outlook’un ekleri içine koyduğu özel bir pakettir. İndirip Outlook ile açabilir ya da göndericiden iletiyi HTML biçiminde yeniden göndermesini isteyebilirsiniz.',
+    'winmail.dat, Outlook’un ekleri içine koyduğu özel bir pakettir. İndirip Outlook ile açabilir ya da gönderenden iletiyi HTML biçiminde yeniden göndermesini isteyebilirsiniz.',
 };

@@ -8,11 +8,13 @@ import { TabHeader } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Segment } from '../../components/Segment';
+import { ShortcutHelp } from '../../components/ShortcutSheet';
 import { Bone } from '../../components/Skeleton';
 import { useClock } from '../../hooks/useClock';
 import { useLayout } from '../../hooks/useLayout';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { calendarText, eventEditorText } from '../../strings/calendar';
+import { shortcutText } from '../../strings/shortcuts';
 import { AllDayRow } from './components/AllDayRow';
 import { DateBar } from './components/DateBar';
 import { DayStrip, WeekHeading } from './components/DayHeadings';
@@ -84,6 +86,7 @@ export function CalendarScreen({ navigation, route: { params = {} } }) {
           {() => <HourGrid key={`${view} ${wide}`} columns={shown} />}
         </Loaded>
       </View>
+      <ShortcutHelp keys={shortcutText.calendar} />
     </Screen>
   );
 }

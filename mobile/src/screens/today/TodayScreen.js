@@ -5,10 +5,12 @@ import { TodaysEvents } from '../../components/events/TodaysEvents';
 import { UnansweredInvitations } from '../../components/events/UnansweredInvitations';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { ShortcutHelp } from '../../components/ShortcutSheet';
 import { Bone } from '../../components/Skeleton';
 import { useClock } from '../../hooks/useClock';
 import { useLayout } from '../../hooks/useLayout';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { shortcutText } from '../../strings/shortcuts';
 import { Alerts } from './components/Alerts';
 import { FollowUps } from './components/FollowUps';
 import { Greeting } from './components/Greeting';
@@ -79,6 +81,7 @@ export function TodayScreen() {
           )}
         </Loaded>
       </ScrollView>
+      <ShortcutHelp keys={shortcutText.today} />
     </Screen>
   );
 }

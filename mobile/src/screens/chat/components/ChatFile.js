@@ -5,7 +5,7 @@ import { useUploadProgress } from '../../../api/uploads/hooks';
 import { FileTile } from '../../../components/FileTile';
 import { Tap } from '../../../components/Tap';
 import { useOpenFile } from '../../../hooks/useOpenFile';
-import { conversationText } from '../../../strings/chat';
+import { fileText } from '../../../strings/files';
 import { usePane } from '../hooks/pane';
 
 function Download({ path, file, onHold }) {
@@ -34,7 +34,7 @@ function Photo({ path, file, onHold }) {
 
 function Unsent({ file, onHold }) {
   const share = useUploadProgress(file.id);
-  const status = share < 1 && conversationText.uploading(share);
+  const status = share < 1 && fileText.uploading(share);
   return <FileTile file={file} status={status} onPress={onHold} />;
 }
 

@@ -8,6 +8,7 @@ import { FieldError } from '../../../components/Field';
 import { FileTile } from '../../../components/FileTile';
 import { Span, Text } from '../../../components/Text';
 import { composeText } from '../../../strings/compose';
+import { fileText } from '../../../strings/files';
 import { filesError, filesThatFit, totalSize } from '../fileLimits';
 
 const inMegabytes = (bytes) => bytes / 1024 / 1024;
@@ -46,7 +47,7 @@ function AttachedFile({ file, fits, onRemove }) {
   return (
     <FileTile
       file={file}
-      status={share < 1 && composeText.uploading(share)}
+      status={share < 1 && fileText.uploading(share)}
       error={!fits && composeText.overLimit}
       onRemove={onRemove}
     />

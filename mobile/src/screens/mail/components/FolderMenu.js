@@ -8,11 +8,12 @@ import { useState } from 'react';
 import { useFolderWrites } from '../../../api/mail/folderHooks';
 import { useSession } from '../../../api/session/context';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { ShortcutSheet } from '../../../components/ShortcutSheet';
 import { useShortcuts } from '../../../hooks/useShortcuts';
-import { folderText, mailText, shortcutText } from '../../../strings/mail';
+import { folderText, mailText } from '../../../strings/mail';
+import { shortcutText } from '../../../strings/shortcuts';
 import { FolderNameSheet } from './FolderNameSheet';
 import { MenuButton } from './MenuButton';
-import { ShortcutSheet } from './ShortcutSheet';
 
 export function FolderMenu({ folder, onSelectAll, onMarkAllRead }) {
   const { refresh, services } = useSession();
@@ -35,7 +36,7 @@ export function FolderMenu({ folder, onSelectAll, onMarkAllRead }) {
   return (
     <>
       <MenuButton label={folderText.actions} title={folder.name} actions={actions} />
-      {sheet === 'shortcuts' && <ShortcutSheet onClose={opens(null)} />}
+      {sheet === 'shortcuts' && <ShortcutSheet keys={shortcutText.mail} onClose={opens(null)} />}
       {sheet === 'rename' && <FolderNameSheet folder={folder} onClose={opens(null)} />}
       {sheet === 'remove' && (
         <ConfirmSheet
