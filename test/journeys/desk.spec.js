@@ -1,5 +1,6 @@
+import { packingList } from '@turna/dev/demo/designedMail';
 import { expect, test } from '../support/fixtures.js';
-import { deliverAll } from '../support/mail.js';
+import { deliverAll, openDelivered } from '../support/mail.js';
 import { DESKTOP } from '../support/panel.js';
 import { button, choose, field, openTab, shown } from '../support/steps.js';
 
@@ -88,4 +89,36 @@ test('screens have addresses that back, forward, a reload and a second tab follo
   await app.reload();
   await button(app, 'Yıldız ekle').click();
   await expect(button(second, 'Yıldızı kaldır')).toBeVisible();
+});
+
+test('Back leads from an open mail to the tab before it, and leaves no picture over that', async ({
+  unopened: app,
+  turna,
+  deniz,
+}) => {
+  await app.setViewportSize(DESKTOP);
+  const body = await openDelivered(app, turna, deniz, packingList);
+  await openTab(app, 'Takvim');
+  await expect(app).toHaveURL(/takvim/);
+  await openTab(app, 'Posta');
+  await body.getByAltText('Mozaik deseni').click();
+  await expect(app.getByRole('dialog')).toBeVisible();
+  await app.goBack();
+  await expect(app.getByRole('dialog')).toHaveCount(0);
+  await expect(app).toHaveTitle('Takvim · Turna');
+  await app.goBack();
+  await expect(app).toHaveTitle('İleti · Turna');
+});
+
+test('Takvim lists its keys, and follows them', async ({ unopened: app }) => {
+  await app.goto('/app/takvim?day=2030-03-01');
+  await expect(button(app, 'Yeni etkinlik')).toBeVisible();
+  await app.keyboard.press('?');
+  await expect(app.getByRole('dialog')).toContainText('Bugüne dön');
+  await choose(app, 'Kapat');
+  await expect(app.getByRole('dialog')).toHaveCount(0);
+  await app.keyboard.press('j');
+  await expect(app).toHaveURL(/day=2030-03-02/);
+  await app.keyboard.press('c');
+  await expect(field(app, 'Başlık')).toHaveValue('');
 });

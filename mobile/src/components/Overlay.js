@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { Modal, Platform } from 'react-native';
 import { useServices } from '../services/context';
 import { useTheme } from '../theme/ThemeProvider';
@@ -9,6 +11,10 @@ const ANIMATION = Platform.OS === 'ios' ? 'none' : 'fade';
 export function Overlay({ label, onClose, children }) {
   const { GestureRoot } = useServices();
   const { reducedMotion } = useTheme();
+  const navigation = useNavigation();
+  // A browser's back button would leave it lying over another screen.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
+
   return (
     <Modal
       transparent

@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
 import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDragAway } from '../hooks/useDragAway';
@@ -20,9 +18,6 @@ export function Sheet({ title, subtitle, icon, onClose, children }) {
   const { DragDown } = useServices();
   const { drag, distance } = useDragAway(onClose);
   const rising = useEased(0, { from: wide ? 16 : 240, duration: 280 });
-  const navigation = useNavigation();
-  // A browser's back button would leave it lying over another screen.
-  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return (
     <Overlay label={title} onClose={onClose}>

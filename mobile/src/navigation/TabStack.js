@@ -4,7 +4,9 @@ import { CrashGuard } from '../components/CrashGuard';
 import { EmptyState } from '../components/EmptyState';
 import { BesideListContext } from '../components/Screen';
 import { CAN_BE_WIDE, useLayout } from '../hooks/useLayout';
+import { useServices } from '../services/context';
 import { innerScreens } from './areas';
+import { backAcrossTabs } from './backAcrossTabs';
 import { HiddenWhenCovered } from './HiddenWhenCovered';
 import { ListPane } from './ListPane';
 
@@ -18,6 +20,7 @@ const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
  */
 export function TabStack({ tab }) {
   const { wide } = useLayout();
+  const { shownPath } = useServices();
   const screens = [tab, ...innerScreens];
   const screenOf = (route) => screens.find((screen) => screen.name === route.name);
   const isInPane = (route) => CAN_BE_WIDE && Boolean(screenOf(route).emptyDetail);
@@ -54,6 +57,7 @@ export function TabStack({ tab }) {
 
   return (
     <Stack.Navigator
+      UNSTABLE_router={backAcrossTabs(tab, shownPath)}
       layout={layout}
       screenLayout={screenLayout}
       screenOptions={{ headerShown: false, presentation: PRESENTATION }}

@@ -17,3 +17,5 @@ export const linking = {
     screens: { SignIn: 'giris', TwoStep: 'dogrulama', Tabs: { screens: stackPaths } },
   },
 };
+
+export const pathOfTab = (tab) => `/${linking.config.path}/${tab.path}`;

@@ -24,6 +24,7 @@ import { createContext, use } from 'react';
  *   keptFiles                picked files until they are sent: keep(id, picked), bodyOf(id), remove(id), ids()
  *   onFileDrop({ onHover, onDrop })    only where files can be dragged in
  *   askBeforeUnload()        has a reload or the closing of the tab confirmed; only in a browser
+ *   shownPath()              the path in the address bar; only in a browser
  *   onShortcut(cb, options)  single key presses outside fields and dialogs; only where there is a keyboard
  *   hasMouse                 true where there is hover, and so most likely a keyboard with Shift+Enter
  *   pushChannel              optional PushChannel: register(session), onNotification(cb)

@@ -46,6 +46,7 @@ export function platformServices() {
     newId,
     onShortcut,
     askBeforeUnload,
+    shownPath: () => location.pathname,
     files,
     keptFiles: openKeptFiles(),
     onFileDrop,
