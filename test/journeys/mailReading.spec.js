@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/fixtures.js';
-import { ASK } from '../support/mail.js';
-import { button, loseServer, openTab, shown, untilKept } from '../support/steps.js';
+import { ASK, openDelivered } from '../support/mail.js';
+import { button, field, loseServer, openTab, shown, untilKept } from '../support/steps.js';
 
 test('new mail appears without a refresh, and opening it marks it read', async ({
   app,
@@ -38,6 +38,17 @@ test('HTML mail shows its text, and loads and runs nothing', async ({ app, turna
   await expect(app.frameLocator('iframe').locator('body')).toHaveText(ASK);
   await expect(shown(app, 'Uzak görseller engellendi')).toBeVisible();
   expect(requests.filter((url) => url.endsWith('/iz'))).toEqual([]);
+});
+
+test('a mail that no list holds yet is answered by its shortcut', async ({
+  unopened: app,
+  turna,
+  deniz,
+}) => {
+  await openDelivered(app, turna, deniz, { subject: 'Fiyat', text: ASK });
+  await expect(button(app, 'Yanıtla')).toBeVisible();
+  await app.keyboard.press('r');
+  await expect(field(app, 'Konu')).toHaveValue('Ynt: Fiyat');
 });
 
 test('without a server, cached mail opens after a restart and an archive waits its turn', async ({

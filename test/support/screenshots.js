@@ -18,14 +18,20 @@ const EVERY_LOOK = '360-light,390-light,1280-light,1280-dark,360-dark-large,360-
 const LOOKS = (process.env.LOOKS ?? EVERY_LOOK).split(',').map((look) => look.split('-'));
 
 // A phone's large type: text grows by a third, up to 30 px, and boxes, icons and faces do not.
-const LARGE_TYPE = [11, 12, 13, 14, 15, 17, 22, 28]
-  .map(
-    (px) => `[style*="font-size: ${px}px"]:not([data-letters]) {
-      font-size: ${Math.min(px * 1.35, 30)}px !important;
-      line-height: 1.35 !important;
-    }`,
-  )
-  .join('');
+function largeType(root) {
+  return [...root.ownerDocument.styleSheets]
+    .flatMap((sheet) => [...sheet.cssRules])
+    .filter(({ style }) => style?.length === 1 && style.fontSize?.endsWith('px'))
+    .filter(({ style }) => parseFloat(style.fontSize) < 30)
+    .map(
+      ({ selectorText, style }) => `${selectorText}:not([data-letters]),
+        [style*="font-size: ${style.fontSize}"]:not([data-letters]) {
+          font-size: min(${style.fontSize} * 1.35, 30px) !important;
+          line-height: 1.35 !important;
+        }`,
+    )
+    .join('');
+}
 
 export const test = base.extend({
   async context({ context, faults }, use) {
@@ -63,7 +69,8 @@ export const test = base.extend({
         const title = [name, ...look].join('-');
         await page.setViewportSize({ width: Number(width), height: HEIGHTS[width] });
         await page.emulateMedia({ colorScheme });
-        const style = large && (await page.addStyleTag({ content: LARGE_TYPE }));
+        const content = large && (await page.locator('html').evaluate(largeType));
+        const style = content && (await page.addStyleTag({ content }));
         await page.waitForTimeout(SETTLE_MS);
         await page.screenshot({ path: join(FOLDER, `${title}.png`) });
         await style?.evaluate((tag) => tag.remove());

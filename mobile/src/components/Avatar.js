@@ -1,10 +1,11 @@
 import { hueOf, initialsOf, labelOf } from '@turna/common/people';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { faded, tonesOf } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { Ornament } from './Ornament';
 
-export function Avatar({ name, email, size = 40, hue = hueOf(email) }) {
+export const Avatar = memo(({ name, email, size = 40, hue = hueOf(email) }) => {
   const { colors } = useTheme();
   const { ink, fill } = tonesOf(hue);
   const initials = initialsOf(labelOf({ name, email }));
@@ -27,4 +28,4 @@ export function Avatar({ name, email, size = 40, hue = hueOf(email) }) {
       />
     </View>
   );
-}
+});

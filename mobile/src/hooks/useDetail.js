@@ -5,17 +5,19 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useLayout } from './useLayout';
 
 /**
  * For list screens. `openDetail(name, params)` shows a screen on top of the list, or beside it on
- * a wide screen, in place of what was open. `opened` is that route, for marking its row.
+ * a wide screen, in place of what was open. `opened` is the route beside it, for marking its row.
+ * A list that is covered is not drawn again for that, and may ask `getOpened()`.
  */
 export function useDetail() {
   const navigation = useNavigation();
   const { key } = useRoute();
-  const opened = useNavigationState(
-    ({ routes }) => routes[routes.findIndex((route) => route.key === key) + 1],
-  );
+  const { wide } = useLayout();
+  const detailIn = ({ routes }) => routes[routes.findIndex((route) => route.key === key) + 1];
+  const opened = useNavigationState((stack) => (wide ? detailIn(stack) : undefined));
 
   const openDetail = useCallback(
     (name, params) =>
@@ -31,5 +33,5 @@ export function useDetail() {
     [navigation, key],
   );
 
-  return { opened, openDetail };
+  return { opened, getOpened: () => detailIn(navigation.getState()), openDetail };
 }

@@ -4,19 +4,23 @@ import { View } from 'react-native';
 import { CrashGuard } from '../components/CrashGuard';
 import { useLayout } from '../hooks/useLayout';
 
+const ListScreen = memo(({ List, route, navigation }) => (
+  <NavigationProvider route={route} navigation={navigation}>
+    <CrashGuard>
+      <List route={route} navigation={navigation} />
+    </CrashGuard>
+  </NavigationProvider>
+));
+
 // In a browser, what is merely covered still takes focus, and under display: none rows measure 0.
-const Layer = memo(({ List, route, navigation, covered }) => (
+const Layer = ({ covered, ...list }) => (
   <View
     aria-hidden={covered}
     className={`absolute inset-0 ${covered ? 'web:[content-visibility:hidden]' : ''}`}
   >
-    <NavigationProvider route={route} navigation={navigation}>
-      <CrashGuard>
-        <List route={route} navigation={navigation} />
-      </CrashGuard>
-    </NavigationProvider>
+    <ListScreen {...list} />
   </View>
-));
+);
 
 /** A stack's lists, the last in view: at the left if wide, else over the stack while it is `onTop`. */
 export function ListPane({ lists, onTop }) {

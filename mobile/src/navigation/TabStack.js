@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import { CrashGuard } from '../components/CrashGuard';
 import { EmptyState } from '../components/EmptyState';
@@ -18,7 +19,7 @@ const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
  * One tab's stack. Where the window can be wide, lists are drawn in a pane outside the stack at
  * every width, so that turning a tablet moves nothing in React's tree and loses nothing.
  */
-export function TabStack({ tab }) {
+export const TabStack = memo(({ tab }) => {
   const { wide } = useLayout();
   const { shownPath } = useServices();
   const screens = [tab, ...innerScreens];
@@ -67,4 +68,4 @@ export function TabStack({ tab }) {
       ))}
     </Stack.Navigator>
   );
-}
+});

@@ -6,6 +6,7 @@ import { SessionQueries } from '../api/session/providers';
 import { monthGridQuery } from '../components/DatePickerSheet';
 import { useLayout } from '../hooks/useLayout';
 import { stackNameOf, tabs } from './areas';
+import { BrowserTabs } from './BrowserTabs';
 import { HiddenWhenCovered } from './HiddenWhenCovered';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
@@ -14,6 +15,7 @@ import { useNotifications } from './useNotifications';
 const Tab = createBottomTabNavigator();
 // A browser's Back retraces every step. Android's leads to the first tab, and then out of the app.
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
+const layout = Platform.select({ web: (props) => <BrowserTabs {...props} /> });
 
 export function Tabs() {
   const { wide } = useLayout();
@@ -25,6 +27,7 @@ export function Tabs() {
     <SessionQueries>
       <Tab.Navigator
         backBehavior={BACK_BEHAVIOR}
+        layout={layout}
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       >

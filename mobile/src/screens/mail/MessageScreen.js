@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { useMemo } from 'react';
 import { useMessageBody } from '../../api/mail/hooks';
 import { MailInvitation } from '../../components/events/MailInvitation';
 import { Screen } from '../../components/Screen';
@@ -28,8 +28,7 @@ function Body({ id }) {
   );
 }
 
-// Apart from its queries, so that the body's arrival does not draw all around it again.
-const OpenedMessage = memo(({ id, message, error, navigation }) => {
+function OpenedMessage({ id, message, error, navigation }) {
   const reply = useReplyControls(message);
   useShortcuts({ Escape: navigation.goBack });
 
@@ -56,10 +55,15 @@ const OpenedMessage = memo(({ id, message, error, navigation }) => {
       </ReadingColumn>
     </Screen>
   );
-});
+}
 
 export function MessageScreen({ route: { params }, navigation }) {
   const { message, body } = useOpenedMessage(params.id);
   const error = body.error?.status === 404 && body.error;
-  return <OpenedMessage id={params.id} message={message} error={error} navigation={navigation} />;
+  // The body's arrival must not draw all around it again. Under `memo`, React 19.2 would leave
+  // the shortcuts with the first message that they saw.
+  return useMemo(
+    () => <OpenedMessage id={params.id} message={message} error={error} navigation={navigation} />,
+    [params.id, message, error, navigation],
+  );
 }

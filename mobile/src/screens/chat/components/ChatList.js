@@ -43,7 +43,7 @@ export function ChatList({ channels, typed, onStart }) {
   const navigation = useNavigation();
   const { rows, searching, searchError, loadMore } = useChatListRows(channels, typed);
   const { opened, openDetail } = useDetail();
-  const { wide, listEnd } = useLayout();
+  const { listEnd } = useLayout();
   const openDirectChat = useOpenDirectChat();
   const refreshControl = usePullToRefresh('chat');
   const shared = { people: usePeople(), clock: useClock(), typed };
@@ -62,7 +62,7 @@ export function ChatList({ channels, typed, onStart }) {
     channel: (channel) => (
       <ChannelRow
         channel={channel}
-        selected={wide && channel.id === (opened?.params?.channelId ?? opened?.params?.id)}
+        selected={channel.id === (opened?.params?.channelId ?? opened?.params?.id)}
         onPress={() => openDetail('Conversation', { id: channel.id })}
         {...shared}
       />

@@ -3,6 +3,8 @@ import { useImperativeHandle, useRef, useState } from 'react';
 
 // As a share of the list's height.
 const NEAR_END = 0.2;
+// As on phones. A browser's is twice that, and each page of older rows redraws all within it.
+const DRAW_DISTANCE = 250;
 
 /**
  * A list that opens at `start`, or else at its end, and stays at the end as it grows, until the
@@ -55,6 +57,7 @@ export function FollowingList({ ref, start, endless, fromBottom, onFollowing, ..
       ref={list}
       initialScrollIndex={opening.start ?? (opening.last > 0 ? opening.last : undefined)}
       maintainVisibleContentPosition={{ startRenderingFromBottom: fromBottom }}
+      drawDistance={DRAW_DISTANCE}
       onLoad={onLoad}
       onScroll={onScroll}
       onLayout={keepUp}

@@ -6,6 +6,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { conversationText } from '../../../strings/chat';
 import { feedRowsOf } from '../feedRows';
 import { usePane } from '../hooks/pane';
+import { useLaidOut } from '../hooks/useLaidOut';
 import { useReading } from '../hooks/useReading';
 import { FeedStart } from './FeedStart';
 import { FollowingList } from './FollowingList';
@@ -26,6 +27,7 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
     () => feedRowsOf(data, { myId, timeZone, readUpTo }),
     [data, myId, timeZone, readUpTo],
   );
+  const topmost = useLaidOut(rows[0]?.message.position);
 
   function showLatest() {
     if (data.hasNewer) skipToLatest();
@@ -59,6 +61,7 @@ export function MessageFeed({ ref, channel, parentId, history, soughtId }) {
         renderItem={({ item }) => (
           <MessageRow
             {...item}
+            arriving={item.message.position > 0 && item.message.position < topmost}
             sought={item.message.id === soughtId}
             newReplies={unreadThreadIds.has(item.message.id)}
           />

@@ -4,6 +4,7 @@ import { hueOf } from '@turna/common/people';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Icon } from '../../../components/Icon';
 import { FaceLink } from '../../../components/PersonLink';
 import { Text } from '../../../components/Text';
@@ -111,4 +112,6 @@ function Row({ message, newDay, firstUnread, opens, closes, sought, newReplies }
   );
 }
 
-export const MessageRow = memo(Row);
+// FlashList first hands a page of older rows to the cells in view, and then scrolls back to the
+// reader's place, all before painting. Drawing them while they are `arriving` would be wasted.
+export const MessageRow = memo(Row, (drawn, next) => next.arriving || shallowEqual(drawn, next));

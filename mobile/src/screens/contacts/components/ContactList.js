@@ -35,7 +35,7 @@ export const ContactList = memo(({ contacts, view }) => {
   const { reach, question } = useReach();
   const refreshControl = usePullToRefresh('contacts');
   const open = useCallback(({ id }) => openDetail('Person', { id }), [openDetail]);
-  const openedId = wide && opened?.params?.id;
+  const openedId = opened?.params?.id;
   const list = useRef(null);
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });

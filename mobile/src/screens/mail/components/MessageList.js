@@ -25,9 +25,7 @@ export function MessageList({ folder, priority, items, selection, loadingMore, o
   const moveMessages = useMoveMessages();
   const { remove, question } = useRemoveMessages(folder.id);
   const { data: folders } = useFolders();
-  const { listRef, open, openedId } = useListBrowsing(items, (current) => ({
-    x: current && (() => selection.toggle(current)),
-  }));
+  const { listRef, open, openedId } = useListBrowsing(items, selection.toggle);
   useKeptPlace(listRef, items);
 
   function folderToKeep(message) {

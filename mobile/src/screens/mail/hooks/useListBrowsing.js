@@ -3,20 +3,19 @@ import { useCallback, useRef } from 'react';
 import { useStore } from 'react-redux';
 import { newestFirst } from '../../../api/mail/listRules';
 import { useDetail } from '../../../hooks/useDetail';
-import { useLayout } from '../../../hooks/useLayout';
 import { useShortcuts } from '../../../hooks/useShortcuts';
 import { toastHidden } from '../../../store/toast';
 import { commonText } from '../../../strings/common';
 
 /** Opening a list's messages, by tap or by keyboard. Give the FlashList `listRef`. */
-export function useListBrowsing(items, moreShortcuts) {
+export function useListBrowsing(items, onTick) {
   const store = useStore();
-  const { opened, openDetail } = useDetail();
-  const { wide } = useLayout();
+  const { opened, getOpened, openDetail } = useDetail();
   const listRef = useRef(null);
   // Remembered, so that the next key goes on from a message that has just been archived.
   const lastOpened = useRef(null);
-  const current = items.find(({ id }) => id === (opened?.params?.id ?? opened?.params?.draftId));
+  const messageOf = (route) =>
+    route?.params && items.find(({ id }) => id === (route.params.id ?? route.params.draftId));
 
   const open = useCallback(
     (message) => {
@@ -28,7 +27,7 @@ export function useListBrowsing(items, moreShortcuts) {
   );
 
   function step(direction) {
-    const from = current ?? lastOpened.current;
+    const from = messageOf(getOpened()) ?? lastOpened.current;
     const beyond = items.filter((row) => !from || newestFirst(row, from) === direction);
     const item = beyond.at(from && direction < 0 ? -1 : 0);
     if (!item) return;
@@ -43,10 +42,15 @@ export function useListBrowsing(items, moreShortcuts) {
     action.onPress();
   }
 
+  function tick() {
+    const message = messageOf(getOpened());
+    if (message) onTick(message);
+  }
+
   useShortcuts(
-    { j: () => step(1), k: () => step(-1), z: undo, ...moreShortcuts?.(current) },
+    { j: () => step(1), k: () => step(-1), z: undo, x: onTick && tick },
     { under: 'Message' },
   );
 
-  return { listRef, open, openedId: wide ? current?.id : undefined };
+  return { listRef, open, openedId: messageOf(opened)?.id };
 }
