@@ -17,11 +17,12 @@ import { TodoSheet } from './TodoSheet';
 
 const LONGEST_SINGLE_CARD = 8;
 const FIRST_OF_GROUP = 4;
+const NONE = [];
 
 function TodoCards({ todos, today, onEdit }) {
   const { mark } = useTodoWrites();
-  const [justTicked, setJustTicked] = useState([]);
-  useFocusEffect(useCallback(() => () => setJustTicked([]), []));
+  const [justTicked, setJustTicked] = useState(NONE);
+  useFocusEffect(useCallback(() => () => setJustTicked(NONE), []));
 
   function tick(todo) {
     setJustTicked([...justTicked, todo.id]);
