@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { messageOf } from '../../../api/ApiError';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { FieldError } from '../../../components/Field';
+import { LongList } from '../../../components/LongList';
 import { GroupLabel } from '../../../components/Section';
 import { RowsSkeleton } from '../../../components/Skeleton';
 import { useClock } from '../../../hooks/useClock';
@@ -80,7 +80,7 @@ export function ChatList({ channels, typed, onStart }) {
   };
 
   return (
-    <FlashList
+    <LongList
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}

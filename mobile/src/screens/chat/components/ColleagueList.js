@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { nameFilter, nameKey } from '@turna/common/turkish';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { useDirectory } from '../../../api/directory/hooks';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
+import { LongList } from '../../../components/LongList';
 import { SearchField } from '../../../components/SearchField';
 import { RowsSkeleton } from '../../../components/Skeleton';
 import { useLayout } from '../../../hooks/useLayout';
@@ -28,7 +28,7 @@ export function ColleagueList({ exceptIds, above, below, rowPropsOf }) {
 
   return (
     <View className="w-full max-w-[560px] flex-1 self-center">
-      <FlashList
+      <LongList
         data={active?.filter(({ id }, index) => !excepted.has(id) && matches(keys[index])) ?? []}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <PersonRow person={item} typed={typed} {...rowPropsOf(item)} />}

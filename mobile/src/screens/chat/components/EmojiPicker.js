@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { nameFilter, nameKey } from '@turna/common/turkish';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Chip } from '../../../components/Labels';
+import { LongList } from '../../../components/LongList';
 import { SearchField } from '../../../components/SearchField';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
@@ -80,7 +80,7 @@ export function EmojiPicker({ onPick }) {
         ))}
       </ScrollView>
       <View className="h-60">
-        <FlashList
+        <LongList
           key={sought || group}
           data={sought ? emojiMatching(sought) : Object.keys(emojiGroups[group])}
           numColumns={COLUMNS}

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, useState } from 'react';
+import { LongList } from '../../../components/LongList';
 
 // As a share of the list's height.
 const NEAR_END = 0.2;
@@ -53,7 +53,7 @@ export function FollowingList({ ref, start, endless, fromBottom, onFollowing, ..
   }
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       initialScrollIndex={opening.start ?? (opening.last > 0 ? opening.last : undefined)}
       maintainVisibleContentPosition={{ startRenderingFromBottom: fromBottom }}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { mayRemoveMembers } from '@turna/common/chat/rules';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import { useState } from 'react';
@@ -8,6 +7,7 @@ import { useWrite } from '../../../api/outbox/hooks';
 import { IconButton } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Tag } from '../../../components/Labels';
+import { LongList } from '../../../components/LongList';
 import { GroupLabel } from '../../../components/Section';
 import { useLayout } from '../../../hooks/useLayout';
 import { channelText, chatText } from '../../../strings/chat';
@@ -63,7 +63,7 @@ export function MemberList({ channel, children }) {
 
   return (
     <View className="w-full max-w-[560px] flex-1 self-center">
-      <FlashList
+      <LongList
         data={members}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { nameFilter, nameKey } from '@turna/common/turkish';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
@@ -8,6 +7,7 @@ import { useDirectory } from '../../../api/directory/hooks';
 import { useMe } from '../../../api/profile/hooks';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
+import { LongList } from '../../../components/LongList';
 import { SearchField } from '../../../components/SearchField';
 import { RowsSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
@@ -48,7 +48,7 @@ export function ShareTargets({ chosenId, onChoose }) {
 
   return (
     <View className="w-full max-w-[560px] flex-1 self-center">
-      <FlashList
+      <LongList
         data={targets}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useContactGroups } from '../../../api/contacts/hooks';
+import { LongList } from '../../../components/LongList';
 import { GroupLabel } from '../../../components/Section';
 import { useDetail } from '../../../hooks/useDetail';
 import { useLayout } from '../../../hooks/useLayout';
@@ -56,7 +56,7 @@ export const ContactList = memo(({ contacts, view }) => {
 
   return (
     <>
-      <FlashList
+      <LongList
         ref={list}
         data={rows}
         keyExtractor={keyOf}

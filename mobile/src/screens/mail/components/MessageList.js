@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { homeKindOf, isBin } from '@turna/common/folders';
 import { useState } from 'react';
 import { useFolders } from '../../../api/mail/hooks';
 import { EmptyState } from '../../../components/EmptyState';
+import { LongList } from '../../../components/LongList';
 import { RowsSkeleton } from '../../../components/Skeleton';
 import { useClock } from '../../../hooks/useClock';
 import { useLayout } from '../../../hooks/useLayout';
@@ -35,7 +35,7 @@ export function MessageList({ folder, priority, items, selection, loadingMore, o
 
   return (
     <>
-      <FlashList
+      <LongList
         ref={listRef}
         data={items}
         keyExtractor={({ id }) => id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
 import { useFolders } from '../../../api/mail/hooks';
@@ -6,6 +5,7 @@ import { useMailSearch } from '../../../api/mail/search';
 import { TextButton } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
+import { LongList } from '../../../components/LongList';
 import { RowsSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useClock } from '../../../hooks/useClock';
@@ -52,7 +52,7 @@ export function SearchResults({ search, onClearFilters }) {
               <TextButton title={searchText.clearFilters} onPress={onClearFilters} />
             )}
           </View>
-          <FlashList
+          <LongList
             key={JSON.stringify(search)}
             ref={listRef}
             data={items}
