@@ -8,7 +8,7 @@ const FILLS = { warning: 'bg-warningSoft', danger: 'bg-dangerSoft' };
 /** A line above the mail list that leads to something the user should know of. */
 export const Strip = ({ icon, hue, text, onPress }) => (
   <Tap
-    label={text}
+    label={`${text}. ${unsentText.show}`}
     className={`mx-4 my-1 min-h-11 flex-row items-center gap-2 rounded-field px-3 ${FILLS[hue]}`}
     onPress={onPress}
   >

@@ -27,9 +27,10 @@ const TONES = {
 const GREETING = /^.*,\n/;
 
 function DraftCard({ draft: { tone, body }, inRow, onPress }) {
+  const shown = inRow ? oneLine(body.replace(GREETING, '')) : body.replace(/\n+/g, '\n');
   return (
     <Tap
-      label={`${toneNames[tone]}: ${oneLine(body)}`}
+      label={`${toneNames[tone]}: ${oneLine(shown)}`}
       className={`gap-1.5 rounded-card border border-border px-3.5 py-3 ${inRow ? 'flex-1 bg-surface' : 'bg-raised'}`}
       onPress={onPress}
     >
@@ -41,7 +42,7 @@ function DraftCard({ draft: { tone, body }, inRow, onPress }) {
         <Icon as={ChevronRight} size={16} tone="textMuted" />
       </View>
       <Text size={inRow ? 'caption' : 'secondary'} tone="textSoft" lines={inRow ? 3 : 6}>
-        {inRow ? oneLine(body.replace(GREETING, '')) : body.replace(/\n+/g, '\n')}
+        {shown}
       </Text>
     </Tap>
   );
