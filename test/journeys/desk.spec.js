@@ -112,13 +112,14 @@ test('Back leads from an open mail to the tab before it, and leaves no picture o
 
 test('Takvim lists its keys, and follows them', async ({ unopened: app }) => {
   await app.goto('/app/takvim?day=2030-03-01');
-  await expect(button(app, 'Yeni etkinlik')).toBeVisible();
+  await button(app, 'Önceki gün').click();
+  await expect(app).toHaveURL(/day=2030-02-28/);
   await app.keyboard.press('?');
   await expect(app.getByRole('dialog')).toContainText('Bugüne dön');
   await choose(app, 'Kapat');
   await expect(app.getByRole('dialog')).toHaveCount(0);
   await app.keyboard.press('j');
-  await expect(app).toHaveURL(/day=2030-03-02/);
+  await expect(app).toHaveURL(/day=2030-03-01/);
   await app.keyboard.press('c');
   await expect(field(app, 'Başlık')).toHaveValue('');
 });

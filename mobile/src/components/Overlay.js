@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 import { useServices } from '../services/context';
 import { useTheme } from '../theme/ThemeProvider';
@@ -11,6 +11,8 @@ const ANIMATION = Platform.OS === 'ios' ? 'none' : 'fade';
 export function Overlay({ label, onClose, children }) {
   const { GestureRoot } = useServices();
   const { reducedMotion } = useTheme();
+  // In a browser, a modal whose fade is cut short never becomes a dialog, nor hears Escape.
+  const [animation] = useState(reducedMotion ? 'none' : ANIMATION);
   const navigation = useNavigation();
   // A browser's back button would leave it lying over another screen.
   useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
@@ -21,7 +23,7 @@ export function Overlay({ label, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      animationType={reducedMotion ? 'none' : ANIMATION}
+      animationType={animation}
       aria-label={label}
       onRequestClose={onClose}
     >
