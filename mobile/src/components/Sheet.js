@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Animated, Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDragAway } from '../hooks/useDragAway';
 import { useEased } from '../hooks/useEased';
@@ -11,8 +11,11 @@ import { IconTile } from './Icon';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-/** Rises from the foot of a phone; a centred dialog on a wide screen. It is open for as long as it is rendered. */
-export function Sheet({ title, subtitle, icon, onClose, children }) {
+/**
+ * Rises from the foot of a phone; a centred dialog on a wide screen. It is open for as long as it is rendered.
+ * While it holds something `unsaved`, a tap beside it only puts the keyboard away.
+ */
+export function Sheet({ title, subtitle, icon, unsaved, onClose, children }) {
   const { wide } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   const { DragDown } = useServices();
@@ -28,7 +31,7 @@ export function Sheet({ title, subtitle, icon, onClose, children }) {
         <View
           className="absolute inset-0"
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={unsaved ? Keyboard.dismiss : onClose}
         />
         <Animated.View
           style={{

@@ -22,10 +22,10 @@ import { ChannelFace } from './ChannelFace';
 import { ChannelFields, useChannelForm } from './ChannelFields';
 
 function EditSheet({ channel, onSave, onClose }) {
-  const { control, handleSubmit } = useChannelForm(channel);
+  const { control, handleSubmit, formState } = useChannelForm(channel);
   const save = handleSubmit(async (changes) => (await onSave(changes)) && onClose());
   return (
-    <Sheet title={channelText.edit} onClose={onClose}>
+    <Sheet title={channelText.edit} unsaved={formState.isDirty} onClose={onClose}>
       <ChannelFields control={control} />
       <Button title={commonText.save} onPress={save} />
     </Sheet>

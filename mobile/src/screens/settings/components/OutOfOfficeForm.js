@@ -25,7 +25,7 @@ export function OutOfOfficeForm({ setting, open, onClose }) {
     control,
     setValue,
     handleSubmit,
-    formState: { errors },
+    formState: { errors, isDirty },
   } = useForm({ values: setting, resolver: zodResolver(outOfOffice) });
   const values = useWatch({ control });
   if (!open) return null;
@@ -40,7 +40,12 @@ export function OutOfOfficeForm({ setting, open, onClose }) {
   }
 
   return (
-    <Sheet title={outOfOfficeText.away} subtitle={outOfOfficeText.hint} onClose={onClose}>
+    <Sheet
+      title={outOfOfficeText.away}
+      subtitle={outOfOfficeText.hint}
+      unsaved={isDirty}
+      onClose={onClose}
+    >
       <CardList>
         <SwitchRow
           title={outOfOfficeText.enabled}
