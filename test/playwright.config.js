@@ -31,6 +31,7 @@ export default defineConfig({
       // Each new browser would install the app's files anew, and a click can miss a sheet that still rises.
       use: { serviceWorkers: 'block', reducedMotion: 'reduce' },
     },
-    { name: 'screens', testDir: 'screens', timeout: 300_000 },
+    // Filling in the demo company takes connections of its own.
+    { name: 'screens', testDir: 'screens', timeout: 300_000, workers: 2 },
   ],
 });
