@@ -73,5 +73,14 @@ export const dropTurnaSchemas = (url) =>
       await client.query(`DROP SCHEMA ${rows.map((row) => row.nspname)} CASCADE`);
   });
 
+// Not WITH (FORCE), which only a superuser may use while autovacuum is at work in the database.
 export const dropDatabase = (url) =>
-  onServer(url, (client, name) => client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`));
+  onServer(url, async (client, name) => {
+    await client.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+    await client.query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = (parse_ident($1))[1] AND usename = current_user`,
+      [name],
+    );
+    await client.query(`DROP DATABASE ${name}`);
+  });
